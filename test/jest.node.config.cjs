@@ -1,0 +1,9 @@
+// Domain, store and server tests run as native ES modules, exactly as the server does.
+module.exports = {
+  rootDir: '..',
+  roots: ['<rootDir>/test'],
+  testMatch: ['**/*.test.js'],
+  testPathIgnorePatterns: ['<rootDir>/test/native/', '<rootDir>/test/e2e/'],
+  transform: {},
+  testTimeout: 120_000,
+};
