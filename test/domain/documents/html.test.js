@@ -1,0 +1,23 @@
+import { html, trustMarkup } from '@dentwright/domain/documents/html.js';
+
+test('escapes markup in interpolated text', () => {
+  expect(String(html`<p>${'<b>R&I</b>'}</p>`)).toBe('<p>&lt;b&gt;R&amp;I&lt;/b&gt;</p>');
+});
+
+test('escapes both quote characters in an attribute value', () => {
+  expect(String(html`<p title="${`"'`}"></p>`)).toBe('<p title="&quot;&#39;"></p>');
+});
+
+test('escapes a nested template once', () => {
+  const items = ['a&b', 'c'].map((text) => html`<i>${text}</i>`);
+
+  expect(String(html`<p>${items}</p>`)).toBe('<p><i>a&amp;b</i><i>c</i></p>');
+});
+
+test('renders zero, and nothing for null, undefined and false', () => {
+  expect(String(html`<p>${null}${undefined}${false}${0}</p>`)).toBe('<p>0</p>');
+});
+
+test('leaves trusted markup unescaped', () => {
+  expect(String(html`<p>${trustMarkup('<br>')}</p>`)).toBe('<p><br></p>');
+});
