@@ -9,6 +9,11 @@ export function createApiClient({ baseUrl, appVersion, ...axiosOptions }) {
   const sessionErrorListeners = new Set();
   let sessionToken = null;
 
+  const buildHeaders = (token) => ({
+    'X-App-Version': appVersion,
+    ...(token && { Authorization: `Bearer ${token}` }),
+  });
+
   // A late response to a previous user's request must not sign out the current user.
   const isSessionError = (error, token) =>
     error.kind === 'upgradeRequired' ||
@@ -36,11 +41,7 @@ export function createApiClient({ baseUrl, appVersion, ...axiosOptions }) {
         data: body,
         params: query,
         timeout: timeoutMs,
-        headers: {
-          ...headers,
-          'X-App-Version': appVersion,
-          ...(token && { Authorization: `Bearer ${token}` }),
-        },
+        headers: { ...headers, ...buildHeaders(token) },
       });
       return response.data;
     } catch (cause) {
@@ -54,6 +55,11 @@ export function createApiClient({ baseUrl, appVersion, ...axiosOptions }) {
 
   return {
     request,
+    /** The URL and headers of a GET that a native library performs, such as a file download. */
+    describeRequest: ({ path, query, token = sessionToken }) => ({
+      url: http.getUri({ url: path, params: query }),
+      headers: buildHeaders(token),
+    }),
     getToken: () => sessionToken,
     setToken(token) {
       sessionToken = token ?? null;
