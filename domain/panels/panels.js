@@ -50,3 +50,9 @@ export function listPanelKeys(bodyStyle) {
 export function getPanelLabel(panelKey, bodyStyle) {
   return PANEL_LABELS_BY_BODY_STYLE[bodyStyle]?.[panelKey] ?? PANEL_LABELS[panelKey];
 }
+
+/** The panels of `bodyStyle`, plus any of `markedPanelKeys` that were entered under another one. */
+export function listVisiblePanelKeys(bodyStyle, markedPanelKeys) {
+  const ownKeys = listPanelKeys(bodyStyle);
+  return PANEL_KEYS.filter((key) => ownKeys.includes(key) || markedPanelKeys.includes(key));
+}
