@@ -72,8 +72,8 @@ export const PICKUP = {
   topCircles: { front_bumper: 30, hood: 88, cowl: 146, roof: 224, trunk: 398, rear_bumper: 456 },
   sideCircles: {
     fender: { x: 115, y: 67 },
-    frontDoor: { x: 174, y: 52 },
-    rearDoor: { x: 234, y: 52 },
+    frontDoor: { x: 174, y: 50 },
+    rearDoor: { x: 234, y: 50 },
     rail: { x: 224, y: 114 },
     cabCorner: { x: 292, y: 42 },
     quarter: { x: 416, y: 60 },

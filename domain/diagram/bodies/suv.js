@@ -70,10 +70,10 @@ export const SUV = {
   topCircles: { front_bumper: 30, hood: 91, cowl: 151, roof: 268, trunk: 398, rear_bumper: 456 },
   sideCircles: {
     fender: { x: 143, y: 66 },
-    frontDoor: { x: 207, y: 53 },
-    rearDoor: { x: 283, y: 53 },
-    rail: { x: 268, y: 113 },
-    cabCorner: { x: 334, y: 113 },
+    frontDoor: { x: 207, y: 50 },
+    rearDoor: { x: 283, y: 50 },
+    rail: { x: 268, y: 114 },
+    cabCorner: { x: 334, y: 114 },
     quarter: { x: 394, y: 66 },
   },
 };
