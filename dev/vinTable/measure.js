@@ -16,12 +16,12 @@ const toComparisonKey = (text = '') => text.toLowerCase().replace(/[^a-z0-9]/g, 
 const getFirstWord = (text) => text.toLowerCase().split(/[ -]/)[0];
 
 /**
- * Two names are one family when one contains the other ("Matrix", "Corolla Matrix"), or when either
- * names a whole line that the other starts with ("3 Series", "328i"; "GLB-Class", "GLB 250").
+ * Two names are one family when one has every word of the other ("Ram 1500", "Ram Pickup 1500"), or
+ * when either names a whole line that the other starts with ("3 Series", "328i").
  */
 function isSameModelFamily(expected, actual) {
   const coversName = (name, otherName) =>
-    toComparisonKey(otherName).includes(toComparisonKey(name)) ||
+    name.split(' ').every((word) => toComparisonKey(otherName).includes(toComparisonKey(word))) ||
     (/series|class/i.test(name) && toComparisonKey(otherName).startsWith(getFirstWord(name)));
   return actual !== undefined && (coversName(expected, actual) || coversName(actual, expected));
 }

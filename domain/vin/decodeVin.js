@@ -21,6 +21,12 @@ function listCandidateYears(vin, maxYear) {
   return years.filter((year) => year <= maxYear);
 }
 
+/** A pickup's weight series is part of its name: "Silverado 1500", "Sierra 2500 HD". */
+function formatPickupName(modelName, series) {
+  if (!series || /\d/.test(modelName)) return modelName;
+  return modelName.replace(/( [HL]D)?$/, ` ${series}$1`);
+}
+
 function decodeModel({ table, manufacturer, vin, year }) {
   const schemas = manufacturer.schemas
     .filter(([, firstYear, lastYear]) => year >= firstYear && year <= (lastYear ?? year))
@@ -35,13 +41,12 @@ function decodeModel({ table, manufacturer, vin, year }) {
     findValue(([, bodyRules]) => bodyRules) ??
     modelBodyStyle ??
     (manufacturer.isPassengerCar ? 'sedan' : null);
-  // A truck's weight series is part of its everyday name, as in "Silverado 1500".
-  const series = /\d/.test(modelName) ? undefined : findValue(([, , seriesRules]) => seriesRules);
+  const series = findValue(([, , seriesRules]) => seriesRules);
 
   return {
     year,
     make: table.makes[makeIndex],
-    model: series && bodyStyle === 'pickup' ? `${modelName} ${series}` : modelName,
+    model: bodyStyle === 'pickup' ? formatPickupName(modelName, series) : modelName,
     ...(bodyStyle && { bodyStyle }),
   };
 }

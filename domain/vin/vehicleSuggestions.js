@@ -2,6 +2,18 @@ import { loadVinTable } from './loadVinTable.js';
 
 const MAX_SUGGESTION_COUNT = 8;
 
+// Offered before anything is typed. NHTSA's data has no sales figures to rank by.
+const BEST_SELLING_MAKES = [
+  'Toyota',
+  'Ford',
+  'Chevrolet',
+  'Honda',
+  'Nissan',
+  'Hyundai',
+  'Kia',
+  'Jeep',
+];
+
 /** Ignores case and punctuation, so that "f150" finds "F-150" and "crv" finds "CR-V". */
 const toSearchKey = (text) => text.toLowerCase().replace(/[^a-z0-9]/g, '');
 
@@ -15,13 +27,16 @@ function filterByPrefix(names, text) {
 
 /** Lists the makes that start with `text`; none once `text` is exactly a make. */
 export function suggestMakes(text) {
-  return filterByPrefix(loadVinTable().makes, text);
+  const makes = new Set([...BEST_SELLING_MAKES, ...loadVinTable().makes]);
+  return filterByPrefix([...makes], text);
 }
 
 /** Lists the models of `make` that start with `text`; none once `text` is exactly a model. */
 export function suggestModels(make, text) {
   const { makes, models } = loadVinTable();
   const makeIndex = makes.findIndex((name) => toSearchKey(name) === toSearchKey(make));
-  const modelNames = models.filter(([index]) => index === makeIndex).map(([, name]) => name);
+  const modelNames = models
+    .filter(([index, name]) => index === makeIndex && !name.includes('Chassis'))
+    .map(([, name]) => name);
   return filterByPrefix(modelNames, text);
 }
