@@ -1,0 +1,11 @@
+export const MAX_BRACKET_COUNT = 999;
+
+/** Returns the index of the `{min, max}` bracket that holds `count`, or -1. A null `max` is open. */
+export function findBracketIndex(brackets, count) {
+  return brackets.findIndex(({ min, max }) => count >= min && (max === null || count <= max));
+}
+
+export function formatBracket({ min, max }) {
+  if (max === null) return `${min}+`;
+  return min === max ? String(min) : `${min}–${max}`;
+}

@@ -1,0 +1,16 @@
+import { collectDamage, listActiveItems } from './collectDamage.js';
+
+/** True once any panel holds dents or a charge. Notes, markups and free lines do not count. */
+export function hasDamage(estimate) {
+  return (
+    listActiveItems(estimate.riItems).length > 0 ||
+    collectDamage(estimate).some(
+      (damage) =>
+        damage.dentCount > 0 ||
+        damage.riCents > 0 ||
+        damage.notRepairable ||
+        damage.overrideCents !== null ||
+        damage.chargeKeys.length > 0,
+    )
+  );
+}
