@@ -3,22 +3,15 @@ import { hasValidCheckDigit } from './vin.js';
 import { findRuleValue } from './vinPatterns.js';
 
 const YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789';
-const FIRST_CODED_YEAR = 1980;
 
 const isBuiltInNorthAmerica = (vin) => /^([1-5]|7[F-Z0-9])/.test(vin);
 const isBuiltInEurope = (vin) => /^[S-Z]/.test(vin);
 
-/**
- * Position 10 repeats every 30 years. A letter in position 7 selects the later cycle, but that rule
- * does not bind vehicles over 10,000 lb, so the other cycle is listed second.
- */
-function listCandidateYears(vin, maxYear) {
+/** The code in position 10 repeats every 30 years; a letter in position 7 means 2010 or later. */
+function decodeYear(vin, maxYear) {
   const codeIndex = YEAR_CODES.indexOf(vin[9]);
-  if (codeIndex === -1) return [];
-  const earlierYear = FIRST_CODED_YEAR + codeIndex;
-  const laterYear = earlierYear + YEAR_CODES.length;
-  const years = /\d/.test(vin[6]) ? [earlierYear, laterYear] : [laterYear, earlierYear];
-  return years.filter((year) => year <= maxYear);
+  const year = (/\d/.test(vin[6]) ? 1980 : 2010) + codeIndex;
+  return codeIndex !== -1 && year <= maxYear ? year : undefined;
 }
 
 /** A pickup's weight series is part of its name: "Silverado 1500", "Sierra 2500 HD". */
@@ -62,17 +55,14 @@ export function decodeVin(vin, { maxYear }) {
 
   // Other markets assign positions 4-10 differently, so NHTSA's patterns do not apply to them.
   const usesNorthAmericanFormat = isBuiltInNorthAmerica(vin) || isCheckDigitValid;
-  const years = usesNorthAmericanFormat ? listCandidateYears(vin, maxYear) : [];
-
-  for (const year of manufacturer ? years : []) {
-    const vehicle = decodeModel({ table, manufacturer, vin, year });
-    if (vehicle) return vehicle;
-  }
+  const year = usesNorthAmericanFormat ? decodeYear(vin, maxYear) : undefined;
+  const vehicle = manufacturer && year && decodeModel({ table, manufacturer, vin, year });
+  if (vehicle) return vehicle;
 
   // One European VIN in eleven passes the check by chance, so there it is no proof of a year.
   const isSoldInNorthAmerica =
     isBuiltInNorthAmerica(vin) || (manufacturer !== undefined && !isBuiltInEurope(vin));
-  const year = isCheckDigitValid && isSoldInNorthAmerica ? years[0] : undefined;
+  const isYearKnown = year !== undefined && isCheckDigitValid && isSoldInNorthAmerica;
   const make = table.makes[manufacturer?.makeIndex];
-  return { ...(year && { year }), ...(make && { make }) };
+  return { ...(isYearKnown && { year }), ...(make && { make }) };
 }

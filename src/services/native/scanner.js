@@ -12,14 +12,18 @@ import { startFrameScanning } from '../barcodes/startFrameScanning.js';
 const VIN_BARCODE_TYPES = ['code-39', 'code-128', 'qr', 'data-matrix'];
 
 function BackCamera({ isTorchOn, ...cameraProps }) {
-  // Setting any torch mode fails on a camera that has no torch.
-  const hasTorch = useCameraDevice('back')?.hasTorch;
+  const device = useCameraDevice('back');
+  const [isSessionRunning, setIsSessionRunning] = useState(false);
+  // Android rejects any torch mode, even 'off', on a camera that is stopped or has no torch.
+  const canSetTorchMode = isSessionRunning && device?.hasTorch;
   const torchMode = isTorchOn ? 'on' : 'off';
   return (
     <Camera
       {...cameraProps}
       device="back"
-      torchMode={hasTorch ? torchMode : undefined}
+      torchMode={canSetTorchMode ? torchMode : undefined}
+      onStarted={() => setIsSessionRunning(true)}
+      onStopped={() => setIsSessionRunning(false)}
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
     />
