@@ -1,0 +1,66 @@
+import { ScrollView, View } from 'react-native';
+import { Button } from './Button.js';
+import { Overlay } from './Overlay.js';
+import { Text } from './Text.js';
+import { createThemedStyles } from './theme/createThemedStyles.js';
+
+/** For what cannot be undone: `message` names the consequence and `confirmLabel` the action. */
+export function ConfirmDialog({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  secondaryLabel,
+  onSecondary,
+  cancelLabel = 'Cancel',
+  onCancel,
+  onClosed,
+  destructive = false,
+  children,
+}) {
+  const styles = useStyles();
+  return (
+    <Overlay visible={visible} label={title} onClose={onCancel} onClosed={onClosed}>
+      <View style={styles.dialog}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {Boolean(message) && <Text color="textMuted">{message}</Text>}
+          {children}
+          <View style={styles.buttons}>
+            <Button
+              label={confirmLabel}
+              variant={destructive ? 'danger' : 'primary'}
+              onPress={onConfirm}
+            />
+            {Boolean(secondaryLabel) && (
+              <Button label={secondaryLabel} variant="secondary" onPress={onSecondary} />
+            )}
+            <Button label={cancelLabel} variant="plain" onPress={onCancel} />
+          </View>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
+  dialog: {
+    width: '100%',
+    maxWidth: sizes.maxDialogWidth,
+    maxHeight: '85%',
+    backgroundColor: colors.card,
+    borderRadius: radii.xl,
+    borderWidth: sizes.hairline,
+    borderColor: colors.divider,
+    overflow: 'hidden',
+  },
+  content: { padding: spacing.xl, paddingBottom: spacing.md, gap: spacing.md },
+  buttons: { gap: spacing.sm, paddingTop: spacing.sm },
+}));

@@ -1,0 +1,46 @@
+import { useContext } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { RowInsetContext } from './RowInsetContext.js';
+import { Text } from './Text.js';
+import { sizes, spacing } from './theme/tokens.js';
+import { useAnnouncement } from './useAnnouncement.js';
+
+/** A label with a control at its right. The control carries the accessible name. */
+export function ControlRow({ ref, label, description, error, onLabelPress, children }) {
+  const inset = useContext(RowInsetContext);
+  useAnnouncement(error);
+
+  return (
+    <View
+      ref={ref}
+      collapsable={false}
+      style={[styles.row, inset > 0 && styles.inCard, { paddingHorizontal: inset }]}
+    >
+      <Pressable accessible={false} tabIndex={-1} onPress={onLabelPress} style={styles.texts}>
+        <Text variant="bodyStrong">{label}</Text>
+        {Boolean(error) && (
+          <Text role="alert" variant="label" color="danger">
+            {error}
+          </Text>
+        )}
+        {!error && Boolean(description) && (
+          <Text variant="secondary" color="textMuted">
+            {description}
+          </Text>
+        )}
+      </Pressable>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  inCard: { paddingVertical: spacing.sm },
+  texts: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingRight: spacing.sm,
+  },
+});

@@ -1,0 +1,67 @@
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollArea } from './scrolling/ScrollArea.js';
+import { createThemedStyles } from './theme/createThemedStyles.js';
+import { TitleBar } from './TitleBar.js';
+import { ToastHost } from './toast/ToastHost.js';
+
+/**
+ * The frame of every screen: safe-area insets, title bar, keyboard avoidance, scrolling and footer.
+ * Pass `scroll={false}` when the content is a list or must fill the screen.
+ */
+export function Screen({
+  headerContent,
+  footer,
+  footerTone = 'plain',
+  scroll = true,
+  padded = true,
+  children,
+  ...titleBarProps
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const contentStyle = [styles.column, padded && styles.padded];
+
+  // An edge-to-edge Android window is not resized for the keyboard, so both platforms need padding.
+  // The keyboard covers the bottom inset, hence the negative offset.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
+      <View style={[styles.bar, sideInsets, { paddingTop: insets.top }]}>
+        <View style={styles.column}>
+          {titleBarProps.title != null && <TitleBar {...titleBarProps} />}
+          {headerContent && <View style={styles.headerContent}>{headerContent}</View>}
+        </View>
+      </View>
+
+      <View style={[styles.fill, sideInsets]}>
+        {scroll ? (
+          <ScrollArea style={styles.fill} contentStyle={contentStyle}>
+            {children}
+          </ScrollArea>
+        ) : (
+          <View style={[styles.fill, contentStyle]}>{children}</View>
+        )}
+        <ToastHost />
+      </View>
+
+      <View style={[footerTone === 'bar' && styles.bar, sideInsets, { paddingBottom: insets.bottom }]}>
+        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  fill: { flex: 1 },
+  bar: { backgroundColor: colors.bar },
+  column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  padded: { padding: spacing.md, gap: spacing.md },
+  headerContent: { paddingHorizontal: spacing.md, paddingBottom: spacing.md, gap: spacing.sm },
+  footer: { padding: spacing.md, gap: spacing.sm },
+}));

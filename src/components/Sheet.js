@@ -1,0 +1,117 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import ActionSheet, { ScrollView as SheetScrollView } from 'react-native-actions-sheet';
+import { IconButton } from './IconButton.js';
+import { ModalLayer } from './layers/ModalLayer.js';
+import { useModalLifecycle } from './layers/useModalLifecycle.js';
+import { useRetainedContent } from './layers/useRetainedContent.js';
+import { ScrollArea } from './scrolling/ScrollArea.js';
+import { Text } from './Text.js';
+import { createThemedStyles } from './theme/createThemedStyles.js';
+import { useTheme } from './theme/useTheme.js';
+import { ToastHost } from './toast/ToastHost.js';
+
+/**
+ * A bottom sheet controlled by `visible`. `onClose` reports the user's request to close it;
+ * `onClosed` runs once it has left the screen, when a system picker or share sheet can open.
+ */
+export function Sheet({ visible, onClose, onClosed, ...contentProps }) {
+  const styles = useStyles();
+  const { colors, opacities } = useTheme();
+  const sheetRef = useRef(null);
+  const { phase, layer, finishClosing } = useModalLifecycle({ visible, onClosed });
+  const content = useRetainedContent(visible, <SheetContent onClose={onClose} {...contentProps} />);
+
+  useEffect(() => {
+    if (phase === 'open') sheetRef.current.show();
+    if (phase === 'closing') sheetRef.current.hide();
+  }, [phase]);
+
+  // Returning false stops the library from closing the sheet itself: only `visible` does that.
+  function handleCloseRequest() {
+    onClose();
+    return false;
+  }
+
+  if (phase === 'closed') return null;
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      onRequestClose={handleCloseRequest}
+      onClose={finishClosing}
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={opacities.scrim}
+      backdropProps={{ accessible: false, tabIndex: -1 }}
+      containerStyle={styles.container}
+      indicatorStyle={styles.indicator}
+    >
+      <View style={[styles.shrink, !visible && styles.inert]} onAccessibilityEscape={onClose}>
+        <ModalLayer layer={layer}>{content}</ModalLayer>
+      </View>
+    </ActionSheet>
+  );
+}
+
+function SheetContent({ title, subtitle, actions, footer, onClose, children }) {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="title" numberOfLines={2}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="secondary" color="textMuted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {actions}
+        <IconButton icon={X} label="Close" onPress={onClose} />
+      </View>
+      <View style={styles.shrink}>
+        <ScrollArea component={SheetScrollView} style={styles.shrink} contentStyle={styles.body}>
+          {children}
+        </ScrollArea>
+        <ToastHost />
+      </View>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
+  container: {
+    maxWidth: sizes.maxContentWidth,
+    backgroundColor: colors.sheet,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+  },
+  indicator: {
+    width: sizes.badge,
+    height: spacing.xs,
+    marginTop: spacing.sm,
+    marginBottom: 0,
+    backgroundColor: colors.outline,
+  },
+  shrink: { flexShrink: 1 },
+  inert: { pointerEvents: 'none' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  titles: { flex: 1 },
+  body: { padding: spacing.md, paddingTop: spacing.xs, gap: spacing.md },
+  footer: {
+    padding: spacing.md,
+    gap: spacing.sm,
+    borderTopWidth: sizes.hairline,
+    borderTopColor: colors.divider,
+  },
+}));
