@@ -2,7 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { EmptyState } from './EmptyState.js';
 import { useAnnouncement } from './useAnnouncement.js';
 
-export function ErrorState({ icon = CircleAlert, title = 'Something went wrong', message, onRetry }) {
+export function ErrorState({
+  icon = CircleAlert,
+  title = 'Something went wrong',
+  message,
+  onRetry,
+}) {
   useAnnouncement(title);
   return (
     <EmptyState

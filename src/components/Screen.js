@@ -49,7 +49,9 @@ export function Screen({
         <ToastHost />
       </View>
 
-      <View style={[footerTone === 'bar' && styles.bar, sideInsets, { paddingBottom: insets.bottom }]}>
+      <View
+        style={[footerTone === 'bar' && styles.bar, sideInsets, { paddingBottom: insets.bottom }]}
+      >
         {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>

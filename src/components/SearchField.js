@@ -36,7 +36,12 @@ export function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[inputStyles.input, inputStyles.fullHeight, styles.input, onBar && styles.inputOnBar]}
+        style={[
+          inputStyles.input,
+          inputStyles.fullHeight,
+          styles.input,
+          onBar && styles.inputOnBar,
+        ]}
         {...inputProps}
       />
       {value !== '' && (

@@ -27,7 +27,10 @@ export function useParsedText({ value, codec, emptyValue, showsEmptyValue = fals
   }
 
   const isBlank =
-    value == null || value === '' || Number.isNaN(value) || (value === emptyValue && !showsEmptyValue);
+    value == null ||
+    value === '' ||
+    Number.isNaN(value) ||
+    (value === emptyValue && !showsEmptyValue);
   const formattedValue = isBlank ? '' : codec.format(value);
   return { text: draft?.text ?? formattedValue, parseError: draft?.error, updateText, formatText };
 }

@@ -9,7 +9,8 @@ export function describeRequestError(error) {
     };
   }
   // Only an error with a code carries a message that was written for the user.
-  const hasUserMessage = Boolean(error.code) && (Boolean(error.kind) || error.name === 'ChangeRefusedError');
+  const hasUserMessage =
+    Boolean(error.code) && (Boolean(error.kind) || error.name === 'ChangeRefusedError');
   if (hasUserMessage) {
     return { message: error.message, isOffline: false, canRetry: error.kind === 'server' };
   }
