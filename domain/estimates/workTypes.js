@@ -1,0 +1,8 @@
+export const WORK_TYPE_LABELS = {
+  route: 'Route',
+  wholesale: 'Wholesale',
+  retail: 'Retail',
+  hail: 'Hail',
+};
+
+export const WORK_TYPES = Object.keys(WORK_TYPE_LABELS);

@@ -1,0 +1,62 @@
+import { ChangeRefusedError } from '../sync/ChangeRefusedError.js';
+import { listItems } from '../sync/patch.js';
+import { listActiveBillings } from './billings.js';
+import { sumField } from './ledger.js';
+
+/**
+ * Says why an invoice made on a stale phone cannot bill `estimate`: 'duplicate' when another invoice
+ * bills it already, 'changed' when an approval or invoice that it relied on is no longer in force.
+ */
+export function findBillingConflict(estimate, { billedInvoiceIds, approvalId }) {
+  const activeIds = listActiveBillings(estimate).map(({ id }) => id);
+  if (activeIds.some((id) => !billedInvoiceIds.includes(id))) return 'duplicate';
+  if (billedInvoiceIds.some((id) => !activeIds.includes(id))) return 'changed';
+  if (estimate.approvals?.[approvalId]?.withdrawnAt) return 'changed';
+  return null;
+}
+
+/** Builds one vehicle of an invoice: the approved lines, less what earlier invoices billed. */
+export function buildInvoiceVehicle(
+  estimate,
+  { priced, supplementNumber },
+  { details, billedInvoiceIds },
+) {
+  const billings = listItems(estimate.billings).filter(({ id }) => billedInvoiceIds.includes(id));
+  const billedCents = sumField(billings, 'cents');
+  const vehicle = {
+    ...details,
+    estimateId: estimate.id,
+    estimateNumber: estimate.number,
+    authorId: estimate.authorId,
+    workType: estimate.workType,
+    lines: priced.lines,
+    cents: priced.totalCents - billedCents,
+    taxCents: priced.taxCents - sumField(billings, 'taxCents'),
+  };
+  if (billings.length === 0) return vehicle;
+
+  if (vehicle.cents < 0 || vehicle.taxCents < 0) {
+    const message = `${estimate.number} is now priced below its invoice. Void and reissue that invoice.`;
+    throw new ChangeRefusedError('overbilled', message);
+  }
+  if (vehicle.cents + vehicle.taxCents === 0) {
+    throw new ChangeRefusedError(
+      'already_invoiced',
+      `${estimate.number} is already invoiced in full`,
+    );
+  }
+  const label = `Already invoiced on ${billings
+    .map(({ number }) => number)
+    .sort()
+    .join(', ')}`;
+  return {
+    ...vehicle,
+    supplementNumber,
+    // The first invoice carries the deductible.
+    deductibleCents: null,
+    lines: [
+      ...priced.lines,
+      { key: 'alreadyInvoiced', panelKey: null, label, cents: 0 - billedCents },
+    ],
+  };
+}

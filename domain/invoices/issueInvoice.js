@@ -1,0 +1,140 @@
+import { approveEstimate, priceInputs } from '../approvals/approveEstimate.js';
+import { addDaysToDate } from '../dates/businessDate.js';
+import { buildHistoryPatch } from '../estimates/history.js';
+import { createPayEntries } from '../pay/createPayEntries.js';
+import { ChangeRefusedError } from '../sync/ChangeRefusedError.js';
+import { listItems } from '../sync/patch.js';
+import { invoicePayloadSchema } from './invoicePayload.js';
+import { buildInvoiceVehicle, findBillingConflict } from './invoiceVehicle.js';
+import { getInvoiceBalance, sumField } from './ledger.js';
+import { isSameCustomer, moveCredit } from './ledgerWrites.js';
+
+function getApproval(estimate, approvalId) {
+  const approval = listItems(estimate.approvals).find(({ id }) => id === approvalId);
+  if (!approval) throw new ChangeRefusedError('not_approved', `${estimate.number} is not approved`);
+  return approval;
+}
+
+function buildInvoiceFields(context, { invoiceId, ...payload }, vehicles) {
+  const subtotalCents = sumField(vehicles, 'cents');
+  const taxCents = sumField(vehicles, 'taxCents');
+  return {
+    ...payload,
+    authorId: context.actor.userId,
+    dueDate: addDaysToDate(payload.issueDate, payload.termsDays),
+    vehicles,
+    subtotalCents,
+    taxCents,
+    totalCents: subtotalCents + taxCents,
+  };
+}
+
+async function listConflicts(context, payload) {
+  const conflicts = [];
+  for (const vehiclePayload of payload.vehicles) {
+    const estimate = await context.getVisibleRecord('estimate', vehiclePayload.estimateId);
+    const cause = findBillingConflict(estimate, vehiclePayload);
+    if (cause) conflicts.push({ estimateId: estimate.id, cause });
+  }
+  return conflicts;
+}
+
+/** The customer may hold this invoice already, so its number and any payment on it are kept. */
+async function recordVoidInvoice(context, payload, conflicts) {
+  const vehicles = [];
+  for (const vehiclePayload of payload.vehicles) {
+    const estimate = await context.findRecord('estimate', vehiclePayload.estimateId);
+    const approval = vehiclePayload.approval
+      ? {
+          priced: await priceInputs(context, vehiclePayload.approval.inputs),
+          supplementNumber: null,
+        }
+      : getApproval(estimate, vehiclePayload.approvalId);
+    vehicles.push(buildInvoiceVehicle(estimate, approval, vehiclePayload));
+  }
+  context.patchRecord('invoice', payload.invoiceId, {
+    ...buildInvoiceFields(context, payload, vehicles),
+    status: 'void',
+    voidDate: payload.issueDate,
+    voidCause: conflicts.some(({ cause }) => cause === 'duplicate') ? 'duplicate' : 'changed',
+    conflictEstimateIds: conflicts.map(({ estimateId }) => estimateId),
+  });
+}
+
+async function billEstimate(context, { invoiceId, number }, vehiclePayload) {
+  if (vehiclePayload.approval) {
+    await approveEstimate(context, vehiclePayload.approval, { isBilled: true });
+  }
+  const estimate = await context.findRecord('estimate', vehiclePayload.estimateId);
+  const approvalId = vehiclePayload.approvalId ?? context.changeId;
+  const vehicle = buildInvoiceVehicle(estimate, getApproval(estimate, approvalId), vehiclePayload);
+  const { cents, taxCents } = vehicle;
+  const sequence = Object.keys(estimate.billings ?? {}).length + 1;
+  context.patchRecord('estimate', estimate.id, {
+    status: 'invoiced',
+    billings: { [invoiceId]: { number, approvalId, cents, taxCents, sequence } },
+    history: buildHistoryPatch(context, estimate, 'invoiced', {
+      invoiceId,
+      invoiceNumber: number,
+      cents,
+    }),
+  });
+  return vehicle;
+}
+
+/** Lists the void invoices that `invoice` replaces: the named one, and those of its vehicles. */
+async function listReplacedInvoices(context, invoice, estimates) {
+  const voidIds = estimates
+    .flatMap((estimate) => listItems(estimate.billings))
+    .filter((billing) => billing.voided)
+    .map(({ id }) => id);
+  const earlierInvoices = await context.findRecords('invoice', voidIds);
+  const candidates = new Set(earlierInvoices.filter((earlier) => isSameCustomer(earlier, invoice)));
+  if (invoice.reissueOfId)
+    candidates.add(await context.getVisibleRecord('invoice', invoice.reissueOfId));
+  return [...candidates].filter(({ status, reissuedAsId }) => status === 'void' && !reissuedAsId);
+}
+
+export async function issueInvoice(context, payload) {
+  const { invoiceId, issueDate } = payload;
+  if (await context.findRecord('invoice', invoiceId)) {
+    // After a server restore, the command can arrive behind a copy of the invoice that it made.
+    await context.getVisibleRecord('invoice', invoiceId);
+    return;
+  }
+  const estimateIds = payload.vehicles.map(({ estimateId }) => estimateId);
+  const estimates = await context.findRecords('estimate', estimateIds);
+  const conflicts = await listConflicts(context, payload);
+  if (conflicts.length > 0) {
+    await recordVoidInvoice(context, payload, conflicts);
+    return;
+  }
+
+  const vehicles = [];
+  for (const vehiclePayload of payload.vehicles) {
+    vehicles.push(await billEstimate(context, payload, vehiclePayload));
+  }
+  const invoice = context.patchRecord('invoice', invoiceId, {
+    ...buildInvoiceFields(context, payload, vehicles),
+    status: 'issued',
+  });
+  await createPayEntries(context, invoice);
+
+  for (const replaced of await listReplacedInvoices(context, invoice, estimates)) {
+    context.patchRecord('invoice', replaced.id, {
+      reissuedAsId: invoiceId,
+      reissuedAsNumber: invoice.number,
+    });
+    const cents = getInvoiceBalance(replaced).paidCents;
+    if (cents > 0) {
+      await moveCredit(context, {
+        fromInvoiceId: replaced.id,
+        toInvoiceId: invoiceId,
+        cents,
+        date: issueDate,
+      });
+    }
+  }
+}
+
+export const issueInvoiceCommand = { payloadSchema: invoicePayloadSchema, execute: issueInvoice };

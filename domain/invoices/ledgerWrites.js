@@ -1,0 +1,74 @@
+import { getCustomerKey } from '../customers/customerKey.js';
+import { buildHistoryPatch } from '../estimates/history.js';
+import { postPayChanges } from '../pay/postPayChanges.js';
+import { getInvoiceBalance } from './ledger.js';
+
+export function isSameCustomer(firstInvoice, secondInvoice) {
+  const [firstKey, secondKey] = [firstInvoice, secondInvoice].map(({ customerId, customer }) =>
+    getCustomerKey({ customerId, customerName: customer.name }),
+  );
+  return firstKey === secondKey;
+}
+
+function isPaid(invoice) {
+  const { paidCents, balanceCents } = getInvoiceBalance(invoice);
+  return invoice.status === 'issued' && paidCents > 0 && balanceCents <= 0;
+}
+
+export function appendLedgerEntry(context, invoice, entryId, entry) {
+  const sequence = Object.keys(invoice.ledger ?? {}).length + 1;
+  return context.patchRecord('invoice', invoice.id, {
+    ledger: { [entryId]: { ...entry, sequence, userId: context.actor.userId } },
+  });
+}
+
+/** Money that arrives after a write-off undoes the write-off, and is not an overpayment. */
+function recoverWriteOff(context, invoice, entryId, date) {
+  const { writtenOffCents, balanceCents } = getInvoiceBalance(invoice);
+  const recoveredCents = Math.min(writtenOffCents, -balanceCents);
+  if (recoveredCents <= 0) return invoice;
+  return appendLedgerEntry(context, invoice, `${entryId}:recovered`, {
+    type: 'writeOff',
+    date,
+    cents: -recoveredCents,
+    reason: 'Paid after the write-off',
+  });
+}
+
+async function recordEstimateEvents(context, invoice, type) {
+  const estimateIds = invoice.vehicles.map(({ estimateId }) => estimateId);
+  const details = { invoiceId: invoice.id, invoiceNumber: invoice.number };
+  for (const estimate of await context.findRecords('estimate', estimateIds)) {
+    context.patchRecord('estimate', estimate.id, {
+      history: buildHistoryPatch(context, estimate, type, details),
+    });
+  }
+}
+
+/** Adds an entry to an invoice's ledger once, and updates technician pay and estimate history. */
+export async function postLedgerEntry(context, invoiceId, entryId, entry) {
+  const previous = await context.findRecord('invoice', invoiceId);
+  if (previous.ledger?.[entryId]) return;
+  const posted = appendLedgerEntry(context, previous, entryId, entry);
+  const invoice = recoverWriteOff(context, posted, entryId, entry.date);
+  await postPayChanges(context, invoice, entryId, { type: entry.type, date: entry.date });
+  if (isPaid(invoice) !== isPaid(previous)) {
+    await recordEstimateEvents(context, invoice, isPaid(invoice) ? 'paid' : 'paymentReversed');
+  }
+}
+
+export async function moveCredit(context, { fromInvoiceId, toInvoiceId, cents, date }) {
+  const source = await context.findRecord('invoice', fromInvoiceId);
+  const target = await context.findRecord('invoice', toInvoiceId);
+  // One command can move credit between the same two invoices more than once.
+  const entryId = `${context.changeId}:${source.number}:${Object.keys(source.ledger ?? {}).length}`;
+  const buildEntry = (otherInvoice, entryCents) => ({
+    type: 'transfer',
+    date,
+    cents: entryCents,
+    otherInvoiceId: otherInvoice.id,
+    otherInvoiceNumber: otherInvoice.number,
+  });
+  await postLedgerEntry(context, source.id, entryId, buildEntry(target, -cents));
+  await postLedgerEntry(context, target.id, entryId, buildEntry(source, cents));
+}
