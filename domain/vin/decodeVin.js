@@ -7,11 +7,15 @@ const YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789';
 const isBuiltInNorthAmerica = (vin) => /^([1-5]|7[F-Z0-9])/.test(vin);
 const isBuiltInEurope = (vin) => /^[S-Z]/.test(vin);
 
-/** The code in position 10 repeats every 30 years; a letter in position 7 means 2010 or later. */
-function decodeYear(vin, maxYear) {
+/**
+ * The code in position 10 repeats every 30 years. A letter in position 7 means 2010 or later. A digit
+ * means before 2010, except on vehicles over 10,000 lb, so then the later year is listed second.
+ */
+function listCandidateYears(vin, maxYear) {
   const codeIndex = YEAR_CODES.indexOf(vin[9]);
-  const year = (/\d/.test(vin[6]) ? 1980 : 2010) + codeIndex;
-  return codeIndex !== -1 && year <= maxYear ? year : undefined;
+  if (codeIndex === -1) return [];
+  const cycleStartYears = /\d/.test(vin[6]) ? [1980, 2010] : [2010];
+  return cycleStartYears.map((start) => start + codeIndex).filter((year) => year <= maxYear);
 }
 
 /** A pickup's weight series is part of its name: "Silverado 1500", "Sierra 2500 HD". */
@@ -55,14 +59,16 @@ export function decodeVin(vin, { maxYear }) {
 
   // Other markets assign positions 4-10 differently, so NHTSA's patterns do not apply to them.
   const usesNorthAmericanFormat = isBuiltInNorthAmerica(vin) || isCheckDigitValid;
-  const year = usesNorthAmericanFormat ? decodeYear(vin, maxYear) : undefined;
-  const vehicle = manufacturer && year && decodeModel({ table, manufacturer, vin, year });
-  if (vehicle) return vehicle;
+  const years = usesNorthAmericanFormat ? listCandidateYears(vin, maxYear) : [];
+  for (const year of years) {
+    const vehicle = manufacturer && decodeModel({ table, manufacturer, vin, year });
+    if (vehicle) return vehicle;
+  }
 
   // One European VIN in eleven passes the check by chance, so there it is no proof of a year.
   const isSoldInNorthAmerica =
     isBuiltInNorthAmerica(vin) || (manufacturer !== undefined && !isBuiltInEurope(vin));
-  const isYearKnown = year !== undefined && isCheckDigitValid && isSoldInNorthAmerica;
+  const year = isCheckDigitValid && isSoldInNorthAmerica ? years[0] : undefined;
   const make = table.makes[manufacturer?.makeIndex];
-  return { ...(isYearKnown && { year }), ...(make && { make }) };
+  return { ...(year && { year }), ...(make && { make }) };
 }
