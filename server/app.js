@@ -1,0 +1,39 @@
+import Fastify from 'fastify';
+import { accessPlugin } from './access/accessPlugin.js';
+import { accountRoutes } from './accounts/accountRoutes.js';
+import { sendJsonError } from './errors/errorHandler.js';
+import { httpPlugin } from './http/httpPlugin.js';
+import { createLoggerOptions } from './http/loggerOptions.js';
+import { openApiPlugin } from './http/openApiPlugin.js';
+import { healthRoutes } from './operations/healthRoutes.js';
+import { createLedger } from './restore/createLedger.js';
+
+// Long enough to receive the largest photo over a slow connection.
+const REQUEST_TIMEOUT_MS = 300_000;
+
+/** Builds the server without listening. The caller owns, and closes, what it passes in. */
+export async function buildServer({ config, db, mailer, media, clock }) {
+  const app = Fastify({
+    https: config.tls,
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    logger: createLoggerOptions(config),
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendJsonError,
+  });
+
+  app.decorate('config', config);
+  app.decorate('db', db);
+  app.decorate('mailer', mailer);
+  app.decorate('media', media);
+  app.decorate('clock', clock);
+  app.decorate('ledger', await createLedger({ directory: config.ledgerDirectory, clock }));
+
+  app.register(httpPlugin);
+  app.register(accessPlugin);
+  app.register(openApiPlugin);
+
+  app.register(healthRoutes);
+  app.register(accountRoutes);
+
+  return app;
+}

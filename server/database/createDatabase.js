@@ -1,0 +1,25 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 15_000;
+
+// A lost connection emits `error`, which ends the process unless it has a listener. The pool
+// discards that connection by itself, and a query that was using it rejects.
+function ignoreConnectionError() {}
+
+export function createDatabase({ databaseUrl, databasePoolSize }) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: databasePoolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    application_name: 'dentwright',
+  });
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+
+  return new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

@@ -1,0 +1,18 @@
+import { fileURLToPath } from 'node:url';
+import { runner } from 'node-pg-migrate';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
+
+/** Applies pending migrations and returns their names. Concurrent callers wait on a lock. */
+export async function migrateDatabase(databaseUrl) {
+  const migrations = await runner({
+    databaseUrl,
+    dir: MIGRATIONS_DIRECTORY,
+    direction: 'up',
+    migrationsTable: 'migrations',
+    singleTransaction: true,
+    advisoryLockMode: 'wait',
+    log: () => {},
+  });
+  return migrations.map((migration) => migration.name);
+}

@@ -1,0 +1,44 @@
+import compress from '@fastify/compress';
+import formbody from '@fastify/formbody';
+import helmet from '@fastify/helmet';
+import fastifyPlugin from 'fastify-plugin';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { sendJsonError, sendNotFound } from '../errors/errorHandler.js';
+import { requireSupportedAppVersion } from './appVersion.js';
+import { rejectUnstorableInput } from './rejectUnstorableInput.js';
+import { requireHttps } from './requireHttps.js';
+
+// Public pages are plain HTML forms, so no script source is allowed.
+const CONTENT_SECURITY_POLICY = {
+  useDefaults: false,
+  directives: {
+    defaultSrc: ["'none'"],
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: ["'self'", 'data:'],
+    fontSrc: ["'self'", 'data:'],
+    formAction: ["'self'"],
+    baseUri: ["'none'"],
+    frameAncestors: ["'none'"],
+  },
+};
+
+async function disableCachingByDefault(request, reply) {
+  reply.header('cache-control', 'no-store');
+}
+
+/** Validation, errors, security headers and compression for every route. */
+export const httpPlugin = fastifyPlugin(async (app) => {
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendJsonError);
+  app.setNotFoundHandler(sendNotFound);
+
+  await app.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(formbody);
+
+  app.addHook('onRequest', disableCachingByDefault);
+  if (app.config.trustedProxies.length > 0) app.addHook('onRequest', requireHttps);
+  app.addHook('onRequest', requireSupportedAppVersion);
+  app.addHook('preValidation', rejectUnstorableInput);
+});
