@@ -1,0 +1,20 @@
+import { hashPassword } from '../../server/accounts/passwords.js';
+import { deriveUserId } from '../../server/team/deriveUserId.js';
+
+/** Adds an active technician without an invitation mail, and returns the `members` row. */
+export async function addTechnician(app, { orgId, name, email, password }) {
+  return app.db
+    .insertInto('members')
+    .values({
+      orgId,
+      userId: deriveUserId(app.config, { orgId, email }),
+      role: 'tech',
+      status: 'active',
+      name,
+      email,
+      passwordHash: await hashPassword(password),
+      joinedAt: new Date(app.clock.now()),
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
