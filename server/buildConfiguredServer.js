@@ -3,6 +3,7 @@ import { buildServer } from './app.js';
 import { createDatabase } from './database/createDatabase.js';
 import { migrateDatabase } from './database/migrateDatabase.js';
 import { createMailer } from './mail/createMailer.js';
+import { createMediaStore } from './photos/mediaStore.js';
 import { systemClock } from './systemClock.js';
 
 /**
@@ -15,7 +16,8 @@ export async function buildConfiguredServer(config, clock = systemClock) {
 
   const db = createDatabase(config);
   const mailer = createMailer(config);
-  const app = await buildServer({ config, db, mailer, clock });
+  const media = createMediaStore({ directory: config.mediaDirectory });
+  const app = await buildServer({ config, db, mailer, media, clock });
   app.addHook('onClose', () => db.destroy());
   return app;
 }

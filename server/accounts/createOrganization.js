@@ -18,7 +18,16 @@ export async function createOrganization(app, { name, email, password, businessN
         .execute();
       const owner = await trx
         .insertInto('members')
-        .values({ orgId, userId, role: 'owner', status: 'active', name, email, passwordHash, joinedAt: now })
+        .values({
+          orgId,
+          userId,
+          role: 'owner',
+          status: 'active',
+          name,
+          email,
+          passwordHash,
+          joinedAt: now,
+        })
         .returningAll()
         .executeTakeFirstOrThrow();
       return owner;

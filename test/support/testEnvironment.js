@@ -21,7 +21,10 @@ async function startMailbox() {
     close: listener.close,
     listMails,
     /** Returns the one-time code in the newest mail to `email`. */
-    readCode: (email) => listMails(email).at(-1).text.match(/\b\d{8}\b/)[0],
+    readCode: (email) =>
+      listMails(email)
+        .at(-1)
+        .text.match(/\b\d{8}\b/)[0],
     setRejecting(value) {
       isRejecting = value;
     },

@@ -69,7 +69,8 @@ export async function startTestServer({ env = {}, clock = createSettableClock() 
 
     createTeam: (options) => createTestTeam(server, options),
 
-    setSubscription: (orgId, status, since) => setSubscription(server.app, { orgId, status, since }),
+    setSubscription: (orgId, status, since) =>
+      setSubscription(server.app, { orgId, status, since }),
 
     /** Stops the server, awaits `runWhileStopped`, and starts it again on the same port. */
     async restart(runWhileStopped) {
