@@ -14,6 +14,7 @@ import {
   timestampSchema,
 } from '../validation/fieldSchemas.js';
 import { MIN_VEHICLE_YEAR } from '../validation/limits.js';
+import { isWellFormedVin, normalizeVin } from '../vin/vin.js';
 import { collectionSchemas } from './collectionSchemas.js';
 import { WORK_TYPES } from './workTypes.js';
 
@@ -21,8 +22,8 @@ export const documentNumberSchema = z.string().regex(/^[A-Z]{1,8}-\d{1,9}$/, 'No
 
 export const vinSchema = z
   .string('Enter the VIN as text')
-  .overwrite((text) => text.replace(/[\s-]/g, '').toUpperCase())
-  .regex(/^([A-HJ-NPR-Z0-9]{17})?$/, 'A VIN is 17 characters with no I, O or Q');
+  .overwrite(normalizeVin)
+  .refine((vin) => vin === '' || isWellFormedVin(vin), 'A VIN is 17 characters with no I, O or Q');
 
 /** @param {number} now Epoch milliseconds. */
 export function createYearSchema(now) {

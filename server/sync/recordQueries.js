@@ -1,0 +1,102 @@
+import { isOwner, TEAM_AUDIENCE } from '@dentwright/domain/sync/audience.js';
+import { RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
+import { sql } from 'kysely';
+
+/** Prices and settings must reach a phone before the estimates that need them. */
+const RESIDENT_DOWNLOAD_ORDER = Number.MAX_SAFE_INTEGER;
+
+function selectSyncState(db, orgId) {
+  return db
+    .selectFrom('organizations')
+    .select(['syncEpoch', 'syncSequence'])
+    .where('id', '=', orgId);
+}
+
+function toSyncState({ syncEpoch, syncSequence }) {
+  return { epoch: syncEpoch, sequence: Number(syncSequence) };
+}
+
+export async function readSyncState(db, orgId) {
+  return toSyncState(await selectSyncState(db, orgId).executeTakeFirstOrThrow());
+}
+
+/** FOR UPDATE would deadlock with the key-share locks that foreign keys take on this row. */
+export async function lockSyncState(trx, orgId) {
+  return toSyncState(await selectSyncState(trx, orgId).forNoKeyUpdate().executeTakeFirstOrThrow());
+}
+
+/** @param {{kind: string, id: string}[]} references */
+export async function readRecordRows(db, orgId, references) {
+  if (references.length === 0) return [];
+  // LIMIT keeps this a primary key lookup per reference even when the statistics are stale.
+  const { rows } = await sql`
+    SELECT found.data, found.merge_state
+    FROM unnest(${references.map(({ kind }) => kind)}::text[], ${references.map(({ id }) => id)}::text[])
+      AS reference (kind, id),
+    LATERAL (
+      SELECT data, merge_state FROM records
+      WHERE org_id = ${orgId} AND kind = reference.kind AND id = reference.id LIMIT 1
+    ) AS found`.execute(db);
+  return rows;
+}
+
+export function readRecordRowsOfKind(db, orgId, kind) {
+  return db
+    .selectFrom('records')
+    .select(['data', 'mergeState'])
+    .where('orgId', '=', orgId)
+    .where('kind', '=', kind)
+    .execute();
+}
+
+/**
+ * Combines `buildQuery(audienceCondition)` over the audiences that `member` is in. One subquery per
+ * audience keeps each an ordered index scan, however many records the member's colleagues have.
+ */
+export function unionOverAudiences(member, buildQuery) {
+  if (isOwner(member)) return sql`(${buildQuery(sql`TRUE`)})`;
+  const queries = [TEAM_AUDIENCE, member.userId].map(
+    (audience) => sql`(${buildQuery(sql`audience = ${audience}`)})`,
+  );
+  return sql.join(queries, sql` UNION ALL `);
+}
+
+function toRecordRow({ record, mergeState, previousRecord }, sequence) {
+  const { getAudience, resident } = RECORD_KINDS[record.kind];
+  return {
+    kind: record.kind,
+    id: record.id,
+    audience: getAudience(record),
+    previous_audience: previousRecord && getAudience(previousRecord),
+    sequence,
+    download_order: resident ? RESIDENT_DOWNLOAD_ORDER : Date.parse(record.createdAt),
+    data: record,
+    merge_state: mergeState,
+  };
+}
+
+/** Writes `entries` with the sequences that follow `lastSequence`, in one round trip. */
+export async function writeRecordRows(trx, orgId, entries, lastSequence) {
+  const rows = entries.map((entry, index) => toRecordRow(entry, lastSequence + index + 1));
+  await sql`
+    WITH input AS (
+      SELECT * FROM json_to_recordset(${JSON.stringify(rows)}) AS (
+        kind text, id text, audience text, previous_audience text, sequence bigint,
+        download_order bigint, data json, merge_state json)
+    ), written AS (
+      INSERT INTO records
+        (org_id, kind, id, audience, sequence, download_order, byte_count, data, merge_state)
+      SELECT ${orgId}, kind, id, audience, sequence, download_order, octet_length(data::text),
+        data, merge_state
+      FROM input
+      ON CONFLICT (org_id, kind, id) DO UPDATE SET
+        audience = excluded.audience, sequence = excluded.sequence,
+        byte_count = excluded.byte_count, data = excluded.data, merge_state = excluded.merge_state
+    ), revoked AS (
+      INSERT INTO record_revocations (org_id, audience, sequence, kind, id)
+      SELECT ${orgId}, previous_audience, sequence, kind, id
+      FROM input WHERE previous_audience <> audience
+    )
+    UPDATE organizations SET sync_sequence = ${lastSequence + rows.length}
+    WHERE id = ${orgId}`.execute(trx);
+}

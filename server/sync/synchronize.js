@@ -1,0 +1,60 @@
+import { getRecordKey } from '@dentwright/domain/sync/recordKinds.js';
+import { ApiError } from '../errors/ApiError.js';
+import { encodeCursor } from './cursor.js';
+import { pullChangedRecords, pullDownloadPage, pullNamedRecords } from './pullRecords.js';
+import { pushChanges } from './pushChanges.js';
+import { readSyncState } from './recordQueries.js';
+
+function indexByRecordKey(references) {
+  return new Map(
+    references.map((reference) => [getRecordKey(reference.kind, reference.id), reference]),
+  );
+}
+
+function pullPage(db, member, position, { epoch, sequence }, now) {
+  if (position && !position.downloadedThrough)
+    return pullChangedRecords(db, member, position, sequence);
+  return pullDownloadPage(db, member, position ?? { epoch, sequence }, {
+    latestSequence: sequence,
+    now,
+  });
+}
+
+/** Records are joined as their stored text, which spares parsing and serializing every one. */
+function serializeResponse({ rows, position, ...fields }, now) {
+  const serverTime = new Date(now).toISOString();
+  const envelope = JSON.stringify({
+    ...fields,
+    removed: rows.filter(({ json }) => !json).map(({ kind, id }) => ({ kind, id })),
+    position: position && encodeCursor(position),
+    serverTime,
+  });
+  const records = rows.map(({ json }) => json).filter(Boolean);
+  return `{"records":[${records.join(',')}],${envelope.slice(1)}`;
+}
+
+/** Applies a phone's changes, and returns the JSON text of their results and the next page. */
+export async function synchronize({ db, records, clock }, member, { position, changes }) {
+  let syncState = await readSyncState(db, member.orgId);
+  if (position && position.epoch !== syncState.epoch) {
+    return serializeResponse(
+      { results: [], rows: [], position: null, hasMore: true, reset: true },
+      clock.now(),
+    );
+  }
+  if (position && position.sequence > syncState.sequence) {
+    throw new ApiError(503, 'restore_unfinished', 'The server is being restored. Try again later.');
+  }
+
+  const { results, touchedRecords } = await pushChanges(records, member, changes);
+  if (changes.length > 0) syncState = await readSyncState(db, member.orgId);
+  const page = await pullPage(db, member, position, syncState, clock.now());
+
+  // The phone drops a change when it gets its result, so the same response must hold its records.
+  const rowsByKey = indexByRecordKey(page.rows);
+  const missingRecords = [...indexByRecordKey(touchedRecords)]
+    .filter(([key]) => !rowsByKey.has(key))
+    .map(([, reference]) => reference);
+  const rows = [...rowsByKey.values(), ...(await pullNamedRecords(db, member, missingRecords))];
+  return serializeResponse({ ...page, results, rows }, clock.now());
+}
