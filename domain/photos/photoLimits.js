@@ -1,4 +1,3 @@
-export const MAX_PHOTOS_PER_PANEL = 10;
 export const MAX_PHOTO_BYTES = 20 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 60_000_000;
 

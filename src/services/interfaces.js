@@ -92,8 +92,8 @@
 /**
  * @typedef {object} Pdf
  * @property {(options: {html: string, fileName: string}) => Promise<ShareableFile>} createFile
- *   Prints a complete HTML document on US Letter. The service embeds the CSS font family `Barlow` in
- *   weights 400, 600 and 700; images must be data URIs. `fileName` includes `.pdf`.
+ *   Prints a complete HTML document on US Letter with half-inch margins. Its fonts and images must
+ *   be data URIs. `fileName` includes `.pdf`.
  *
  * @typedef {object} ShareableFile An opaque temporary file.
  *
@@ -113,7 +113,8 @@
  * @property {import('react').ComponentType<CameraViewProps>} CameraView Focuses where it is tapped.
  *
  * @typedef {object} CameraViewProps
- * @property {import('react').Ref<{takePhoto: () => Promise<{uri: string}>}>} ref
+ * @property {import('react').Ref<{takePhoto: () => Promise<{uri: string} | null>}>} ref The photo is
+ *   a temporary file for `files.importImage`; null means that the capture was cancelled.
  * @property {boolean} isActive
  * @property {boolean} isTorchOn
  * @property {(device: {hasTorch: boolean}) => void} onReady

@@ -1,0 +1,40 @@
+import { convertDownloadFailure } from '../../../src/services/convertDownloadFailure.js';
+
+const STALL_TIMEOUT_MS = 30_000;
+
+async function fetchBlob({ request, onProgress }) {
+  const controller = new AbortController();
+  const startStallTimer = () => setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
+  let stallTimer = startStallTimer();
+  let receivedBytes = 0;
+
+  const progressStream = new TransformStream({
+    transform(chunk, streamController) {
+      clearTimeout(stallTimer);
+      stallTimer = startStallTimer();
+      receivedBytes += chunk.byteLength;
+      onProgress?.(receivedBytes);
+      streamController.enqueue(chunk);
+    },
+  });
+
+  try {
+    const response = await fetch(request.url, {
+      headers: request.headers,
+      signal: controller.signal,
+    });
+    const body = response.body.pipeThrough(progressStream);
+    return { response, blob: await new Response(body, { headers: response.headers }).blob() };
+  } catch {
+    throw convertDownloadFailure();
+  } finally {
+    clearTimeout(stallTimer);
+  }
+}
+
+export async function downloadBlob(download) {
+  const { response, blob } = await fetchBlob(download);
+  if (!response.ok)
+    throw convertDownloadFailure({ status: response.status, bodyText: await blob.text() });
+  return blob;
+}

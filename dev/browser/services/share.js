@@ -1,0 +1,26 @@
+import { downloadBlob } from './downloadBlob.js';
+
+function saveAsDownload(blob, fileName) {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(blob);
+  link.download = fileName;
+  link.click();
+}
+
+export const share = {
+  async shareFile(file) {
+    saveAsDownload(file, file.name);
+  },
+
+  async shareTextFile({ text, fileName, mimeType }) {
+    saveAsDownload(new Blob([text], { type: mimeType }), fileName);
+  },
+
+  async shareDownload({ request, onProgress, fileName }) {
+    saveAsDownload(await downloadBlob({ request, onProgress }), fileName);
+  },
+
+  async shareMessage({ message }) {
+    saveAsDownload(new Blob([message], { type: 'text/plain' }), 'message.txt');
+  },
+};

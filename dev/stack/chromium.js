@@ -1,0 +1,24 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromiumExecutable() {
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  const directories = process.env.PATH.split(path.delimiter);
+  const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  ).find(existsSync);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return executablePath;
+}
+
+/** Options for Playwright's `chromium.launch`, which otherwise expects its own browser download. */
+export function getChromiumLaunchOptions(extraArguments = []) {
+  return {
+    executablePath: findChromiumExecutable(),
+    args: ['--disable-gpu', '--disable-quic', ...extraArguments],
+  };
+}
