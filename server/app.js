@@ -1,11 +1,14 @@
 import Fastify from 'fastify';
 import { accessPlugin } from './access/accessPlugin.js';
 import { accountRoutes } from './accounts/accountRoutes.js';
+import { portalRoutes } from './billing/portalRoutes.js';
+import { webhookRoutes } from './billing/webhookRoutes.js';
 import { sendJsonError } from './errors/errorHandler.js';
 import { httpPlugin } from './http/httpPlugin.js';
 import { createLoggerOptions } from './http/loggerOptions.js';
 import { openApiPlugin } from './http/openApiPlugin.js';
 import { healthRoutes } from './operations/healthRoutes.js';
+import { pageRoutes } from './pages/pageRoutes.js';
 import { createLedger } from './restore/createLedger.js';
 
 // Long enough to receive the largest photo over a slow connection.
@@ -33,7 +36,10 @@ export async function buildServer({ config, db, mailer, media, clock }) {
   app.register(openApiPlugin);
 
   app.register(healthRoutes);
+  app.register(pageRoutes);
   app.register(accountRoutes);
+  app.register(portalRoutes);
+  app.register(webhookRoutes);
 
   return app;
 }

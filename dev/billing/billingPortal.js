@@ -15,10 +15,14 @@ const ACTIONS = [
 ];
 
 const renderActionButton = ({ status, label }, index) =>
-  html`<button class="button ${index > 0 && 'secondary'}" name="status" value="${status}">${label}</button>`;
+  html`<button class="button ${index > 0 && 'secondary'}" name="status" value="${status}">
+    ${label}
+  </button>`;
 
 // With no `action`, the form posts to the page's own URL, reference included.
-const ACTION_FORM = html`<p>This local portal stands in for a billing system. Nothing is charged.</p>
+const ACTION_FORM = html`<p>
+    This local portal stands in for a billing system. Nothing is charged.
+  </p>
   <form class="card" method="post">${ACTIONS.map(renderActionButton)}</form>`;
 
 /**
@@ -30,7 +34,8 @@ export async function billingPortal(portal, options) {
   const { billingSecret: secret, postWebhook, publicUrl = '/api', clock = systemClock } = options;
 
   function sendPortalPage(reply, title, body) {
-    const content = html`<h1>${title}</h1>${body}`;
+    const content = html`<h1>${title}</h1>
+      ${body}`;
     return reply.type('text/html; charset=utf-8').send(renderPage({ publicUrl, title, content }));
   }
 

@@ -30,24 +30,28 @@ function renderFontFaces(publicUrl) {
  * `styles` is additional CSS, which is not escaped.
  */
 export function renderPage({ publicUrl, title, content, styles = '', wide = false }) {
-  return String(html`<!doctype html>
-    <html lang="en">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${title} · Dentwright</title>
-        <link rel="icon" href="${LOGO_DATA_URI}" />
-        ${trustMarkup(`<style>${renderFontFaces(publicUrl)}${PAGE_STYLES}${styles}</style>`)}
-      </head>
-      <body class="${wide && 'page-wide'}">
-        <header class="page-bar">
-          <div class="page-column"><img src="${LOGO_DATA_URI}" alt="" width="34" height="34" />Dentwright</div>
-        </header>
-        <main class="page-column">${content}</main>
-        <footer class="page-column page-footer">
-          <a href="${publicUrl}/privacy">Privacy</a>
-          <a href="${publicUrl}/delete-account">Delete your account</a>
-        </footer>
-      </body>
-    </html>`);
+  return String(
+    html`<!doctype html>
+      <html lang="en">
+        <head>
+          <meta charset="utf-8" />
+          <meta name="viewport" content="width=device-width, initial-scale=1" />
+          <title>${title} · Dentwright</title>
+          <link rel="icon" href="${LOGO_DATA_URI}" />
+          ${trustMarkup(`<style>${renderFontFaces(publicUrl)}${PAGE_STYLES}${styles}</style>`)}
+        </head>
+        <body class="${wide && 'page-wide'}">
+          <header class="page-bar">
+            <div class="page-column">
+              <img src="${LOGO_DATA_URI}" alt="" width="34" height="34" />Dentwright
+            </div>
+          </header>
+          <main class="page-column">${content}</main>
+          <footer class="page-column page-footer">
+            <a href="${publicUrl}/privacy">Privacy</a>
+            <a href="${publicUrl}/delete-account">Delete your account</a>
+          </footer>
+        </body>
+      </html>`,
+  );
 }
