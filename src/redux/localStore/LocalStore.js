@@ -1,0 +1,92 @@
+import { Mutex } from 'async-mutex';
+import { localReadFailed } from '../sync/syncSlice.js';
+import { ChangeClock } from './ChangeClock.js';
+import { LocalReadError } from './OrderedStorage.js';
+import { RecordPublisher } from './RecordPublisher.js';
+
+/** About 2,000 rows, which parse within a few frames. */
+const BACKGROUND_PAGE_COUNT = 64;
+
+/** The open local store of one user. Thunks reach it through the `localStores` extra argument. */
+export class LocalStore {
+  isClosed = false;
+  /** The keys that are still to be offered to a restored server; null until they are listed. */
+  restoreKeys = null;
+
+  #dispatch;
+  #recordMutex = new Mutex();
+  #indexMutex = new Mutex();
+
+  /** @param {object} parameters.contents The result of `readStoreContents`. */
+  constructor({ name, actor, token, storage, series, contents, api, clock, dispatch }) {
+    const { cache, indexes, journal, cursor, counters } = contents;
+    Object.assign(this, {
+      name,
+      actor,
+      storage,
+      series,
+      cache,
+      indexes,
+      journal,
+      cursor,
+      counters,
+    });
+    this.#dispatch = dispatch;
+    this.token = token;
+    // Bound to the store's user, so that nothing is sent as whoever signs in next.
+    this.api = {
+      request: (options) => api.request({ ...options, token: this.token }),
+      describeRequest: (options) => api.describeRequest({ ...options, token: this.token }),
+    };
+    this.publisher = new RecordPublisher({ cache, indexes, dispatch: this.dispatch });
+    this.changeClock = new ChangeClock({
+      clock,
+      offsetMs: cursor.clockOffsetMs,
+      knownTimestamps: [
+        cursor.lastSyncAt,
+        ...cache.listPendingChanges().map(({ change }) => change.updatedAt),
+      ],
+    });
+    // An earlier run of the app may have sent any of the stored changes.
+    this.lastSentSequence = cache.getLastSequence();
+  }
+
+  /** Work that finishes after sign-out must not reach the next user's state. */
+  dispatch = (action) => {
+    if (!this.isClosed) this.#dispatch(action);
+  };
+
+  /**
+   * Runs a task that loads entries or replaces them. No other such task runs meanwhile, and the
+   * entries that it loads stay in memory until it ends.
+   */
+  runExclusive(task) {
+    return this.#recordMutex
+      .runExclusive(async () => {
+        try {
+          return await task();
+        } finally {
+          this.cache.evictEntries(this.publisher.isPublished);
+        }
+      })
+      .catch(this.#reportReadError);
+  }
+
+  /** Loads the index pages that opening left out, estimates first. Continues after a failed read. */
+  loadIndexes() {
+    return this.#indexMutex
+      .runExclusive(async () => {
+        for (const index of Object.values(this.indexes)) {
+          if (index.isLoaded) continue;
+          while (!index.isLoaded && !this.isClosed) await index.loadPages(BACKGROUND_PAGE_COUNT);
+          this.publisher.publishIndexes();
+        }
+      })
+      .catch(this.#reportReadError);
+  }
+
+  #reportReadError = (error) => {
+    if (error instanceof LocalReadError) this.dispatch(localReadFailed());
+    throw error;
+  };
+}

@@ -1,0 +1,58 @@
+import { isCollectionName, listPatchPaths } from '@dentwright/domain/sync/patch.js';
+import { resolveEdit } from '@dentwright/domain/sync/resolveChange.js';
+import { getEntryKey } from '../localStore/storageKeys.js';
+
+/** An item of any other collection has required fields, which a later edit may rely on. */
+const isIndependentPath = (path) => !path.includes('/') || path.startsWith('panels/');
+
+/**
+ * Leaves out the pending edits that `patch` wholly overwrites, so that twenty taps are one change.
+ * An edit stays if a command follows it, or if it was sent: a delayed copy of that request could
+ * still arrive, and only the edit's first result makes the server ignore it.
+ */
+function dropSupersededEdits({ cache, lastSentSequence }, key, patch) {
+  const commandSequences = cache.listCommands(key).map(({ sequence }) => sequence);
+  const lastFixedSequence = Math.max(lastSentSequence, ...commandSequences);
+  const overwrittenPaths = new Set(listPatchPaths(patch).filter(isIndependentPath));
+  const isSuperseded = ({ sequence, effects }) =>
+    sequence > lastFixedSequence &&
+    listPatchPaths(effects[0].patch).every((path) => overwrittenPaths.has(path));
+  return cache.getEntry(key).edits.filter((edit) => !isSuperseded(edit));
+}
+
+/** Applies an edit to a record that is in memory, and queues its write. Throws ChangeRefusedError. */
+export function saveEdit(localStore, { changeId, kind, id, patch, create }) {
+  const { actor, cache, changeClock, journal, publisher, storage } = localStore;
+  const key = getEntryKey(kind, id);
+  const record = cache.getView(key);
+  const change = {
+    id: changeId,
+    type: 'edit',
+    kind,
+    recordId: id,
+    updatedAt: changeClock.issueTimestamp(record?.updatedAt),
+    ...(create && { create }),
+    // As the server will receive it: without undefined values, and detached from the caller's object.
+    patch: JSON.parse(JSON.stringify(patch)),
+  };
+  const [effect] = resolveEdit({ actor, change, record });
+  if (!effect || listPatchPaths(effect.patch).length === 0) return;
+
+  const wasPending = cache.isPending(key);
+  cache.appendEdit(key, dropSupersededEdits(localStore, key, change.patch), {
+    sequence: cache.getLastSequence() + 1,
+    change,
+    effects: [record ? effect : { ...effect, isCreation: true }],
+  });
+  journal.addKeys([key]);
+  storage.write(key, cache.getEntry(key));
+
+  if (!publisher.isPublished(key)) publisher.markRecent(key);
+  publisher.updateIndexRows([key]);
+  publisher.publishRecords([key]);
+  // While damage is entered every list is covered. `publishIndexRows` catches up on navigation.
+  const isListCovered = publisher.isOpen(key) && Object.keys(patch).some(isCollectionName);
+  if (!isListCovered) publisher.publishIndexes();
+  if (!wasPending) publisher.publishPendingKeys();
+  localStore.sync.scheduleAfterChange();
+}

@@ -1,0 +1,2 @@
+/** Each function receives `startListening`, and registers the listeners of one feature. */
+export const listenerRegistrations = [];
