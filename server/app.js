@@ -4,12 +4,15 @@ import { accountRoutes } from './accounts/accountRoutes.js';
 import { portalRoutes } from './billing/portalRoutes.js';
 import { webhookRoutes } from './billing/webhookRoutes.js';
 import { sendJsonError } from './errors/errorHandler.js';
+import { estimateRoutes } from './estimates/estimateRoutes.js';
 import { httpPlugin } from './http/httpPlugin.js';
 import { createLoggerOptions } from './http/loggerOptions.js';
 import { openApiPlugin } from './http/openApiPlugin.js';
 import { healthRoutes } from './operations/healthRoutes.js';
 import { pageRoutes } from './pages/pageRoutes.js';
 import { createLedger } from './restore/createLedger.js';
+import { createRecordStore } from './sync/recordStore.js';
+import { syncRoutes } from './sync/syncRoutes.js';
 
 // Long enough to receive the largest photo over a slow connection.
 const REQUEST_TIMEOUT_MS = 300_000;
@@ -30,6 +33,7 @@ export async function buildServer({ config, db, mailer, media, clock }) {
   app.decorate('media', media);
   app.decorate('clock', clock);
   app.decorate('ledger', await createLedger({ directory: config.ledgerDirectory, clock }));
+  app.decorate('records', createRecordStore({ db, config, clock }));
 
   app.register(httpPlugin);
   app.register(accessPlugin);
@@ -40,6 +44,8 @@ export async function buildServer({ config, db, mailer, media, clock }) {
   app.register(accountRoutes);
   app.register(portalRoutes);
   app.register(webhookRoutes);
+  app.register(syncRoutes);
+  app.register(estimateRoutes);
 
   return app;
 }

@@ -1,9 +1,10 @@
 import { hashPassword } from '../../server/accounts/passwords.js';
 import { deriveUserId } from '../../server/team/deriveUserId.js';
+import { writeMemberRecord } from '../../server/team/writeMemberRecord.js';
 
 /** Adds an active technician without an invitation mail, and returns the `members` row. */
 export async function addTechnician(app, { orgId, name, email, password }) {
-  return app.db
+  const member = await app.db
     .insertInto('members')
     .values({
       orgId,
@@ -17,4 +18,6 @@ export async function addTechnician(app, { orgId, name, email, password }) {
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+  await app.records.transact(orgId, (transaction) => writeMemberRecord(transaction, member));
+  return member;
 }

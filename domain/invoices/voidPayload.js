@@ -1,5 +1,6 @@
 import { buildReopenPayload } from '../approvals/approvals.js';
 import { applyPatch } from '../sync/patch.js';
+import { listActiveBillings } from './billings.js';
 import { buildInvoicePayload } from './invoicePayload.js';
 
 /**
@@ -23,7 +24,9 @@ export async function buildVoidAndReissuePayload({
 }) {
   const payload = { invoiceId: invoice.id, date, reason };
   const reopened = estimates.find(({ id }) => id === reopenEstimateId);
-  if (reopened) payload.reopen = buildReopenPayload(reopened);
+  // An estimate with a supplement's invoice too is reopened when its last invoice is voided.
+  if (reopened && listActiveBillings(reopened).length <= 1)
+    payload.reopen = buildReopenPayload(reopened);
 
   const remaining = estimates.filter((estimate) => estimate !== reopened);
   if (remaining.length === 0) return payload;

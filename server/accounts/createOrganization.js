@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createFieldError } from '../errors/ApiError.js';
+import { seedOrganizationRecords } from '../sync/seedOrganizationRecords.js';
+import { writeMemberRecord } from '../team/writeMemberRecord.js';
 import { isActiveEmailConflict } from './memberQueries.js';
 import { hashPassword } from './passwords.js';
 
 /** Creates an organization without a subscription, and returns its owner's `members` row. */
-export async function createOrganization(app, { name, email, password, businessName }) {
+export async function createOrganization(app, { name, email, password, businessName, timeZone }) {
   const passwordHash = await hashPassword(password);
   const orgId = randomUUID();
   const userId = randomUUID();
@@ -30,6 +32,10 @@ export async function createOrganization(app, { name, email, password, businessN
         })
         .returningAll()
         .executeTakeFirstOrThrow();
+      await app.records.transactWithin(trx, orgId, async (transaction) => {
+        await seedOrganizationRecords(transaction, { businessName, timeZone });
+        await writeMemberRecord(transaction, owner);
+      });
       return owner;
     });
   } catch (error) {

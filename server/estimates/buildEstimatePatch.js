@@ -1,0 +1,53 @@
+import { EMPTY_PANEL } from '@dentwright/domain/estimates/collectionSchemas.js';
+import { estimateFieldSchemas } from '@dentwright/domain/estimates/estimateSchemas.js';
+import { findDefaultList } from '@dentwright/domain/priceLists/priceLists.js';
+import { hasDamage } from '@dentwright/domain/pricing/hasDamage.js';
+import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
+import { applyPatch } from '@dentwright/domain/sync/patch.js';
+import { createInvalidInputError } from '../errors/ApiError.js';
+
+function pickPresentFields(body, template) {
+  return Object.fromEntries(Object.entries(body).filter(([name]) => Object.hasOwn(template, name)));
+}
+
+async function getPriceList(transaction, priceListId) {
+  const priceList = await transaction.getRecord('priceList', priceListId);
+  if (!priceList) throw createInvalidInputError({ priceListId: 'No such price list' });
+  return priceList;
+}
+
+async function readDefaults(transaction, { workType, customerId }) {
+  const settings = await transaction.getRecord('settings', SETTINGS_ID);
+  const customer = customerId ? await transaction.getRecord('customer', customerId) : undefined;
+  const priceLists = await transaction.listRecords('priceList');
+  return {
+    priceList: findDefaultList({ priceLists, settings, workType, customer }),
+    taxRatePct: customer?.taxExempt ? 0 : (settings.taxRatePct ?? 0),
+  };
+}
+
+/** Finds the list whose newest version the estimate takes now. Otherwise it keeps its version. */
+async function findListToPin(transaction, estimate, patched) {
+  const isChanged = (field) => patched[field] !== estimate?.[field];
+  if (patched.priceListVersionId && isChanged('priceListVersionId')) return undefined;
+  if (patched.priceListId && isChanged('priceListId'))
+    return getPriceList(transaction, patched.priceListId);
+  if (!patched.priceListId || isChanged('workType'))
+    return (await readDefaults(transaction, patched)).priceList;
+  const isFirstDamage = hasDamage(patched) && !hasDamage(estimate);
+  return isFirstDamage ? getPriceList(transaction, patched.priceListId) : undefined;
+}
+
+/** Converts a REST body to an edit's patch, adding the price version and tax that a phone would. */
+export async function buildEstimatePatch(transaction, estimate, body) {
+  const patch = pickPresentFields(body, estimateFieldSchemas);
+  for (const panel of body.panels ?? []) {
+    patch.panels ??= {};
+    patch.panels[panel.panelKey] = { ...EMPTY_PANEL, ...pickPresentFields(panel, EMPTY_PANEL) };
+  }
+  if (!estimate) patch.taxRatePct ??= (await readDefaults(transaction, patch)).taxRatePct;
+
+  const priceList = await findListToPin(transaction, estimate, applyPatch(estimate, patch));
+  if (!priceList) return patch;
+  return { ...patch, priceListId: priceList.id, priceListVersionId: priceList.currentVersionId };
+}

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import {
+  buildApprovalPayload,
+  buildReopenPayload,
+} from '@dentwright/domain/approvals/approvals.js';
+import { getBusinessDate } from '@dentwright/domain/dates/businessDate.js';
+import { listActiveBillings } from '@dentwright/domain/invoices/billings.js';
+import { buildInvoicePayload } from '@dentwright/domain/invoices/invoicePayload.js';
+import { buildVoidAndReissuePayload } from '@dentwright/domain/invoices/voidPayload.js';
+import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
+import { assertOwner } from '@dentwright/domain/sync/audience.js';
+import { canSeeRecord } from '@dentwright/domain/sync/recordKinds.js';
+import { ApiError } from '../errors/ApiError.js';
+import { issueApiNumber } from '../sync/numberSeries.js';
+
+function markApproved({ runCommand }, estimate) {
+  return runCommand('approveEstimate', buildApprovalPayload(estimate));
+}
+
+async function markInvoiced(
+  { transaction, member, runCommand, issueInvoiceIdentity, settings, date },
+  estimate,
+) {
+  const customer =
+    estimate.customerId && (await transaction.getRecord('customer', estimate.customerId));
+  const payload = buildInvoicePayload({
+    ...(await issueInvoiceIdentity()),
+    issueDate: date,
+    estimates: [estimate],
+    settings,
+    customer: customer && canSeeRecord(member, customer) ? customer : undefined,
+  });
+  await runCommand('issueInvoice', payload);
+}
+
+async function moveBackToDraft(
+  { transaction, member, runCommand, issueInvoiceIdentity, settings, date },
+  estimate,
+) {
+  assertOwner(member, 'move an estimate back to draft');
+  for (const billing of listActiveBillings(estimate).reverse()) {
+    const billed = await transaction.getRecord('invoice', billing.id);
+    const payload = await buildVoidAndReissuePayload({
+      invoice: billed,
+      estimates: await transaction.getRecords(
+        'estimate',
+        billed.vehicles.map(({ estimateId }) => estimateId),
+      ),
+      settings,
+      date,
+      reopenEstimateId: estimate.id,
+      issueInvoiceIdentity,
+    });
+    await runCommand('voidInvoice', payload);
+  }
+  await runCommand('reopenEstimate', buildReopenPayload(estimate));
+}
+
+const TRANSITIONS = {
+  draft: { approved: markApproved },
+  approved: { invoiced: markInvoiced, draft: moveBackToDraft },
+  invoiced: { draft: moveBackToDraft },
+};
+
+/** Runs the commands that a phone would send to move `estimate` to `status`. */
+export async function changeEstimateStatus({ app, transaction, member }, estimate, status) {
+  if (status === estimate.status) return;
+  const runTransition = TRANSITIONS[estimate.status][status];
+  if (!runTransition) {
+    const message = `An estimate cannot go from ${estimate.status} to ${status}`;
+    throw new ApiError(409, 'invalid_status', message, { status: message });
+  }
+  const updatedAt = new Date(app.clock.now()).toISOString();
+  const settings = await transaction.getRecord('settings', SETTINGS_ID);
+  const context = {
+    transaction,
+    member,
+    settings,
+    date: getBusinessDate(updatedAt, settings.timeZone),
+    runCommand: (type, payload) =>
+      transaction.applyChange(member, { id: randomUUID(), type, updatedAt, payload }),
+    issueInvoiceIdentity: async () => ({
+      invoiceId: randomUUID(),
+      number: await issueApiNumber(app, transaction, member.orgId),
+    }),
+  };
+  await runTransition(context, estimate);
+}

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { buildApprovalPayload } from '@dentwright/domain/approvals/approvals.js';
+import { sql } from 'kysely';
+import { beginNewSyncEpoch } from '../../../server/sync/syncEpoch.js';
+import { buildCommand, buildEdit, createSyncClient } from '../../support/syncClient.js';
+import { startTestServer } from '../../support/testServer.js';
+
+let server;
+let client;
+let estimateId;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+beforeEach(async () => {
+  const { technicians } = await server.createTeam({ technicianCount: 1 });
+  client = createSyncClient(technicians[0]);
+  estimateId = await client.createEstimate({ color: 'Backed up' });
+  await sql`DROP TABLE IF EXISTS backup; CREATE TABLE backup AS TABLE records`.execute(server.db);
+});
+
+async function restoreRecords() {
+  await sql`TRUNCATE records; INSERT INTO records TABLE backup`.execute(server.db);
+  await beginNewSyncEpoch(server.db);
+  return client.syncOnce();
+}
+
+const buildOffer = (record) => ({ id: randomUUID(), type: 'restore', record });
+const getEstimate = () => client.getRecord('estimate', estimateId);
+
+async function editAndCopy(patch) {
+  await client.sync([buildEdit(estimateId, patch)]);
+  return getEstimate();
+}
+
+test('a position from before the restore gets a reset', async () => {
+  expect(await restoreRecords()).toMatchObject({ reset: true, position: null, records: [] });
+});
+
+test('an offered copy brings back an approval made after the backup', async () => {
+  await client.sync([buildCommand('approveEstimate', buildApprovalPayload(getEstimate()))]);
+  const copy = getEstimate();
+  await restoreRecords();
+  await client.sync([buildOffer(copy)]);
+  expect(getEstimate()).toMatchObject({ status: 'approved', approvals: copy.approvals });
+});
+
+test('an altered copy is refused', async () => {
+  const copy = await editAndCopy({ color: 'Later' });
+  await restoreRecords();
+  const { results } = await client.sync([buildOffer({ ...copy, status: 'invoiced' })]);
+  expect(results[0].code).toBe('invalid_seal');
+  expect(getEstimate().status).toBe('draft');
+});
+
+test('an older copy does not replace a newer one', async () => {
+  const olderCopy = await editAndCopy({ color: 'Older' });
+  const newerCopy = await editAndCopy({ color: 'Newer' });
+  await restoreRecords();
+  await client.sync([buildOffer(newerCopy)]);
+  await client.sync([buildOffer(olderCopy)]);
+  expect(getEstimate().color).toBe('Newer');
+});
+
+test('a copy offered late keeps the fields edited since the restore', async () => {
+  const copy = await editAndCopy({ color: 'Before restore', plate: 'OLD' });
+  await restoreRecords();
+  await editAndCopy({ plate: 'NEW' });
+  await client.sync([buildOffer(copy)]);
+  expect(getEstimate()).toMatchObject({ color: 'Before restore', plate: 'NEW' });
+});
+
+test('without a restore, an offered copy changes nothing', async () => {
+  const draftCopy = getEstimate();
+  await client.sync([buildCommand('approveEstimate', buildApprovalPayload(draftCopy))]);
+  const approved = getEstimate();
+  await client.sync([buildOffer(draftCopy)]);
+  expect(getEstimate()).toEqual(approved);
+});
+
+test('a database that went back without a new epoch refuses to sync', async () => {
+  await sql`UPDATE organizations SET sync_sequence = 0`.execute(server.db);
+  await expect(client.sync()).rejects.toThrow('503');
+});
