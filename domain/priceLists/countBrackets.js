@@ -1,5 +1,3 @@
-export const MAX_BRACKET_COUNT = 999;
-
 /** Returns the index of the `{min, max}` bracket that holds `count`, or -1. A null `max` is open. */
 export function findBracketIndex(brackets, count) {
   return brackets.findIndex(({ min, max }) => count >= min && (max === null || count <= max));

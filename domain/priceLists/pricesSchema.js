@@ -1,8 +1,13 @@
 import { z } from 'zod';
-import { formatCents } from '../money/formatMoney.js';
-import { MAX_PRICE_CENTS } from '../money/moneyLimits.js';
 import { DENT_SIZES } from '../panels/panels.js';
-import { MAX_BRACKET_COUNT } from './countBrackets.js';
+import {
+  centsSchema,
+  createDecimalSchema,
+  createIntegerSchema,
+  createRequiredNameSchema,
+  percentSchema,
+} from '../validation/fieldSchemas.js';
+import { MAX_DENT_COUNT, MAX_DENT_LENGTH_INCHES } from '../validation/limits.js';
 import { MATRIX_BRACKETS, MATRIX_SIZES } from './matrixBrackets.js';
 import { PANEL_GROUP_KEYS } from './panelGroups.js';
 import { ALUMINUM_MARKUP_KEY } from './standardMarkups.js';
@@ -12,38 +17,21 @@ export const MAX_MARKUP_PCT = 200;
 export const MAX_MARKUP_CAP_PCT = 1000;
 export const MAX_RULES = 20;
 export const MAX_BRACKETS = 40;
-export const MAX_BRACKET_INCHES = 120;
 
-const createDecimalSchema = (min, max) => {
-  const message = `Enter a number from ${min} to ${max}`;
-  return z
-    .number(message)
-    .min(min, message)
-    .max(max, message)
-    .multipleOf(0.01, 'Use at most 2 decimals');
-};
-
-const AMOUNT_MESSAGE = `Enter an amount from $0.00 to ${formatCents(MAX_PRICE_CENTS)}`;
-const COUNT_MESSAGE = `Enter a count from 1 to ${MAX_BRACKET_COUNT}`;
-
-export const priceCentsSchema = z
-  .int(AMOUNT_MESSAGE)
-  .min(0, AMOUNT_MESSAGE)
-  .max(MAX_PRICE_CENTS, AMOUNT_MESSAGE);
-export const markupPctSchema = createDecimalSchema(0, MAX_MARKUP_PCT);
-export const priceNameSchema = z
-  .string('Enter a name')
-  .trim()
-  .min(1, 'Enter a name')
-  .max(200, 'Use 200 characters or fewer')
-  .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'Use letters, numbers and punctuation only');
+export const markupPctSchema = createDecimalSchema(
+  0,
+  MAX_MARKUP_PCT,
+  `Enter a percent from 0 to ${MAX_MARKUP_PCT}`,
+);
+export const priceNameSchema = createRequiredNameSchema('Enter a name');
 
 /** Null is an off-matrix cell: damage in it needs a price. */
-const cellSchema = priceCentsSchema.nullable();
-const countSchema = z
-  .int(COUNT_MESSAGE)
-  .min(1, COUNT_MESSAGE)
-  .max(MAX_BRACKET_COUNT, COUNT_MESSAGE);
+const cellSchema = centsSchema.nullable();
+const countSchema = createIntegerSchema(
+  1,
+  MAX_DENT_COUNT,
+  `Enter a count from 1 to ${MAX_DENT_COUNT}`,
+);
 const ruleKeySchema = z.string().regex(/^[a-z0-9][a-z0-9_]{0,39}$/);
 
 export const markupSchema = z.object({
@@ -55,8 +43,8 @@ export const markupSchema = z.object({
 export const chargeSchema = z.object({
   key: ruleKeySchema,
   name: priceNameSchema,
-  cents: priceCentsSchema,
-  vehicleCapCents: priceCentsSchema.nullable(),
+  cents: centsSchema,
+  vehicleCapCents: centsSchema.nullable(),
   automatic: z.boolean(),
 });
 
@@ -69,7 +57,11 @@ const createRuleListSchema = (ruleSchema) =>
     });
 
 export const inchBracketSchema = z.object({
-  maxInches: createDecimalSchema(0.25, MAX_BRACKET_INCHES),
+  maxInches: createDecimalSchema(
+    0.25,
+    MAX_DENT_LENGTH_INCHES,
+    `Enter a length from 0.25 to ${MAX_DENT_LENGTH_INCHES} inches`,
+  ),
   dentCents: cellSchema,
   creaseCents: cellSchema,
 });
@@ -82,8 +74,8 @@ const inchRatesSchema = z.object({
       message: 'Each length must be longer than the one before it',
     }),
   additionalDent: z.discriminatedUnion('mode', [
-    z.object({ mode: z.literal('percent'), pct: createDecimalSchema(0, 100) }),
-    z.object({ mode: z.literal('amount'), cents: priceCentsSchema }),
+    z.object({ mode: z.literal('percent'), pct: percentSchema }),
+    z.object({ mode: z.literal('amount'), cents: centsSchema }),
   ]),
 });
 
@@ -102,14 +94,18 @@ export const hailTableSchema = z
   });
 
 const commonFields = {
-  oversizeCents: priceCentsSchema,
+  oversizeCents: centsSchema,
   markUpOversize: z.boolean(),
   markups: createRuleListSchema(markupSchema).refine(
     (markups) => markups.some((markup) => markup.key === ALUMINUM_MARKUP_KEY),
     { message: 'The aluminum markup is required' },
   ),
   stacking: z.enum(STACKING_MODES),
-  markupCapPct: createDecimalSchema(0, MAX_MARKUP_CAP_PCT).nullable(),
+  markupCapPct: createDecimalSchema(
+    0,
+    MAX_MARKUP_CAP_PCT,
+    `Enter a percent from 0 to ${MAX_MARKUP_CAP_PCT}`,
+  ).nullable(),
   charges: createRuleListSchema(chargeSchema),
 };
 
@@ -123,13 +119,15 @@ export const pricesSchema = z.discriminatedUnion('listType', [
   }),
   z.object({
     listType: z.literal('hailByPanel'),
-    hailTables: z.partialRecord(z.enum(PANEL_GROUP_KEYS), hailTableSchema),
+    hailTables: z.object(
+      Object.fromEntries(PANEL_GROUP_KEYS.map((key) => [key, hailTableSchema.default([])])),
+    ),
     ...commonFields,
   }),
   z.object({ listType: z.literal('byInch'), inchRates: inchRatesSchema, ...commonFields }),
   z.object({
     listType: z.literal('flat'),
-    flatRate: z.object({ per: z.enum(['car', 'panel']), cents: priceCentsSchema }),
+    flatRate: z.object({ per: z.enum(['car', 'panel']), cents: centsSchema }),
     ...commonFields,
   }),
 ]);

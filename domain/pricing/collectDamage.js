@@ -1,28 +1,12 @@
+import { EMPTY_PANEL } from '../estimates/collectionSchemas.js';
 import { DENT_SIZES, PANEL_KEYS } from '../panels/panels.js';
 import { ALUMINUM_MARKUP_KEY } from '../priceLists/standardMarkups.js';
+import { listItems } from '../sync/patch.js';
+import { compareText } from './lines.js';
 
-const EMPTY_PANEL_ENTRY = {
-  dime: 0,
-  nickel: 0,
-  quarter: 0,
-  half: 0,
-  hailCount: 0,
-  hailSize: null,
-  aluminum: false,
-  oversize: 0,
-  riCents: 0,
-  notRepairable: false,
-  chargeRemoved: false,
-  overrideCents: null,
-  leftOut: false,
-};
-
-/** Sorted by id, because PostgreSQL's jsonb does not preserve the key order of a collection. */
-export function listActiveItems(collection = {}) {
-  return Object.keys(collection)
-    .filter((id) => !collection[id].removed)
-    .sort()
-    .map((id) => ({ ...collection[id], id }));
+/** PostgreSQL's jsonb does not preserve key order, and lines must not depend on it. */
+export function listItemsById(collection) {
+  return listItems(collection).sort((left, right) => compareText(left.id, right.id));
 }
 
 function countDents(damage) {
@@ -41,7 +25,7 @@ export function collectDamage(estimate) {
   const getDamage = (panelKey) => {
     const entry = estimate.panels?.[panelKey];
     damageByPanelKey[panelKey] ??= {
-      ...EMPTY_PANEL_ENTRY,
+      ...EMPTY_PANEL,
       ...entry,
       panelKey,
       dents: [],
@@ -53,14 +37,14 @@ export function collectDamage(estimate) {
   };
 
   Object.keys(estimate.panels ?? {}).forEach(getDamage);
-  for (const dent of listActiveItems(estimate.dents)) getDamage(dent.panelKey).dents.push(dent);
-  for (const { panelKey, markupKey } of listActiveItems(estimate.markups)) {
+  for (const dent of listItemsById(estimate.dents)) getDamage(dent.panelKey).dents.push(dent);
+  for (const { panelKey, markupKey } of listItemsById(estimate.markups)) {
     getDamage(panelKey).markupKeys.push(markupKey);
   }
-  for (const { panelKey, chargeKey } of listActiveItems(estimate.charges)) {
+  for (const { panelKey, chargeKey } of listItemsById(estimate.charges)) {
     getDamage(panelKey).chargeKeys.push(chargeKey);
   }
-  for (const item of listActiveItems(estimate.riItems)) {
+  for (const item of listItemsById(estimate.riItems)) {
     if (!item.shared) getDamage(item.panelKey).riItems.push(item);
   }
 

@@ -1,9 +1,9 @@
-import { collectDamage, listActiveItems } from './collectDamage.js';
+import { collectDamage, listItemsById } from './collectDamage.js';
 
 /** True once any panel holds dents or a charge. Notes, markups and free lines do not count. */
 export function hasDamage(estimate) {
   return (
-    listActiveItems(estimate.riItems).length > 0 ||
+    listItemsById(estimate.riItems).length > 0 ||
     collectDamage(estimate).some(
       (damage) =>
         damage.dentCount > 0 ||

@@ -1,6 +1,6 @@
 import { getRuleNameFromKey } from '../priceLists/ruleKeys.js';
 import { ALUMINUM_MARKUP_KEY, LARGE_ROOF_MARKUP_KEY } from '../priceLists/standardMarkups.js';
-import { listActiveItems } from './collectDamage.js';
+import { listItemsById } from './collectDamage.js';
 
 /** An automatic charge applies until it is removed from a panel; any other, once it is added. */
 export function isChargeSelected(estimate, panelKey, charge) {
@@ -17,7 +17,7 @@ export function createChargePatch({ panelKey, chargeKey, selected }) {
 }
 
 function listSelectedKeys(collection, panelKey, keyField) {
-  return listActiveItems(collection)
+  return listItemsById(collection)
     .filter((item) => item.panelKey === panelKey)
     .map((item) => item[keyField]);
 }

@@ -1,5 +1,5 @@
 import { formatCents } from '../money/formatMoney.js';
-import { listActiveItems } from './collectDamage.js';
+import { listItemsById } from './collectDamage.js';
 import { compareText, createVehicleLine } from './lines.js';
 import { isChargeSelected } from './panelRules.js';
 import { priceRiItems } from './riItems.js';
@@ -34,14 +34,14 @@ function priceCharge(estimate, pricedPanels, charge) {
 }
 
 function priceFreeLines(estimate) {
-  return listActiveItems(estimate.lines)
+  return listItemsById(estimate.lines)
     .sort((left, right) => compareText(left.addedAt, right.addedAt))
     .map((line) => createVehicleLine(`line:${line.id}`, line.description, line.cents ?? 0));
 }
 
 /** Returns the lines that belong to no one panel, except the adjustment. */
 export function priceVehicle(estimate, pricedPanels, prices) {
-  const sharedRiItems = listActiveItems(estimate.riItems).filter((item) => item.shared);
+  const sharedRiItems = listItemsById(estimate.riItems).filter((item) => item.shared);
   return [
     ...pricePerCarRate(pricedPanels, prices),
     ...priceRiItems(sharedRiItems, null),

@@ -1,0 +1,107 @@
+import { mergeSheetEntries } from './mergeSheetEntries.js';
+import { countPrices, splitIntoBlocks } from './sheetBlocks.js';
+import { parsePanelGroups } from './sheetLabels.js';
+import { readLayout } from './sheetLayout.js';
+import { readBodyRow } from './sheetRows.js';
+import { createFileWarning, createWarning, quoteCell } from './sheetWarnings.js';
+
+const MAX_WARNINGS = 100;
+/** No label or price is this long; truncating bounds the time that the patterns take. */
+const MAX_CELL_LENGTH = 100;
+
+function normalizeCell(text) {
+  return text
+    .trim()
+    .slice(0, MAX_CELL_LENGTH)
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+function listNonEmptyRows(table) {
+  return table
+    .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(normalizeCell) }))
+    .filter((row) => row.cells.some(Boolean));
+}
+
+/** A title or header row that starts with a panel name introduces that panel's section. */
+function findSectionPanel(row, priceColumns = []) {
+  const columnIndex = row.cells.findIndex(Boolean);
+  const isPriceHeading = priceColumns.some((column) => column.index === columnIndex);
+  return isPriceHeading ? null : parsePanelGroups(row.cells[columnIndex]);
+}
+
+function listTitleWarnings(titleRows) {
+  return titleRows
+    .filter((row) => countPrices(row.cells) > 0)
+    .map(({ rowNumber, cells }) =>
+      createWarning(
+        rowNumber,
+        cells.findIndex(Boolean),
+        'No headings are above this row. It was skipped.',
+      ),
+    );
+}
+
+function findMissingHeading(column, layout) {
+  if (!column.size && !layout.sizeColumn) return 'dent size';
+  return column.bracket || layout.bracketColumns.length > 0 ? null : 'dent count';
+}
+
+function listColumnWarnings({ headerRows, bodyRows }, layout) {
+  const tableRows = bodyRows.filter((row) => row.cells.filter(Boolean).length > 1);
+  return [...layout.priceColumns, ...layout.unusedColumns].flatMap((column) => {
+    const firstRow = tableRows.find((row) => row.cells[column.index]);
+    const isUnused = layout.unusedColumns.includes(column);
+    const missingHeading = findMissingHeading(column, layout);
+    if (!firstRow || (!isUnused && !missingHeading)) return [];
+
+    const { rowNumber } = column.title ? headerRows.at(-1) : firstRow;
+    const name = quoteCell(column.title || firstRow.cells[column.index]);
+    const reason = isUnused ? 'is not under a heading we know' : `has no ${missingHeading}`;
+    const problem = isUnused && column.title ? 'is not a heading we know' : reason;
+    return [createWarning(rowNumber, column.index, `${name} ${problem}. The column was skipped.`)];
+  });
+}
+
+function sortAndLimitWarnings(warnings) {
+  const sortedWarnings = [...warnings].sort((left, right) => left.row - right.row);
+  if (warnings.length <= MAX_WARNINGS) return sortedWarnings;
+  const { row } = sortedWarnings[MAX_WARNINGS];
+  const summary = `${warnings.length - MAX_WARNINGS} more problems follow, from row ${row} on.`;
+  return [...sortedWarnings.slice(0, MAX_WARNINGS), createFileWarning(summary)];
+}
+
+/**
+ * Reads a hail matrix from a table of cell texts, in a long or a wide layout. Returns
+ * `{cells: [{panel, min, max, size, priceCents}], warnings: [{row, column, message}]}`.
+ * A null `priceCents` is an off-matrix cell, and a null `max` an open bracket.
+ */
+export function parseHailSheet(table) {
+  const { titleRows, blocks } = splitIntoBlocks(listNonEmptyRows(table));
+  const entries = [];
+  const warnings = listTitleWarnings(titleRows);
+  let panelGroups = titleRows.length > 0 ? findSectionPanel(titleRows.at(-1)) : null;
+
+  for (const block of blocks) {
+    const layout = readLayout(block);
+    warnings.push(...listColumnWarnings(block, layout));
+    for (const row of block.headerRows) {
+      panelGroups = findSectionPanel(row, layout.priceColumns) ?? panelGroups;
+    }
+    const priceColumns = layout.priceColumns.filter(
+      (column) => !findMissingHeading(column, layout),
+    );
+    if (priceColumns.length === 0) continue;
+
+    for (const row of block.bodyRows) {
+      const result = readBodyRow(row, { ...layout, priceColumns }, panelGroups);
+      entries.push(...result.entries);
+      warnings.push(...result.warnings);
+      panelGroups = result.panelGroups;
+    }
+  }
+
+  const merged = mergeSheetEntries(entries);
+  return { cells: merged.cells, warnings: sortAndLimitWarnings([...warnings, ...merged.warnings]) };
+}
