@@ -1,5 +1,6 @@
 import { isTimeZone } from '@dentwright/domain/dates/businessDate.js';
 import { DEFAULT_TIME_ZONE, SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
+import { seedPriceRecords } from '../prices/seedPriceRecords.js';
 
 /** Writes the records that let a new organization price an estimate with no setup. */
 export async function seedOrganizationRecords(transaction, { businessName, timeZone }) {
@@ -11,4 +12,5 @@ export async function seedOrganizationRecords(transaction, { businessName, timeZ
       timeZone: timeZone && isTimeZone(timeZone) ? timeZone : DEFAULT_TIME_ZONE,
     },
   });
+  await seedPriceRecords(transaction);
 }
