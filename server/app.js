@@ -10,6 +10,7 @@ import { createLoggerOptions } from './http/loggerOptions.js';
 import { openApiPlugin } from './http/openApiPlugin.js';
 import { healthRoutes } from './operations/healthRoutes.js';
 import { pageRoutes } from './pages/pageRoutes.js';
+import { priceRoutes } from './prices/priceRoutes.js';
 import { createLedger } from './restore/createLedger.js';
 import { createRecordStore } from './sync/recordStore.js';
 import { syncRoutes } from './sync/syncRoutes.js';
@@ -44,6 +45,7 @@ export async function buildServer({ config, db, mailer, media, clock }) {
   app.register(accountRoutes);
   app.register(portalRoutes);
   app.register(webhookRoutes);
+  app.register(priceRoutes);
   app.register(syncRoutes);
   app.register(estimateRoutes);
 
