@@ -7,11 +7,13 @@ import { createThemedStyles } from './theme/createThemedStyles.js';
 // The bar does not scroll, so its text grows less than the content's.
 const MAX_BAR_FONT_SCALE = 1.4;
 
-export function TitleBar({ title, subtitle, onBack, actions, largeTitle }) {
+export function TitleBar({ title, subtitle, onBack, backLabel = 'Back', actions, largeTitle }) {
   const styles = useStyles();
   return (
     <View style={styles.bar}>
-      {onBack && <IconButton icon={ChevronLeft} label="Back" variant="onBar" onPress={onBack} />}
+      {onBack && (
+        <IconButton icon={ChevronLeft} label={backLabel} variant="onBar" onPress={onBack} />
+      )}
       <View style={[styles.titles, !onBack && styles.titlesWithoutBack]}>
         <Text
           role="heading"

@@ -12,6 +12,7 @@ export const sizes = {
   iconLg: 26,
   iconXl: 36,
   badge: 36,
+  avatar: 40,
   thumbnail: 72,
   hairline: 1,
   border: 1.5,

@@ -4,7 +4,7 @@ import { DiscardDialog } from './DiscardDialog.js';
 
 /**
  * Asks before the screen is left while `isDirty`, whether by Back, a swipe or Android's back button.
- * Render `dialog`, and call `allowLeaving()` before navigating away after a save.
+ * Render `dialog`. After a save, call `leaveScreen()` to go back, or `allowLeaving()` and navigate.
  */
 export function useDiscardGuard(isDirty) {
   const navigation = useNavigation();
@@ -25,6 +25,12 @@ export function useDiscardGuard(isDirty) {
     isLeavingAllowedRef.current = true;
   }, []);
 
+  function leaveScreen() {
+    allowLeaving();
+    // The user may already have left while a slow save was running.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   function keepEditing() {
     blockedActionRef.current = null;
     setIsAsking(false);
@@ -42,5 +48,5 @@ export function useDiscardGuard(isDirty) {
       onClosed={resumeBlockedAction}
     />
   );
-  return { dialog, allowLeaving };
+  return { dialog, allowLeaving, leaveScreen };
 }

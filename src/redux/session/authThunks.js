@@ -1,0 +1,60 @@
+import {
+  acceptInvitation,
+  confirmReset,
+  createSession,
+  registerAccount,
+  revokeSession,
+} from '../../services/api/accountApi.js';
+import { closeLocalStore } from '../localStore/localStoreThunks.js';
+import { findKnownUser } from './knownUsers.js';
+import { signedOut } from './sessionSlice.js';
+import { checkSubscription } from './sessionThunks.js';
+import {
+  applyUser,
+  dropEndedMembership,
+  endsMembership,
+  runTransition,
+} from './sessionTransitions.js';
+
+/** `sendRequest(api, values)` resolves with `{token, user}`. The thunk rejects with its error. */
+function authenticate(sendRequest, values) {
+  return async (dispatch, getState, { api }) => {
+    const session = await sendRequest(api, values);
+    await dispatch(runTransition(null, applyUser(session)));
+    await dispatch(checkSubscription());
+  };
+}
+
+export const createAccount = (values) => authenticate(registerAccount, values);
+export const joinTeam = (values) => authenticate(acceptInvitation, values);
+export const resetPassword = (values) => authenticate(confirmReset, values);
+
+export function signIn(credentials) {
+  return async (dispatch, getState, services) => {
+    try {
+      await dispatch(authenticate(createSession, credentials));
+    } catch (error) {
+      const user = endsMembership(error.code) && (await findKnownUser(services, credentials.email));
+      if (user) await dispatch(runTransition(null, dropEndedMembership(user, error.code)));
+      throw error;
+    }
+  };
+}
+
+async function closeSession(dispatch, getState, { api, keychain }) {
+  // First, so that a keychain failure leaves the user visibly signed in.
+  await keychain.clearSession();
+  api.setToken(null);
+  dispatch(signedOut(null));
+  await dispatch(closeLocalStore());
+}
+
+/** Works offline. The local store, with any unsynced work, stays on the phone. */
+export function signOut() {
+  return async (dispatch, getState, { api }) => {
+    const token = api.getToken();
+    await dispatch(runTransition(token, closeSession));
+    // Offline, the token cannot be revoked. No copy of it is left, and it expires on the server.
+    if (token) await Promise.allSettled([revokeSession(api, token)]);
+  };
+}

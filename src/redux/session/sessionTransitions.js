@@ -1,0 +1,104 @@
+import { Mutex } from 'async-mutex';
+import isEqual from 'fast-deep-equal';
+import { closeLocalStore, dropLocalCopy, openLocalStore } from '../localStore/localStoreThunks.js';
+import { removeKnownUser, saveKnownUser } from './knownUsers.js';
+import { selectSessionStatus, selectUser } from './sessionSelectors.js';
+import {
+  signedIn,
+  signedOut,
+  startFailed,
+  subscriptionFoundInactive,
+  userUpdated,
+} from './sessionSlice.js';
+
+/** The server's error codes that end a membership, and whether unsynced work outlives each. */
+const KEEPS_UNSYNCED_BY_CODE = {
+  member_removed: true,
+  // An unknown address usually means a finished deletion, but a restored server also answers so.
+  no_account: true,
+  account_deleted: false,
+  organization_deleted: false,
+};
+
+const mutexesByStore = new WeakMap();
+
+/**
+ * Dispatches `transition` once earlier transitions have finished, unless the session's token is no
+ * longer `expectedToken` by then: a late answer about one session must not alter the next.
+ */
+export function runTransition(expectedToken, transition) {
+  return (dispatch, getState, { api }) => {
+    if (!mutexesByStore.has(getState)) mutexesByStore.set(getState, new Mutex());
+    return mutexesByStore.get(getState).runExclusive(async () => {
+      if (api.getToken() === expectedToken) await dispatch(transition);
+    });
+  };
+}
+
+function getStartFailureReason(error) {
+  if (error.name === 'StoreVersionError') return 'storeVersion';
+  return error.name === 'ApiRequestError' ? 'connection' : 'storage';
+}
+
+export function openSession({ token, user }) {
+  return async (dispatch, getState, services) => {
+    services.api.setToken(token);
+    try {
+      await dispatch(openLocalStore({ user }));
+      dispatch(signedIn(user));
+    } catch (error) {
+      dispatch(startFailed({ user, reason: getStartFailureReason(error) }));
+    }
+  };
+}
+
+/** Moves to the state that `user`, the server's latest answer for `token`, calls for. */
+export function applyUser({ token, user }) {
+  return async (dispatch, getState, services) => {
+    if (!user.subscriptionActive) {
+      await dispatch(suspendSession({ token, user }));
+    } else if (selectSessionStatus(getState()) !== 'signedIn') {
+      await saveKnownUser(services, user);
+      await services.keychain.setSession({ token, user });
+      await dispatch(openSession({ token, user }));
+    } else if (!isEqual(user, selectUser(getState()))) {
+      dispatch(userUpdated(user));
+      await services.keychain.setSession({ token, user });
+    }
+  };
+}
+
+// In the two transitions below the server has already refused the token. If a cleanup step fails,
+// the next start restores the session, is refused again, and repeats the step.
+
+/** Signs out for a lapse. The token stays in memory only, for billing, export and deletion. */
+export function suspendSession({ token, user }) {
+  return async (dispatch, getState, { api, keychain }) => {
+    api.setToken(token);
+    dispatch(subscriptionFoundInactive(user));
+    await Promise.allSettled([dispatch(closeLocalStore()), keychain.clearSession()]);
+  };
+}
+
+/** `code` is that of the server's 401. */
+export function terminateSession(code) {
+  return async (dispatch, getState, { api, keychain }) => {
+    const user = selectUser(getState());
+    api.setToken(null);
+    dispatch(signedOut(code));
+    await Promise.allSettled([dispatch(closeLocalStore())]);
+    await Promise.allSettled([
+      dispatch(dropEndedMembership(user, code)).then(() => keychain.clearSession()),
+    ]);
+  };
+}
+
+export const endsMembership = (code) => code in KEEPS_UNSYNCED_BY_CODE;
+
+export function dropEndedMembership(user, code) {
+  return async (dispatch, getState, services) => {
+    if (!endsMembership(code)) return;
+    await dispatch(dropLocalCopy({ user, keepUnsynced: KEEPS_UNSYNCED_BY_CODE[code] }));
+    await removeKnownUser(services, user.email);
+  };
+}

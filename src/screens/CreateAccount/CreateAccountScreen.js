@@ -1,0 +1,60 @@
+import { registerSchema } from '@dentwright/domain/accounts/accountSchemas.js';
+import { useDispatch } from 'react-redux';
+import { Button } from '../../components/Button.js';
+import { FormEmailField } from '../../components/form/FormEmailField.js';
+import { FormTextField } from '../../components/form/FormTextField.js';
+import { Screen } from '../../components/Screen.js';
+import { createAccount } from '../../redux/session/authThunks.js';
+import { getDeviceTimeZone } from '../shared/account/getDeviceTimeZone.js';
+import { NewPasswordField } from '../shared/account/NewPasswordField.js';
+import { usePrivacyPolicy } from '../shared/account/usePrivacyPolicy.js';
+import { DiscardChangesGuard } from '../shared/DiscardChangesGuard.js';
+import { SubmitFooter } from '../shared/SubmitFooter.js';
+import { useServerForm } from '../shared/useServerForm.js';
+
+export function CreateAccountScreen({ navigation, route }) {
+  const dispatch = useDispatch();
+  const openPrivacyPolicy = usePrivacyPolicy();
+  const { form, request, submit } = useServerForm({
+    schema: registerSchema,
+    defaultValues: { name: '', email: route.params.email, password: '', businessName: '' },
+    send: (values) => dispatch(createAccount({ ...values, timeZone: getDeviceTimeZone() })),
+  });
+
+  return (
+    <Screen
+      title="Create account"
+      subtitle="For you, or for your whole crew"
+      onBack={navigation.goBack}
+      footer={<SubmitFooter label="Create account" request={request} onSubmit={submit} />}
+    >
+      <FormTextField
+        form={form}
+        name="name"
+        label="Your name"
+        autoComplete="name"
+        autoCapitalize="words"
+        nextName="email"
+      />
+      <FormEmailField
+        form={form}
+        name="email"
+        label="E-mail"
+        autoComplete="username"
+        nextName="password"
+      />
+      <NewPasswordField form={form} name="password" label="Password" nextName="businessName" />
+      <FormTextField
+        form={form}
+        name="businessName"
+        label="Business name"
+        hint="Printed on your estimates and invoices"
+        autoCapitalize="words"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <Button label="Privacy policy" variant="plain" compact onPress={openPrivacyPolicy} />
+      <DiscardChangesGuard when={form.formState.isDirty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { joinSchema } from '@dentwright/domain/accounts/accountSchemas.js';
+import { useDispatch } from 'react-redux';
+import { FormEmailField } from '../../components/form/FormEmailField.js';
+import { FormTextField } from '../../components/form/FormTextField.js';
+import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
+import { joinTeam } from '../../redux/session/authThunks.js';
+import { CodeField } from '../shared/account/CodeField.js';
+import { NewPasswordField } from '../shared/account/NewPasswordField.js';
+import { useBackToFirstScreen } from '../shared/account/useBackToFirstScreen.js';
+import { DiscardChangesGuard } from '../shared/DiscardChangesGuard.js';
+import { SubmitFooter } from '../shared/SubmitFooter.js';
+import { useServerForm } from '../shared/useServerForm.js';
+
+export function JoinTeamScreen({ route }) {
+  const { email = '', code = '' } = route.params ?? {};
+  const dispatch = useDispatch();
+  const goBack = useBackToFirstScreen();
+  const { form, request, submit } = useServerForm({
+    schema: joinSchema,
+    // Not `defaultValues`: the invitation's link can arrive while this screen is open.
+    values: { email, code, name: '', password: '' },
+    send: (values) => dispatch(joinTeam(values)),
+  });
+
+  return (
+    <Screen
+      title="Join a team"
+      onBack={goBack}
+      footer={<SubmitFooter label="Join team" request={request} onSubmit={submit} />}
+    >
+      <Text color="textMuted">
+        Enter the code from your invitation. No code? Ask your account owner to invite you.
+      </Text>
+      <FormEmailField
+        form={form}
+        name="email"
+        label="E-mail"
+        autoComplete="username"
+        nextName="code"
+      />
+      <CodeField form={form} nextName="name" />
+      <FormTextField
+        form={form}
+        name="name"
+        label="Your name"
+        autoComplete="name"
+        autoCapitalize="words"
+        nextName="password"
+      />
+      <NewPasswordField
+        form={form}
+        name="password"
+        label="Choose a password"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <DiscardChangesGuard when={form.formState.isDirty} />
+    </Screen>
+  );
+}

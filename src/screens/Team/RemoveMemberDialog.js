@@ -1,0 +1,31 @@
+import { ConfirmDialog } from '../../components/ConfirmDialog.js';
+import { showToast } from '../../components/toast/showToast.js';
+import { removeMember } from '../../services/api/accountApi.js';
+import { useServices } from '../../services/ServicesContext.js';
+import { RequestError } from '../shared/RequestError.js';
+import { useServerRequest } from '../shared/useServerRequest.js';
+
+export function RemoveMemberDialog({ member, onClose, onRemoved }) {
+  const { api } = useServices();
+  const request = useServerRequest(async () => {
+    await removeMember(api, member.id);
+    onClose();
+    onRemoved();
+    showToast({ message: `${member.name} was removed` });
+  });
+
+  return (
+    <ConfirmDialog
+      visible={Boolean(member)}
+      title={`Remove ${member?.name}?`}
+      message="They are signed out, and their estimates stay with you. Work they have not synced reaches you only if you invite them back."
+      confirmLabel="Remove"
+      destructive
+      onConfirm={request.run}
+      onCancel={onClose}
+      onClosed={request.reset}
+    >
+      <RequestError request={request} />
+    </ConfirmDialog>
+  );
+}

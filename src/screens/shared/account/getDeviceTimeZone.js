@@ -1,0 +1,3 @@
+export function getDeviceTimeZone() {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
