@@ -3,6 +3,7 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
+    ['transform-inline-environment-variables', { include: ['DENTWRIGHT_API_URL'] }],
     // The worklets plugin must be listed last.
     'react-native-worklets/plugin',
   ],

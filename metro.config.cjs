@@ -1,3 +1,6 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines the API address, so a file cached for another address must not be reused.
+  cacheVersion: `api:${process.env.DENTWRIGHT_API_URL}`,
+});

@@ -11,6 +11,7 @@ import { openApiPlugin } from './http/openApiPlugin.js';
 import { healthRoutes } from './operations/healthRoutes.js';
 import { pageRoutes } from './pages/pageRoutes.js';
 import { priceRoutes } from './prices/priceRoutes.js';
+import { photoRoutes } from './photos/photoRoutes.js';
 import { createLedger } from './restore/createLedger.js';
 import { createRecordStore } from './sync/recordStore.js';
 import { syncRoutes } from './sync/syncRoutes.js';
@@ -48,6 +49,7 @@ export async function buildServer({ config, db, mailer, media, clock }) {
   app.register(priceRoutes);
   app.register(syncRoutes);
   app.register(estimateRoutes);
+  app.register(photoRoutes);
 
   return app;
 }

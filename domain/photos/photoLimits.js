@@ -1,4 +1,5 @@
-export const MAX_PHOTO_BYTES = 20 * 1024 * 1024;
+export const MAX_PHOTO_MEGABYTES = 20;
+export const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 60_000_000;
 
 /** The longer edge at which photos are kept, on the phone and on the server. */

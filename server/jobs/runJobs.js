@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { deleteExpiredSessions } from '../access/sessions.js';
+import { deleteUnusedPhotoFiles } from '../photos/photoFiles.js';
 import { deleteExpiredThrottles } from '../throttles/throttles.js';
 
-const JOBS = [deleteExpiredThrottles, deleteExpiredSessions];
+const JOBS = [deleteExpiredThrottles, deleteExpiredSessions, deleteUnusedPhotoFiles];
 
 /** Runs every job once, unless another process is running them. Returns whether they ran. */
 export function runJobs(app, abortSignal) {

@@ -1,0 +1,34 @@
+import { getPanelLabel, PANEL_KEYS } from '../panels/panels.js';
+import { listItems } from '../sync/patch.js';
+import { VEHICLE_SUBJECT_LABELS, VEHICLE_SUBJECTS } from './vehicleSubjects.js';
+
+/** A photo's target is a panel, or else a subject on the vehicle as a whole. */
+export function getPhotoCaption({ panelKey, subject }, bodyStyle) {
+  if (panelKey) return getPanelLabel(panelKey, bodyStyle);
+  return VEHICLE_SUBJECTS.includes(subject) ? VEHICLE_SUBJECT_LABELS[subject] : 'Vehicle';
+}
+
+function getTargetIndex({ panelKey, subject }) {
+  return panelKey
+    ? VEHICLE_SUBJECTS.length + PANEL_KEYS.indexOf(panelKey)
+    : VEHICLE_SUBJECTS.indexOf(subject);
+}
+
+function comparePhotos(left, right) {
+  return (
+    getTargetIndex(left) - getTargetIndex(right) ||
+    Date.parse(left.takenAt) - Date.parse(right.takenAt) ||
+    (left.id < right.id ? -1 : 1)
+  );
+}
+
+/** Lists captioned photos in document order: the vehicle, then each panel, each oldest first. */
+export function listPhotos({ photos, bodyStyle }) {
+  return listItems(photos)
+    .map((photo) => ({ ...photo, caption: getPhotoCaption(photo, bodyStyle) }))
+    .sort(comparePhotos);
+}
+
+export function isPhotoOfTarget(photo, { panelKey, subject }) {
+  return panelKey ? photo.panelKey === panelKey : !photo.panelKey && photo.subject === subject;
+}

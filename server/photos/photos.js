@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { listPhotos } from '@dentwright/domain/photos/listPhotos.js';
+import { createNotFoundError } from '@dentwright/domain/sync/recordKinds.js';
+import { ApiError, createInvalidInputError } from '../errors/ApiError.js';
+import { convertPhoto } from './convertPhoto.js';
+import { isPhotoStored, storePhotoFile } from './photoFiles.js';
+import { formatPhoto } from './photoSchemas.js';
+
+const createPhotoNotFoundError = () => new ApiError(404, 'not_found', 'This photo was not found');
+
+async function loadPhotoItems(app, member, estimateId) {
+  const estimate = await app.records.findVisible(member, 'estimate', estimateId);
+  if (!estimate) throw createNotFoundError('estimate');
+  return listPhotos(estimate);
+}
+
+async function findPhotoItem(app, member, { estimateId, photoId }) {
+  const items = await loadPhotoItems(app, member, estimateId);
+  return items.find((item) => item.id === photoId);
+}
+
+function createPhotoEdit({ clock }, { estimateId, photoId }, itemPatch) {
+  return {
+    id: randomUUID(),
+    type: 'edit',
+    kind: 'estimate',
+    recordId: estimateId,
+    updatedAt: new Date(clock.now()).toISOString(),
+    patch: { photos: { [photoId]: itemPatch } },
+  };
+}
+
+function createPhotoItem({ clock }, { id, panelKey = null, subject = null, takenAt }) {
+  if (panelKey || subject) {
+    return { panelKey, subject, takenAt: takenAt ?? new Date(clock.now()).toISOString() };
+  }
+  if (id) throw createPhotoNotFoundError();
+  throw createInvalidInputError({ panelKey: 'A new photo needs a panelKey or a subject' });
+}
+
+/**
+ * Stores the image of a photo that a phone has synced. With a `panelKey` or `subject`, it also adds
+ * a photo that the estimate lacks. A repeat keeps the first image.
+ */
+export async function savePhoto(app, member, upload) {
+  const { estimateId, id: photoId = randomUUID() } = upload;
+  const photo = { orgId: member.orgId, estimateId, photoId };
+  const existingItem = await findPhotoItem(app, member, photo);
+  const item = existingItem ?? createPhotoItem(app, upload);
+
+  if (!(await isPhotoStored(app, photo))) {
+    await storePhotoFile(app, photo, await convertPhoto(upload.file));
+  }
+  if (item.uploadState !== 'uploaded') {
+    await app.records.transact(member.orgId, async (transaction) => {
+      if (!existingItem) await transaction.applyChange(member, createPhotoEdit(app, photo, item));
+      const patch = { photos: { [photoId]: { uploadState: 'uploaded' } } };
+      await transaction.writePatch({ kind: 'estimate', id: estimateId, patch });
+    });
+  }
+  return formatPhoto(photo, item, 'uploaded');
+}
+
+/** `uploadState` is read from the media store, so that a phone can tell what a restore has lost. */
+export async function listEstimatePhotos(app, member, estimateId) {
+  const photos = [];
+  for (const item of await loadPhotoItems(app, member, estimateId)) {
+    const photo = { orgId: member.orgId, estimateId, photoId: item.id };
+    photos.push(
+      formatPhoto(photo, item, (await isPhotoStored(app, photo)) ? 'uploaded' : 'pending'),
+    );
+  }
+  return photos;
+}
+
+export async function readPhotoImage(app, member, { estimateId, photoId, size }) {
+  const photo = { orgId: member.orgId, estimateId, photoId, size };
+  const image = (await findPhotoItem(app, member, photo)) && (await app.media.readPhoto(photo));
+  if (!image) throw createPhotoNotFoundError();
+  return image;
+}
+
+export async function removePhoto(app, member, photo) {
+  if (!(await findPhotoItem(app, member, photo))) throw createPhotoNotFoundError();
+  await app.records.transact(member.orgId, (transaction) =>
+    transaction.applyChange(member, createPhotoEdit(app, photo, { removed: true })),
+  );
+}
