@@ -12,7 +12,13 @@ const MAX_SCALE = 1.7;
 const MARKED_DIAMETER_RATIO = 0.78;
 const EMPTY_DIAMETER_RATIO = 0.6;
 
-export const PRICE_TAG = { height: 18, maxWidth: 72, fontSize: 12, circleOverlap: 6 };
+export const PRICE_TAG = {
+  height: 18,
+  maxWidth: 72,
+  fontSize: 13,
+  smallFontSize: 11,
+  circleOverlap: 6,
+};
 export const COUNT_FONT_SIZE = 18;
 
 const MAX_TAG_CENTS = 9_999_999;

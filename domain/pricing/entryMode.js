@@ -7,3 +7,7 @@ const ENTRY_MODE_BY_LIST_TYPE = { hailByPanel: 'hailCountWithSize', byInch: 'inc
 export function getEntryMode(workType, prices) {
   return ENTRY_MODE_BY_LIST_TYPE[prices?.listType] ?? (workType === 'hail' ? 'hailCount' : 'coin');
 }
+
+export function isHailEntryMode(entryMode) {
+  return entryMode === 'hailCount' || entryMode === 'hailCountWithSize';
+}

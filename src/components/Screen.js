@@ -7,10 +7,12 @@ import { ToastHost } from './toast/ToastHost.js';
 
 /**
  * The frame of every screen: safe-area insets, title bar, keyboard avoidance, scrolling and footer.
- * Pass `scroll={false}` when the content is a list or must fill the screen.
+ * Pass `scroll={false}` when the content is a list or must fill the screen. `toolbar` docks
+ * above the footer, where toasts do not cover it.
  */
 export function Screen({
   headerContent,
+  toolbar,
   footer,
   footerTone = 'plain',
   scroll = true,
@@ -49,6 +51,12 @@ export function Screen({
         <ToastHost />
       </View>
 
+      {toolbar && (
+        <View style={[styles.toolbar, sideInsets]}>
+          <View style={[styles.column, styles.toolbarContent]}>{toolbar}</View>
+        </View>
+      )}
+
       <View
         style={[footerTone === 'bar' && styles.bar, sideInsets, { paddingBottom: insets.bottom }]}
       >
@@ -65,5 +73,11 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
   padded: { padding: spacing.md, gap: spacing.md },
   headerContent: { paddingHorizontal: spacing.md, paddingBottom: spacing.md, gap: spacing.sm },
+  toolbar: {
+    backgroundColor: colors.card,
+    borderTopWidth: sizes.hairline,
+    borderTopColor: colors.divider,
+  },
+  toolbarContent: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, gap: spacing.sm },
   footer: { padding: spacing.md, gap: spacing.sm },
 }));

@@ -1,14 +1,24 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { View } from 'react-native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { Pressable, View } from 'react-native';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 import { createThemedStyles } from './theme/createThemedStyles.js';
+import { MAX_BAR_FONT_SCALE } from './theme/tokens.js';
+import { useTheme } from './theme/useTheme.js';
 
-// The bar does not scroll, so its text grows less than the content's.
-const MAX_BAR_FONT_SCALE = 1.4;
-
-export function TitleBar({ title, subtitle, onBack, backLabel = 'Back', actions, largeTitle }) {
+/** `titleAction`, as `{label, onPress}`, makes the title a button that edits what it names. */
+export function TitleBar({
+  title,
+  subtitle,
+  titleAction,
+  onBack,
+  backLabel = 'Back',
+  actions,
+  largeTitle,
+}) {
   const styles = useStyles();
+  const { colors, sizes } = useTheme();
   return (
     <View style={styles.bar}>
       {onBack && (
@@ -25,16 +35,28 @@ export function TitleBar({ title, subtitle, onBack, backLabel = 'Back', actions,
           {title}
         </Text>
         {typeof subtitle === 'string' ? (
-          <Text
-            variant="secondary"
-            color="onBarMuted"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
-            {subtitle}
-          </Text>
+          <View style={styles.subtitleRow}>
+            <Text
+              style={styles.subtitle}
+              variant="secondary"
+              color="onBarMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
+              {subtitle}
+            </Text>
+            {titleAction && <Pencil color={colors.actionOnBar} size={sizes.iconXs} />}
+          </View>
         ) : (
           subtitle
+        )}
+        {titleAction && (
+          <Pressable
+            role="button"
+            aria-label={titleAction.label}
+            onPress={titleAction.onPress}
+            style={({ pressed }) => [styles.titleAction, pressed && styles.titlePressed]}
+          />
         )}
       </View>
       {actions}
@@ -42,7 +64,7 @@ export function TitleBar({ title, subtitle, onBack, backLabel = 'Back', actions,
   );
 }
 
-const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, opacities, sizes, spacing }) => ({
   bar: {
     minHeight: sizes.titleBar,
     flexDirection: 'row',
@@ -50,5 +72,9 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     paddingRight: spacing.xs,
   },
   titles: { flex: 1, paddingVertical: spacing.sm, paddingRight: spacing.sm },
+  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  subtitle: { flexShrink: 1 },
+  titleAction: { position: 'absolute', inset: 0 },
+  titlePressed: { backgroundColor: colors.bar, opacity: 1 - opacities.pressed },
   titlesWithoutBack: { paddingLeft: spacing.lg },
 }));

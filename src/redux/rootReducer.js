@@ -1,9 +1,11 @@
+import { damageReducer } from './damage/damageSlice.js';
 import { flagsReducer } from './flags/flagsSlice.js';
 import { recordsReducer } from './records/recordsSlice.js';
 import { sessionReducer } from './session/sessionSlice.js';
 import { syncReducer } from './sync/syncSlice.js';
 
 export const rootReducer = {
+  damage: damageReducer,
   flags: flagsReducer,
   records: recordsReducer,
   session: sessionReducer,

@@ -1,3 +1,5 @@
+import { LIGHT_DIAGRAM_COLORS } from '@dentwright/domain/diagram/diagramColors.js';
+
 const fixedColors = {
   onAction: '#FFFFFF',
   dangerFill: '#B42318',
@@ -43,14 +45,7 @@ export const lightColors = {
   inverse: '#0E1B33',
   onInverse: '#FFFFFF',
   severity: { none: { fill: '#D0D5DD', text: '#344054' }, ...damageSeverityColors },
-  vehicle: {
-    body: '#FFFFFF',
-    line: '#44526A',
-    glass: '#B8C7DD',
-    lamp: '#DCE4F0',
-    tire: '#344054',
-    hub: '#98A2B3',
-  },
+  vehicle: LIGHT_DIAGRAM_COLORS,
 };
 
 export const darkColors = {
@@ -76,11 +71,16 @@ export const darkColors = {
   onInverse: '#101828',
   severity: { none: { fill: '#46546E', text: '#F2F4F7' }, ...damageSeverityColors },
   vehicle: {
+    none: 'none',
     body: '#1C2840',
-    line: '#93A2BC',
-    glass: '#3A4F75',
-    lamp: '#4A5E82',
-    tire: '#3B475E',
-    hub: '#8592A8',
+    outline: '#93A2BC',
+    contour: '#4A5A78',
+    glass: '#36507D',
+    lamp: '#8496B8',
+    trim: '#414F6A',
+    recess: '#111A2B',
+    tire: '#060A12',
+    rim: '#71809B',
+    label: '#B4BFD1',
   },
 };

@@ -7,6 +7,7 @@ export const sizes = {
   button: 52,
   row: 56,
   titleBar: 64,
+  iconXs: 14,
   iconSm: 18,
   icon: 22,
   iconLg: 26,
@@ -51,3 +52,6 @@ export const typography = {
 };
 
 export const MAX_FONT_SCALE = 2;
+
+// A bar does not scroll, so its text grows less than the content's.
+export const MAX_BAR_FONT_SCALE = 1.4;

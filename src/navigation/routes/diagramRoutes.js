@@ -1,1 +1,3 @@
-export const diagramRoutes = [];
+import { DiagramScreen } from '../../screens/Diagram/DiagramScreen.js';
+
+export const diagramRoutes = [{ name: 'Diagram', component: DiagramScreen }];

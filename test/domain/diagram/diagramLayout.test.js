@@ -85,6 +85,12 @@ describe.each(CASES)('%s at %s', (bodyStyle, _name, viewport) => {
     expect(collisions).toEqual([]);
   });
 
+  test('the widest price tags do not cover each other', () => {
+    const getTag = (panelKey) => getTagRect(layout, panelKey);
+
+    expect(listCollisions(getTag, getTag)).toEqual([]);
+  });
+
   test('targets and tags stay inside the drawing', () => {
     const rects = PANEL_KEYS.flatMap((key) => [getTarget(key), getTagRect(layout, key)]);
 

@@ -1,0 +1,38 @@
+import { formatCents } from '../money/formatMoney.js';
+import { formatCount } from '../text/formatCount.js';
+
+export const SEVERITY_LABELS = {
+  none: 'No damage',
+  light: 'Light damage',
+  moderate: 'Moderate damage',
+  severe: 'Severe damage',
+};
+
+/** `summary` is an element of `panels` in the result of priceEstimate, here and below. */
+export function isPanelMarked({ dentCount, severity, needsPrice }) {
+  return dentCount > 0 || severity !== 'none' || needsPrice;
+}
+
+/** Returns the panel's amount, or the words that stand in for it. */
+export function describePanelPrice(summary, formatAmount = formatCents) {
+  if (summary.needsPrice) return 'Needs a price';
+  if (summary.included) {
+    return summary.subtotalCents > 0 ? `+${formatAmount(summary.subtotalCents)}` : 'Included';
+  }
+  if (summary.leftOut && summary.subtotalCents === 0) return 'Left out';
+  return formatAmount(summary.subtotalCents);
+}
+
+/** Returns the spoken label of a panel: its name, count, severity and price, then its marks. */
+export function describePanel(panelLabel, summary, photoCount) {
+  const damageParts = isPanelMarked(summary)
+    ? [
+        formatCount(summary.dentCount, 'dent'),
+        summary.severity !== 'none' && SEVERITY_LABELS[summary.severity].toLowerCase(),
+        describePanelPrice(summary),
+        summary.notRepairable && 'not PDR-repairable',
+      ]
+    : [SEVERITY_LABELS.none.toLowerCase()];
+  const photoPart = photoCount > 0 && formatCount(photoCount, 'photo');
+  return [panelLabel, ...damageParts, photoPart].filter(Boolean).join(', ');
+}

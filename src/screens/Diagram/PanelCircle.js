@@ -1,0 +1,71 @@
+import { describePanel, isPanelMarked } from '@dentwright/domain/panels/describePanel.js';
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import { PanelBadge } from '../../components/PanelBadge.js';
+import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
+import { PriceTag } from './PriceTag.js';
+import { usePanelState } from './usePanelState.js';
+
+const HOLD_DELAY_MS = 450;
+const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Open panel details' }];
+
+export const PanelCircle = memo(function PanelCircle({
+  estimateId,
+  panelKey,
+  panelLabel,
+  tapHint,
+  layout,
+  isReadOnly,
+  onTap,
+  onHold,
+}) {
+  const styles = useStyles();
+  const { summary, isSelected, viewRef } = usePanelState(estimateId, panelKey);
+  const isMarked = isPanelMarked(summary);
+
+  return (
+    <Pressable
+      ref={viewRef}
+      role="button"
+      aria-label={describePanel(panelLabel, summary, summary.photoCount)}
+      accessibilityHint={tapHint}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={() => onHold(panelKey)}
+      delayLongPress={HOLD_DELAY_MS}
+      onPress={() => onTap(panelKey)}
+      onLongPress={() => onHold(panelKey)}
+      style={({ pressed }) => [
+        styles.target,
+        layout.targets[panelKey],
+        isMarked && styles.raised,
+        pressed && styles.pressed,
+      ]}
+    >
+      <View style={styles.content}>
+        <View style={[styles.ring, isSelected && styles.selectedRing]}>
+          <PanelBadge
+            summary={summary}
+            diameter={isMarked ? layout.markedDiameter : layout.emptyDiameter}
+            showsPlus={!isReadOnly}
+          />
+        </View>
+        {isMarked && <PriceTag summary={summary} top={layout.tagOffset} />}
+      </View>
+    </Pressable>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors, opacities, radii, sizes, spacing }) => ({
+  target: { position: 'absolute', borderRadius: radii.sm },
+  raised: { zIndex: 1 },
+  pressed: { opacity: opacities.pressed },
+  // The tag overhangs the target, and must not take touches that belong to a neighbor.
+  content: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  ring: {
+    padding: spacing.xxs,
+    borderRadius: radii.pill,
+    borderWidth: 2 * sizes.border,
+    borderColor: colors.transparent,
+  },
+  selectedRing: { borderColor: colors.action, backgroundColor: colors.card },
+}));

@@ -1,0 +1,64 @@
+import { describePanelPrice } from '@dentwright/domain/panels/describePanel.js';
+import { getPanelEntry } from '@dentwright/domain/panels/panelEntries.js';
+import { getHailBracketLabel } from '@dentwright/domain/pricing/hailBrackets.js';
+import { formatCount } from '@dentwright/domain/text/formatCount.js';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { StyleSheet } from 'react-native';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { IconButton } from '../../../components/IconButton.js';
+import { Column } from '../../../components/Column.js';
+import { Row } from '../../../components/Row.js';
+import { Text } from '../../../components/Text.js';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../../components/theme/tokens.js';
+import { useAnnouncement } from '../../../components/useAnnouncement.js';
+import { selectEstimate, selectPanelSummary } from '../../../redux/damage/damageSelectors.js';
+import { panelDeselected } from '../../../redux/damage/damageSlice.js';
+import { selectEstimatePrices } from '../../../redux/prices/priceSelectors.js';
+
+function selectReadout(state, estimateId, panelKey) {
+  const { hailCount } = getPanelEntry(selectEstimate(state, estimateId), panelKey);
+  return {
+    count: formatCount(hailCount, 'dent'),
+    bracket: getHailBracketLabel(selectEstimatePrices(state, estimateId), panelKey, hailCount),
+    price: describePanelPrice(selectPanelSummary(state, estimateId, panelKey)),
+  };
+}
+
+export function KeypadReadout({ estimateId, panelKey, panelLabel }) {
+  const dispatch = useDispatch();
+  const { count, bracket, price } = useSelector(
+    (state) => selectReadout(state, estimateId, panelKey),
+    shallowEqual,
+  );
+  useAnnouncement(`${panelLabel}, ${count}, ${price}`);
+
+  return (
+    <Row gap="xs" style={styles.readout}>
+      <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.panel}>
+        {`${panelLabel} · ${count}`}
+      </Text>
+      <Column gap="none" align="flex-end">
+        <Text variant="heading" tabular maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {price}
+        </Text>
+        {Boolean(bracket) && (
+          <Text
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >{`Bracket ${bracket}`}</Text>
+        )}
+      </Column>
+      <IconButton
+        icon={ChevronDown}
+        label="Hide keypad"
+        onPress={() => dispatch(panelDeselected())}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: { marginVertical: -spacing.xs, paddingLeft: spacing.xs },
+  panel: { flex: 1 },
+});

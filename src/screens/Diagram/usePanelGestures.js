@@ -1,0 +1,29 @@
+import { useCallback } from 'react';
+import { tapPanel } from '../../redux/damage/tapPanel.js';
+import { useServices } from '../../services/ServicesContext.js';
+import { useDamageDispatch } from '../shared/useDamageDispatch.js';
+
+/** The handlers keep their identity between renders, because every circle is memoized on them. */
+export function usePanelGestures({ estimateId, isReadOnly, onOpenDetail }) {
+  const dispatchDamage = useDamageDispatch();
+  const { haptics } = useServices();
+
+  const handleTap = useCallback(
+    (panelKey) => {
+      haptics.playTap();
+      if (isReadOnly) onOpenDetail(panelKey);
+      else dispatchDamage(tapPanel({ estimateId, panelKey }));
+    },
+    [dispatchDamage, estimateId, haptics, isReadOnly, onOpenDetail],
+  );
+
+  const handleHold = useCallback(
+    (panelKey) => {
+      haptics.playHold();
+      onOpenDetail(panelKey);
+    },
+    [haptics, onOpenDetail],
+  );
+
+  return { handleTap, handleHold };
+}

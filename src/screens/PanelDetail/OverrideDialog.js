@@ -1,0 +1,47 @@
+import { overrideFormSchema } from '@dentwright/domain/panels/overrideFormSchema.js';
+import { useEffect } from 'react';
+import { ConfirmDialog } from '../../components/ConfirmDialog.js';
+import { FormMoneyField } from '../../components/form/FormMoneyField.js';
+import { FormTextField } from '../../components/form/FormTextField.js';
+import { submitForm } from '../../components/form/submitForm.js';
+import { useZodForm } from '../../components/form/useZodForm.js';
+
+/** A form rather than live fields, because each saved override is an event in the history. */
+export function OverrideDialog({ visible, panel, onClose }) {
+  const { overrideCents, overrideReason } = panel.entry;
+  const form = useZodForm(overrideFormSchema, { defaultValues: { overrideCents, overrideReason } });
+  const { reset } = form;
+
+  useEffect(() => {
+    if (visible) reset({ overrideCents, overrideReason });
+  }, [visible, reset, overrideCents, overrideReason]);
+
+  function saveOverride(values) {
+    panel.editFields({ ...values, leftOut: false });
+    onClose();
+  }
+
+  return (
+    <ConfirmDialog
+      visible={visible}
+      title={`Price the ${panel.label.toLowerCase()}`}
+      message="Replaces the list price for its dents and markups. R&I adds on top."
+      confirmLabel="Save price"
+      onConfirm={() => submitForm(form, saveOverride)}
+      onCancel={onClose}
+    >
+      <FormMoneyField
+        form={form}
+        name="overrideCents"
+        label="Panel price"
+        nextName="overrideReason"
+      />
+      <FormTextField
+        form={form}
+        name="overrideReason"
+        label="Reason"
+        hint="Kept in the history. It is never printed."
+      />
+    </ConfirmDialog>
+  );
+}

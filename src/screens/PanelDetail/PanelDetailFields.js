@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { ConditionCard } from './ConditionCard.js';
+import { DentsCard } from './DentsCard.js';
+import { NoteField } from './NoteField.js';
+import { OverrideDialog } from './OverrideDialog.js';
+import { PanelExtras } from './PanelExtras.js';
+import { PriceNotice } from './PriceNotice.js';
+
+export function PanelDetailFields({ panel }) {
+  const [isOverrideOpen, setIsOverrideOpen] = useState(false);
+  const openOverride = () => setIsOverrideOpen(true);
+
+  return (
+    <>
+      <PriceNotice panel={panel} onEditOverride={openOverride} />
+      <DentsCard panel={panel} />
+      <ConditionCard panel={panel} />
+      <PanelExtras panel={panel} onEditOverride={openOverride} />
+      <NoteField panel={panel} />
+      <OverrideDialog
+        visible={isOverrideOpen}
+        panel={panel}
+        onClose={() => setIsOverrideOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import {
+  SEVERITY_LABELS,
+  describePanelPrice,
+  isPanelMarked,
+} from '@dentwright/domain/panels/describePanel.js';
+import { createClearPanelPatch } from '@dentwright/domain/panels/panelEntries.js';
+import { formatCount } from '@dentwright/domain/text/formatCount.js';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { Row } from '../../components/Row.js';
+import { Sheet } from '../../components/Sheet.js';
+import { Text } from '../../components/Text.js';
+import { MAX_BAR_FONT_SCALE } from '../../components/theme/tokens.js';
+import { showUndoToast } from '../../components/toast/showToast.js';
+import { clearPanel, undoDamage } from '../../redux/damage/damageThunks.js';
+import { useDamageDispatch } from '../shared/useDamageDispatch.js';
+import { PanelDetailFields } from './PanelDetailFields.js';
+import { usePanelEditor } from './usePanelEditor.js';
+import { useSheetSuspension } from './useSheetSuspension.js';
+
+/** Open while `panelKey` is set. The estimate must be held open, and every change saves at once. */
+export function PanelDetailSheet({ estimateId, panelKey, onClose }) {
+  const dispatchDamage = useDamageDispatch();
+  const panel = usePanelEditor(estimateId, panelKey);
+  const { isSuspended, suspendFor, handleClosed } = useSheetSuspension();
+
+  async function handleClear() {
+    onClose();
+    const entryId = await dispatchDamage(clearPanel({ estimateId, panelKey }));
+    if (!entryId) return;
+    const message =
+      panel.summary.photoCount > 0
+        ? `${panel.label} cleared, photos kept`
+        : `${panel.label} cleared`;
+    showUndoToast(message, () => dispatchDamage(undoDamage({ estimateId, entryId })));
+  }
+
+  if (!panel) return <Sheet visible={false} onClose={onClose} />;
+  return (
+    <Sheet
+      visible={!isSuspended}
+      title={panel.label}
+      subtitle={describeDamage(panel.summary)}
+      actions={
+        <Text
+          variant={panel.summary.needsPrice ? 'label' : 'title'}
+          tabular
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {describePanelPrice(panel.summary)}
+        </Text>
+      }
+      footer={
+        !panel.isReadOnly && (
+          <Row>
+            <Button
+              label="Clear panel"
+              variant="dangerPlain"
+              disabled={!createClearPanelPatch(panel.estimate, panelKey)}
+              onPress={handleClear}
+              style={styles.footerButton}
+            />
+            <Button label="Done" onPress={onClose} style={styles.footerButton} />
+          </Row>
+        )
+      }
+      onClose={onClose}
+      onClosed={handleClosed}
+    >
+      <PanelDetailFields key={panelKey} panel={panel} onLeave={suspendFor} />
+    </Sheet>
+  );
+}
+
+function describeDamage(summary) {
+  if (!isPanelMarked(summary)) return SEVERITY_LABELS.none;
+  const count = formatCount(summary.dentCount, 'dent');
+  return summary.severity === 'none' ? count : `${count} · ${SEVERITY_LABELS[summary.severity]}`;
+}
+
+const styles = StyleSheet.create({ footerButton: { flex: 1 } });
