@@ -7,12 +7,13 @@ import { loadUser } from './users.js';
 const createWrongPasswordError = () =>
   createFieldError(401, 'wrong_password', 'password', 'Incorrect password');
 
+export const createNoAccountError = () =>
+  createFieldError(404, 'no_account', 'email', 'No account for this e-mail');
+
 /** Returns the active membership of `email`, or else the one it was last removed from. */
 export async function getAccount(db, email) {
   const [member] = await listMembersByEmail(db, email);
-  if (!member?.joinedAt) {
-    throw createFieldError(404, 'no_account', 'email', 'No account for this e-mail');
-  }
+  if (!member?.joinedAt) throw createNoAccountError();
   return member;
 }
 

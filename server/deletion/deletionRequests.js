@@ -5,6 +5,8 @@ import { DAY_MS } from '../durations.js';
 
 export const DELETION_GRACE_MS = DELETION_GRACE_DAYS * DAY_MS;
 
+export const FINISHED_REQUEST_VALUES = { state: 'done', orgId: null, role: null, email: null };
+
 export const deletionRequestSchema = z.object({
   id: z.guid(),
   userId: z.guid(),

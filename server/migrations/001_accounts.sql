@@ -68,10 +68,10 @@ CREATE TABLE subscription_events (
   PRIMARY KEY (org_id, event_id)
 );
 
--- No foreign keys: a request outlives what it deletes. A finished one keeps only its dates.
+-- No foreign keys: a request outlives what it deletes. A finished one keeps only ids and dates.
 CREATE TABLE deletion_requests (
   id uuid PRIMARY KEY,
-  user_id uuid,
+  user_id uuid NOT NULL,
   org_id uuid,
   role text,
   email text,

@@ -1,0 +1,80 @@
+import { sql } from 'kysely';
+import { findMemberByUserId } from '../accounts/memberQueries.js';
+import { applySubscriptionEvent } from '../billing/subscriptions.js';
+import {
+  deletePendingDeletionRequest,
+  FINISHED_REQUEST_VALUES,
+  insertDeletionRequest,
+} from '../deletion/deletionRequests.js';
+import { eraseOrganization, eraseTechnician } from '../deletion/erasure.js';
+import { removeMember } from '../team/removeMember.js';
+import { markEntryApplied } from './createLedger.js';
+
+function createCounterReplayer(columnName) {
+  return ({ db }, entry) =>
+    db
+      .updateTable('organizations')
+      .set({ [columnName]: sql`greatest(${sql.ref(columnName)}, ${entry[columnName]})` })
+      .where('id', '=', entry.orgId)
+      .execute();
+}
+
+/** Also closes the request, whose confirmation was mailed before the restore. */
+function createErasureReplayer(eraseData) {
+  return async (transaction, entry) => {
+    await eraseData(transaction, entry);
+    await transaction.db
+      .updateTable('deletionRequests')
+      .set({ ...FINISHED_REQUEST_VALUES, erasedAt: new Date(entry.recordedAtMs) })
+      .where('userId', '=', entry.userId)
+      .where('state', '=', 'received')
+      .execute();
+  };
+}
+
+/** The ledger does not hold the new password, so the member must reset it. */
+function invalidatePassword({ db }, { userId }) {
+  return db.updateTable('members').set({ passwordHash: null }).where('userId', '=', userId).execute();
+}
+
+async function restoreDeletionRequest({ db }, { userId, recordedAtMs }) {
+  const member = await findMemberByUserId(db, userId);
+  if (member) await insertDeletionRequest(db, member, new Date(recordedAtMs));
+}
+
+/** For each entry type, `(transaction, entry) => Promise`, which repeats the event. */
+const REPLAYERS = {
+  apiNumberIssued: createCounterReplayer('apiNumberCount'),
+  deletionRequested: restoreDeletionRequest,
+  deletionWithdrawn: ({ db }, { userId }) => deletePendingDeletionRequest(db, userId),
+  memberRemoved: removeMember,
+  organizationErased: createErasureReplayer(eraseOrganization),
+  passwordChanged: invalidatePassword,
+  seriesIssued: createCounterReplayer('seriesCount'),
+  subscriptionChanged: ({ db }, entry) => applySubscriptionEvent(db, entry),
+  technicianErased: createErasureReplayer(eraseTechnician),
+};
+
+export async function filterUnappliedEntries(db, entries) {
+  const appliedRows = await db.selectFrom('appliedLedgerEntries').select('id').execute();
+  const appliedIds = new Set(appliedRows.map(({ id }) => id));
+  return entries.filter(({ id }) => !appliedIds.has(id));
+}
+
+/** Repeats the event of `entry`. Returns false if its organization is not in the database. */
+export function replayEntry({ db, records }, entry) {
+  return db.transaction().execute(async (trx) => {
+    await markEntryApplied(trx, entry);
+    const organization = await trx
+      .selectFrom('organizations')
+      .select('id')
+      .where('id', '=', entry.orgId)
+      .executeTakeFirst();
+    if (!organization) return false;
+
+    await records.transactWithin(trx, entry.orgId, (transaction) =>
+      REPLAYERS[entry.type](transaction, entry),
+    );
+    return true;
+  });
+}
