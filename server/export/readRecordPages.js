@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+
+const PAGE_SIZE = 200;
+
+/**
+ * Yields the records of one kind as arrays of JSON text. Each page is a query of its own, so a
+ * slow download holds no connection.
+ */
+export async function* readRecordPages(db, orgId, kind) {
+  let lastId = '';
+  while (true) {
+    const rows = await db
+      .selectFrom('records')
+      .select(['id', sql`data::text`.as('json')])
+      .where('orgId', '=', orgId)
+      .where('kind', '=', kind)
+      .where('id', '>', lastId)
+      .orderBy('id')
+      .limit(PAGE_SIZE)
+      .execute();
+    if (rows.length === 0) return;
+    yield rows.map(({ json }) => json);
+    lastId = rows.at(-1).id;
+  }
+}
