@@ -1,20 +1,25 @@
 import Fastify from 'fastify';
 import { accessPlugin } from './access/accessPlugin.js';
 import { accountRoutes } from './accounts/accountRoutes.js';
+import { passwordRoutes } from './accounts/passwordRoutes.js';
 import { portalRoutes } from './billing/portalRoutes.js';
 import { webhookRoutes } from './billing/webhookRoutes.js';
+import { deletionPageRoutes } from './deletion/deletionPageRoutes.js';
+import { deletionRoutes } from './deletion/deletionRoutes.js';
 import { sendJsonError } from './errors/errorHandler.js';
 import { estimateRoutes } from './estimates/estimateRoutes.js';
+import { exportRoutes } from './export/exportRoutes.js';
 import { httpPlugin } from './http/httpPlugin.js';
 import { createLoggerOptions } from './http/loggerOptions.js';
 import { openApiPlugin } from './http/openApiPlugin.js';
 import { healthRoutes } from './operations/healthRoutes.js';
 import { pageRoutes } from './pages/pageRoutes.js';
-import { priceRoutes } from './prices/priceRoutes.js';
 import { photoRoutes } from './photos/photoRoutes.js';
+import { priceRoutes } from './prices/priceRoutes.js';
 import { createLedger } from './restore/createLedger.js';
 import { createRecordStore } from './sync/recordStore.js';
 import { syncRoutes } from './sync/syncRoutes.js';
+import { teamRoutes } from './team/teamRoutes.js';
 
 // Long enough to receive the largest photo over a slow connection.
 const REQUEST_TIMEOUT_MS = 300_000;
@@ -44,6 +49,11 @@ export async function buildServer({ config, db, mailer, media, clock }) {
   app.register(healthRoutes);
   app.register(pageRoutes);
   app.register(accountRoutes);
+  app.register(passwordRoutes);
+  app.register(teamRoutes);
+  app.register(deletionRoutes);
+  app.register(deletionPageRoutes);
+  app.register(exportRoutes);
   app.register(portalRoutes);
   app.register(webhookRoutes);
   app.register(priceRoutes);

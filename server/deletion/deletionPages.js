@@ -18,12 +18,18 @@ const CONSEQUENCES = html`<section class="card">
   </p>
 </section>`;
 
-const buildPage = (title, body) => ({ title, content: html`<h1>${title}</h1>${body}` });
+const buildPage = (title, body) => ({
+  title,
+  content: html`<h1>${title}</h1>
+    ${body}`,
+});
 
 export function renderEmailForm({ publicUrl, email, fields = {} }) {
   return buildPage(
     'Delete your account',
-    html`<p>We'll e-mail you a code to confirm that it's you. You can also withdraw a request here.</p>
+    html`<p>
+        We'll e-mail you a code to confirm that it's you. You can also withdraw a request here.
+      </p>
       <form class="card" method="post" action="${publicUrl}/delete-account">
         ${renderField({ name: 'email', label: 'E-mail', type: 'email', autocomplete: 'email', value: email, error: fields.email })}
         <button class="button">Send code</button>

@@ -13,7 +13,11 @@ export async function eraseTechnician(transaction, { userId }) {
   await endMemberSessions(db, { memberId: member.id, endReason: 'account_deleted' });
   await db.deleteFrom('members').where('id', '=', member.id).execute();
   if (member.joinedAt) {
-    await writeMemberRecord(transaction, { ...member, name: ERASED_MEMBER_NAME, status: 'removed' });
+    await writeMemberRecord(transaction, {
+      ...member,
+      name: ERASED_MEMBER_NAME,
+      status: 'removed',
+    });
   }
 }
 

@@ -12,7 +12,9 @@ async function eraseMembership({ records, ledger }, trx, { orgId, userId, role }
     role === 'owner'
       ? ['organizationErased', eraseOrganization]
       : ['technicianErased', eraseTechnician];
-  await records.transactWithin(trx, orgId, (transaction) => eraseData(transaction, { orgId, userId }));
+  await records.transactWithin(trx, orgId, (transaction) =>
+    eraseData(transaction, { orgId, userId }),
+  );
   await ledger.appendEntry(trx, { type, orgId, userId });
 }
 

@@ -1,9 +1,15 @@
 import { sql } from 'kysely';
 import { deleteExpiredSessions } from '../access/sessions.js';
+import { executeDueDeletions } from '../deletion/executeDueDeletions.js';
 import { deleteUnusedPhotoFiles } from '../photos/photoFiles.js';
 import { deleteExpiredThrottles } from '../throttles/throttles.js';
 
-const JOBS = [deleteExpiredThrottles, deleteExpiredSessions, deleteUnusedPhotoFiles];
+const JOBS = [
+  executeDueDeletions,
+  deleteExpiredThrottles,
+  deleteExpiredSessions,
+  deleteUnusedPhotoFiles,
+];
 
 /** Runs every job once, unless another process is running them. Returns whether they ran. */
 export function runJobs(app, abortSignal) {

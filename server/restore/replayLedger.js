@@ -34,7 +34,11 @@ function createErasureReplayer(eraseData) {
 
 /** The ledger does not hold the new password, so the member must reset it. */
 function invalidatePassword({ db }, { userId }) {
-  return db.updateTable('members').set({ passwordHash: null }).where('userId', '=', userId).execute();
+  return db
+    .updateTable('members')
+    .set({ passwordHash: null })
+    .where('userId', '=', userId)
+    .execute();
 }
 
 async function restoreDeletionRequest({ db }, { userId, recordedAtMs }) {
