@@ -74,7 +74,7 @@ export const PICKUP = {
     fender: { x: 115, y: 67 },
     frontDoor: { x: 174, y: 50 },
     rearDoor: { x: 234, y: 50 },
-    rail: { x: 204, y: 114 },
+    rail: { x: 204, y: 113 },
     cabCorner: { x: 292, y: 42 },
     quarter: { x: 416, y: 60 },
   },

@@ -72,8 +72,8 @@ export const SUV = {
     fender: { x: 143, y: 66 },
     frontDoor: { x: 207, y: 50 },
     rearDoor: { x: 283, y: 50 },
-    rail: { x: 245, y: 114 },
-    cabCorner: { x: 334, y: 114 },
+    rail: { x: 245, y: 113 },
+    cabCorner: { x: 334, y: 113 },
     quarter: { x: 394, y: 66 },
   },
 };

@@ -64,8 +64,8 @@ export const VAN = {
     fender: { x: 102, y: 62 },
     frontDoor: { x: 172, y: 48 },
     rearDoor: { x: 272, y: 48 },
-    rail: { x: 232, y: 115 },
-    cabCorner: { x: 336, y: 115 },
+    rail: { x: 232, y: 113 },
+    cabCorner: { x: 336, y: 113 },
     quarter: { x: 404, y: 58 },
   },
 };
