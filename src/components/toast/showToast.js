@@ -5,12 +5,13 @@ const DURATION_WITH_ACTION_MS = 7000;
 // each open sheet register a host of their own, and the toast follows the topmost one.
 const hosts = [];
 let currentToast = null;
+let pinnedToast = null;
 let hideTimer = null;
 
 function renderCurrentToast() {
   const topHost = hosts[hosts.length - 1];
   for (const host of hosts) {
-    host.showMessage(host === topHost ? currentToast : null);
+    host.showMessage(host === topHost ? (currentToast ?? pinnedToast) : null);
   }
 }
 
@@ -21,6 +22,16 @@ export function showToast({ message, tone = 'info', actionLabel, onAction }) {
   clearTimeout(hideTimer);
   hideTimer = setTimeout(hideToast, isLongLived ? DURATION_WITH_ACTION_MS : DURATION_MS);
   renderCurrentToast();
+}
+
+/** Shows `toast` whenever no other one is shown, until the returned function is called. */
+export function pinToast(toast) {
+  pinnedToast = toast;
+  hideToast();
+  return () => {
+    pinnedToast = null;
+    renderCurrentToast();
+  };
 }
 
 export function showUndoToast(message, onUndo) {
@@ -36,11 +47,11 @@ export function hideToast() {
 /** Returns a function that unregisters `host`, a FlashMessage instance. */
 export function registerToastHost(host) {
   hosts.push(host);
-  if (currentToast) renderCurrentToast();
+  if (currentToast || pinnedToast) renderCurrentToast();
 
   return () => {
     hosts.splice(hosts.indexOf(host), 1);
-    if (!currentToast) return;
+    if (!currentToast && !pinnedToast) return;
     host.showMessage(null);
     renderCurrentToast();
   };

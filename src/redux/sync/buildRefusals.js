@@ -1,15 +1,9 @@
-import { pickFields } from '@dentwright/domain/sync/pickFields.js';
-import { RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
 import { listEffectKeys } from '../localStore/RecordCache.js';
 import { getEntryKey, parseEntryKey } from '../localStore/storageKeys.js';
+import { summarizeRecord } from './summarizeRecord.js';
 
 /** The change types that carry work on an estimate, which a new draft can take over. */
 const COPYABLE_TYPES = ['edit', 'restore', 'approveEstimate', 'issueInvoice'];
-
-/** What names a record in a list: its index row, or the name of a resident record. */
-export function summarizeRecord(record) {
-  return RECORD_KINDS[record.kind].toIndexRow?.(record) ?? pickFields(record, ['name']);
-}
 
 /** All refused edits of one record form one group, since they share one cause. */
 function groupRefusedChanges(batch, results) {
@@ -49,7 +43,7 @@ export function buildRefusals(cache, batch, { results, removed, serverTime }) {
       code: result.code,
       message: result.message,
       refusedAt: serverTime,
-      subject: { ...parseEntryKey(subjectKey), summary: subject ? summarizeRecord(subject) : {} },
+      subject: { ...parseEntryKey(subjectKey), summary: summarizeRecord(subject) },
       changes,
       estimates,
     };

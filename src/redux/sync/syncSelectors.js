@@ -1,9 +1,23 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getEntryKey, parseEntryKey } from '../localStore/storageKeys.js';
+import { summarizeRecord } from './summarizeRecord.js';
 
 /** Pay entries only follow an invoice, so the user does not count them as work of their own. */
 export const selectPendingRecords = createSelector([(state) => state.sync.pendingKeys], (keys) =>
   keys.map(parseEntryKey).filter(({ kind }) => kind !== 'payEntry'),
+);
+
+/** Up to `limit` pending records as `{kind, id, summary}`. */
+export const selectPendingSummaries = createSelector(
+  [selectPendingRecords, (state) => state.records, (state, limit) => limit],
+  (pendingRecords, { byKind, indexes }, limit) =>
+    pendingRecords
+      .slice(-limit)
+      .reverse()
+      .map(({ kind, id }) => {
+        const row = indexes[kind]?.rows.find((candidate) => candidate.id === id);
+        return { kind, id, summary: row ?? summarizeRecord(byKind[kind]?.[id]) };
+      }),
 );
 
 /** Refused changes, newest first. */

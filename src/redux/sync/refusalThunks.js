@@ -1,0 +1,35 @@
+import { buildDraftCopy } from '@dentwright/domain/estimates/buildDraftCopy.js';
+import { createAction } from '@reduxjs/toolkit';
+import { REFUSAL_PREFIX } from '../localStore/storageKeys.js';
+import { editRecord, issueNumber } from '../records/recordThunks.js';
+import { refusalRemoved } from './syncSlice.js';
+
+/** Payload: `{source, estimateId}`, the refused estimate and the id of its new draft. */
+export const refusedEstimateCopied = createAction('sync/refusedEstimateCopied');
+
+export function discardRefusal(refusalId) {
+  return (dispatch, getState, { localStores }) => {
+    const { journal, storage } = localStores.getOpenStore();
+    storage.write(REFUSAL_PREFIX + refusalId, null);
+    journal.removeKeys([REFUSAL_PREFIX + refusalId]);
+    dispatch(refusalRemoved(refusalId));
+    return storage.waitUntilDurable();
+  };
+}
+
+/** Saves each estimate of a refused change as a new draft. Resolves with their `{id, number}`. */
+export function saveRefusalAsDrafts(refusalId) {
+  return async (dispatch, getState, { ids }) => {
+    const drafts = [];
+    for (const source of getState().sync.refusalsById[refusalId].estimates) {
+      const id = ids.createId();
+      const number = await dispatch(issueNumber('estimate'));
+      const patch = { ...buildDraftCopy(source), number };
+      await dispatch(editRecord({ kind: 'estimate', id, patch, create: true }));
+      dispatch(refusedEstimateCopied({ source, estimateId: id }));
+      drafts.push({ id, number });
+    }
+    await dispatch(discardRefusal(refusalId));
+    return drafts;
+  };
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import { Text } from '../../components/Text.js';
+import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
+import { useTheme } from '../../components/theme/useTheme.js';
+import { selectSyncStatus } from '../../redux/sync/syncSelectors.js';
+import { describeStatusLine } from './describeSyncStatus.js';
+import { STATUS_ICONS } from './statusIcons.js';
+
+// As for all text in the title bar, which does not scroll.
+const MAX_FONT_SCALE = 1.4;
+
+const selectStatusLine = (state) => describeStatusLine(selectSyncStatus(state));
+
+/** The subtitle of the Estimates title bar. It opens the Sync screen. */
+export function SyncStatusLine() {
+  const styles = useStyles();
+  const { colors, sizes } = useTheme();
+  const navigation = useNavigation();
+  const { icon, line } = useSelector(selectStatusLine, shallowEqual);
+  const Icon = STATUS_ICONS[icon];
+  const isAlert = icon === 'alert';
+  const color = isAlert ? 'onBar' : 'onBarMuted';
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Sync status: ${line}`}
+      onPress={() => navigation.navigate('SyncStatus')}
+      style={({ pressed }) => [styles.line, pressed && styles.pressed]}
+    >
+      <Icon color={colors[color]} size={sizes.iconSm} />
+      <Text
+        variant={isAlert ? 'label' : 'secondary'}
+        color={color}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.text}
+      >
+        {line}
+      </Text>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ opacities, spacing }) => ({
+  // The padding makes a full touch target, and the margins keep the line in its place.
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.xl,
+    marginTop: -spacing.xl,
+    paddingBottom: spacing.sm,
+    marginBottom: -spacing.sm,
+  },
+  text: { flex: 1 },
+  pressed: { opacity: opacities.pressed },
+}));
