@@ -1,1 +1,3 @@
-export const priceRoutes = [];
+import { ComparePricesScreen } from '../../screens/FairPay/ComparePricesScreen.js';
+
+export const priceRoutes = [{ name: 'ComparePrices', component: ComparePricesScreen }];

@@ -58,6 +58,12 @@ export function selectEffectivePricing(state, estimate) {
     : selectDefaultPricing(state, estimate);
 }
 
+export function selectEstimatePriceList(state, estimateId) {
+  const estimate = selectRecord(state, 'estimate', estimateId);
+  if (!estimate) return undefined;
+  return selectPriceList(state, selectEffectivePricing(state, estimate).priceListId);
+}
+
 export function selectEstimatePrices(state, estimateId) {
   const estimate = selectRecord(state, 'estimate', estimateId);
   if (!estimate) return undefined;

@@ -1,0 +1,113 @@
+import { compareLists, needsAssumedHailSize } from '@dentwright/domain/fairPay/compareLists.js';
+import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { DENT_SIZE_LABELS } from '@dentwright/domain/panels/panels.js';
+import Scale from 'lucide-react-native/icons/scale';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { Banner } from '../../components/Banner.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { ErrorState } from '../../components/ErrorState.js';
+import { FieldFrame } from '../../components/FieldFrame.js';
+import { LoadingState } from '../../components/LoadingState.js';
+import { Screen } from '../../components/Screen.js';
+import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { SelectField } from '../../components/SelectField.js';
+import { selectComparableLists } from '../../redux/prices/fairPaySelectors.js';
+import {
+  selectEstimatePriceList,
+  selectEstimatePrices,
+} from '../../redux/prices/priceSelectors.js';
+import { selectRecord } from '../../redux/records/recordSelectors.js';
+import { useOpenRecord } from '../../redux/records/useOpenRecord.js';
+import { ComparisonTable } from './ComparisonTable.js';
+
+const SIZE_OPTIONS = Object.entries(DENT_SIZE_LABELS).map(([value, label]) => ({ value, label }));
+
+function describeOutcome({ rows, differenceCents }, listName) {
+  const panelRows = rows.filter((row) => row.panelKey);
+  const unpricedCount = panelRows.filter((row) => row.differenceCents === null).length;
+  if (unpricedCount > 0 && unpricedCount === panelRows.length) {
+    return { title: 'No panel has a price on both lists' };
+  }
+  const amount = `${formatCents(Math.abs(differenceCents))} ${differenceCents > 0 ? 'more' : 'less'}`;
+  return {
+    title: `${listName} pays ${differenceCents === 0 ? 'the same' : amount}`,
+    message:
+      unpricedCount > 0
+        ? 'Counting only the panels that both lists price.'
+        : 'Comparing does not change the estimate.',
+  };
+}
+
+function Comparison({ estimate }) {
+  const currentPrices = useSelector((state) => selectEstimatePrices(state, estimate.id));
+  const otherLists = useSelector((state) => selectComparableLists(state, estimate.id));
+  const [otherListId, setOtherListId] = useState(null);
+  const [assumedHailSize, setAssumedHailSize] = useState('nickel');
+
+  const otherList = otherLists.find((priceList) => priceList.id === otherListId) ?? otherLists[0];
+  if (!otherList) {
+    return (
+      <EmptyState
+        icon={Scale}
+        title="No other list to compare"
+        message="The account owner can add one under Price lists."
+      />
+    );
+  }
+
+  const comparison = compareLists({
+    estimate,
+    currentPrices,
+    otherPrices: otherList.prices,
+    assumedHailSize,
+  });
+  return (
+    <>
+      <SelectField
+        label="Compare with"
+        options={otherLists.map(({ id, name }) => ({ value: id, label: name }))}
+        value={otherList.id}
+        onChange={setOtherListId}
+      />
+      {needsAssumedHailSize(estimate, otherList.prices) && (
+        <FieldFrame label="Size of most dents">
+          <SegmentedControl
+            fill
+            label="Size of most dents"
+            options={SIZE_OPTIONS}
+            value={assumedHailSize}
+            onChange={setAssumedHailSize}
+          />
+        </FieldFrame>
+      )}
+      <Banner icon={Scale} {...describeOutcome(comparison, otherList.name)} />
+      <ComparisonTable
+        comparison={comparison}
+        bodyStyle={estimate.bodyStyle}
+        otherListName={otherList.name}
+      />
+    </>
+  );
+}
+
+export function ComparePricesScreen({ navigation, route }) {
+  const { estimateId } = route.params;
+  const { isLoading, retry } = useOpenRecord('estimate', estimateId);
+  const estimate = useSelector((state) => selectRecord(state, 'estimate', estimateId));
+  const currentList = useSelector((state) => selectEstimatePriceList(state, estimateId));
+
+  return (
+    <Screen
+      title="Compare prices"
+      subtitle={currentList && `Priced with ${currentList.name}`}
+      onBack={navigation.goBack}
+    >
+      {estimate && <Comparison estimate={estimate} />}
+      {!estimate && isLoading && <LoadingState label="Opening the estimate" />}
+      {!estimate && !isLoading && (
+        <ErrorState title="This estimate could not be opened" onRetry={retry} />
+      )}
+    </Screen>
+  );
+}
