@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import Scale from 'lucide-react-native/icons/scale';
+import { useDispatch, useSelector } from 'react-redux';
+import { Card } from '../../components/Card.js';
+import { Chip } from '../../components/Chip.js';
+import { ListRow } from '../../components/ListRow.js';
+import { SectionHeader } from '../../components/SectionHeader.js';
+import { showToast, showUndoToast } from '../../components/toast/showToast.js';
+import { editDamage } from '../../redux/damage/damageThunks.js';
+import { selectFairPayHints } from '../../redux/prices/fairPaySelectors.js';
+import { selectPricedEstimate } from '../../redux/prices/priceSelectors.js';
+import { setHintDismissed } from '../../redux/prices/priceThunks.js';
+import { FairPayHintRow } from './FairPayHintRow.js';
+
+export function FairPayCard({ estimateId, editable = true }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const hints = useSelector((state) => selectFairPayHints(state, estimateId));
+  const pricedEstimate = useSelector((state) => selectPricedEstimate(state, estimateId));
+  if (!pricedEstimate?.lines.some((line) => line.panelKey)) return null;
+
+  function acceptHint({ patch, panelKey }) {
+    if (!patch) {
+      navigation.popTo('Diagram', { estimateId, panelKey });
+      return;
+    }
+    dispatch(editDamage({ estimateId, patch }));
+    showToast({ message: 'Added to the estimate' });
+  }
+
+  function dismissHint({ key: hintKey }) {
+    const setDismissed = (dismissed) =>
+      dispatch(setHintDismissed({ estimateId, hintKey, dismissed }));
+    setDismissed(true);
+    showUndoToast('Suggestion dismissed', () => setDismissed(false));
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title="Fair-pay check"
+        action={<Chip label="Never shown to customers" tone="outline" />}
+      />
+      <Card>
+        {editable &&
+          hints.map((hint) => (
+            <FairPayHintRow
+              key={hint.key}
+              hint={hint}
+              onAccept={() => acceptHint(hint)}
+              onDismiss={() => dismissHint(hint)}
+            />
+          ))}
+        <ListRow
+          icon={Scale}
+          title="Compare with another list"
+          subtitle={editable && hints.length === 0 ? 'No missed charges to suggest' : undefined}
+          onPress={() => navigation.navigate('ComparePrices', { estimateId })}
+        />
+      </Card>
+    </>
+  );
+}
