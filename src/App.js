@@ -8,6 +8,7 @@ import { RootNavigator } from './navigation/RootNavigator.js';
 import { restoreSession, watchSession } from './redux/session/sessionThunks.js';
 import { createAppStore } from './redux/store.js';
 import { UpdateRequiredNotice } from './screens/Startup/UpdateRequiredNotice.js';
+import { WriteFailureNotice } from './screens/SyncStatus/WriteFailureNotice.js';
 import { ServicesContext } from './services/ServicesContext.js';
 
 /** Returns the root component. `services` is described in services/interfaces.js. */
@@ -31,6 +32,7 @@ export function createApp(services) {
               <ErrorBoundary>
                 <RootNavigator />
                 <UpdateRequiredNotice />
+                <WriteFailureNotice />
               </ErrorBoundary>
             </Provider>
           </ServicesContext>

@@ -9,6 +9,7 @@ import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { showToast } from '../../components/toast/showToast.js';
 import { saveRefusalAsDrafts } from '../../redux/sync/refusalThunks.js';
+import { showErrorToast } from '../shared/showErrorToast.js';
 import { describeRecord, describeRefusedChange } from './describeRecord.js';
 
 export function RefusalCard({ refusal, onDiscard }) {
@@ -26,7 +27,7 @@ export function RefusalCard({ refusal, onDiscard }) {
         onAction: () => navigation.navigate('Diagram', { estimateId: drafts[0].id }),
       });
     } catch (error) {
-      showToast({ message: error.message, tone: 'error' });
+      showErrorToast(error);
     }
   }
 

@@ -1,11 +1,12 @@
 import { formatTimestamp } from '@dentwright/domain/dates/formatDate.js';
+import { formatCount } from '@dentwright/domain/text/formatCount.js';
 import { Card } from '../../components/Card.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
 import { useTheme } from '../../components/theme/useTheme.js';
-import { describeSyncProgress, formatCount, getDownloadFraction } from './describeSyncStatus.js';
+import { describeSyncProgress, getDownloadFraction } from './describeSyncStatus.js';
 import { STATUS_ICONS } from './statusIcons.js';
 
 export function StatusCard({ status }) {

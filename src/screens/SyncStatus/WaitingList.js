@@ -1,3 +1,4 @@
+import { formatCount } from '@dentwright/domain/text/formatCount.js';
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageOff from 'lucide-react-native/icons/image-off';
@@ -7,7 +8,6 @@ import { ListRow } from '../../components/ListRow.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { selectPendingSummaries } from '../../redux/sync/syncSelectors.js';
 import { describeRecord } from './describeRecord.js';
-import { formatCount } from './describeSyncStatus.js';
 
 const MAX_LISTED_RECORDS = 30;
 

@@ -1,3 +1,5 @@
+import { formatCount } from '@dentwright/domain/text/formatCount.js';
+
 const PROBLEMS = {
   offline: {
     title: 'Offline',
@@ -28,10 +30,6 @@ const PROBLEMS = {
       'The server answered with an error. Your work is saved here, and Dentwright keeps trying.',
   },
 };
-
-export function formatCount(count, noun) {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 export function getDownloadFraction({ storedCount, totalCount }) {
   return totalCount ? storedCount / totalCount : 0;
