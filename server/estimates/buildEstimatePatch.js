@@ -47,6 +47,13 @@ export async function buildEstimatePatch(transaction, estimate, body) {
   }
   if (!estimate) patch.taxRatePct ??= (await readDefaults(transaction, patch)).taxRatePct;
 
+  if (patch.priceListVersionId) {
+    const version = await transaction.getRecord('priceListVersion', patch.priceListVersionId);
+    if (!version)
+      throw createInvalidInputError({ priceListVersionId: 'No such price list version' });
+    patch.priceListId ??= version.priceListId;
+  }
+
   const priceList = await findListToPin(transaction, estimate, applyPatch(estimate, patch));
   if (!priceList) return patch;
   return { ...patch, priceListId: priceList.id, priceListVersionId: priceList.currentVersionId };

@@ -27,10 +27,13 @@ async function readOutcomes(db, { orgId, userId }, changes) {
 }
 
 async function writeOutcomes(db, { orgId, userId }, rows) {
+  const ids = rows.map(({ id }) => id);
+  const outcomes = rows.map(({ outcome }) => JSON.stringify(outcome));
+  // json_to_recordset would reject a refusal whose message quotes an unstorable character.
   await sql`
     INSERT INTO applied_changes (org_id, user_id, id, outcome)
     SELECT ${orgId}, ${userId}, id, outcome
-    FROM json_to_recordset(${JSON.stringify(rows)}) AS (id text, outcome json)`.execute(db);
+    FROM unnest(${ids}::text[], ${outcomes}::json[]) AS change (id, outcome)`.execute(db);
 }
 
 async function applyOrRefuse(transaction, member, change) {
