@@ -1,4 +1,5 @@
 import { DAY_MS } from '../../../server/durations.js';
+import { logIn } from '../../support/accountRequests.js';
 import { createUniqueEmail, TEST_PASSWORD } from '../../support/testAccounts.js';
 import { startTestServer } from '../../support/testServer.js';
 
@@ -18,9 +19,6 @@ const registerAccount = (fields) =>
       ...fields,
     },
   });
-
-const logIn = (email, password) =>
-  server.request('POST', '/auth/login', { body: { email, password } });
 
 describe('registration', () => {
   test('creates an owner whose organization needs a subscription', async () => {
@@ -76,20 +74,20 @@ describe('sign-in', () => {
   });
 
   test('ignores the case and outer spaces of the e-mail', async () => {
-    const { body } = await logIn(` ${owner.email.toUpperCase()} `, owner.password);
+    const { body } = await logIn(server, { email: ` ${owner.email.toUpperCase()} ` });
 
     expect(body.user.id).toBe(owner.userId);
   });
 
   test('answers a wrong password with 401 wrong_password', async () => {
-    expect(await logIn(owner.email, 'not the password')).toMatchObject({
+    expect(await logIn(server, { ...owner, password: 'not the password' })).toMatchObject({
       status: 401,
       body: { code: 'wrong_password', fields: { password: 'Incorrect password' } },
     });
   });
 
   test('answers an unknown e-mail with 404 no_account', async () => {
-    expect(await logIn(createUniqueEmail(), TEST_PASSWORD)).toMatchObject({
+    expect(await logIn(server, { email: createUniqueEmail() })).toMatchObject({
       status: 404,
       body: { code: 'no_account', message: 'No account for this e-mail' },
     });
@@ -107,7 +105,7 @@ describe('sessions', () => {
 
   test('end one at a time at sign-out', async () => {
     const { owner } = await server.createTeam();
-    const { token } = (await logIn(owner.email, owner.password)).body;
+    const { token } = (await logIn(server, owner)).body;
 
     expect((await owner.request('POST', '/auth/logout')).status).toBe(204);
 

@@ -1,0 +1,28 @@
+import { TEST_PASSWORD } from './testAccounts.js';
+
+export function logIn(server, { email, password = TEST_PASSWORD, ip }) {
+  return server.request('POST', '/auth/login', { body: { email, password }, ip });
+}
+
+/** Joins with the code in the newest mail to `email`, unless `code` is given. */
+export function joinTeam(server, { email, code = server.mailbox.readCode(email) }) {
+  const body = { email, code, name: 'Nia Whitfield', password: TEST_PASSWORD };
+  return server.request('POST', '/auth/join', { body });
+}
+
+export function postForm(server, url, fields) {
+  return server.request('POST', url, {
+    body: new URLSearchParams(fields).toString(),
+    headers: { 'content-type': 'application/x-www-form-urlencoded' },
+  });
+}
+
+export const buildWrongCode = (code) => code.replace(/^\d/, (digit) => (Number(digit) + 1) % 10);
+
+/** Sends `count` requests in parallel, and returns how many got each status. */
+export async function countStatuses(count, sendRequest) {
+  const requests = Array.from({ length: count }, (_, index) => sendRequest(index));
+  const counts = {};
+  for (const { status } of await Promise.all(requests)) counts[status] = (counts[status] ?? 0) + 1;
+  return counts;
+}

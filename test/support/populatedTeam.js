@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { buildApprovalPayload } from '@dentwright/domain/approvals/approvals.js';
+import { buildInvoicePayload } from '@dentwright/domain/invoices/invoicePayload.js';
+import { createTestJpeg } from './photoImages.js';
+import { postPhoto } from './photoRequests.js';
+import { buildCommand, buildEdit, createSyncClient, issueTestNumber } from './syncClient.js';
+
+export const TODAY = new Date().toISOString().slice(0, 10);
+
+const PRICED_ESTIMATE_FIELDS = {
+  vin: '5FNRL38488B411196',
+  panels: { hood: { riCents: 10_000 } },
+};
+
+export function buildTestInvoicePayload(estimate) {
+  return buildInvoicePayload({
+    invoiceId: randomUUID(),
+    number: issueTestNumber(),
+    issueDate: TODAY,
+    estimates: [estimate],
+    settings: {},
+  });
+}
+
+export function buildTestPaymentPayload(invoiceId, cents) {
+  return { date: TODAY, method: 'cash', reference: '', allocations: [{ invoiceId, cents }] };
+}
+
+async function applyChanges(client, changes) {
+  const { results } = await client.sync(changes);
+  const refusal = results.find(({ status }) => status !== 'applied');
+  if (refusal) throw new Error(`Fixture change refused with ${refusal.code}: ${refusal.message}`);
+}
+
+async function createAuthorRecords(author) {
+  const client = createSyncClient(author);
+  const createEstimate = async () =>
+    client.getRecord('estimate', await client.createEstimate(PRICED_ESTIMATE_FIELDS));
+
+  const draft = await createEstimate();
+  const approval = buildApprovalPayload(await createEstimate());
+  const unpaidInvoice = buildTestInvoicePayload(await createEstimate());
+  const overpaidInvoice = buildTestInvoicePayload(await createEstimate());
+  const payment = buildCommand('recordPayment', buildTestPaymentPayload(overpaidInvoice.invoiceId, 15_000));
+  const customerId = randomUUID();
+  await applyChanges(client, [
+    buildCommand('approveEstimate', approval),
+    buildCommand('issueInvoice', unpaidInvoice),
+    buildCommand('issueInvoice', overpaidInvoice),
+    payment,
+    buildEdit(customerId, { name: 'Lakeside Motors' }, { kind: 'customer', create: true }),
+  ]);
+
+  const photoId = randomUUID();
+  const photoFields = { id: photoId, estimateId: draft.id, panelKey: 'hood' };
+  const { status } = await postPhoto(author, { ...photoFields, file: await createTestJpeg() });
+  if (status !== 201) throw new Error(`POST /photos answered ${status}`);
+
+  return {
+    draft,
+    approvedEstimate: client.getRecord('estimate', approval.estimateId),
+    unpaidInvoiceId: unpaidInvoice.invoiceId,
+    overpaidInvoiceId: overpaidInvoice.invoiceId,
+    paymentId: payment.id,
+    customerId,
+    photoId,
+  };
+}
+
+/** Creates a team with a photo and every kind of record. Its first technician is the `author`. */
+export async function createPopulatedTeam(server, options) {
+  const team = await server.createTeam({ technicianCount: 1, ...options });
+  const [author] = team.technicians;
+  const authorRecords = await createAuthorRecords(author);
+  await applyChanges(createSyncClient(team.owner), [
+    buildEdit(author.userId, { payPct: 60 }, { kind: 'payPlan' }),
+    buildEdit(authorRecords.draft.id, { hostCutPct: 10 }, { kind: 'paySplit' }),
+    buildEdit(randomUUID(), { format: 'xero', exportedKeys: [] }, { kind: 'invoiceExport', create: true }),
+  ]);
+  return { ...team, author, ...authorRecords };
+}
