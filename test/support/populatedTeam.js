@@ -41,7 +41,10 @@ async function createAuthorRecords(author) {
   const approval = buildApprovalPayload(await createEstimate());
   const unpaidInvoice = buildTestInvoicePayload(await createEstimate());
   const overpaidInvoice = buildTestInvoicePayload(await createEstimate());
-  const payment = buildCommand('recordPayment', buildTestPaymentPayload(overpaidInvoice.invoiceId, 15_000));
+  const payment = buildCommand(
+    'recordPayment',
+    buildTestPaymentPayload(overpaidInvoice.invoiceId, 15_000),
+  );
   const customerId = randomUUID();
   await applyChanges(client, [
     buildCommand('approveEstimate', approval),
@@ -75,7 +78,11 @@ export async function createPopulatedTeam(server, options) {
   await applyChanges(createSyncClient(team.owner), [
     buildEdit(author.userId, { payPct: 60 }, { kind: 'payPlan' }),
     buildEdit(authorRecords.draft.id, { hostCutPct: 10 }, { kind: 'paySplit' }),
-    buildEdit(randomUUID(), { format: 'xero', exportedKeys: [] }, { kind: 'invoiceExport', create: true }),
+    buildEdit(
+      randomUUID(),
+      { format: 'xero', exportedKeys: [] },
+      { kind: 'invoiceExport', create: true },
+    ),
   ]);
   return { ...team, author, ...authorRecords };
 }

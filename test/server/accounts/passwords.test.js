@@ -94,7 +94,9 @@ describe('password reset', () => {
 
     const { body } = await server.request('GET', url);
 
-    expect(body).toContain(`dentwright://reset?email=${encodeURIComponent(owner.email)}&amp;code=${code}`);
+    expect(body).toContain(
+      `dentwright://reset?email=${encodeURIComponent(owner.email)}&amp;code=${code}`,
+    );
   });
 });
 
@@ -136,7 +138,9 @@ describe('throttles', () => {
   test('allow twenty guesses at an account from many sources', async () => {
     const email = createUniqueEmail();
 
-    const counts = await countStatuses(22, (index) => logIn(server, { email, ip: `127.0.1.${index}` }));
+    const counts = await countStatuses(22, (index) =>
+      logIn(server, { email, ip: `127.0.1.${index}` }),
+    );
 
     expect(counts).toEqual({ 404: 20, 429: 2 });
   });

@@ -32,7 +32,10 @@ function buildWebhookRequest(event, secret = server.config.billingSecret) {
   const timestamp = Math.floor(server.clock.now() / 1000);
   const hmac = createHmac('sha256', secret).update(`${timestamp}.${body}`).digest('hex');
   const signature = `t=${timestamp},v1=${hmac}`;
-  return { body, headers: { 'content-type': 'application/json', 'dentwright-signature': signature } };
+  return {
+    body,
+    headers: { 'content-type': 'application/json', 'dentwright-signature': signature },
+  };
 }
 
 const postWebhook = (request) => server.request('POST', '/billing/webhook', request);
@@ -112,7 +115,11 @@ describe('the webhook', () => {
   test.each(['012', '021', '102', '120', '201', '210'])(
     'reaches the same state from events delivered in the order %s',
     async (order) => {
-      const events = [buildEvent('past_due', 30), buildEvent('active', 25), buildEvent('past_due', 1)];
+      const events = [
+        buildEvent('past_due', 30),
+        buildEvent('active', 25),
+        buildEvent('past_due', 1),
+      ];
 
       for (const index of order) await reportEvent(events[index]);
 
@@ -124,7 +131,10 @@ describe('the webhook', () => {
     await reportEvent(buildEvent('past_due', 8));
     await reportEvent(buildEvent('past_due', 1));
 
-    expect(await getUser()).toMatchObject({ subscriptionStatus: 'past_due', subscriptionActive: false });
+    expect(await getUser()).toMatchObject({
+      subscriptionStatus: 'past_due',
+      subscriptionActive: false,
+    });
   });
 
   test('refuses an event dated in the future', async () => {
@@ -141,12 +151,18 @@ describe('the portal link', () => {
   beforeAll(() => {
     const { config, clock } = server;
     portal = Fastify();
-    portal.register(billingPortal, { prefix: '/portal', billingSecret: config.billingSecret, postWebhook, clock });
+    portal.register(billingPortal, {
+      prefix: '/portal',
+      billingSecret: config.billingSecret,
+      postWebhook,
+      clock,
+    });
   });
   afterAll(() => portal.close());
 
   const getPortalUrl = async () => (await owner.request('POST', '/billing/portal')).body.url;
-  const pressSubscribe = (url) => portal.inject({ method: 'POST', url, payload: { status: 'active' } });
+  const pressSubscribe = (url) =>
+    portal.inject({ method: 'POST', url, payload: { status: 'active' } });
 
   test('lets the local portal activate the subscription', async () => {
     await pressSubscribe(await getPortalUrl());

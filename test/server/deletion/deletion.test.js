@@ -126,7 +126,9 @@ describe("after a technician's deletion", () => {
     const { owner, draft, photoId } = team;
 
     expect((await owner.request('GET', '/estimates')).body.items).toHaveLength(4);
-    expect((await owner.request('GET', `/photos/${photoId}?estimateId=${draft.id}`)).status).toBe(200);
+    expect((await owner.request('GET', `/photos/${photoId}?estimateId=${draft.id}`)).status).toBe(
+      200,
+    );
   });
 
   test('their phone learns of it from the old token', async () => {
@@ -179,7 +181,9 @@ describe("after an owner's deletion", () => {
   test('another organization keeps its photos', async () => {
     const { owner, draft, photoId } = otherTeam;
 
-    expect((await owner.request('GET', `/photos/${photoId}?estimateId=${draft.id}`)).status).toBe(200);
+    expect((await owner.request('GET', `/photos/${photoId}?estimateId=${draft.id}`)).status).toBe(
+      200,
+    );
   });
 });
 

@@ -15,7 +15,8 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const createExportUrl = async (token) => (await server.request('POST', '/exports', { token })).body.url;
+const createExportUrl = async (token) =>
+  (await server.request('POST', '/exports', { token })).body.url;
 
 describe("a lapsed owner's export", () => {
   let team, records, files;

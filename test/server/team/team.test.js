@@ -19,7 +19,8 @@ beforeEach(async () => {
   email = createUniqueEmail();
 });
 
-const inviteMember = (address, inviter = owner) => inviter.request('POST', '/members', { email: address });
+const inviteMember = (address, inviter = owner) =>
+  inviter.request('POST', '/members', { email: address });
 const removeTechnician = () => owner.request('DELETE', `/members/${technician.memberId}`);
 const findMemberRecord = (userId) => server.app.records.find(owner.orgId, 'member', userId);
 
