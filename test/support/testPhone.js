@@ -21,7 +21,8 @@ export async function startTestPhone({
   ...serviceOptions
 }) {
   let isOnline = true;
-  const sendRequest = (config) => (isOnline ? adapter(config) : rejectAsOffline());
+  const sendRequest = (config) =>
+    isOnline ? phone.interceptRequest(config, () => adapter(config)) : rejectAsOffline();
   const services = createTestServices({
     ...serviceOptions,
     axiosOptions: { ...axiosOptions, adapter: sendRequest },
@@ -34,6 +35,8 @@ export async function startTestPhone({
     store: createAppStore(services),
     dispatch: (action) => phone.store.dispatch(action),
     getState: () => phone.store.getState(),
+    /** A test can replace this to observe, delay or drop requests. */
+    interceptRequest: (config, send) => send(),
     sync: () => phone.dispatch(syncNow()),
     close: () => phone.dispatch(closeLocalStore()),
     async loadRecord(kind, id) {

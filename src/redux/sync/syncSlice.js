@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
 import { localStoreClosed, localStoreOpened } from '../localStore/localStoreActions.js';
 
 const initialState = {
@@ -88,4 +88,8 @@ export const {
   syncStarted,
   writeFailureChanged,
 } = syncSlice.actions;
+
+/** `syncNow` was called, so other queues should retry without waiting for their backoff. */
+export const syncRequested = createAction('sync/syncRequested');
+
 export const syncReducer = syncSlice.reducer;

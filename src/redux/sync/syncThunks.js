@@ -1,5 +1,6 @@
 import { getEntryKey } from '../localStore/storageKeys.js';
 import { selectRefusals } from './syncSelectors.js';
+import { syncRequested } from './syncSlice.js';
 
 /**
  * Retries failed local writes and reads, and syncs. Never rejects. Resolves with true once the
@@ -10,13 +11,9 @@ export function syncNow() {
     const localStore = localStores.current;
     if (!localStore) return false;
     localStore.storage.flush();
+    dispatch(syncRequested());
     return localStore.sync.runNow();
   };
-}
-
-/** Resolves with whether all queued writes are durable now. */
-export function retryLocalWrites() {
-  return (dispatch, getState, { localStores }) => localStores.getOpenStore().storage.flush();
 }
 
 /**

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { pinToast } from '../../components/toast/showToast.js';
 import { selectHasWriteFailure } from '../../redux/sync/syncSelectors.js';
-import { retryLocalWrites } from '../../redux/sync/syncThunks.js';
+import { syncNow } from '../../redux/sync/syncThunks.js';
 
 /** Shows a failing local write over whichever screen or sheet is on top, until it succeeds. */
 export function WriteFailureNotice() {
@@ -15,7 +15,7 @@ export function WriteFailureNotice() {
       message: "Not saved. This phone's storage may be full.",
       tone: 'error',
       actionLabel: 'Retry',
-      onAction: () => dispatch(retryLocalWrites()),
+      onAction: () => dispatch(syncNow()),
     });
   }, [dispatch, hasWriteFailure]);
 

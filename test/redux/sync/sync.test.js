@@ -1,0 +1,187 @@
+import { openLocalStore } from '../../../src/redux/localStore/localStoreThunks.js';
+import { selectIndexRows, selectRecord } from '../../../src/redux/records/recordSelectors.js';
+import { openRecord } from '../../../src/redux/records/recordThunks.js';
+import { discardRefusal, saveRefusalAsDrafts } from '../../../src/redux/sync/refusalThunks.js';
+import { selectRefusals, selectSyncStatus } from '../../../src/redux/sync/syncSelectors.js';
+import { rejectAsOffline } from '../../support/createTestServices.js';
+import {
+  approveEstimate,
+  createEstimate,
+  editEstimate,
+  invoiceEstimate,
+  listEstimateRows,
+} from '../../support/phoneActions.js';
+import { startTestPhone } from '../../support/testPhone.js';
+import { startTestServer } from '../../support/testServer.js';
+
+const DAY_MS = 86_400_000;
+
+let server;
+let team;
+let ownerPhone;
+let phone;
+let id;
+
+const findOnServer = (estimateId) => server.app.records.find(team.orgId, 'estimate', estimateId);
+const getStatus = () => selectSyncStatus(phone.getState());
+
+beforeAll(async () => {
+  server = await startTestServer();
+  team = await server.createTeam({ technicianCount: 2 });
+  ownerPhone = await startTestPhone({ apiUrl: server.url, ...pickSession(team.owner) });
+});
+afterAll(() => server.close());
+
+function pickSession({ token, user }) {
+  return { token, user };
+}
+
+beforeEach(async () => {
+  phone = await startTestPhone({ apiUrl: server.url, ...pickSession(team.technicians[0]) });
+  id = await createEstimate(phone, { panels: { hood: { riCents: 5_000 } } });
+  await phone.sync();
+  await ownerPhone.sync();
+});
+
+test('an idle sync is one small request', async () => {
+  const bodies = [];
+  phone.interceptRequest = (config, send) => bodies.push(config.data) && send();
+  await phone.sync();
+  expect(bodies).toHaveLength(1);
+  expect(bodies[0].length).toBeLessThan(200);
+});
+
+test('offline edits of different fields both survive on both phones', async () => {
+  await editEstimate(phone, id, { panels: { hood: { aluminum: true } } });
+  await editEstimate(ownerPhone, id, { panels: { hood: { note: 'Crease' } } });
+  for (const syncingPhone of [phone, ownerPhone, phone]) await syncingPhone.sync();
+  const estimate = await phone.loadRecord('estimate', id);
+  expect(estimate.panels.hood).toEqual({ riCents: 5_000, aluminum: true, note: 'Crease' });
+  expect(await ownerPhone.loadRecord('estimate', id)).toEqual(estimate);
+});
+
+test('an edit made after seeing another beats it, whatever the clocks say', async () => {
+  phone.services.clock.setSkew(3_000 * DAY_MS);
+  await editEstimate(phone, id, { color: 'Red' });
+  await phone.sync();
+  await ownerPhone.sync();
+  ownerPhone.services.clock.setSkew(-3_000 * DAY_MS);
+  await editEstimate(ownerPhone, id, { color: 'Blue' });
+  await ownerPhone.sync();
+  expect((await findOnServer(id)).color).toBe('Blue');
+});
+
+test('a command whose reply is lost applies once', async () => {
+  await approveEstimate(phone, id);
+  phone.interceptRequest = (config, send) => send().then(rejectAsOffline);
+  expect(await phone.sync()).toBe(false);
+  phone.interceptRequest = (config, send) => send();
+  await phone.sync();
+  expect(Object.keys((await findOnServer(id)).approvals)).toHaveLength(1);
+});
+
+test('an edit during a sync stays pending and never flickers back', async () => {
+  await phone.dispatch(openRecord({ kind: 'estimate', id }));
+  await editEstimate(phone, id, { color: 'Red' });
+  const shownColors = new Set();
+  phone.interceptRequest = async (config, send) => {
+    await editEstimate(phone, id, { color: 'Blue' });
+    phone.store.subscribe(() =>
+      shownColors.add(selectRecord(phone.getState(), 'estimate', id).color),
+    );
+    return send();
+  };
+  await phone.sync();
+  expect([...shownColors]).toEqual(['Blue']);
+  expect(getStatus().pendingCount).toBe(1);
+});
+
+test('create, edit, approve and invoice, all offline, sync cleanly after a restart', async () => {
+  phone.setOnline(false);
+  const offlineId = await createEstimate(phone);
+  await editEstimate(phone, offlineId, { panels: { roof: { riCents: 7_500 } } });
+  await approveEstimate(phone, offlineId);
+  await invoiceEstimate(phone, offlineId);
+  await phone.restart();
+  phone.setOnline(true);
+  await phone.sync();
+  expect(await findOnServer(offlineId)).toMatchObject({ status: 'invoiced', total: 7_500 });
+  expect(getStatus()).toMatchObject({ pendingCount: 0, refusedCount: 0 });
+});
+
+test('the status tells an offline phone from an unreachable server', async () => {
+  phone.interceptRequest = rejectAsOffline;
+  await phone.sync();
+  expect(getStatus().problem).toBe('unreachable');
+  phone.setOnline(false);
+  expect(getStatus().problem).toBe('offline');
+});
+
+test('a wrong offline hint does not stop syncing', async () => {
+  phone.services.network.emit(false);
+  await editEstimate(phone, id, { color: 'Red' });
+  await phone.sync();
+  expect(getStatus()).toMatchObject({ problem: null, pendingCount: 0 });
+});
+
+test("unsynced work is neither shown to nor sent as the phone's next user", async () => {
+  const unsyncedId = await createEstimate(phone);
+  const { token, user } = team.technicians[1];
+  phone.services.api.setToken(token);
+  await phone.dispatch(openLocalStore({ user }));
+  await phone.sync();
+  expect(listEstimateRows(phone)).toEqual([]);
+  expect(await findOnServer(unsyncedId)).toBeUndefined();
+});
+
+describe('an edit that the server refuses', () => {
+  let laterId;
+
+  beforeEach(async () => {
+    await editEstimate(phone, id, { panels: { roof: { riCents: 2_000 } } });
+    await editEstimate(phone, id, { color: 'Red' });
+    laterId = await createEstimate(phone);
+    await invoiceEstimate(ownerPhone, id);
+    await ownerPhone.sync();
+    await phone.sync();
+  });
+
+  test('leaves the queue, and the changes behind it go on', async () => {
+    expect(await phone.loadRecord('estimate', id)).toEqual(await findOnServer(id));
+    expect(await findOnServer(laterId)).toBeDefined();
+  });
+
+  test('stays on the phone with its reason, once for the estimate', async () => {
+    await phone.restart();
+    expect(selectRefusals(phone.getState())).toMatchObject([
+      { message: 'This estimate is invoiced, so only the account owner can change it' },
+    ]);
+  });
+
+  test('can be saved as a new draft', async () => {
+    const [refusal] = selectRefusals(phone.getState());
+    const [draft] = await phone.dispatch(saveRefusalAsDrafts(refusal.id));
+    await phone.sync();
+    expect(await findOnServer(draft.id)).toMatchObject({
+      status: 'draft',
+      color: 'Red',
+      total: 7_000,
+    });
+  });
+
+  test('can be discarded for good', async () => {
+    await phone.dispatch(discardRefusal(selectRefusals(phone.getState())[0].id));
+    await phone.restart();
+    expect(selectRefusals(phone.getState())).toEqual([]);
+  });
+});
+
+test('VIN digests are purged after 60 days', async () => {
+  await editEstimate(phone, id, { vin: '5FNRL38488B411196' });
+  await phone.sync();
+  expect(selectIndexRows(phone.getState(), 'vinDigest')).toHaveLength(1);
+  server.clock.advance(61 * DAY_MS);
+  await phone.sync();
+  server.clock.advance(-61 * DAY_MS);
+  expect(selectIndexRows(phone.getState(), 'vinDigest')).toEqual([]);
+});
