@@ -1,3 +1,4 @@
+import { toSearchText } from '../search/searchText.js';
 import { loadVinTable } from './loadVinTable.js';
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -14,14 +15,11 @@ const BEST_SELLING_MAKES = [
   'Jeep',
 ];
 
-/** Ignores case and punctuation, so that "f150" finds "F-150" and "crv" finds "CR-V". */
-const toSearchKey = (text) => text.toLowerCase().replace(/[^a-z0-9]/g, '');
-
 function filterByPrefix(names, text) {
   if (names.includes(text.trim())) return [];
-  const prefix = toSearchKey(text);
+  const prefix = toSearchText(text);
   return names
-    .filter((name) => toSearchKey(name).startsWith(prefix))
+    .filter((name) => toSearchText(name).startsWith(prefix))
     .slice(0, MAX_SUGGESTION_COUNT);
 }
 
@@ -34,7 +32,7 @@ export function suggestMakes(text) {
 /** Lists the models of `make` that start with `text`; none once `text` is exactly a model. */
 export function suggestModels(make, text) {
   const { makes, models } = loadVinTable();
-  const makeIndex = makes.findIndex((name) => toSearchKey(name) === toSearchKey(make));
+  const makeIndex = makes.findIndex((name) => toSearchText(name) === toSearchText(make));
   const modelNames = models
     .filter(([index, name]) => index === makeIndex && !name.includes('Chassis'))
     .map(([, name]) => name);

@@ -12,6 +12,7 @@ import { Text } from '../../components/Text.js';
 import { MAX_BAR_FONT_SCALE } from '../../components/theme/tokens.js';
 import { selectRunningTotal, selectUndoEntries } from '../../redux/damage/damageSelectors.js';
 import { undoDamage } from '../../redux/damage/damageThunks.js';
+import { NextCarActions } from '../NextCar/NextCarActions.js';
 import { useDamageDispatch } from '../shared/useDamageDispatch.js';
 
 export function DiagramFooter({ estimateId, isReadOnly }) {
@@ -39,6 +40,7 @@ export function DiagramFooter({ estimateId, isReadOnly }) {
           />
         </Row>
       </Row>
+      <NextCarActions estimateId={estimateId} />
     </>
   );
 }

@@ -1,0 +1,8 @@
+export const formatTerms = (termsDays) => (termsDays ? `Net ${termsDays}` : 'Due on receipt');
+
+/** Summarizes how a customer is billed: "Net 30 · Tax exempt · Needs a PO". */
+export function describeBilling({ termsDays, taxExempt, needsPo }) {
+  return [formatTerms(termsDays), taxExempt && 'Tax exempt', needsPo && 'Needs a PO']
+    .filter(Boolean)
+    .join(' · ');
+}

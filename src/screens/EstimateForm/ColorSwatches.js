@@ -1,0 +1,63 @@
+import { useWatch } from 'react-hook-form';
+import { Pressable, ScrollView, View } from 'react-native';
+import { Text } from '../../components/Text.js';
+import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
+import { PAINT_COLORS } from '../../components/theme/paintColors.js';
+import { setFormValue } from './setFormValue.js';
+
+/** Sets the form's `color` in one tap. */
+export function ColorSwatches({ form }) {
+  const styles = useStyles();
+  const color = useWatch({ control: form.control, name: 'color' });
+
+  return (
+    <View role="radiogroup" aria-label="Common paints">
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+      >
+        {Object.entries(PAINT_COLORS).map(([name, backgroundColor]) => (
+          <Pressable
+            key={name}
+            role="radio"
+            aria-label={name}
+            aria-checked={name === color}
+            onPress={() => setFormValue(form, 'color', name)}
+            style={({ pressed }) => [
+              styles.option,
+              name === color && styles.selected,
+              pressed && styles.pressed,
+            ]}
+          >
+            <View style={[styles.swatch, { backgroundColor }]} />
+            <Text variant="caption" color={name === color ? 'action' : 'textMuted'}>
+              {name}
+            </Text>
+          </Pressable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, opacities, radii, sizes, spacing }) => ({
+  option: {
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+    borderWidth: sizes.borderThick,
+    borderColor: colors.transparent,
+  },
+  selected: { backgroundColor: colors.actionTint, borderColor: colors.action },
+  pressed: { opacity: opacities.pressed },
+  swatch: {
+    width: sizes.badge,
+    height: sizes.badge,
+    borderRadius: radii.pill,
+    borderWidth: sizes.hairline,
+    borderColor: colors.outline,
+  },
+}));

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { Screen } from '../../components/Screen.js';
+import { selectCustomer } from '../../redux/customers/customerSelectors.js';
+import { selectLastWorkType } from '../../redux/estimates/estimateSelectors.js';
+import { EstimateFields } from './EstimateFields.js';
+import { InitialPriceListField } from './InitialPriceListField.js';
+import { useNewEstimateForm } from './useNewEstimateForm.js';
+
+export function NewEstimateForm({ customerId }) {
+  const navigation = useNavigation();
+  const workType = useSelector(selectLastWorkType);
+  const customer = useSelector((state) => selectCustomer(state, customerId));
+  const { form, continueButton, discardDialog } = useNewEstimateForm({
+    workType,
+    bodyStyle: 'sedan',
+    customerId,
+    customerName: customer?.name,
+    customerPhone: customer?.phone,
+  });
+
+  return (
+    <Screen title="New estimate" onBack={navigation.goBack} footer={continueButton}>
+      <EstimateFields form={form} />
+      <InitialPriceListField form={form} />
+      {discardDialog}
+    </Screen>
+  );
+}

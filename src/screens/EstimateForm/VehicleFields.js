@@ -1,0 +1,96 @@
+import { BODY_STYLE_LABELS } from '@dentwright/domain/panels/panels.js';
+import { suggestMakes, suggestModels } from '@dentwright/domain/vin/vehicleSuggestions.js';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Keyboard, StyleSheet } from 'react-native';
+import { FormNumberField } from '../../components/form/FormNumberField.js';
+import { FormTextField } from '../../components/form/FormTextField.js';
+import { Row } from '../../components/Row.js';
+import { toOptions } from '../shared/toOptions.js';
+import { FormSegmentedField } from './FormSegmentedField.js';
+import { setFormValue } from './setFormValue.js';
+import { SuggestionList } from './SuggestionList.js';
+
+export const VEHICLE_FIELD_NAMES = ['year', 'make', 'model', 'bodyStyle'];
+
+const BODY_STYLE_OPTIONS = toOptions(BODY_STYLE_LABELS);
+const NAME_INPUT_PROPS = { autoCapitalize: 'words', autoComplete: 'off', autoCorrect: false };
+
+/** Shows those of the year, make, model and body style fields that are in `fieldNames`. */
+export function VehicleFields({ form, fieldNames = VEHICLE_FIELD_NAMES }) {
+  const [make, model] = useWatch({ control: form.control, name: ['make', 'model'] });
+  const [lastFocusedName, setLastFocusedName] = useState(null);
+  const isShown = (name) => fieldNames.includes(name);
+
+  function selectMake(suggestedMake) {
+    setFormValue(form, 'make', suggestedMake);
+    form.setFocus('model');
+  }
+
+  function selectModel(suggestedModel) {
+    setFormValue(form, 'model', suggestedModel);
+    Keyboard.dismiss();
+  }
+
+  return (
+    <>
+      {(isShown('year') || isShown('make')) && (
+        <Row gap="md" align="flex-start">
+          {isShown('year') && (
+            <FormNumberField
+              form={form}
+              name="year"
+              nextName={isShown('make') ? 'make' : 'model'}
+              label="Year"
+              style={styles.year}
+            />
+          )}
+          {isShown('make') && (
+            <FormTextField
+              form={form}
+              name="make"
+              nextName="model"
+              label="Make"
+              onFocus={() => setLastFocusedName('make')}
+              style={styles.make}
+              {...NAME_INPUT_PROPS}
+            />
+          )}
+        </Row>
+      )}
+      {lastFocusedName === 'make' && (
+        <SuggestionList
+          label="Suggestions"
+          suggestions={suggestMakes(make)}
+          onSelect={selectMake}
+        />
+      )}
+      {isShown('model') && (
+        <FormTextField
+          form={form}
+          name="model"
+          label="Model"
+          onFocus={() => setLastFocusedName('model')}
+          {...NAME_INPUT_PROPS}
+        />
+      )}
+      {lastFocusedName === 'model' && (
+        <SuggestionList
+          label="Suggestions"
+          suggestions={suggestModels(make, model)}
+          onSelect={selectModel}
+        />
+      )}
+      {isShown('bodyStyle') && (
+        <FormSegmentedField
+          form={form}
+          name="bodyStyle"
+          label="Body style"
+          options={BODY_STYLE_OPTIONS}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ year: { flex: 2 }, make: { flex: 3 } });

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { startOfDay } from 'date-fns/startOfDay';
+import { useCallback, useState } from 'react';
+import { FlatList } from 'react-native';
+import { useSelector } from 'react-redux';
+import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
+import { selectResidentRecords } from '../../redux/records/recordSelectors.js';
+import { useServices } from '../../services/ServicesContext.js';
+import { EstimateMenu } from './EstimateMenu.js';
+import { EstimateRow } from './EstimateRow.js';
+
+// A keystroke in the search field can replace every mounted row, so few are kept mounted.
+const ROWS_PER_SCREEN = 7;
+const MOUNTED_SCREEN_COUNT = 5;
+
+/** A list of estimate index `rows` below a scrolling `header`. Other props go to the FlatList. */
+export function EstimateList({ rows, showsAuthors, header, ...listProps }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const members = useSelector((state) => selectResidentRecords(state, 'member'));
+  const [menuRow, setMenuRow] = useState(null);
+  const today = startOfDay(clock.now()).getTime();
+
+  const openEstimate = useCallback(
+    ({ id, status }) =>
+      navigation.navigate(status === 'draft' ? 'Diagram' : 'Summary', { estimateId: id }),
+    [navigation],
+  );
+  const findAuthorName = (row) => members.find((member) => member.id === row.authorId)?.name;
+
+  return (
+    <>
+      <FlatList
+        data={rows}
+        renderItem={({ item, index }) => (
+          <EstimateRow
+            row={item}
+            authorName={showsAuthors ? findAuthorName(item) : undefined}
+            today={today}
+            isFirst={index === 0}
+            isLast={index === rows.length - 1}
+            onOpen={openEstimate}
+            onShowMenu={setMenuRow}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        initialNumToRender={ROWS_PER_SCREEN}
+        maxToRenderPerBatch={ROWS_PER_SCREEN}
+        windowSize={MOUNTED_SCREEN_COUNT}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...listProps}
+      />
+      <EstimateMenu row={menuRow} onClose={() => setMenuRow(null)} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  content: { flexGrow: 1, padding: spacing.md, paddingBottom: spacing.xs },
+  header: { gap: spacing.md, marginBottom: spacing.md },
+}));

@@ -1,0 +1,73 @@
+import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
+import { memo } from 'react';
+import { Pressable } from 'react-native';
+import { CardListItem } from '../../components/CardListItem.js';
+import { Chip } from '../../components/Chip.js';
+import { Money } from '../../components/Money.js';
+import { Row } from '../../components/Row.js';
+import { Text } from '../../components/Text.js';
+import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
+import { EstimateChips } from '../shared/EstimateChips.js';
+import { formatListTime } from './formatListTime.js';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'showMenu', label: 'More actions' }];
+
+function describeVehicle(row) {
+  const stockLabel = row.stockNumber && `Stock ${row.stockNumber}`;
+  return [formatVehicle(row), row.color, stockLabel].filter(Boolean).join(' · ');
+}
+
+export const EstimateRow = memo(function EstimateRow({
+  row,
+  authorName,
+  today,
+  isFirst,
+  isLast,
+  onOpen,
+  onShowMenu,
+}) {
+  const styles = useStyles();
+  return (
+    <CardListItem isFirst={isFirst} isLast={isLast}>
+      <Pressable
+        role="button"
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={() => onShowMenu(row)}
+        onPress={() => onOpen(row)}
+        onLongPress={() => onShowMenu(row)}
+        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      >
+        <Row align="flex-start">
+          <Text variant="heading" numberOfLines={2} style={styles.fill}>
+            {row.customerName}
+          </Text>
+          <Money variant="heading" cents={row.total} />
+        </Row>
+        <Row align="flex-start">
+          <Text variant="secondary" color="textMuted" numberOfLines={2} style={styles.fill}>
+            {describeVehicle(row)}
+          </Text>
+          <Text variant="secondary" color="textMuted">
+            {formatListTime(row.createdAt, today)}
+          </Text>
+        </Row>
+        <EstimateChips estimate={row} style={styles.chips}>
+          {row.unpricedCount > 0 && <Chip label="Needs a price" tone="warning" />}
+          {Boolean(authorName) && (
+            <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.author}>
+              {authorName}
+            </Text>
+          )}
+        </EstimateChips>
+      </Pressable>
+    </CardListItem>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.xxs },
+  pressed: { backgroundColor: colors.pressed },
+  fill: { flex: 1 },
+  chips: { marginTop: spacing.xs },
+  author: { marginLeft: 'auto', flexShrink: 1 },
+}));
