@@ -1,0 +1,43 @@
+import { expect } from '@playwright/test';
+import { getButton, getRadio } from './estimateSteps.js';
+
+/** A panel's circle on the diagram, or its row in the panel list. */
+export function getPanel(page, panelLabel) {
+  return page.getByRole('button', { name: new RegExp(`^${panelLabel},`) });
+}
+
+export async function skipGuide(page) {
+  await getButton(page, 'Skip').tap();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+/** `size` is a label of the size picker, such as "Quarter". */
+export async function tapPanel(page, panelLabel, { count = 1, size } = {}) {
+  if (size) await getRadio(page, size).tap();
+  for (let index = 0; index < count; index += 1) await getPanel(page, panelLabel).tap();
+}
+
+export async function holdPanel(phone, panelLabel) {
+  const { page } = phone;
+  await phone.hold(
+    getPanel(page, panelLabel),
+    page.getByRole('heading', { name: panelLabel, exact: true }),
+  );
+}
+
+export async function closePanelDetail(page) {
+  await getButton(page.getByRole('dialog'), 'Close').tap();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+/** `size` is needed only where the majority size differs from the previous panel's. */
+export async function enterHailCount(page, panelLabel, count, size) {
+  await tapPanel(page, panelLabel);
+  for (const digit of String(count)) await getButton(page, digit).tap();
+  if (size) await getRadio(page, size).tap();
+}
+
+/** `amount` is formatted, such as "$120.00". */
+export async function expectTotal(page, amount) {
+  await expect(page.getByRole('status', { name: /^Total/ })).toContainText(amount);
+}
