@@ -7,3 +7,7 @@ export function formatBracket({ min, max }) {
   if (max === null) return `${min}+`;
   return min === max ? String(min) : `${min}–${max}`;
 }
+
+export function findOverlappingBracket(brackets, { min, max }) {
+  return brackets.find((other) => other.min <= (max ?? Infinity) && min <= (other.max ?? Infinity));
+}

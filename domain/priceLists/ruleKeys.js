@@ -6,7 +6,8 @@ const MAX_SLUG_LENGTH = 36;
  * Derives the key of a new markup or charge from its name. Equal names get equal keys, so a
  * selection on an estimate carries over to any other list that has a rule of that name.
  */
-export function createRuleKey(name, existingKeys) {
+export function createRuleKey(name, existingRules) {
+  const existingKeys = existingRules.map((rule) => rule.key);
   const lowerCaseName = name.trim().toLowerCase();
   const standardMarkup = STANDARD_MARKUPS.find((item) => item.name.toLowerCase() === lowerCaseName);
   const words = lowerCaseName.match(/[a-z0-9]+/g) ?? ['extra'];

@@ -3,8 +3,13 @@ import {
   applyMatrixSettings,
   getMatrixSettings,
 } from '@dentwright/domain/priceLists/matrixSettings.js';
-import { ApiError } from '../errors/ApiError.js';
+import { ApiError, createInvalidInputError } from '../errors/ApiError.js';
 import { loadBuiltInMatrices, loadPriceList, replacePrices } from './priceListStore.js';
+
+function assertSameListType({ listType }, { prices }) {
+  if (prices.listType === listType) return;
+  throw createInvalidInputError({ 'prices.listType': `This list's type is ${listType}` });
+}
 
 /** A repeat of a save whose reply was lost has a stale base but equal prices, and succeeds. */
 function assertBaseIsCurrent(priceList, { baseVersionId, prices }) {
@@ -33,6 +38,7 @@ export async function savePriceVersions(transaction, items) {
   const saves = [];
   for (const item of items) {
     const priceList = await loadPriceList(transaction, item.priceListId);
+    assertSameListType(priceList, item);
     assertBaseIsCurrent(priceList, item);
     saves.push({ priceList, prices: item.prices });
   }

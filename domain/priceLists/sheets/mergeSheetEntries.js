@@ -1,11 +1,9 @@
 import { formatCents } from '../../money/formatMoney.js';
 import { MAX_DENT_COUNT } from '../../validation/limits.js';
-import { formatBracket } from '../countBrackets.js';
+import { findOverlappingBracket, formatBracket } from '../countBrackets.js';
 import { PANEL_GROUP_LABELS } from '../panelGroups.js';
 import { MAX_BRACKETS } from '../pricesSchema.js';
 import { createWarning } from './sheetWarnings.js';
-
-const getUpperBound = (bracket) => bracket.max ?? Infinity;
 
 /** Sheets write the first bracket as "0-5" and an open one as "201-9999". */
 function clampBracket({ min, max }) {
@@ -13,12 +11,10 @@ function clampBracket({ min, max }) {
 }
 
 function findBracketProblem(bracket, panelBrackets) {
-  if (bracket.min > Math.min(getUpperBound(bracket), MAX_DENT_COUNT)) {
+  if (bracket.min > (bracket.max ?? MAX_DENT_COUNT)) {
     return `is not a range within 1–${MAX_DENT_COUNT}`;
   }
-  const overlapping = panelBrackets.find(
-    (other) => other.min <= getUpperBound(bracket) && bracket.min <= getUpperBound(other),
-  );
+  const overlapping = findOverlappingBracket(panelBrackets, bracket);
   if (overlapping) return `overlaps ${formatBracket(overlapping)} in row ${overlapping.rowNumber}`;
   return panelBrackets.length < MAX_BRACKETS
     ? null

@@ -1,6 +1,7 @@
+import { DENT_SIZE_LABELS } from '../../panels/panels.js';
 import { mergeSheetEntries } from './mergeSheetEntries.js';
 import { countPrices, splitIntoBlocks } from './sheetBlocks.js';
-import { parsePanelGroups } from './sheetLabels.js';
+import { parsePanelGroups, parseSize } from './sheetLabels.js';
 import { readLayout } from './sheetLayout.js';
 import { readBodyRow } from './sheetRows.js';
 import { createFileWarning, createWarning, quoteCell } from './sheetWarnings.js';
@@ -13,14 +14,30 @@ function normalizeCell(text) {
   return text
     .trim()
     .slice(0, MAX_CELL_LENGTH)
+    .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replace(/\s+/g, ' ')
     .trim();
 }
 
+/** A leading "Quarter" is the panel, not the coin, when the rest of its row gives the size. */
+function disambiguateQuarter(cells) {
+  const index = cells.findIndex(Boolean);
+  if (index === -1 || !parseSize(cells[index]) || !parsePanelGroups(cells[index])) return cells;
+  const otherSizes = cells
+    .slice(index + 1)
+    .map(parseSize)
+    .filter(Boolean);
+  const isPanel = otherSizes.length === 1 || otherSizes.includes('quarter');
+  return cells.map((text, position) => (isPanel && position === index ? `${text} panel` : text));
+}
+
 function listNonEmptyRows(table) {
   return table
-    .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(normalizeCell) }))
+    .map((cells, index) => ({
+      rowNumber: index + 1,
+      cells: disambiguateQuarter(cells.map(normalizeCell)),
+    }))
     .filter((row) => row.cells.some(Boolean));
 }
 
@@ -64,6 +81,13 @@ function listColumnWarnings({ headerRows, bodyRows }, layout) {
   });
 }
 
+function listMissingSizeWarnings(cells) {
+  if (cells.length === 0) return [];
+  return Object.entries(DENT_SIZE_LABELS)
+    .filter(([size]) => !cells.some((cell) => cell.size === size && cell.priceCents !== null))
+    .map(([, label]) => createFileWarning(`The file has no ${label.toLowerCase()} prices.`));
+}
+
 function sortAndLimitWarnings(warnings) {
   const sortedWarnings = [...warnings].sort((left, right) => left.row - right.row);
   if (warnings.length <= MAX_WARNINGS) return sortedWarnings;
@@ -103,5 +127,12 @@ export function parseHailSheet(table) {
   }
 
   const merged = mergeSheetEntries(entries);
-  return { cells: merged.cells, warnings: sortAndLimitWarnings([...warnings, ...merged.warnings]) };
+  return {
+    cells: merged.cells,
+    warnings: sortAndLimitWarnings([
+      ...warnings,
+      ...merged.warnings,
+      ...listMissingSizeWarnings(merged.cells),
+    ]),
+  };
 }

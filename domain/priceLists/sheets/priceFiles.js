@@ -10,3 +10,12 @@ export function getPriceFileName(listName, format) {
   const words = listName.toLowerCase().match(/[a-z0-9]+/g) ?? ['hail-matrix'];
   return `${words.join('-')}.${format}`;
 }
+
+/** "spring_hail-2027.xlsx" → "Spring hail 2027". */
+export function getListNameFromFileName(fileName) {
+  const name = fileName
+    .replace(/\.\w+$/, '')
+    .replace(/[_-]+/g, ' ')
+    .trim();
+  return name.charAt(0).toUpperCase() + name.slice(1);
+}

@@ -1,4 +1,5 @@
-import { findDefaultList } from '@dentwright/domain/priceLists/priceLists.js';
+import { WORK_TYPES } from '@dentwright/domain/estimates/workTypes.js';
+import { findBuiltInMatrix, findDefaultList } from '@dentwright/domain/priceLists/priceLists.js';
 import { STARTER_RI_RATE_CENTS } from '@dentwright/domain/priceLists/starterRiCatalog.js';
 import { hasDamage } from '@dentwright/domain/pricing/hasDamage.js';
 import { priceEstimate } from '@dentwright/domain/pricing/priceEstimate.js';
@@ -35,6 +36,30 @@ export function selectPriceList(state, priceListId) {
 export function selectPrices(state, versionId) {
   return selectRecord(state, 'priceListVersion', versionId)?.prices;
 }
+
+/** Every list whose current version has been downloaded, joined with that version's `prices`. */
+export const selectListsWithPrices = createSelector(
+  [selectPriceLists, (state) => selectResidentRecords(state, 'priceListVersion')],
+  (priceLists, versions) => {
+    const pricesByVersionId = new Map(versions.map((version) => [version.id, version.prices]));
+    return priceLists
+      .map((priceList) => ({
+        ...priceList,
+        prices: pricesByVersionId.get(priceList.currentVersionId),
+      }))
+      .filter((priceList) => priceList.prices);
+  },
+);
+
+export function selectListWithPrices(state, priceListId) {
+  return selectListsWithPrices(state).find((priceList) => priceList.id === priceListId);
+}
+
+/** The built-in matrices in the order of WORK_TYPES, or null until all have been downloaded. */
+export const selectBuiltInMatrices = createSelector([selectListsWithPrices], (priceLists) => {
+  const matrices = WORK_TYPES.map((workType) => findBuiltInMatrix(priceLists, workType));
+  return matrices.every(Boolean) ? matrices : null;
+});
 
 export function selectDefaultPricing(state, { workType, customerId }) {
   const priceList = findDefaultList({

@@ -1,19 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import Scale from 'lucide-react-native/icons/scale';
-import { useDispatch, useSelector } from 'react-redux';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card.js';
 import { Chip } from '../../components/Chip.js';
 import { ListRow } from '../../components/ListRow.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
-import { showToast, showUndoToast } from '../../components/toast/showToast.js';
-import { editDamage } from '../../redux/damage/damageThunks.js';
+import { showUndoToast } from '../../components/toast/showToast.js';
+import { editDamage, undoDamage } from '../../redux/damage/damageThunks.js';
 import { selectFairPayHints } from '../../redux/prices/fairPaySelectors.js';
 import { selectPricedEstimate } from '../../redux/prices/priceSelectors.js';
 import { setHintDismissed } from '../../redux/prices/priceThunks.js';
+import { useServices } from '../../services/ServicesContext.js';
+import { PanelDetailSheet } from '../PanelDetail/PanelDetailSheet.js';
+import { useDamageDispatch } from '../shared/useDamageDispatch.js';
 import { FairPayHintRow } from './FairPayHintRow.js';
 
 export function FairPayCard({ estimateId, editable = true }) {
-  const dispatch = useDispatch();
+  const dispatch = useDamageDispatch();
+  const { ids } = useServices();
+  const [detailPanelKey, setDetailPanelKey] = useState(null);
   const navigation = useNavigation();
   const hints = useSelector((state) => selectFairPayHints(state, estimateId));
   const pricedEstimate = useSelector((state) => selectPricedEstimate(state, estimateId));
@@ -21,11 +27,12 @@ export function FairPayCard({ estimateId, editable = true }) {
 
   function acceptHint({ patch, panelKey }) {
     if (!patch) {
-      navigation.popTo('Diagram', { estimateId, panelKey });
+      setDetailPanelKey(panelKey);
       return;
     }
-    dispatch(editDamage({ estimateId, patch }));
-    showToast({ message: 'Added to the estimate' });
+    const entryId = ids.createId();
+    dispatch(editDamage({ estimateId, patch, undoEntryId: entryId }));
+    showUndoToast('Added to the estimate', () => dispatch(undoDamage({ estimateId, entryId })));
   }
 
   function dismissHint({ key: hintKey }) {
@@ -58,6 +65,11 @@ export function FairPayCard({ estimateId, editable = true }) {
           onPress={() => navigation.navigate('ComparePrices', { estimateId })}
         />
       </Card>
+      <PanelDetailSheet
+        estimateId={estimateId}
+        panelKey={detailPanelKey}
+        onClose={() => setDetailPanelKey(null)}
+      />
     </>
   );
 }

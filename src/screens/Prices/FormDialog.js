@@ -1,0 +1,54 @@
+import { useEffect } from 'react';
+import { ConfirmDialog } from '../../components/ConfirmDialog.js';
+import { useLatestRef } from '../../components/useLatestRef.js';
+import { RequestError } from '../shared/RequestError.js';
+import { useServerForm } from '../shared/useServerForm.js';
+
+/**
+ * A dialog with a short form that starts from `defaultValues` each time it opens. It closes when
+ * `onSubmit(values)` succeeds; a failure is shown and the input is kept. `onRemove` adds a button.
+ */
+export function FormDialog({
+  visible,
+  schema,
+  defaultValues,
+  renderFields,
+  onSubmit,
+  onRemove,
+  onClose,
+  ...dialogProps
+}) {
+  const defaultValuesRef = useLatestRef(defaultValues);
+  const { form, request, submit } = useServerForm({ schema, defaultValues, send: submitAndClose });
+  const { reset } = form;
+
+  useEffect(() => {
+    if (visible) reset(defaultValuesRef.current);
+  }, [visible, reset, defaultValuesRef]);
+
+  async function submitAndClose(values) {
+    await onSubmit(values);
+    onClose();
+  }
+
+  function removeAndClose() {
+    onRemove();
+    onClose();
+  }
+
+  return (
+    <ConfirmDialog
+      visible={visible}
+      confirmLabel="Done"
+      onConfirm={submit}
+      secondaryLabel={onRemove ? 'Remove' : undefined}
+      onSecondary={removeAndClose}
+      onCancel={onClose}
+      onClosed={request.reset}
+      {...dialogProps}
+    >
+      {renderFields(form)}
+      <RequestError request={request} onRetry={submit} />
+    </ConfirmDialog>
+  );
+}
