@@ -22,6 +22,7 @@ export function buildHistoryPatch(context, estimate, type, details) {
  * Lists an estimate's events, oldest first, each as `{id, type, occurredAt, userId}` and:
  * - created, reopened: nothing more
  * - approved, supplemented: `approvalId`, `supplementNumber`, `cents`
+ * - declined (through a link): `party`, `approverName`, `supplementNumber`, `cents`
  * - priceOverridden: `panelKey`, `cents` (null when the override was removed), `reason`
  * - invoiced: `invoiceId`, `invoiceNumber`, `cents`
  * - invoiceVoided, paid, paymentReversed: `invoiceId`, `invoiceNumber`
