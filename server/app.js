@@ -4,6 +4,8 @@ import { accountRoutes } from './accounts/accountRoutes.js';
 import { passwordRoutes } from './accounts/passwordRoutes.js';
 import { portalRoutes } from './billing/portalRoutes.js';
 import { webhookRoutes } from './billing/webhookRoutes.js';
+import { customerLinkRoutes } from './customerLinks/customerLinkRoutes.js';
+import { customerPageRoutes } from './customerLinks/customerPageRoutes.js';
 import { deletionPageRoutes } from './deletion/deletionPageRoutes.js';
 import { deletionRoutes } from './deletion/deletionRoutes.js';
 import { sendJsonError } from './errors/errorHandler.js';
@@ -60,6 +62,8 @@ export async function buildServer({ config, db, mailer, media, clock }) {
   app.register(syncRoutes);
   app.register(estimateRoutes);
   app.register(photoRoutes);
+  app.register(customerLinkRoutes);
+  app.register(customerPageRoutes);
 
   return app;
 }

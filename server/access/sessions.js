@@ -1,8 +1,7 @@
-import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '../durations.js';
 import { ApiError } from '../errors/ApiError.js';
+import { createToken, hashToken } from '../security/tokens.js';
 
-const TOKEN_BYTES = 32;
 const IDLE_TIMEOUT_MS = 90 * DAY_MS;
 const RETENTION_MS = 730 * DAY_MS;
 
@@ -14,8 +13,6 @@ export const SESSION_END_MESSAGES = {
   organization_deleted: "Your team's account was deleted by its owner",
 };
 
-const hashToken = (token) => createHash('sha256').update(token).digest('hex');
-
 function createSessionError(endReason) {
   const error = new ApiError(401, endReason, SESSION_END_MESSAGES[endReason]);
   error.headers['www-authenticate'] = 'Bearer';
@@ -24,7 +21,7 @@ function createSessionError(endReason) {
 
 /** Returns the new session's token, of which only the hash is stored. */
 export async function createSession({ db, clock }, memberId) {
-  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  const token = createToken();
   await db
     .insertInto('sessions')
     .values({ tokenHash: hashToken(token), memberId, lastUsedAt: new Date(clock.now()) })

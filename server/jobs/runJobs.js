@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { deleteExpiredSessions } from '../access/sessions.js';
+import { deleteExpiredCustomerLinks } from '../customerLinks/customerLinkStore.js';
 import { executeDueDeletions } from '../deletion/executeDueDeletions.js';
 import { deleteUnusedPhotoFiles } from '../photos/photoFiles.js';
 import { deleteExpiredThrottles } from '../throttles/throttles.js';
@@ -8,6 +9,7 @@ const JOBS = [
   executeDueDeletions,
   deleteExpiredThrottles,
   deleteExpiredSessions,
+  deleteExpiredCustomerLinks,
   deleteUnusedPhotoFiles,
 ];
 

@@ -29,7 +29,14 @@ function renderFontFaces(publicUrl) {
  * Returns a complete public page. `content` is an `html` result that includes the page's `h1`.
  * `styles` is additional CSS, which is not escaped.
  */
-export function renderPage({ publicUrl, title, content, styles = '', wide = false }) {
+export function renderPage({
+  publicUrl,
+  title,
+  content,
+  styles = '',
+  wide = false,
+  isForMembers = true,
+}) {
   return String(
     html`<!doctype html>
       <html lang="en">
@@ -49,7 +56,7 @@ export function renderPage({ publicUrl, title, content, styles = '', wide = fals
           <main class="page-column">${content}</main>
           <footer class="page-column page-footer">
             <a href="${publicUrl}/privacy">Privacy</a>
-            <a href="${publicUrl}/delete-account">Delete your account</a>
+            ${isForMembers && html`<a href="${publicUrl}/delete-account">Delete your account</a>`}
           </footer>
         </body>
       </html>`,

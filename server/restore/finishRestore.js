@@ -1,5 +1,6 @@
 import { endAllSessions } from '../access/sessions.js';
 import { deleteAllCodes } from '../codes/oneTimeCodes.js';
+import { revokeAllCustomerLinks } from '../customerLinks/customerLinkStore.js';
 import { beginNewSyncEpoch } from '../sync/syncEpoch.js';
 import { filterUnappliedEntries, replayEntry } from './replayLedger.js';
 
@@ -31,6 +32,7 @@ export async function finishRestore(app, { allowsIncompleteLedger = false } = {}
   await app.db.transaction().execute(async (trx) => {
     await endAllSessions(trx);
     await deleteAllCodes(trx);
+    await revokeAllCustomerLinks(trx);
     await beginNewSyncEpoch(trx);
   });
 

@@ -41,3 +41,12 @@ export const listInvitationThrottles = ({ orgId, email, ip }) => [
 export const listRegistrationThrottles = ({ ip }) => [
   { key: `registration:source:${getSource(ip)}`, limit: 200, windowMs: HOUR_MS },
 ];
+
+/** A customer link's page also makes one request for each of its photos. */
+export const listLinkRequestThrottles = ({ ip }) => [
+  { key: `link:source:${getSource(ip)}`, limit: 1000, windowMs: GUESS_WINDOW_MS },
+];
+
+export const listLinkDecisionThrottles = ({ linkId }) => [
+  { key: `link:decision:${linkId}`, limit: 20, windowMs: HOUR_MS },
+];
