@@ -3,9 +3,9 @@ import { findBuiltInMatrix, findDefaultList } from '@dentwright/domain/priceList
 import { STARTER_RI_RATE_CENTS } from '@dentwright/domain/priceLists/starterRiCatalog.js';
 import { hasDamage } from '@dentwright/domain/pricing/hasDamage.js';
 import { priceEstimate } from '@dentwright/domain/pricing/priceEstimate.js';
-import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { selectRecord, selectResidentRecords } from '../records/recordSelectors.js';
+import { selectSettings } from '../settings/settingsSelectors.js';
 
 // Equal values give one object, so that a component that selects pricing does not render per tap.
 const createPricing = weakMapMemoize((workType, priceListId, priceListVersionId) => ({
@@ -16,7 +16,6 @@ const createPricing = weakMapMemoize((workType, priceListId, priceListVersionId)
 const hasDamageMemoized = weakMapMemoize(hasDamage);
 const priceEstimateMemoized = weakMapMemoize(priceEstimate);
 
-const selectSettings = (state) => selectRecord(state, 'settings', SETTINGS_ID);
 const compareNames = (left, right) => left.name.localeCompare(right.name);
 const isDraft = (estimate) => estimate.status === 'draft';
 

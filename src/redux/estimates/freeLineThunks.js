@@ -1,0 +1,13 @@
+import { editRecord, getCorrectedTime } from '../records/recordThunks.js';
+
+/** `fields` holds any of `description`, `cents` and `removed`. */
+export function editFreeLine({ estimateId, lineId, fields }) {
+  return editRecord({ kind: 'estimate', id: estimateId, patch: { lines: { [lineId]: fields } } });
+}
+
+export function addFreeLine({ estimateId, description, cents }) {
+  return (dispatch, getState, { ids }) => {
+    const fields = { description, cents, addedAt: dispatch(getCorrectedTime()) };
+    return dispatch(editFreeLine({ estimateId, lineId: ids.createId(), fields }));
+  };
+}

@@ -1,0 +1,35 @@
+import { Pressable, View } from 'react-native';
+import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
+
+/** A row of the lines card. It is a button only when `onPress` is given. */
+export function LineRow({ leading, onPress, children }) {
+  const styles = useStyles();
+  const content = (
+    <>
+      {leading}
+      <View style={styles.content}>{children}</View>
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  content: { flex: 1, justifyContent: 'center' },
+  pressed: { backgroundColor: colors.pressed },
+}));

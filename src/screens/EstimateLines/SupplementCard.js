@@ -1,0 +1,57 @@
+import {
+  formatDifference,
+  getTotalWithTaxCents,
+} from '@dentwright/domain/documents/estimate/priceBreakdown.js';
+import {
+  describeLineChange,
+  getSupplementCents,
+  listSupplementLines,
+} from '@dentwright/domain/documents/estimate/supplementTable.js';
+import { joinParts } from '@dentwright/domain/documents/parts/text.js';
+import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { getPanelLabel } from '@dentwright/domain/panels/panels.js';
+import { Card } from '../../components/Card.js';
+import { Column } from '../../components/Column.js';
+import { Divider } from '../../components/Divider.js';
+import { Text } from '../../components/Text.js';
+import { AmountRow } from './AmountRow.js';
+
+function describeLine(line, bodyStyle) {
+  const change = joinParts([line.label, describeLineChange(line)], ' ');
+  return joinParts([line.panelKey && getPanelLabel(line.panelKey, bodyStyle), change]);
+}
+
+/** What a supplement changes. `version` must have a baseline. */
+export function SupplementCard({ version, statusText }) {
+  const changedLines = listSupplementLines(version).filter((line) => line.differenceCents !== 0);
+  return (
+    <Card padded>
+      <Column gap="none">
+        <AmountRow
+          variant="heading"
+          label={`Supplement ${version.supplementNumber}`}
+          amount={formatDifference(getSupplementCents(version))}
+        />
+        {Boolean(statusText) && (
+          <Text variant="label" color="action">
+            {statusText}
+          </Text>
+        )}
+      </Column>
+      {changedLines.map((line) => (
+        <AmountRow
+          key={line.key}
+          variant="secondary"
+          label={describeLine(line, version.inputs.bodyStyle)}
+          amount={formatDifference(line.differenceCents)}
+        />
+      ))}
+      <Divider />
+      <AmountRow
+        variant="secondary"
+        label="Approved before"
+        amount={formatCents(getTotalWithTaxCents(version.baseline.priced))}
+      />
+    </Card>
+  );
+}

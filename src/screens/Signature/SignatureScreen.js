@@ -1,0 +1,65 @@
+import { getDocumentName } from '@dentwright/domain/documents/estimate/estimateDocument.js';
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../../components/Button.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { Screen } from '../../components/Screen.js';
+import { approveEstimate } from '../../redux/approvals/approvalThunks.js';
+import { selectSettings } from '../../redux/settings/settingsSelectors.js';
+import { OpenEstimate } from '../shared/OpenEstimate.js';
+import { useEstimateVersion } from '../shared/useEstimateVersion.js';
+import { ReviewStep } from './ReviewStep.js';
+import { SignStep } from './SignStep.js';
+
+/** The customer holds the phone here, so no step shows anything but their own estimate. */
+export function SignatureScreen({ route }) {
+  const { estimateId } = route.params;
+  return (
+    <OpenEstimate estimateId={estimateId} title="Signature">
+      <SignatureSteps estimateId={estimateId} />
+    </OpenEstimate>
+  );
+}
+
+function SignatureSteps({ estimateId }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const settings = useSelector(selectSettings);
+  // Kept from the first render, so that a sync cannot change what the customer reads and signs.
+  const [{ estimate, version }] = useState(useEstimateVersion(estimateId));
+  const [signer, setSigner] = useState({ party: 'customer', approverName: estimate.customerName });
+  const [step, setStep] = useState('review');
+  const titles = { title: settings.businessName, subtitle: getDocumentName(version) };
+  const stepProps = { version, settings, signer, ...titles };
+
+  function startSigning(confirmedSigner) {
+    setSigner(confirmedSigner);
+    setStep('sign');
+  }
+
+  async function saveSignature(signature) {
+    await dispatch(approveEstimate(estimate, { ...signer, method: 'signature', signature }));
+    setStep('done');
+  }
+
+  if (step === 'review') {
+    return <ReviewStep {...stepProps} onBack={navigation.goBack} onContinue={startSigning} />;
+  }
+  if (step === 'sign') {
+    return <SignStep {...stepProps} onBack={() => setStep('review')} onSign={saveSignature} />;
+  }
+  return (
+    <Screen
+      {...titles}
+      footer={<Button label="Done" variant="secondary" onPress={navigation.goBack} />}
+    >
+      <EmptyState
+        icon={CircleCheck}
+        title="Thank you"
+        message="Your approval is saved. Please hand the phone back to your technician."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { canHaveClaim } from '@dentwright/domain/claims/claim.js';
+import { hasDamage } from '@dentwright/domain/pricing/hasDamage.js';
+import Car from 'lucide-react-native/icons/car';
+import { ListRow } from '../../components/ListRow.js';
+import { LinesCard } from '../EstimateLines/LinesCard.js';
+import { UpdatePricesBanner } from '../EstimatePricing/UpdatePricesBanner.js';
+import { FairPayCard } from '../FairPay/FairPayCard.js';
+import { ApprovalCard } from './ApprovalCard.js';
+import { ClaimSection } from './ClaimSection.js';
+import { CustomerCard } from './CustomerCard.js';
+import { EditableTotalsCard } from './EditableTotalsCard.js';
+import { TotalsCard } from '../EstimateLines/TotalsCard.js';
+import { StatusNotices } from './StatusNotices.js';
+
+export function SummaryBody({ estimate, version, isEditable, actions }) {
+  const { openModal, openScreen } = actions;
+  return (
+    <>
+      <CustomerCard estimate={estimate} />
+      <StatusNotices estimate={estimate} version={version} isEditable={isEditable} />
+      <UpdatePricesBanner estimateId={estimate.id} />
+      {isEditable ? (
+        <>
+          <LinesCard
+            version={version}
+            onPanelPress={(panelKey) => openModal('panel', { panelKey })}
+            onFreeLinePress={(lineId) => openModal('freeLine', { lineId })}
+          >
+            {!hasDamage(estimate) && (
+              <ListRow
+                icon={Car}
+                title="No damage marked yet"
+                subtitle="Mark dents on the diagram"
+                onPress={() => openScreen('Diagram')}
+              />
+            )}
+          </LinesCard>
+          <EditableTotalsCard version={version} openModal={openModal} />
+        </>
+      ) : (
+        <>
+          <LinesCard version={version} />
+          <TotalsCard version={version} />
+        </>
+      )}
+      <FairPayCard estimateId={estimate.id} editable={isEditable} />
+      {canHaveClaim(estimate) && (
+        <ClaimSection
+          estimate={estimate}
+          version={version}
+          isEditable={isEditable}
+          actions={actions}
+        />
+      )}
+      <ApprovalCard estimate={estimate} version={version} actions={actions} />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { getUnbilledCents } from '@dentwright/domain/invoices/billings.js';
+import Check from 'lucide-react-native/icons/check';
+import Receipt from 'lucide-react-native/icons/receipt';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { Row } from '../../components/Row.js';
+import { SharePdfButton } from '../EstimateLines/SharePdfButton.js';
+
+function getNextAction({ estimate, version: { state, supplementNumber }, actions }) {
+  if (state !== 'approved') {
+    const label =
+      state === 'pending' ? `Mark supplement ${supplementNumber} approved` : 'Mark approved';
+    return { label, icon: Check, onPress: actions.markApproved };
+  }
+  if (estimate.status === 'approved') {
+    return { label: 'Mark invoiced', icon: Receipt, onPress: actions.markInvoiced };
+  }
+  if (getUnbilledCents(estimate) > 0) {
+    const label = `Invoice supplement ${supplementNumber}`;
+    return { label, icon: Receipt, onPress: actions.markInvoiced };
+  }
+  return null;
+}
+
+export function SummaryFooter({ estimate, version, actions }) {
+  const nextAction = getNextAction({ estimate, version, actions });
+  const canInvoiceUnapproved = version.state === 'pending' && estimate.status === 'approved';
+  return (
+    <>
+      <Row wrap>
+        <SharePdfButton
+          estimate={estimate}
+          version={version}
+          variant={nextAction ? 'secondary' : 'primary'}
+          style={styles.grow}
+        />
+        {canInvoiceUnapproved && (
+          <Button
+            label="Mark invoiced"
+            variant="secondary"
+            onPress={actions.markInvoiced}
+            style={styles.grow}
+          />
+        )}
+      </Row>
+      {nextAction && <Button {...nextAction} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

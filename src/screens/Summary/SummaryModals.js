@@ -1,0 +1,68 @@
+import { ConfirmDialog } from '../../components/ConfirmDialog.js';
+import { Sheet } from '../../components/Sheet.js';
+import { HandOverSheet } from '../HandOver/HandOverSheet.js';
+import { PanelDetailSheet } from '../PanelDetail/PanelDetailSheet.js';
+import { AdjustmentSheet } from './modals/AdjustmentSheet.js';
+import { ApproverSheet } from './modals/ApproverSheet.js';
+import { FreeLineSheet } from './modals/FreeLineSheet.js';
+import { InvoiceDialog } from './modals/InvoiceDialog.js';
+import { SummaryMenu } from './modals/SummaryMenu.js';
+import { TaxSheet } from './modals/TaxSheet.js';
+import { UnpricedDialog } from './modals/UnpricedDialog.js';
+
+/** `modal` is null, or `{name}` with that modal's parameters. */
+export function SummaryModals({ modal, estimate, version, isEditable, actions }) {
+  const onClose = actions.closeModal;
+  const getModalProps = (name) => ({ visible: modal?.name === name, onClose });
+
+  return (
+    <>
+      <SummaryMenu
+        {...getModalProps('menu')}
+        estimate={estimate}
+        version={version}
+        isEditable={isEditable}
+        actions={actions}
+      />
+      <PanelDetailSheet
+        estimateId={estimate.id}
+        panelKey={modal?.panelKey ?? null}
+        onClose={onClose}
+      />
+      <AdjustmentSheet
+        {...getModalProps('adjustment')}
+        estimate={estimate}
+        subtotalCents={version.priced.subtotalCents}
+      />
+      <TaxSheet {...getModalProps('tax')} estimate={estimate} />
+      <FreeLineSheet {...getModalProps('freeLine')} estimate={estimate} lineId={modal?.lineId} />
+      <Sheet {...getModalProps('photos')} title="Vehicle photos"></Sheet>
+      <HandOverSheet {...getModalProps('handOver')} estimateId={estimate.id} />
+      <UnpricedDialog
+        {...getModalProps('unpriced')}
+        version={version}
+        onPrice={(panelKey) => actions.openModal('panel', { panelKey })}
+        onLeaveOut={(panelKeys) => actions.leaveOutPanels(panelKeys, modal.proceed)}
+      />
+      <ApproverSheet
+        {...getModalProps('approver')}
+        estimate={estimate}
+        onSelect={actions.recordApproval}
+      />
+      <InvoiceDialog
+        {...getModalProps('invoice')}
+        estimate={estimate}
+        version={version}
+        onConfirm={actions.recordInvoice}
+      />
+      <ConfirmDialog
+        visible={modal?.name === 'reopen'}
+        title="Move back to draft?"
+        message="It will need a new approval. Earlier approvals and signatures stay in its history."
+        confirmLabel="Move back to draft"
+        onConfirm={actions.moveBackToDraft}
+        onCancel={onClose}
+      />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { joinParts } from '@dentwright/domain/documents/parts/text.js';
+import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
+import { canEditEstimate } from '@dentwright/domain/estimates/status.js';
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { IconButton } from '../../components/IconButton.js';
+import { Screen } from '../../components/Screen.js';
+import { selectActor } from '../../redux/records/recordSelectors.js';
+import { OpenEstimate } from '../shared/OpenEstimate.js';
+import { useEstimateVersion } from '../shared/useEstimateVersion.js';
+import { SummaryBody } from './SummaryBody.js';
+import { SummaryFooter } from './SummaryFooter.js';
+import { SummaryModals } from './SummaryModals.js';
+import { useSummaryActions } from './useSummaryActions.js';
+
+export function SummaryScreen({ route }) {
+  const { estimateId } = route.params;
+  return (
+    <OpenEstimate estimateId={estimateId} title="Summary">
+      <Summary estimateId={estimateId} />
+    </OpenEstimate>
+  );
+}
+
+function Summary({ estimateId }) {
+  const navigation = useNavigation();
+  const actor = useSelector(selectActor);
+  const { estimate, version } = useEstimateVersion(estimateId);
+  const [modal, setModal] = useState(null);
+  const actions = useSummaryActions({ estimate, version, setModal });
+  const sharedProps = { estimate, version, actions, isEditable: canEditEstimate(actor, estimate) };
+
+  return (
+    <Screen
+      title="Summary"
+      subtitle={joinParts([formatVehicle(estimate), estimate.color])}
+      onBack={navigation.goBack}
+      actions={
+        <IconButton
+          icon={Ellipsis}
+          label="More actions"
+          variant="onBar"
+          onPress={() => actions.openModal('menu')}
+        />
+      }
+      footer={<SummaryFooter {...sharedProps} />}
+    >
+      <SummaryBody {...sharedProps} />
+      <SummaryModals modal={modal} {...sharedProps} />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useEffect, useState } from 'react';
+import { Button } from '../../../components/Button.js';
+import { submitForm } from '../../../components/form/submitForm.js';
+import { Sheet } from '../../../components/Sheet.js';
+import { useLatestRef } from '../../../components/useLatestRef.js';
+import { DiscardDialog } from '../../shared/DiscardDialog.js';
+import { showErrorToast } from '../../shared/showErrorToast.js';
+
+/** A sheet that fills `form` with `initialValues` as it opens, and asks before discarding input. */
+export function FormSheet({
+  form,
+  initialValues,
+  visible,
+  onSave,
+  onClose,
+  children,
+  ...sheetProps
+}) {
+  const [isAsking, setIsAsking] = useState(false);
+  const initialValuesRef = useLatestRef(initialValues);
+  const { reset } = form;
+  const { isDirty } = form.formState;
+
+  useEffect(() => {
+    if (visible) reset(initialValuesRef.current);
+  }, [visible, reset, initialValuesRef]);
+
+  async function saveValues(values) {
+    await onSave(values);
+    onClose();
+  }
+
+  function discardInput() {
+    setIsAsking(false);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      onClose={isDirty ? () => setIsAsking(true) : onClose}
+      footer={
+        <Button label="Save" onPress={() => submitForm(form, saveValues).catch(showErrorToast)} />
+      }
+      {...sheetProps}
+    >
+      {children}
+      <DiscardDialog
+        visible={isAsking}
+        onConfirm={discardInput}
+        onCancel={() => setIsAsking(false)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,80 @@
+import { canDeleteEstimate } from '@dentwright/domain/estimates/status.js';
+import { useNavigation } from '@react-navigation/native';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Ban from 'lucide-react-native/icons/ban';
+import Camera from 'lucide-react-native/icons/camera';
+import Car from 'lucide-react-native/icons/car';
+import History from 'lucide-react-native/icons/history';
+import Link from 'lucide-react-native/icons/link';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Percent from 'lucide-react-native/icons/percent';
+import Plus from 'lucide-react-native/icons/plus';
+import Signature from 'lucide-react-native/icons/signature';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useSelector } from 'react-redux';
+import { Card } from '../../../components/Card.js';
+import { MenuSheet } from '../../../components/MenuSheet.js';
+import { selectIsOwner } from '../../../redux/session/sessionSelectors.js';
+import { selectResidentRecords } from '../../../redux/records/recordSelectors.js';
+import { EstimatePriceListRow } from '../../EstimatePricing/EstimatePriceListRow.js';
+import { useDraftActions } from '../../shared/useDraftActions.js';
+
+const selectHasTeam = (state) => selectResidentRecords(state, 'member').length > 1;
+
+export function SummaryMenu({ estimate, version, isEditable, actions, ...sheetProps }) {
+  const { openModal, openScreen } = actions;
+  const navigation = useNavigation();
+  const isOwner = useSelector(selectIsOwner);
+  const hasTeam = useSelector(selectHasTeam);
+  const { deleteWithUndo, toggleDeclined } = useDraftActions();
+  const isDraft = estimate.status === 'draft';
+  const isApprovedUnsigned =
+    version.state === 'approved' && !version.approvals.some((approval) => approval.signature);
+
+  function deleteDraft() {
+    navigation.popToTop();
+    deleteWithUndo(estimate);
+  }
+
+  const editItems = [
+    { label: 'Edit details', icon: Pencil, onPress: () => openScreen('EstimateForm') },
+    { label: 'Edit damage', icon: Car, onPress: () => openScreen('Diagram') },
+    { label: 'Add a line', icon: Plus, onPress: () => openModal('freeLine') },
+    { label: 'Sales tax', icon: Percent, onPress: () => openModal('tax') },
+  ];
+  const items = [
+    ...(isEditable ? editItems : []),
+    { label: 'Vehicle photos', icon: Camera, onPress: () => openModal('photos') },
+    isApprovedUnsigned && {
+      label: 'Get signature',
+      icon: Signature,
+      onPress: actions.requestSignature,
+    },
+    { label: 'Approval links', icon: Link, onPress: () => openScreen('CustomerLinks') },
+    { label: 'History', icon: History, onPress: () => openScreen('History') },
+    isOwner &&
+      hasTeam && { label: 'Hand over', icon: ArrowRightLeft, onPress: () => openModal('handOver') },
+    isOwner &&
+      !isDraft && { label: 'Move back to draft', icon: Undo2, onPress: () => openModal('reopen') },
+    isDraft && {
+      label: estimate.declined ? 'Clear Declined' : 'Mark declined',
+      icon: Ban,
+      onPress: () => toggleDeclined(estimate),
+    },
+    canDeleteEstimate(estimate) && {
+      label: 'Delete draft',
+      icon: Trash2,
+      destructive: true,
+      onPress: deleteDraft,
+    },
+  ];
+
+  return (
+    <MenuSheet title={`Estimate ${estimate.number}`} items={items} {...sheetProps}>
+      <Card>
+        <EstimatePriceListRow estimateId={estimate.id} editable={isEditable} />
+      </Card>
+    </MenuSheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { estimateFieldSchemas } from '@dentwright/domain/estimates/estimateSchemas.js';
+import { useDispatch } from 'react-redux';
+import { z } from 'zod';
+import { FormPercentField } from '../../../components/form/FormPercentField.js';
+import { useZodForm } from '../../../components/form/useZodForm.js';
+import { editRecord } from '../../../redux/records/recordThunks.js';
+import { FormSheet } from './FormSheet.js';
+
+const TAX_RATE_DECIMALS = 4;
+const taxFormSchema = z.object({ taxRatePct: estimateFieldSchemas.taxRatePct });
+
+export function TaxSheet({ estimate, ...sheetProps }) {
+  const dispatch = useDispatch();
+  const initialValues = { taxRatePct: estimate.taxRatePct ?? 0 };
+  const form = useZodForm(taxFormSchema, { defaultValues: initialValues });
+  const saveRate = (patch) => dispatch(editRecord({ kind: 'estimate', id: estimate.id, patch }));
+
+  return (
+    <FormSheet
+      title="Sales tax"
+      subtitle="For this estimate only"
+      form={form}
+      initialValues={initialValues}
+      onSave={saveRate}
+      {...sheetProps}
+    >
+      <FormPercentField
+        form={form}
+        name="taxRatePct"
+        label="Tax rate"
+        hint="Leave empty for no tax"
+        decimals={TAX_RATE_DECIMALS}
+        emptyValue={0}
+      />
+    </FormSheet>
+  );
+}

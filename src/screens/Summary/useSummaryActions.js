@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useStore } from 'react-redux';
+import { showToast } from '../../components/toast/showToast.js';
+import { approveEstimate, reopenEstimate } from '../../redux/approvals/approvalThunks.js';
+import { editDamage } from '../../redux/damage/damageThunks.js';
+import { issueInvoice } from '../../redux/invoices/issueInvoice.js';
+import { selectRecord } from '../../redux/records/recordSelectors.js';
+import { showErrorToast } from '../shared/showErrorToast.js';
+
+/** What the Summary's buttons do. A refused action shows its reason and does not reject. */
+export function useSummaryActions({ estimate, version, setModal }) {
+  const dispatch = useDispatch();
+  const store = useStore();
+  const navigation = useNavigation();
+  const estimateId = estimate.id;
+
+  const openModal = (name, parameters) => setModal({ name, ...parameters });
+  const closeModal = () => setModal(null);
+  const openScreen = (routeName) => navigation.navigate(routeName, { estimateId }, { pop: true });
+
+  /** Calls `proceed(estimate)` at once, or after the user has left the unpriced damage out. */
+  function requirePrices(proceed) {
+    if (version.priced.unpricedCount > 0) return openModal('unpriced', { proceed });
+    return proceed(estimate);
+  }
+
+  async function leaveOutPanels(panelKeys, proceed) {
+    closeModal();
+    const panels = Object.fromEntries(panelKeys.map((panelKey) => [panelKey, { leftOut: true }]));
+    await dispatch(editDamage({ estimateId, patch: { panels } }));
+    await proceed(selectRecord(store.getState(), 'estimate', estimateId));
+  }
+
+  function recordApproval(shownEstimate, details) {
+    closeModal();
+    return dispatch(approveEstimate(shownEstimate, details)).catch(showErrorToast);
+  }
+
+  /** One tap, unless the estimate names an insurer, who could be the one who approved. */
+  function markApproved(shownEstimate) {
+    return shownEstimate.insurerName ? openModal('approver') : recordApproval(shownEstimate);
+  }
+
+  async function recordInvoice({ poNumber, billsCurrentPrice }) {
+    const currentPriceEstimateIds = billsCurrentPrice ? [estimateId] : [];
+    closeModal();
+    const { number } = await dispatch(
+      issueInvoice({ estimates: [estimate], poNumber, currentPriceEstimateIds }),
+    );
+    showToast({ message: `Invoice ${number} issued` });
+  }
+
+  function moveBackToDraft() {
+    closeModal();
+    return dispatch(reopenEstimate(estimate)).catch(showErrorToast);
+  }
+
+  return {
+    openModal,
+    closeModal,
+    openScreen,
+    moveBackToDraft,
+    markApproved: () => requirePrices(markApproved),
+    markInvoiced: () => requirePrices(() => openModal('invoice')),
+    requestSignature: () => requirePrices(() => openScreen('Signature')),
+    sendLink: () => requirePrices(() => openScreen('CustomerLinks')),
+    recordApproval: (details) => recordApproval(estimate, details),
+    recordInvoice: (options) => recordInvoice(options).catch(showErrorToast),
+    leaveOutPanels: (panelKeys, proceed) =>
+      leaveOutPanels(panelKeys, proceed).catch(showErrorToast),
+  };
+}
