@@ -1,0 +1,93 @@
+import { VIN_PREFIXES, buildVin } from '../support/vins.js';
+import { expectTotal, getPanel, skipGuide, tapPanel } from './support/diagramSteps.js';
+import {
+  continueToDiagram,
+  createEstimate,
+  fillEstimateForm,
+  getButton,
+  getEstimateRows,
+  getRadio,
+  getTextbox,
+} from './support/estimateSteps.js';
+import { expect, test } from './support/fixtures.js';
+
+test('a bad year and VIN get a message at the field and keep their text', async ({ phone }) => {
+  const { page } = phone;
+  await getButton(page, 'New estimate').tap();
+
+  await fillEstimateForm(page, { year: 1949, vin: '1hgcv1f3oma000001' });
+  await getButton(page, 'Continue to diagram').tap();
+
+  await expect(page.getByText('Enter a year from 1950 to')).toBeVisible();
+  await expect(page.getByText('A VIN is 17 characters with no I, O or Q')).toBeVisible();
+  await expect(getTextbox(page, 'Year')).toHaveValue('1949');
+  await expect(getTextbox(page, 'VIN')).toHaveValue('1hgcv1f3oma000001');
+});
+
+test('a VIN fills empty fields and replaces typed ones only on request', async ({ phone }) => {
+  const { page } = phone;
+  await getButton(page, 'New estimate').tap();
+  await fillEstimateForm(page, { model: 'Sorento' });
+
+  await fillEstimateForm(page, { vin: buildVin(VIN_PREFIXES.telluride2020).toLowerCase() });
+
+  await expect(getTextbox(page, 'Year')).toHaveValue('2020');
+  await expect(getRadio(page, 'SUV')).toBeChecked();
+  await expect(getTextbox(page, 'Model')).toHaveValue('Sorento');
+  await getButton(page, 'Use these details').tap();
+  await expect(getTextbox(page, 'Model')).toHaveValue('Telluride');
+});
+
+test('suggestions, a swatch and a stock number describe the vehicle', async ({ phone }) => {
+  const { page } = phone;
+  await getButton(page, 'New estimate').tap();
+
+  await fillEstimateForm(page, { customerName: 'Ana Ruiz', year: 2019, make: 'sub' });
+  await getButton(page, 'Subaru').tap();
+  await getButton(page, 'Outback').tap();
+  await getRadio(page, 'Blue').tap();
+  await getButton(page, 'Stock, RO, PO or odometer').tap();
+  await getTextbox(page, 'Stock number').fill('00412');
+  await continueToDiagram(page);
+
+  await phone.restart();
+  await expect(getEstimateRows(page)).toContainText('2019 Subaru Outback · Blue · Stock 00412');
+});
+
+test('a body style without a damaged panel asks before removing the damage', async ({ phone }) => {
+  const { page } = phone;
+  await createEstimate(page, { bodyStyle: 'Pickup' });
+  await skipGuide(page);
+  await tapPanel(page, 'Left cab corner');
+
+  await page.getByRole('button', { name: 'Edit customer and vehicle' }).tap();
+  await getRadio(page, 'Van').tap();
+  await getButton(page, 'Save changes').tap();
+  await expect(page.getByText('The new body style has no left cab corner')).toBeVisible();
+  await getButton(page, 'Remove and save').tap();
+
+  await expect(getPanel(page, 'Rear doors')).toBeVisible();
+  await expectTotal(page, '$0.00');
+});
+
+test("a saved customer's page starts an estimate and then lists it", async ({ phone }) => {
+  const { page } = phone;
+  await getButton(page, 'Menu').tap();
+  await getButton(page, 'Customers').tap();
+  await getButton(page, 'New customer').tap();
+  await getTextbox(page, 'Customer name').fill('Harbor Auto');
+  await getTextbox(page, 'Days to pay').fill('30');
+  await page.getByRole('switch', { name: 'Needs a PO' }).tap();
+  await getButton(page, 'Save customer').tap();
+
+  await getButton(page, 'New estimate').tap();
+  await expect(page.getByText('Saved customer · Net 30 · Needs a PO')).toBeVisible();
+  await getTextbox(page, 'PO number').fill('0077');
+  await fillEstimateForm(page, { vin: buildVin(VIN_PREFIXES.camry2022) });
+  await continueToDiagram(page);
+  await skipGuide(page);
+  await getButton(page, 'Back').tap();
+
+  await expect(page.getByRole('heading', { name: 'Harbor Auto' })).toBeVisible();
+  await expect(getEstimateRows(page)).toHaveText([/2022 Toyota Camry/]);
+});
