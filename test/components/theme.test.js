@@ -19,7 +19,11 @@ const listPairs = (foreground, backgrounds, minRatio) =>
   backgrounds.map((background) => [foreground, background, minRatio]);
 
 const COLOR_PAIRS = [
-  ...listPairs('text', [...SURFACES, 'fill', 'pressed', 'actionTint', 'warningTint', 'dangerTint'], 7),
+  ...listPairs(
+    'text',
+    [...SURFACES, 'fill', 'pressed', 'actionTint', 'warningTint', 'dangerTint'],
+    7,
+  ),
   ...listPairs('textMuted', SURFACES, 7),
   ...listPairs('onBar', ['bar', 'barFill'], 7),
   ...listPairs('onBarMuted', ['bar', 'barFill'], 7),
@@ -47,11 +51,19 @@ describe.each([
   ['light', lightColors],
   ['dark', darkColors],
 ])('the %s theme', (themeName, colors) => {
-  test.each(COLOR_PAIRS)('%s on %s has a contrast of at least %d:1', (foreground, background, minRatio) => {
-    expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(minRatio);
-  });
+  test.each(COLOR_PAIRS)(
+    '%s on %s has a contrast of at least %d:1',
+    (foreground, background, minRatio) => {
+      expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(
+        minRatio,
+      );
+    },
+  );
 
-  test.each(Object.entries(colors.severity))('the count on a circle of severity %s has a contrast of at least 4.5:1', (severity, { fill, text }) => {
-    expect(getContrastRatio(text, fill)).toBeGreaterThanOrEqual(4.5);
-  });
+  test.each(Object.entries(colors.severity))(
+    'the count on a circle of severity %s has a contrast of at least 4.5:1',
+    (severity, { fill, text }) => {
+      expect(getContrastRatio(text, fill)).toBeGreaterThanOrEqual(4.5);
+    },
+  );
 });

@@ -1,0 +1,100 @@
+import { DELETION_GRACE_DAYS } from '@dentwright/domain/accounts/deletion.js';
+import { DAY_MS } from '../../../server/durations.js';
+import { runJobs } from '../../../server/jobs/runJobs.js';
+import { signOut } from '../../../src/redux/session/authThunks.js';
+import {
+  requestDataDeletion,
+  withdrawDataDeletion,
+} from '../../../src/redux/session/profileThunks.js';
+import { startSessionPhone } from '../../support/sessionPhone.js';
+import { startTestServer } from '../../support/testServer.js';
+
+let server;
+let owner;
+let technician;
+let phone;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+beforeEach(async () => {
+  ({
+    owner,
+    technicians: [technician],
+  } = await server.createTeam({ technicianCount: 1 }));
+  phone = await startSessionPhone(server);
+  await phone.signIn(technician);
+  await phone.createEstimate('Uploaded customer');
+  await phone.sync();
+  await phone.createEstimate('Unsynced customer');
+});
+
+async function finishDeletions() {
+  server.clock.advance((DELETION_GRACE_DAYS + 1) * DAY_MS);
+  await runJobs(server.app);
+}
+
+describe('a removed member', () => {
+  beforeEach(() => owner.request('DELETE', `/members/${technician.memberId}`));
+
+  test('is signed out at the next check, with the reason', async () => {
+    await phone.enterForeground();
+    expect(phone.getSession()).toMatchObject({
+      status: 'signedOut',
+      signOut: { reason: 'member_removed' },
+    });
+  });
+
+  test('keeps only the work that was not synced', async () => {
+    await phone.enterForeground();
+    expect(phone.readStoredText()).toContain('Unsynced customer');
+    expect(phone.readStoredText()).not.toContain('Uploaded customer');
+  });
+
+  test('who was signed out at the time loses the copy at the next sign-in attempt', async () => {
+    await phone.dispatch(signOut());
+    expect(phone.readStoredText()).toContain('Uploaded customer');
+    await expect(phone.signIn(technician)).rejects.toMatchObject({ code: 'member_removed' });
+    expect(phone.readStoredText()).not.toContain('Uploaded customer');
+  });
+});
+
+describe('a deletion', () => {
+  test("of the technician's data leaves nothing on their phone", async () => {
+    await phone.dispatch(requestDataDeletion());
+    await finishDeletions();
+    await phone.enterForeground();
+    expect(phone.getSession().signOut.reason).toBe('account_deleted');
+    expect(phone.readStoredText()).toBe('');
+  });
+
+  test("of the organization leaves nothing on a technician's phone", async () => {
+    await owner.request('POST', '/deletion-requests');
+    await finishDeletions();
+    await phone.restart();
+    expect(phone.getSession().signOut.reason).toBe('organization_deleted');
+    expect(phone.readStoredText()).toBe('');
+  });
+
+  test('that was withdrawn leaves the user signed in', async () => {
+    await phone.dispatch(requestDataDeletion());
+    await phone.dispatch(withdrawDataDeletion());
+    await finishDeletions();
+    await phone.enterForeground();
+    expect(phone.getSession()).toMatchObject({
+      status: 'signedIn',
+      user: { deletionRequest: null },
+    });
+  });
+
+  test('can be requested after a lapse', async () => {
+    await server.setSubscription(owner.orgId, 'canceled');
+    await phone.enterForeground();
+    await phone.dispatch(requestDataDeletion());
+    expect(phone.getSession()).toMatchObject({
+      status: 'inactive',
+      user: { deletionRequest: { state: 'received' } },
+    });
+  });
+});
