@@ -40,7 +40,7 @@ function extractXmlFiles(archive) {
 function countAddressedCells(xml) {
   if (!xml.includes('sheetData')) return 0;
   const extent = { rowCount: 0, cellRowCount: 0, columnCount: 0 };
-  for (const [, address] of xml.matchAll(/\br\s*=\s*["']([^"']*)/g)) {
+  for (const [, address] of xml.matchAll(/(?<!xmlns:)\br\s*=\s*["']([^"']*)/g)) {
     const [, letters, digits] = /^([A-Z]*)(\d+)$/.exec(address) ?? [];
     if (!digits) throw new Error(`Invalid row or cell address: ${address}`);
     const columnNumber = [...letters].reduce(
