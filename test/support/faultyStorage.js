@@ -38,5 +38,5 @@ export function createFaultyStorage(hooks = {}, memoryStorage = createMemoryStor
 }
 
 export function throwStorageError() {
-  throw new Error('Injected storage failure');
+  throw Object.assign(new Error('Injected storage failure'), { name: 'InjectedStorageError' });
 }

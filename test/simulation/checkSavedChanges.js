@@ -1,0 +1,132 @@
+import assert from 'node:assert/strict';
+import { listPatchPaths } from '@dentwright/domain/sync/patch.js';
+
+/** The longest timeout of a sync request, by which a reply's `serverTime` can be stale. */
+const MAX_CLOCK_ERROR_MS = 130_000;
+
+const getPathValue = (record, path) => path.split('/').reduce((value, key) => value?.[key], record);
+
+const setsPath = (change, id, path) =>
+  change.type === 'edit' && change.id === id && listPatchPaths(change.patch).includes(path);
+
+/** For each type of change, whether `record` proves that the change took effect. */
+const EVIDENCE_TESTS = {
+  create: (record, { id }) => record.id === id,
+  approveEstimate: (record, { changeId }) => record.approvals?.[changeId],
+  reopenEstimate: (record, { payload }) => record.approvals?.[payload.approvalId]?.withdrawnAt,
+  reassignEstimate: (record, { payload }) =>
+    record.id === payload.estimateId &&
+    (record.authorId === payload.authorId ||
+      Object.values(record.history).some(({ assigneeId }) => assigneeId === payload.authorId)),
+  issueInvoice: (record, { payload }) => record.id === payload.invoiceId,
+  voidInvoice: (record, { payload }) => record.id === payload.invoiceId && record.status === 'void',
+  recordPayment: (record, { changeId }) => record.ledger?.[changeId],
+};
+
+/** A restore loses what was applied after the backup if no phone held a copy of it. */
+function isLostWithBackup(world, delivery, isEvidence) {
+  const isLost =
+    delivery?.epoch < world.wireLog.epoch &&
+    !world.survivingCopies.some(({ record, isAvailable }) => isAvailable() && isEvidence(record));
+  if (isLost) world.countEvent('outcome: held by no phone at the restore');
+  return isLost;
+}
+
+function checkRefusalIsVisible(world, { changeId, type, kind }) {
+  const refusal = [...world.finalRefusals, ...world.handledRefusals].find(({ changes }) =>
+    changes.some(({ id }) => id === changeId),
+  );
+  assert(refusal?.message, `${changeId} was refused, but its phone does not show that`);
+  if (type === 'edit' && kind === 'estimate') {
+    assert.equal(refusal.estimates.length, 1, `${changeId} cannot be saved as a new draft`);
+  }
+  world.countEvent('outcome: visible as refused');
+}
+
+/** Follows the phone's dropping of superseded edits to the one that carried the field. */
+function findSentEdit({ changes, wireLog }, edit, path) {
+  return changes
+    .slice(changes.indexOf(edit))
+    .filter((other) => other.storeId === edit.storeId && setsPath(other, edit.id, path))
+    .find(({ changeId }) => wireLog.findLastDelivery(changeId));
+}
+
+/** Checks that the edit that set the field's final value was entitled to beat `edit`. */
+function checkWinnerIsLater(world, edit, path, record) {
+  const { changes, wireLog } = world;
+  const finalValue = getPathValue(record, path) ?? null;
+  const delivery = wireLog.findLastDelivery(edit.changeId);
+  const winnerDeliveries = changes
+    .filter((other) => setsPath(other, edit.id, path))
+    .filter(({ patch }) => getPathValue(patch, path) === finalValue)
+    .map(({ changeId }) => wireLog.findLastAppliedDelivery(changeId))
+    .filter(Boolean);
+  const wasSeen = finalValue !== null && getPathValue(edit.seenRecord, path) === finalValue;
+  const isLater = winnerDeliveries.some(
+    ({ effectiveTimeMs }) => !wasSeen && effectiveTimeMs >= delivery.effectiveTimeMs,
+  );
+  const isBroughtBackByApproval = path === 'deletedAt' && finalValue === null && record.approvals;
+  if (isLater || isBroughtBackByApproval) {
+    world.countEvent('outcome: lost to a later edit');
+    return;
+  }
+
+  const isEvidence = (copy) =>
+    copy.id === edit.id && (getPathValue(copy, path) ?? null) === getPathValue(edit.patch, path);
+  if (isLostWithBackup(world, delivery, isEvidence)) return;
+  // A phone's copy has no timestamps per field, so an edit that reaches a restored server beats it.
+  assert(
+    winnerDeliveries.some(({ epoch }) => epoch > delivery.epoch),
+    `${edit.changeId} is lost: ${path} of ${edit.id} is ${finalValue}, which no later edit set`,
+  );
+  world.countEvent('outcome: lost to an edit sent after the restore');
+}
+
+function checkSavedField(world, savedEdit, path, records) {
+  const edit = findSentEdit(world, savedEdit, path);
+  assert(edit, `${savedEdit.changeId} was saved, but ${path} never reached the server`);
+  const delivery = world.wireLog.findLastDelivery(edit.changeId);
+  const record = records.find(({ id }) => id === edit.id) ?? {};
+  const clockErrorMs = Math.abs(Date.parse(delivery.change.updatedAt) - edit.timeMs);
+  assert(
+    !edit.isClockCorrected || clockErrorMs <= MAX_CLOCK_ERROR_MS,
+    `${edit.changeId} was stamped ${delivery.change.updatedAt} although its phone knew the time`,
+  );
+
+  if (delivery.status === 'refused') {
+    checkRefusalIsVisible(world, edit);
+  } else if ((getPathValue(record, path) ?? null) !== getPathValue(edit.patch, path)) {
+    checkWinnerIsLater(world, edit, path, record);
+  } else {
+    world.countEvent(
+      edit === savedEdit ? 'outcome: on the server' : 'outcome: lost to a later edit',
+    );
+  }
+}
+
+function checkSavedEffect(world, change, records) {
+  const isEvidence = (record) => EVIDENCE_TESTS[change.type](record, change);
+  const delivery = world.wireLog.findLastDelivery(change.changeId);
+  if (delivery?.status === 'refused') {
+    checkRefusalIsVisible(world, change);
+  } else if (records.some(isEvidence)) {
+    world.countEvent('outcome: on the server');
+  } else {
+    assert(
+      isLostWithBackup(world, delivery, isEvidence),
+      `${change.type} ${change.changeId} is lost`,
+    );
+  }
+}
+
+/** Every saved change is on the server, or lost to a later edit of its field, or visible as refused. */
+export function checkSavedChanges(world, records) {
+  for (const change of world.changes.filter(({ isSaved }) => isSaved)) {
+    world.countEvent(`saved: ${change.type}`);
+    if (change.type === 'edit') {
+      listPatchPaths(change.patch).forEach((path) => checkSavedField(world, change, path, records));
+    } else {
+      checkSavedEffect(world, change, records);
+    }
+  }
+}

@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { selectRefusals, selectSyncStatus } from '../../src/redux/sync/syncSelectors.js';
+import { checkPhoneEqualsServer } from './checkPhone.js';
+import { deliverLateRequest } from './networkFaults.js';
+
+const TICK_MS = 30_000;
+const MAX_TICK_COUNT = 60;
+const MAX_ROUND_COUNT = 6;
+
+function isDrained(phone, sinceMs) {
+  const status = selectSyncStatus(phone.getState());
+  const isQueueEmpty = status.pendingCount === 0 && status.pendingPhotoCount === 0;
+  return isQueueEmpty && !status.problem && Date.parse(status.lastSyncAt) >= sinceMs;
+}
+
+/** Nothing but signing in is done for the phone: its own timers must empty its queues. */
+async function waitUntilDrained(world, phone, account, sinceMs) {
+  for (let tick = 0; tick < MAX_TICK_COUNT; tick += 1) {
+    if (phone.getUser()?.id !== account.userId) world.startSignIn(phone, account);
+    await world.deliverAllTraffic();
+    if (phone.getUser()?.id === account.userId && isDrained(phone, sinceMs)) return;
+    await world.advanceTime(TICK_MS);
+  }
+  const { session, sync } = phone.getState();
+  assert.fail(`The ${phone.name} phone did not drain: ${JSON.stringify({ session, sync })}`);
+}
+
+/** Lists `[phone, account]` for every local store, a phone's open one first. */
+function listStores({ phones }) {
+  return phones.flatMap((phone) => {
+    const isOpen = ({ userId }) => userId === phone.getUser()?.id;
+    return phone.accounts
+      .filter((account) => isOpen(account) || phone.listStoredEntries(account.user).length > 0)
+      .sort((first, second) => isOpen(second) - isOpen(first))
+      .map((account) => [phone, account]);
+  });
+}
+
+/** Returns whether every store was compared, which needs a server that stayed unchanged. */
+async function drainAndCompareStores(world) {
+  const { backend } = world;
+  const writeCount = await backend.readWriteCount();
+  const recordRows = await backend.readRecordRows();
+  await world.advanceTime(TICK_MS);
+  const startMs = backend.clock.now();
+  const refusals = [];
+  let isUnchanged = true;
+  for (const [phone, account] of listStores(world)) {
+    await waitUntilDrained(world, phone, account, startMs);
+    isUnchanged &&= (await backend.readWriteCount()) === writeCount;
+    if (isUnchanged) checkPhoneEqualsServer(phone, account, recordRows);
+    refusals.push(...selectRefusals(phone.getState()));
+  }
+  if (isUnchanged) world.finalRefusals = refusals;
+  return isUnchanged;
+}
+
+async function waitUntilConverged(world) {
+  const { delayedRequests } = world.network;
+  for (let round = 0; round < MAX_ROUND_COUNT; round += 1) {
+    const isUnchanged = await drainAndCompareStores(world);
+    if (isUnchanged && delayedRequests.length === 0) return;
+    while (delayedRequests.length > 0) await deliverLateRequest(world);
+  }
+  assert.fail('The server keeps changing although nobody is working');
+}
+
+/** Ends all faults, and checks that every store comes to equal the server. */
+export async function healWorld(world) {
+  world.trace.push('heal');
+  for (const phone of world.phones) {
+    phone.faults.clear();
+    phone.isOnline = true;
+  }
+  for (const recover of world.pendingRecoveries) await recover();
+  await waitUntilConverged(world);
+
+  // No traffic is delivered after this relaunch, so each phone shows only what it had stored.
+  const recordRows = await world.backend.readRecordRows();
+  world.phones.forEach((phone) => phone.launchApp());
+  await world.runPhones();
+  for (const [phone, account] of listStores(world)) {
+    if (phone.getUser().id === account.userId) checkPhoneEqualsServer(phone, account, recordRows);
+  }
+}
