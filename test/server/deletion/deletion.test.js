@@ -13,7 +13,7 @@ beforeAll(async () => {
   server = await startTestServer({ env: { LOG_LEVEL: 'silent' } });
 });
 afterAll(() => server.close());
-beforeEach(() => server.mailbox.setRejecting(false));
+afterEach(() => server.mailbox.setRejecting(false));
 
 const requestDeletion = (account) => account.request('POST', '/deletion-requests');
 const getSessionStatus = async (account) => (await account.request('GET', '/me')).status;
