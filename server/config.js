@@ -102,6 +102,7 @@ export function loadConfig(environment) {
     mediaDirectory: path.resolve(settings.MEDIA_DIRECTORY),
     ledgerDirectory: path.resolve(settings.LEDGER_DIRECTORY),
     smtpUrl: settings.SMTP_URL,
+    smtpRequiresTls: !isLoopbackUrl(settings.SMTP_URL),
     mailFrom: settings.MAIL_FROM,
     billingPortalUrl: settings.BILLING_PORTAL_URL,
     billingSecret: settings.BILLING_SECRET,

@@ -1,6 +1,5 @@
 import nodemailer from 'nodemailer';
 import { ApiError } from '../errors/ApiError.js';
-import { isLoopbackUrl } from '../security/isLoopbackUrl.js';
 
 const SMTP_TIMEOUT_MS = 10_000;
 
@@ -11,22 +10,17 @@ export class MailError extends ApiError {
   }
 }
 
-export function createTransportOptions(smtpUrl) {
-  const isLoopback = isLoopbackUrl(smtpUrl);
-  return {
+/** `sendMail` resolves once the SMTP server has accepted the message, or throws a MailError. */
+export function createMailer({ smtpUrl, smtpRequiresTls, mailFrom }) {
+  const transport = nodemailer.createTransport({
     url: smtpUrl,
-    requireTLS: !isLoopback,
+    requireTLS: smtpRequiresTls,
     // A local relay has no certificate for its loopback address.
-    ignoreTLS: isLoopback,
+    ignoreTLS: !smtpRequiresTls,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
-  };
-}
-
-/** `sendMail` resolves once the SMTP server has accepted the message, or throws a MailError. */
-export function createMailer({ smtpUrl, mailFrom }) {
-  const transport = nodemailer.createTransport(createTransportOptions(smtpUrl));
+  });
   return {
     async sendMail({ to, subject, text }) {
       try {

@@ -6,8 +6,10 @@ import { postPhoto } from './photoRequests.js';
 import { buildCommand, buildEdit, createSyncClient, issueTestNumber } from './syncClient.js';
 
 export const TODAY = new Date().toISOString().slice(0, 10);
+export const PRIVATE_CUSTOMER_NAME = 'Lakeside Motors';
 
 const PRICED_ESTIMATE_FIELDS = {
+  customerName: PRIVATE_CUSTOMER_NAME,
   vin: '5FNRL38488B411196',
   panels: { hood: { riCents: 10_000 } },
 };
@@ -51,7 +53,7 @@ async function createAuthorRecords(author) {
     buildCommand('issueInvoice', unpaidInvoice),
     buildCommand('issueInvoice', overpaidInvoice),
     payment,
-    buildEdit(customerId, { name: 'Lakeside Motors' }, { kind: 'customer', create: true }),
+    buildEdit(customerId, { name: PRIVATE_CUSTOMER_NAME }, { kind: 'customer', create: true }),
   ]);
 
   const photoId = randomUUID();

@@ -1,0 +1,160 @@
+import { randomUUID } from 'node:crypto';
+import { cp } from 'node:fs/promises';
+import { DAY_MS } from '../../../server/durations.js';
+import { runJobs } from '../../../server/jobs/runJobs.js';
+import { createLedger } from '../../../server/restore/createLedger.js';
+import { finishRestore } from '../../../server/restore/finishRestore.js';
+import { editRecord, issueNumber } from '../../../src/redux/records/recordThunks.js';
+import { joinTeam, logIn } from '../../support/accountRequests.js';
+import { createPopulatedTeam } from '../../support/populatedTeam.js';
+import { searchDirectory, searchTables } from '../../support/searchStorage.js';
+import { runAdminProcess } from '../../support/serverProcess.js';
+import { ESTIMATE_FIELDS } from '../../support/syncClient.js';
+import { createUniqueEmail } from '../../support/testAccounts.js';
+import { runMaintenanceSql } from '../../support/testDatabase.js';
+import { startTestPhone } from '../../support/testPhone.js';
+import { startTestServer } from '../../support/testServer.js';
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer({ env: { LOG_LEVEL: 'silent' } });
+});
+afterAll(() => server.close());
+
+const newcomer = { email: createUniqueEmail() };
+let owner, writer, removed, erased, rekeyed, leaving, erasedTeam, lapsedTeam, laterTeam;
+let writerWork, newcomerWork, issuedSeries, adminResult;
+
+// Copying from a template gives what pg_dump and pg_restore give, without their client programs.
+async function takeBackup() {
+  const { name } = server.environment.database;
+  const { mediaDirectory } = server.config;
+  await runMaintenanceSql(`CREATE DATABASE ${name}_backup TEMPLATE ${name}`);
+  await cp(mediaDirectory, `${mediaDirectory}-backup`, { recursive: true });
+}
+
+async function restoreBackup() {
+  const { name } = server.environment.database;
+  const { mediaDirectory } = server.config;
+  await runMaintenanceSql(`DROP DATABASE ${name} WITH (FORCE)`, `ALTER DATABASE ${name}_backup RENAME TO ${name}`);
+  await cp(`${mediaDirectory}-backup`, mediaDirectory, { recursive: true });
+  adminResult = await runAdminProcess(['finish-restore'], server.environment.variables);
+}
+
+async function writeEstimateOnPhone({ token, user }) {
+  const phone = await startTestPhone({ apiUrl: server.url, token, user });
+  const id = randomUUID();
+  const patch = { ...ESTIMATE_FIELDS, number: await phone.dispatch(issueNumber('estimate')) };
+  await phone.dispatch(editRecord({ kind: 'estimate', id, patch, create: true }));
+  await phone.sync();
+  return { phone, findOnServer: () => server.app.records.find(user.orgId, 'estimate', id) };
+}
+
+async function resumePhone(phone, { token }) {
+  phone.services.api.setToken(token);
+  await phone.restart();
+}
+
+const requestDeletion = async (account) => (await account.request('POST', '/deletion-requests')).body;
+const requestSeries = async (token) => (await server.request('POST', '/number-series', { token })).body.series;
+const getUser = async (account) => (await logIn(server, account)).body.user;
+
+beforeAll(async () => {
+  const team = await server.createTeam({ technicianCount: 5 });
+  owner = team.owner;
+  [writer, removed, erased, rekeyed, leaving] = team.technicians;
+  erasedTeam = await createPopulatedTeam(server);
+  lapsedTeam = await server.createTeam();
+  await requestDeletion(erasedTeam.owner);
+  const ownerRequest = await requestDeletion(owner);
+
+  await server.restart(takeBackup);
+
+  await owner.request('DELETE', `/deletion-requests/${ownerRequest.id}`);
+  await owner.request('DELETE', `/members/${removed.memberId}`);
+  await owner.request('POST', '/members', newcomer);
+  await rekeyed.request('POST', '/auth/password', { currentPassword: rekeyed.password, newPassword: 'a newer password' });
+  await server.setSubscription(lapsedTeam.orgId, 'canceled');
+  laterTeam = await server.createTeam();
+  issuedSeries = await requestSeries(owner.token);
+  writerWork = await writeEstimateOnPhone(writer);
+  newcomerWork = await writeEstimateOnPhone((await joinTeam(server, newcomer)).body);
+  await requestDeletion(erased);
+  server.clock.advance(8 * DAY_MS);
+  await runJobs(server.app);
+  await requestDeletion(leaving);
+
+  await server.restart(restoreBackup);
+});
+
+test('finish-restore succeeds and names an organization that the backup lacks', () => {
+  expect(adminResult).toEqual({ exitCode: 0, output: expect.stringContaining(laterTeam.orgId) });
+});
+
+test('sessions from before the restore have ended', async () => {
+  expect((await owner.request('GET', '/me')).body.code).toBe('unauthorized');
+});
+
+test('work written after the backup returns from the phone', async () => {
+  expect(await writerWork.findOnServer()).toBeUndefined();
+
+  await resumePhone(writerWork.phone, (await logIn(server, writer)).body);
+
+  expect(await writerWork.findOnServer()).toMatchObject(ESTIMATE_FIELDS);
+});
+
+test('work of a technician who joined after the backup returns when they rejoin', async () => {
+  const { token } = (await logIn(server, owner)).body;
+  await server.request('POST', '/members', { token, body: newcomer });
+  const session = (await joinTeam(server, newcomer)).body;
+
+  await resumePhone(newcomerWork.phone, session);
+
+  expect(await newcomerWork.findOnServer()).toMatchObject({ authorId: session.user.id });
+});
+
+test('a removed member stays removed', async () => {
+  expect((await logIn(server, removed)).body.code).toBe('member_removed');
+});
+
+test('a replaced password does not return', async () => {
+  expect((await logIn(server, rekeyed)).body.code).toBe('password_reset_required');
+});
+
+test('a deleted technician stays deleted', async () => {
+  expect(await searchTables(server.db, erased.email)).toEqual([]);
+});
+
+test('a deleted organization stays deleted, photos included', async () => {
+  expect(await searchTables(server.db, erasedTeam.orgId)).toEqual([]);
+  expect(await searchDirectory(server.config.mediaDirectory, erasedTeam.orgId)).toEqual([]);
+});
+
+test('a withdrawn deletion request stays withdrawn', async () => {
+  expect((await getUser(owner)).deletionRequest).toBeNull();
+});
+
+test('a deletion requested after the backup is still pending', async () => {
+  expect((await getUser(leaving)).deletionRequest).toMatchObject({ state: 'received' });
+});
+
+test('a subscription canceled after the backup stays canceled', async () => {
+  expect((await getUser(lapsedTeam.owner)).subscriptionStatus).toBe('canceled');
+});
+
+test('a number series is not given twice', async () => {
+  expect(issuedSeries).toBe('B');
+  // The two phones took C and D.
+  expect(await requestSeries((await logIn(server, owner)).body.token)).toBe('F');
+});
+
+test('a second run replays nothing', async () => {
+  expect((await finishRestore(server.app)).replayedEntries).toEqual([]);
+});
+
+test('a ledger that lacks entries of the backup is refused', async () => {
+  const directory = `${server.config.ledgerDirectory}-empty`;
+  const ledger = await createLedger({ directory, clock: server.clock });
+
+  await expect(finishRestore({ db: server.db, ledger })).rejects.toThrow('LEDGER_DIRECTORY holds 0');
+});
