@@ -1,8 +1,5 @@
 const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT', 'EHOSTUNREACH'];
 
-// Connection exception, too many connections, and shutdown or startup.
-const SQLSTATE_PATTERN = /^(08...|53300|57P0.)$/;
-
 // pg gives these errors no code, so the message is all that identifies them.
 const PG_MESSAGE_PATTERN =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
@@ -11,7 +8,8 @@ export function isConnectionError(error) {
   return (
     error.syscall === 'connect' ||
     SOCKET_ERROR_CODES.includes(error.code) ||
-    SQLSTATE_PATTERN.test(error.code) ||
+    // PostgreSQL reports an error as FATAL when it ends or refuses the connection.
+    error.severity === 'FATAL' ||
     PG_MESSAGE_PATTERN.test(error.message)
   );
 }

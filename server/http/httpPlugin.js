@@ -41,4 +41,9 @@ export const httpPlugin = fastifyPlugin(async (app) => {
   if (app.config.trustedProxies.length > 0) app.addHook('onRequest', requireHttps);
   app.addHook('onRequest', requireSupportedAppVersion);
   app.addHook('preValidation', rejectUnstorableInput);
+  app.addHook('preClose', async () => {
+    // Fastify closes only the connections that are idle now. The others would delay the shutdown
+    // for the whole keep-alive timeout after their last response.
+    app.server.keepAliveTimeout = 1;
+  });
 });

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { ApiError } from '../errors/ApiError.js';
 
 // Orchestrators probe the process directly, not through the TLS proxy.
-const PROBE_OPTIONS = { config: { access: 'public', allowsCleartext: true }, logLevel: 'warn' };
+const PROBE_OPTIONS = { config: { access: 'public', allowsCleartext: true }, logLevel: 'silent' };
 const response = { 200: z.object({ status: z.literal('ok') }) };
 
 export async function healthRoutes(app) {
@@ -17,13 +17,13 @@ export async function healthRoutes(app) {
   app.get(
     '/ready',
     { ...PROBE_OPTIONS, schema: { summary: 'Check the database and the directories', response } },
-    async (request) => {
+    async () => {
       try {
         await sql`SELECT 1`.execute(app.db);
         await access(app.config.mediaDirectory, constants.W_OK);
         await access(app.config.ledgerDirectory, constants.W_OK);
       } catch (error) {
-        request.log.warn({ err: error }, 'readiness check failed');
+        app.log.warn({ err: error }, 'readiness check failed');
         throw new ApiError(503, 'unavailable', 'The server is not ready');
       }
       return { status: 'ok' };

@@ -76,9 +76,10 @@ async function createAuthorRecords(author) {
 export async function createPopulatedTeam(server, options) {
   const team = await server.createTeam({ technicianCount: 1, ...options });
   const [author] = team.technicians;
+  const ownerClient = createSyncClient(team.owner);
+  await applyChanges(ownerClient, [buildEdit(author.userId, { payPct: 60 }, { kind: 'payPlan' })]);
   const authorRecords = await createAuthorRecords(author);
-  await applyChanges(createSyncClient(team.owner), [
-    buildEdit(author.userId, { payPct: 60 }, { kind: 'payPlan' }),
+  await applyChanges(ownerClient, [
     buildEdit(authorRecords.draft.id, { hostCutPct: 10 }, { kind: 'paySplit' }),
     buildEdit(
       randomUUID(),

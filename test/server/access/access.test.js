@@ -57,23 +57,6 @@ describe.each(Object.keys(CALLERS))('as %s', (callerName) => {
     expect(await loadRecords()).toEqual(initialRecords);
   }
 
-  describe('route', () => {
-    beforeAll(prepareCaller);
-
-    for (const [route, statuses, buildRequest] of ROUTE_TABLE) {
-      test(`${route} answers ${statuses[callerName]}`, async () => {
-        const request = buildRequest?.(fixture);
-
-        const { status, buffer } = await sendTableRequest(server, { route, token, request });
-
-        expect(status).toBe(statuses[callerName]);
-        if (callerName !== 'owner') expect(buffer.includes(PRIVATE_CUSTOMER_NAME)).toBe(false);
-      });
-    }
-
-    if (callerName !== 'owner') test('requests change no record', expectRecordsUnchanged);
-  });
-
   describe('sync', () => {
     let downloadedSeals;
     const postSync = async (changes) =>
@@ -115,6 +98,25 @@ describe.each(Object.keys(CALLERS))('as %s', (callerName) => {
 
     if (callerName !== 'owner') test('changes no record', expectRecordsUnchanged);
   });
+
+  describe('route', () => {
+    // Only the owner's commands have altered the fixture.
+    if (callerName === 'owner') beforeAll(prepareCaller);
+
+    for (const [route, statuses, buildRequest] of ROUTE_TABLE) {
+      test(`${route} answers ${statuses[callerName]}`, async () => {
+        const request = buildRequest?.(fixture);
+
+        const { status, buffer } = await sendTableRequest(server, { route, token, request });
+
+        expect(status).toBe(statuses[callerName]);
+        if (callerName !== 'owner') expect(buffer.includes(PRIVATE_CUSTOMER_NAME)).toBe(false);
+      });
+    }
+
+    if (callerName !== 'owner') test('requests change no record', expectRecordsUnchanged);
+  });
+
 });
 
 describe('with malformed input', () => {

@@ -94,7 +94,7 @@ export const ROUTE_TABLE = [
   ['DELETE /photos/:id', expectStatuses(204, 404, 404), withPhoto],
   ['DELETE /estimates/:id', expectStatuses(204, 404, 404), withDraft()],
   // Ids are scoped to an organization, so the other owner creates an estimate of their own.
-  ['PUT /estimates/:id', expectStatuses(200, 200, 404), withDraft(ESTIMATE_FIELDS)],
+  ['PUT /estimates/:id', expectStatuses(200, 200, 404), ({ approvedEstimate }) => ({ params: { id: approvedEstimate.id }, body: ESTIMATE_FIELDS })],
   ['DELETE /members/:id', expectStatuses(204, 404, 403), withInvitation],
   ['DELETE /deletion-requests/:id', expectStatuses(204, 404, 404, 204), ({ deletionRequestId }) => ({ params: { id: deletionRequestId } })],
   ['POST /auth/logout', expectStatuses(204, 204, 204, 204)],

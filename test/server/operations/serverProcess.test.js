@@ -3,7 +3,7 @@ import { Agent } from 'node:https';
 import path from 'node:path';
 import { PassThrough } from 'node:stream';
 import axios from 'axios';
-import { generate } from 'selfsigned';
+import { createLoopbackCertificate } from '../../../dev/stack/certificate.js';
 import { migrateDatabase } from '../../../server/database/migrateDatabase.js';
 import { startServerProcess } from '../../support/serverProcess.js';
 import { createTestDatabase } from '../../support/testDatabase.js';
@@ -28,11 +28,7 @@ describe('the production server, from start to SIGTERM', () => {
   let environment, serverProcess, registration, lastResponse, exit;
 
   async function startWithTls() {
-    const { cert, private: key } = await generate([{ name: 'commonName', value: 'localhost' }], {
-      keyType: 'ec',
-      algorithm: 'sha256',
-      extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
-    });
+    const { cert, key } = await createLoopbackCertificate();
     const TLS_CERT_FILE = path.join(environment.directory, 'cert.pem');
     const TLS_KEY_FILE = path.join(environment.directory, 'key.pem');
     await writeFile(TLS_CERT_FILE, cert);
