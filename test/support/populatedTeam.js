@@ -61,8 +61,11 @@ async function createAuthorRecords(author) {
   const { status } = await postPhoto(author, { ...photoFields, file: await createTestJpeg() });
   if (status !== 201) throw new Error(`POST /photos answered ${status}`);
 
+  const { body: customerLink } = await author.request('POST', `/estimates/${draft.id}/links`, {});
+
   return {
     draft,
+    customerLink,
     approvedEstimate: client.getRecord('estimate', approval.estimateId),
     unpaidInvoiceId: unpaidInvoice.invoiceId,
     overpaidInvoiceId: overpaidInvoice.invoiceId,

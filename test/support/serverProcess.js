@@ -16,7 +16,8 @@ function spawnScript(relativePath, args, env) {
   async function waitForOutput(pattern) {
     while (!pattern.test(output)) {
       const hasExited = await Promise.race([once(child.stdout, 'data').then(() => false), exited]);
-      if (hasExited) throw new Error(`${relativePath} exited before printing ${pattern}:\n${output}`);
+      if (hasExited)
+        throw new Error(`${relativePath} exited before printing ${pattern}:\n${output}`);
     }
     return output.match(pattern);
   }

@@ -116,7 +116,6 @@ describe.each(Object.keys(CALLERS))('as %s', (callerName) => {
 
     if (callerName !== 'owner') test('requests change no record', expectRecordsUnchanged);
   });
-
 });
 
 describe('with malformed input', () => {
@@ -143,7 +142,9 @@ describe('with malformed input', () => {
     async (route, statuses, buildRequest) => {
       const { token } = fixture.owner;
       for (const request of generateMalformedRequests(buildRequest(fixture))) {
-        expect((await sendTableRequest(server, { route, token, request })).status).toBeLessThan(500);
+        expect((await sendTableRequest(server, { route, token, request })).status).toBeLessThan(
+          500,
+        );
       }
     },
   );

@@ -1,5 +1,12 @@
-import { buildApprovalPayload, buildReopenPayload } from '@dentwright/domain/approvals/approvals.js';
-import { buildTestInvoicePayload, buildTestPaymentPayload, TODAY } from '../../support/populatedTeam.js';
+import {
+  buildApprovalPayload,
+  buildReopenPayload,
+} from '@dentwright/domain/approvals/approvals.js';
+import {
+  buildTestInvoicePayload,
+  buildTestPaymentPayload,
+  TODAY,
+} from '../../support/populatedTeam.js';
 
 /** The outcome for each caller: `applied`, or the code that refuses the change or the request. */
 const expectOutcomes = (owner, otherOwner, fellowTechnician) => ({
@@ -34,7 +41,12 @@ export const KIND_TABLE = [
   ['payEntry', OWNER, PRIVATE_READ_ONLY, { shareCents: 1 }],
   ['payPlan', OWNER, expectOutcomes('applied', 'applied', 'not_found'), { payPct: 99 }],
   ['paySplit', OWNER, expectOutcomes('applied', 'applied', 'not_found'), { hostCutPct: 5 }],
-  ['invoiceExport', OWNER, expectOutcomes('invalid_input', 'not_found', 'not_found'), { format: 'xero' }],
+  [
+    'invoiceExport',
+    OWNER,
+    expectOutcomes('invalid_input', 'not_found', 'not_found'),
+    { format: 'xero' },
+  ],
 ];
 
 const ledgerFields = { date: TODAY, reason: 'Agreed by phone' };
@@ -42,13 +54,59 @@ const ledgerFields = { date: TODAY, reason: 'Agreed by phone' };
 /** Every command as `[type, outcomes, buildPayload(fixture)]`. Rows run in order. */
 export const COMMAND_TABLE = [
   ['reopenEstimate', PRIVATE, ({ approvedEstimate }) => buildReopenPayload(approvedEstimate)],
-  ['approveEstimate', PRIVATE, ({ approvedEstimate }) => buildApprovalPayload({ ...approvedEstimate, approvals: {} })],
-  ['reassignEstimate', PRIVATE, ({ draft, fellowTechnician }) => ({ estimateId: draft.id, authorId: fellowTechnician.userId })],
+  [
+    'approveEstimate',
+    PRIVATE,
+    ({ approvedEstimate }) => buildApprovalPayload({ ...approvedEstimate, approvals: {} }),
+  ],
+  [
+    'reassignEstimate',
+    PRIVATE,
+    ({ draft, fellowTechnician }) => ({ estimateId: draft.id, authorId: fellowTechnician.userId }),
+  ],
   ['issueInvoice', PRIVATE, ({ draft }) => buildTestInvoicePayload(draft)],
-  ['recordPayment', PRIVATE, ({ unpaidInvoiceId }) => buildTestPaymentPayload(unpaidInvoiceId, 100)],
-  ['writeOffBalance', PRIVATE, ({ unpaidInvoiceId }) => ({ invoiceId: unpaidInvoiceId, cents: 100, ...ledgerFields })],
-  ['transferCredit', PRIVATE, ({ overpaidInvoiceId, unpaidInvoiceId }) => ({ fromInvoiceId: overpaidInvoiceId, toInvoiceId: unpaidInvoiceId, cents: 100, date: TODAY })],
-  ['reversePayment', PRIVATE, ({ paymentId, overpaidInvoiceId }) => ({ entryId: paymentId, invoiceIds: [overpaidInvoiceId], ...ledgerFields })],
-  ['correctPay', PRIVATE, ({ unpaidInvoiceId, author }) => ({ invoiceId: unpaidInvoiceId, payeeId: author.userId, shareCents: 100, ...ledgerFields })],
-  ['voidInvoice', PRIVATE, ({ unpaidInvoiceId }) => ({ invoiceId: unpaidInvoiceId, ...ledgerFields })],
+  [
+    'recordPayment',
+    PRIVATE,
+    ({ unpaidInvoiceId }) => buildTestPaymentPayload(unpaidInvoiceId, 100),
+  ],
+  [
+    'writeOffBalance',
+    PRIVATE,
+    ({ unpaidInvoiceId }) => ({ invoiceId: unpaidInvoiceId, cents: 100, ...ledgerFields }),
+  ],
+  [
+    'transferCredit',
+    PRIVATE,
+    ({ overpaidInvoiceId, unpaidInvoiceId }) => ({
+      fromInvoiceId: overpaidInvoiceId,
+      toInvoiceId: unpaidInvoiceId,
+      cents: 100,
+      date: TODAY,
+    }),
+  ],
+  [
+    'reversePayment',
+    PRIVATE,
+    ({ paymentId, overpaidInvoiceId }) => ({
+      entryId: paymentId,
+      invoiceIds: [overpaidInvoiceId],
+      ...ledgerFields,
+    }),
+  ],
+  [
+    'correctPay',
+    PRIVATE,
+    ({ unpaidInvoiceId, author }) => ({
+      invoiceId: unpaidInvoiceId,
+      payeeId: author.userId,
+      shareCents: 100,
+      ...ledgerFields,
+    }),
+  ],
+  [
+    'voidInvoice',
+    PRIVATE,
+    ({ unpaidInvoiceId }) => ({ invoiceId: unpaidInvoiceId, ...ledgerFields }),
+  ],
 ];

@@ -10,7 +10,10 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 const sendThroughProxy = (method, url, { headers, ...options } = {}) =>
-  server.request(method, url, { ...options, headers: { 'x-forwarded-proto': 'https', ...headers } });
+  server.request(method, url, {
+    ...options,
+    headers: { 'x-forwarded-proto': 'https', ...headers },
+  });
 
 describe('behind a proxy', () => {
   test('refuses a request that reached the proxy in cleartext', async () => {
@@ -20,7 +23,9 @@ describe('behind a proxy', () => {
   });
 
   test('ignores forwarding headers from an undeclared address', async () => {
-    expect((await sendThroughProxy('GET', '/me', { ip: '127.0.0.2' })).body.code).toBe('tls_required');
+    expect((await sendThroughProxy('GET', '/me', { ip: '127.0.0.2' })).body.code).toBe(
+      'tls_required',
+    );
   });
 
   test('answers a direct readiness probe', async () => {

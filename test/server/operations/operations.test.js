@@ -32,7 +32,9 @@ describe('lost database connections', () => {
   }
 
   const getStatuses = () =>
-    Promise.all(['/health', '/ready', '/me'].map(async (url) => (await owner.request('GET', url)).status));
+    Promise.all(
+      ['/health', '/ready', '/me'].map(async (url) => (await owner.request('GET', url)).status),
+    );
 
   test('leave the server alive but not ready', async () => {
     expect(await runDuringOutage(getStatuses)).toEqual([200, 503, 503]);

@@ -19,7 +19,9 @@ const ACCOUNT = {
 test('three servers that start at once apply the migrations once', async () => {
   const database = await createTestDatabase();
 
-  const runs = await Promise.all([1, 2, 3].map(() => migrateDatabase(database.url))).finally(database.drop);
+  const runs = await Promise.all([1, 2, 3].map(() => migrateDatabase(database.url))).finally(
+    database.drop,
+  );
 
   expect(runs.filter((migrationNames) => migrationNames.length > 0)).toHaveLength(1);
 });
@@ -33,7 +35,12 @@ describe('the production server, from start to SIGTERM', () => {
     const TLS_KEY_FILE = path.join(environment.directory, 'key.pem');
     await writeFile(TLS_CERT_FILE, cert);
     await writeFile(TLS_KEY_FILE, key);
-    serverProcess = await startServerProcess({ ...environment.variables, TRUSTED_PROXIES: '', TLS_CERT_FILE, TLS_KEY_FILE });
+    serverProcess = await startServerProcess({
+      ...environment.variables,
+      TRUSTED_PROXIES: '',
+      TLS_CERT_FILE,
+      TLS_KEY_FILE,
+    });
     return axios.create({
       baseURL: serverProcess.url,
       httpsAgent: new Agent({ ca: cert, keepAlive: true }),
@@ -47,7 +54,9 @@ describe('the production server, from start to SIGTERM', () => {
     registration = await client.post('/auth/register', ACCOUNT);
     client.defaults.headers.common.authorization = `Bearer ${registration.data.token}`;
     await client.post('/auth/reset', { email });
-    await client.get('/open/reset', { params: { email, code: environment.mailbox.readCode(email) } });
+    await client.get('/open/reset', {
+      params: { email, code: environment.mailbox.readCode(email) },
+    });
     await client.get('/estimates?search=Hilltop');
     await client.get('/Hilltop');
     await client.get('/estimates/Hilltop%');

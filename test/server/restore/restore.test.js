@@ -9,7 +9,7 @@ import { joinTeam, logIn } from '../../support/accountRequests.js';
 import { createPopulatedTeam } from '../../support/populatedTeam.js';
 import { searchDirectory, searchTables } from '../../support/searchStorage.js';
 import { runAdminProcess } from '../../support/serverProcess.js';
-import { ESTIMATE_FIELDS } from '../../support/syncClient.js';
+import { createSyncClient, ESTIMATE_FIELDS } from '../../support/syncClient.js';
 import { createUniqueEmail } from '../../support/testAccounts.js';
 import { runMaintenanceSql } from '../../support/testDatabase.js';
 import { startTestPhone } from '../../support/testPhone.js';
@@ -23,7 +23,7 @@ afterAll(() => server.close());
 
 const newcomer = { email: createUniqueEmail() };
 let owner, writer, removed, erased, rekeyed, leaving, erasedTeam, lapsedTeam, laterTeam;
-let writerWork, newcomerWork, issuedSeries, adminResult;
+let writerWork, newcomerWork, issuedSeries, customerLink, adminResult;
 
 // Copying from a template gives what pg_dump and pg_restore give, without their client programs.
 async function takeBackup() {
@@ -36,7 +36,10 @@ async function takeBackup() {
 async function restoreBackup() {
   const { name } = server.environment.database;
   const { mediaDirectory } = server.config;
-  await runMaintenanceSql(`DROP DATABASE ${name} WITH (FORCE)`, `ALTER DATABASE ${name}_backup RENAME TO ${name}`);
+  await runMaintenanceSql(
+    `DROP DATABASE ${name} WITH (FORCE)`,
+    `ALTER DATABASE ${name}_backup RENAME TO ${name}`,
+  );
   await cp(`${mediaDirectory}-backup`, mediaDirectory, { recursive: true });
   adminResult = await runAdminProcess(['finish-restore'], server.environment.variables);
 }
@@ -55,8 +58,10 @@ async function resumePhone(phone, { token }) {
   await phone.restart();
 }
 
-const requestDeletion = async (account) => (await account.request('POST', '/deletion-requests')).body;
-const requestSeries = async (token) => (await server.request('POST', '/number-series', { token })).body.series;
+const requestDeletion = async (account) =>
+  (await account.request('POST', '/deletion-requests')).body;
+const requestSeries = async (token) =>
+  (await server.request('POST', '/number-series', { token })).body.series;
 const getUser = async (account) => (await logIn(server, account)).body.user;
 
 beforeAll(async () => {
@@ -64,6 +69,8 @@ beforeAll(async () => {
   owner = team.owner;
   [writer, removed, erased, rekeyed, leaving] = team.technicians;
   erasedTeam = await createPopulatedTeam(server);
+  const estimateId = await createSyncClient(owner).createEstimate();
+  customerLink = (await owner.request('POST', `/estimates/${estimateId}/links`, {})).body;
   lapsedTeam = await server.createTeam();
   await requestDeletion(erasedTeam.owner);
   const ownerRequest = await requestDeletion(owner);
@@ -73,7 +80,10 @@ beforeAll(async () => {
   await owner.request('DELETE', `/deletion-requests/${ownerRequest.id}`);
   await owner.request('DELETE', `/members/${removed.memberId}`);
   await owner.request('POST', '/members', newcomer);
-  await rekeyed.request('POST', '/auth/password', { currentPassword: rekeyed.password, newPassword: 'a newer password' });
+  await rekeyed.request('POST', '/auth/password', {
+    currentPassword: rekeyed.password,
+    newPassword: 'a newer password',
+  });
   await server.setSubscription(lapsedTeam.orgId, 'canceled');
   laterTeam = await server.createTeam();
   issuedSeries = await requestSeries(owner.token);
@@ -93,6 +103,10 @@ test('finish-restore succeeds and names an organization that the backup lacks', 
 
 test('sessions from before the restore have ended', async () => {
   expect((await owner.request('GET', '/me')).body.code).toBe('unauthorized');
+});
+
+test('customer links from before the restore have ended', async () => {
+  expect((await server.request('GET', new URL(customerLink.url).pathname)).status).toBe(404);
 });
 
 test('work written after the backup returns from the phone', async () => {
@@ -156,5 +170,7 @@ test('a ledger that lacks entries of the backup is refused', async () => {
   const directory = `${server.config.ledgerDirectory}-empty`;
   const ledger = await createLedger({ directory, clock: server.clock });
 
-  await expect(finishRestore({ db: server.db, ledger })).rejects.toThrow('LEDGER_DIRECTORY holds 0');
+  await expect(finishRestore({ db: server.db, ledger })).rejects.toThrow(
+    'LEDGER_DIRECTORY holds 0',
+  );
 });
