@@ -8,6 +8,7 @@ const MAX_TARGET_SIZE = 64;
 // Half a point of slack keeps neighboring targets apart after rounding to device pixels.
 const MIN_SCALE = (MIN_TARGET_SIZE + 0.5) / CIRCLE_SPACING;
 const MAX_SCALE = 1.7;
+const SIDE_MARGIN = 4;
 
 const MARKED_DIAMETER_RATIO = 0.78;
 const EMPTY_DIAMETER_RATIO = 0.6;
@@ -30,7 +31,10 @@ const MAX_TAG_CENTS = 9_999_999;
  */
 export function computeDiagramLayout(bodyStyle, viewport) {
   const drawing = getDrawing(bodyStyle);
-  const fitScale = Math.min(viewport.width / drawing.width, viewport.height / drawing.height);
+  const fitScale = Math.min(
+    (viewport.width - 2 * SIDE_MARGIN) / drawing.width,
+    viewport.height / drawing.height,
+  );
   const scale = Math.min(Math.max(fitScale, MIN_SCALE), MAX_SCALE);
   const targetSize = Math.min(Math.floor(CIRCLE_SPACING * scale), MAX_TARGET_SIZE);
   const markedDiameter = Math.round(targetSize * MARKED_DIAMETER_RATIO);

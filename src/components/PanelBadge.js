@@ -37,7 +37,7 @@ export function PanelBadge({ summary, diameter = sizes.badge, showsPlus = false 
         { width: diameter, height: diameter, backgroundColor: fill },
       ]}
     >
-      {summary.dentCount > 0 && (
+      {isMarked && (
         <Text allowFontScaling={false} style={[styles.count, { color: text }]}>
           {summary.dentCount}
         </Text>

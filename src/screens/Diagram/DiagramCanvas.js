@@ -10,7 +10,15 @@ import { getGestureHelp } from './guide/gestureHelp.js';
 import { PanelCircle } from './PanelCircle.js';
 import { VehicleDrawing } from './VehicleDrawing.js';
 
-export function DiagramCanvas({ estimateId, bodyStyle, entryMode, isReadOnly, onTap, onHold }) {
+export function DiagramCanvas({
+  estimateId,
+  bodyStyle,
+  entryMode,
+  isReadOnly,
+  toolRef,
+  onTap,
+  onHold,
+}) {
   const panelKeys = useSelector((state) => selectVisiblePanelKeys(state, estimateId), shallowEqual);
   const [viewport, setViewport] = useState(null);
   const layout = useMemo(
@@ -42,7 +50,9 @@ export function DiagramCanvas({ estimateId, bodyStyle, entryMode, isReadOnly, on
                 onHold={onHold}
               />
             ))}
-            {!isReadOnly && <DiagramGuide layout={layout} entryMode={entryMode} />}
+            {!isReadOnly && (
+              <DiagramGuide layout={layout} entryMode={entryMode} toolRef={toolRef} />
+            )}
           </View>
         )}
       </ScrollArea>

@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import CarFront from 'lucide-react-native/icons/car-front';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import List from 'lucide-react-native/icons/list';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
@@ -49,6 +49,7 @@ export function DiagramEditor({ estimateId, initialPanelKey = null }) {
   const showsList = useSelector((state) => selectLocalFlag(state, PANEL_LIST_FLAG));
   const [detailPanelKey, setDetailPanelKey] = useState(initialPanelKey);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const toolRef = useRef(null);
   const { handleTap, handleHold } = usePanelGestures({
     estimateId,
     isReadOnly,
@@ -91,14 +92,14 @@ export function DiagramEditor({ estimateId, initialPanelKey = null }) {
       }
       scroll={false}
       padded={false}
-      toolbar={<DiagramToolbar {...estimateProps} isInvoiced={isInvoiced} />}
+      toolbar={<DiagramToolbar {...estimateProps} isInvoiced={isInvoiced} toolRef={toolRef} />}
       footer={<DiagramFooter estimateId={estimateId} isReadOnly={isReadOnly} />}
       footerTone="bar"
     >
       {showsList ? (
         <PanelList {...estimateProps} onTap={handleTap} onOpenDetail={setDetailPanelKey} />
       ) : (
-        <DiagramCanvas {...estimateProps} onTap={handleTap} onHold={handleHold} />
+        <DiagramCanvas {...estimateProps} toolRef={toolRef} onTap={handleTap} onHold={handleHold} />
       )}
       <PanelDetailSheet
         estimateId={estimateId}

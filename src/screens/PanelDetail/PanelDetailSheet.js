@@ -75,7 +75,8 @@ export function PanelDetailSheet({ estimateId, panelKey, onClose }) {
 function describeDamage(summary) {
   if (!isPanelMarked(summary)) return SEVERITY_LABELS.none;
   const count = formatCount(summary.dentCount, 'dent');
-  return summary.severity === 'none' ? count : `${count} · ${SEVERITY_LABELS[summary.severity]}`;
+  if (summary.severity === 'none' || summary.needsPrice) return count;
+  return `${count} · ${SEVERITY_LABELS[summary.severity]}`;
 }
 
 const styles = StyleSheet.create({ footerButton: { flex: 1 } });

@@ -30,16 +30,21 @@ function listSteps(entryMode) {
 }
 
 /** The first-run guide. Render it inside the view that `layout` describes. */
-export function DiagramGuide({ layout, entryMode }) {
+export function DiagramGuide({ layout, entryMode, toolRef }) {
   const dispatch = useDispatch();
   const isSeen = useSelector((state) => selectLocalFlag(state, SEEN_FLAG));
   const anchorRef = useRef(null);
   const [origin, setOrigin] = useState(null);
+  const [toolFrame, setToolFrame] = useState(null);
   const [stepIndex, setStepIndex] = useState(0);
 
   useEffect(() => {
-    if (!isSeen) anchorRef.current.measureInWindow((x, y) => setOrigin({ x, y }));
-  }, [isSeen, layout]);
+    if (isSeen) return;
+    anchorRef.current.measureInWindow((x, y) => setOrigin({ x, y }));
+    toolRef.current?.measureInWindow((x, y, width, height) =>
+      setToolFrame({ x, y, width, height }),
+    );
+  }, [isSeen, layout, toolRef]);
 
   const steps = listSteps(entryMode);
   const step = steps[stepIndex];
@@ -67,6 +72,7 @@ export function DiagramGuide({ layout, entryMode }) {
           <Spotlight
             circles={[step.panelKey, ...step.otherPanelKeys].map(locateCircle)}
             gesture={step.gesture}
+            rectangle={step.gesture === 'tap' ? toolFrame : null}
           />
           <GuideCard
             step={step}

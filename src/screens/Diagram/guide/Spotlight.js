@@ -5,11 +5,25 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../../../components/theme/useTheme.js';
 
-/** Dims the window except for `circles`, and shows `gesture` being made on the first of them. */
-export function Spotlight({ circles, gesture }) {
+function buildPaddedRectanglePath({ x, y, width, height }, padding) {
+  const corner = `a${padding} ${padding} 0 0 1`;
+  return [
+    `M${x} ${y - padding}`,
+    `h${width} ${corner} ${padding} ${padding}`,
+    `v${height} ${corner} ${-padding} ${padding}`,
+    `h${-width} ${corner} ${-padding} ${-padding}`,
+    `v${-height} ${corner} ${padding} ${-padding} Z`,
+  ].join(' ');
+}
+
+/** Dims the window except for `circles` and `rectangle`, and shows `gesture` on the first circle. */
+export function Spotlight({ circles, rectangle, gesture }) {
   const { colors, opacities, sizes, spacing } = useTheme();
   const { width, height } = useSafeAreaFrame();
-  const holesPath = circles.map(({ x, y, radius }) => buildCirclePath(x, y, radius)).join(' ');
+  const holesPath = [
+    ...circles.map(({ x, y, radius }) => buildCirclePath(x, y, radius)),
+    rectangle ? buildPaddedRectanglePath(rectangle, spacing.sm) : '',
+  ].join(' ');
   const ringProps = { fill: 'none', stroke: colors.onBar, strokeWidth: sizes.borderThick };
   const [{ x, y, radius }] = circles;
 

@@ -1,5 +1,6 @@
 import { isHailEntryMode } from '@dentwright/domain/pricing/entryMode.js';
 import Lock from 'lucide-react-native/icons/lock';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../../components/Banner.js';
 import { MeasuredDentFields } from '../../../components/MeasuredDentFields.js';
@@ -8,7 +9,15 @@ import { dentToolChanged } from '../../../redux/damage/damageSlice.js';
 import { HailKeypad } from './HailKeypad.js';
 import { SizePicker } from './SizePicker.js';
 
-export function DiagramToolbar({ estimateId, bodyStyle, entryMode, isInvoiced, isReadOnly }) {
+/** `toolRef` receives the size or length picker, which the first-run guide points at. */
+export function DiagramToolbar({
+  estimateId,
+  bodyStyle,
+  entryMode,
+  isInvoiced,
+  isReadOnly,
+  toolRef,
+}) {
   if (isReadOnly) {
     return (
       <Banner icon={Lock} message="Invoiced. Only the account owner can change this estimate." />
@@ -26,7 +35,9 @@ export function DiagramToolbar({ estimateId, bodyStyle, entryMode, isInvoiced, i
           hasSize={entryMode === 'hailCountWithSize'}
         />
       ) : (
-        <DentToolPicker isByInch={entryMode === 'inch'} />
+        <View ref={toolRef} collapsable={false}>
+          <DentToolPicker isByInch={entryMode === 'inch'} />
+        </View>
       )}
     </>
   );

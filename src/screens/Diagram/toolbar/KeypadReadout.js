@@ -34,21 +34,8 @@ export function KeypadReadout({ estimateId, panelKey, panelLabel }) {
 
   return (
     <Row gap="xs" style={styles.readout}>
-      <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.panel}>
-        {`${panelLabel} · ${count}`}
-      </Text>
-      <Column gap="none" align="flex-end">
-        <Text variant="heading" tabular maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {price}
-        </Text>
-        {Boolean(bracket) && (
-          <Text
-            variant="caption"
-            color="textMuted"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >{`Bracket ${bracket}`}</Text>
-        )}
-      </Column>
+      <Figure caption={panelLabel} value={count} grow />
+      <Figure caption={bracket ? `Bracket ${bracket}` : 'Price'} value={price} align="flex-end" />
       <IconButton
         icon={ChevronDown}
         label="Hide keypad"
@@ -58,7 +45,19 @@ export function KeypadReadout({ estimateId, panelKey, panelLabel }) {
   );
 }
 
+function Figure({ caption, value, ...columnProps }) {
+  return (
+    <Column gap="none" {...columnProps}>
+      <Text variant="label" color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {caption}
+      </Text>
+      <Text variant="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {value}
+      </Text>
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
-  readout: { marginVertical: -spacing.xs, paddingLeft: spacing.xs },
-  panel: { flex: 1 },
+  readout: { marginTop: -spacing.xs, paddingLeft: spacing.xs },
 });
