@@ -8,7 +8,7 @@ const BODY_CLASS_PATTERNS = {
   van: /^(Van|Minivan|Cargo Van|Step Van|Incomplete - Cutaway)/,
 };
 const WEIGHT_SERIES_PATTERN = /\b[1-5]500/;
-const POPULARITY_FIRST_YEAR = 2015;
+const FIRST_RECENT_YEAR = 2015;
 
 function groupBy(rows, getKey) {
   const groups = new Map();
@@ -50,26 +50,28 @@ function listModels(vpic) {
     const bodyStyles = schemaIds.filter(hasOneModel).flatMap(getBodyPatterns).map(getBodyStyle);
     const recentYears = links
       .map((link) => link.firstYear)
-      .filter((year) => year >= POPULARITY_FIRST_YEAR);
+      .filter((year) => year >= FIRST_RECENT_YEAR);
     return {
       make: rows[0].make,
       model: rows[0].model,
       bodyStyle: getSoleValue(bodyStyles.filter(Boolean)),
       isCarOrSuv: links.some((link) => link.isPassengerCar || link.isMultipurpose),
-      popularity: listDistinct(recentYears).length,
+      patternCount: rows.length,
+      recentYearCount: listDistinct(recentYears).length,
     };
   });
   const carMakes = new Set(models.filter((model) => model.isCarOrSuv).map(({ make }) => make));
   return models
     .filter(({ make }) => carMakes.has(make))
-    .sort((a, b) => b.popularity - a.popularity || a.model.localeCompare(b.model, 'en'));
+    .sort((a, b) => b.recentYearCount - a.recentYearCount || b.patternCount - a.patternCount);
 }
 
+/** Sorts by pattern count, which is the closest that vPIC comes to a make's size. */
 function listMakes(models) {
-  const sumPopularity = (makeModels) =>
-    makeModels.reduce((sum, model) => sum + model.popularity, 0);
+  const countPatterns = (makeModels) =>
+    makeModels.reduce((sum, model) => sum + model.patternCount, 0);
   return [...groupBy(models, (model) => model.make)]
-    .sort(([, a], [, b]) => sumPopularity(b) - sumPopularity(a))
+    .sort(([, a], [, b]) => countPatterns(b) - countPatterns(a))
     .map(([make]) => make);
 }
 

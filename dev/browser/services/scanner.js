@@ -5,7 +5,7 @@ import { startFrameScanning } from '../../../src/services/barcodes/startFrameSca
 import { chooseFiles } from './chooseFiles.js';
 import { useWebcam } from './useWebcam.js';
 
-const PREVIEW_STYLE = { position: 'absolute', width: '100%', height: '100%' };
+const PREVIEW_STYLE = { position: 'absolute', top: 0, width: '100%', height: '100%' };
 
 function readFrame(source, width, height) {
   const context = new OffscreenCanvas(width, height).getContext('2d');

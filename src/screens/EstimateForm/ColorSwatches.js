@@ -1,9 +1,12 @@
 import { useWatch } from 'react-hook-form';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Text } from '../../components/Text.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
 import { PAINT_COLORS } from '../../components/theme/paintColors.js';
 import { setFormValue } from './setFormValue.js';
+
+// Six to a row, unless large text needs more room.
+const MIN_OPTION_WIDTH = '16%';
 
 /** Sets the form's `color` in one tap. */
 export function ColorSwatches({ form }) {
@@ -11,42 +14,38 @@ export function ColorSwatches({ form }) {
   const color = useWatch({ control: form.control, name: 'color' });
 
   return (
-    <View role="radiogroup" aria-label="Common paints">
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-      >
-        {Object.entries(PAINT_COLORS).map(([name, backgroundColor]) => (
-          <Pressable
-            key={name}
-            role="radio"
-            aria-label={name}
-            aria-checked={name === color}
-            onPress={() => setFormValue(form, 'color', name)}
-            style={({ pressed }) => [
-              styles.option,
-              name === color && styles.selected,
-              pressed && styles.pressed,
-            ]}
-          >
-            <View style={[styles.swatch, { backgroundColor }]} />
-            <Text variant="caption" color={name === color ? 'action' : 'textMuted'}>
-              {name}
-            </Text>
-          </Pressable>
-        ))}
-      </ScrollView>
+    <View role="radiogroup" aria-label="Common paints" style={styles.grid}>
+      {Object.entries(PAINT_COLORS).map(([name, backgroundColor]) => (
+        <Pressable
+          key={name}
+          role="radio"
+          aria-label={name}
+          aria-checked={name === color}
+          onPress={() => setFormValue(form, 'color', name)}
+          style={({ pressed }) => [
+            styles.option,
+            name === color && styles.selected,
+            pressed && styles.pressed,
+          ]}
+        >
+          <View style={[styles.swatch, { backgroundColor }]} />
+          <Text variant="caption" color={name === color ? 'action' : 'textMuted'}>
+            {name}
+          </Text>
+        </Pressable>
+      ))}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, opacities, radii, sizes, spacing }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
   option: {
+    flexGrow: 1,
+    minWidth: MIN_OPTION_WIDTH,
     alignItems: 'center',
     gap: spacing.xxs,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.md,
     borderWidth: sizes.borderThick,
     borderColor: colors.transparent,

@@ -1,5 +1,6 @@
 import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
 import { BODY_STYLE_LABELS } from '@dentwright/domain/panels/panels.js';
+import { pickFields } from '@dentwright/domain/sync/pickFields.js';
 import { normalizeVin } from '@dentwright/domain/vin/vin.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -31,10 +32,11 @@ export function VinField({ form, estimateId }) {
   const [decoded, setDecoded] = useState(null);
   // A new estimate's preselected body style is not the user's choice, so a VIN may replace it.
   const [autofilled, setAutofilled] = useState(estimateId ? {} : { bodyStyle });
+  // Later edits raise no new conflict, since a banner would push their field under the keyboard.
+  const [conflictNames, setConflictNames] = useState([]);
 
   const values = { year, make, model, bodyStyle };
-  const conflicts = decoded ? planVinAutofill({ values, decoded, autofilled }).conflicts : {};
-  const hasConflicts = Object.keys(conflicts).length > 0;
+  const hasConflicts = conflictNames.some((name) => values[name] !== decoded[name]);
 
   function fillFields(updates) {
     Object.entries(updates).forEach(([name, value]) => setFormValue(form, name, value));
@@ -43,8 +45,10 @@ export function VinField({ form, estimateId }) {
 
   function decodeAndFill(text) {
     const vehicle = decodeVinText(text, clock.now());
+    const plan = vehicle && planVinAutofill({ values, decoded: vehicle, autofilled });
     setDecoded(vehicle);
-    if (vehicle) fillFields(planVinAutofill({ values, decoded: vehicle, autofilled }).updates);
+    setConflictNames(plan?.conflictNames ?? []);
+    if (plan) fillFields(plan.updates);
   }
 
   function handleScan(vin) {
@@ -69,10 +73,10 @@ export function VinField({ form, estimateId }) {
       />
       {hasConflicts && (
         <Banner
-          title="The VIN says otherwise"
+          title="This VIN gives different details"
           message={describeDecoded(decoded)}
           actionLabel="Use these details"
-          onAction={() => fillFields(conflicts)}
+          onAction={() => fillFields(pickFields(decoded, conflictNames))}
         />
       )}
       <VinWarnings vin={normalizeVin(vinText)} estimateId={estimateId} />

@@ -1,26 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { startOfDay } from 'date-fns/startOfDay';
 import { useCallback, useState } from 'react';
 import { FlatList } from 'react-native';
 import { useSelector } from 'react-redux';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
 import { selectResidentRecords } from '../../redux/records/recordSelectors.js';
-import { useServices } from '../../services/ServicesContext.js';
 import { EstimateMenu } from './EstimateMenu.js';
 import { EstimateRow } from './EstimateRow.js';
+import { useToday } from './useToday.js';
 
 // A keystroke in the search field can replace every mounted row, so few are kept mounted.
 const ROWS_PER_SCREEN = 7;
 const MOUNTED_SCREEN_COUNT = 5;
 
 /** A list of estimate index `rows` below a scrolling `header`. Other props go to the FlatList. */
-export function EstimateList({ rows, showsAuthors, header, ...listProps }) {
+export function EstimateList({ rows, showsAuthors, showsCustomers, header, ...listProps }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { clock } = useServices();
   const members = useSelector((state) => selectResidentRecords(state, 'member'));
   const [menuRow, setMenuRow] = useState(null);
-  const today = startOfDay(clock.now()).getTime();
+  const today = useToday();
 
   const openEstimate = useCallback(
     ({ id, status }) =>
@@ -37,6 +35,7 @@ export function EstimateList({ rows, showsAuthors, header, ...listProps }) {
           <EstimateRow
             row={item}
             authorName={showsAuthors ? findAuthorName(item) : undefined}
+            showsCustomer={showsCustomers}
             today={today}
             isFirst={index === 0}
             isLast={index === rows.length - 1}

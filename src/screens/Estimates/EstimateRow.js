@@ -12,14 +12,21 @@ import { formatListTime } from './formatListTime.js';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'showMenu', label: 'More actions' }];
 
-function describeVehicle(row) {
-  const stockLabel = row.stockNumber && `Stock ${row.stockNumber}`;
-  return [formatVehicle(row), row.color, stockLabel].filter(Boolean).join(' · ');
+function describeRow(row, showsCustomer) {
+  const [title, ...details] = [
+    showsCustomer && row.customerName,
+    formatVehicle(row),
+    !showsCustomer && row.number,
+    row.color,
+    row.stockNumber && `Stock ${row.stockNumber}`,
+  ].filter(Boolean);
+  return { title, subtitle: details.join(' · ') };
 }
 
 export const EstimateRow = memo(function EstimateRow({
   row,
   authorName,
+  showsCustomer,
   today,
   isFirst,
   isLast,
@@ -27,6 +34,7 @@ export const EstimateRow = memo(function EstimateRow({
   onShowMenu,
 }) {
   const styles = useStyles();
+  const { title, subtitle } = describeRow(row, showsCustomer);
   return (
     <CardListItem isFirst={isFirst} isLast={isLast}>
       <Pressable
@@ -39,13 +47,13 @@ export const EstimateRow = memo(function EstimateRow({
       >
         <Row align="flex-start">
           <Text variant="heading" numberOfLines={2} style={styles.fill}>
-            {row.customerName}
+            {title}
           </Text>
-          <Money variant="heading" cents={row.total} />
+          <Money variant="heading" cents={row.total} style={row.declined && styles.declined} />
         </Row>
         <Row align="flex-start">
           <Text variant="secondary" color="textMuted" numberOfLines={2} style={styles.fill}>
-            {describeVehicle(row)}
+            {subtitle}
           </Text>
           <Text variant="secondary" color="textMuted">
             {formatListTime(row.createdAt, today)}
@@ -67,6 +75,7 @@ export const EstimateRow = memo(function EstimateRow({
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.xxs },
   pressed: { backgroundColor: colors.pressed },
+  declined: { textDecorationLine: 'line-through' },
   fill: { flex: 1 },
   chips: { marginTop: spacing.xs },
   author: { marginLeft: 'auto', flexShrink: 1 },

@@ -53,6 +53,7 @@ export function EstimatesScreen({ navigation }) {
       <EstimateList
         ref={listRef}
         rows={results.rows}
+        showsCustomers
         showsAuthors={filters.scope === 'team'}
         onEndReached={results.loadNextPage}
         header={

@@ -15,8 +15,8 @@ const OTHER_BARCODE_INSTRUCTION = 'That barcode has no VIN. Try another one on t
 
 function Viewfinder({ onScan }) {
   const styles = useStyles();
-  const { haptics, links, scanner } = useServices();
-  const { permission, isActive } = useCameraAccess();
+  const { haptics, scanner } = useServices();
+  const { permission, isActive, openSettings } = useCameraAccess();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [instruction, setInstruction] = useState(AIM_INSTRUCTION);
@@ -42,7 +42,7 @@ function Viewfinder({ onScan }) {
         title="The camera is off"
         message="Allow camera access in Settings to scan a VIN"
         actionLabel="Open Settings"
-        onAction={links.openSettings}
+        onAction={openSettings}
       />
     );
   }

@@ -11,7 +11,7 @@ export function EstimateChips({ estimate, children, ...rowProps }) {
     <Row gap="xs" wrap {...rowProps}>
       <Chip label={WORK_TYPE_LABELS[estimate.workType]} />
       <Chip label={STATUS_LABELS[estimate.status]} tone={STATUS_TONES[estimate.status]} />
-      {estimate.declined && <Chip label="Declined" tone="strong" />}
+      {estimate.declined && <Chip label="Declined" tone="outline" />}
       {children}
     </Row>
   );

@@ -1,22 +1,37 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../services/ServicesContext.js';
 
 /**
- * Asks for the camera once. `permission` is `pending`, `granted` or `denied`, and `isActive` is true
+ * Asks for the camera. `permission` is `pending`, `granted` or `denied`, and `isActive` is true
  * while the screen is in front of the user.
  */
 export function useCameraAccess() {
-  const { appState, camera } = useServices();
+  const { appState, camera, links } = useServices();
   const isFocused = useIsFocused();
   const [isForeground, setIsForeground] = useState(true);
   const [permission, setPermission] = useState('pending');
-
-  useEffect(() => appState.subscribe((state) => setIsForeground(state === 'active')), [appState]);
+  const isInSettingsRef = useRef(false);
 
   useEffect(() => {
-    camera.requestPermission().then((isGranted) => setPermission(isGranted ? 'granted' : 'denied'));
-  }, [camera]);
+    async function requestPermission() {
+      setPermission((await camera.requestPermission()) ? 'granted' : 'denied');
+    }
 
-  return { permission, isActive: isFocused && isForeground };
+    requestPermission();
+    return appState.subscribe((state) => {
+      setIsForeground(state === 'active');
+      // The prompt itself changes the app state, so asking on every return would never end.
+      if (state !== 'active' || !isInSettingsRef.current) return;
+      isInSettingsRef.current = false;
+      requestPermission();
+    });
+  }, [appState, camera]);
+
+  function openSettings() {
+    isInSettingsRef.current = true;
+    return links.openSettings();
+  }
+
+  return { permission, isActive: isFocused && isForeground, openSettings };
 }

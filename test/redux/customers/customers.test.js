@@ -1,0 +1,43 @@
+import {
+  findCustomerByName,
+  searchCustomers,
+  selectActiveCustomers,
+} from '../../../src/redux/customers/customerSelectors.js';
+import { createCustomer, updateCustomer } from '../../../src/redux/customers/customerThunks.js';
+import { startOfflineTestPhone } from '../../support/testPhone.js';
+
+const HARBOR = {
+  id: 'harbor',
+  name: 'Harbor Auto',
+  contactName: 'Pat Lee',
+  phone: '(555) 555-0142',
+};
+const LAKESIDE = { id: 'lakeside', name: 'Lakeside Motors' };
+
+test('active customers are sorted by name and leave out archived ones', async () => {
+  const phone = await startOfflineTestPhone();
+  await phone.dispatch(createCustomer({ name: 'Lakeside Motors' }));
+  await phone.dispatch(createCustomer({ name: 'harbor Auto' }));
+  const customerId = await phone.dispatch(createCustomer({ name: 'Closed Lot' }));
+
+  await phone.dispatch(updateCustomer({ customerId, fields: { archived: true } }));
+
+  const names = selectActiveCustomers(phone.getState()).map(({ name }) => name);
+  expect(names).toEqual(['harbor Auto', 'Lakeside Motors']);
+});
+
+test.each(['BOR au', 'pat', '5550142'])('searching for "%s" finds one customer', (query) => {
+  expect(searchCustomers([HARBOR, LAKESIDE], query)).toEqual([HARBOR]);
+});
+
+test('a whole name in any case identifies its customer', () => {
+  expect(findCustomerByName([HARBOR, LAKESIDE], ' harbor auto')).toBe(HARBOR);
+});
+
+test('part of a name identifies no customer', () => {
+  expect(findCustomerByName([HARBOR, LAKESIDE], 'Harbor')).toBeUndefined();
+});
+
+test('a name that two customers share identifies neither', () => {
+  expect(findCustomerByName([HARBOR, { ...HARBOR, id: 'other' }], HARBOR.name)).toBeUndefined();
+});
