@@ -1,3 +1,5 @@
+import { MAX_PHOTOS_PER_PANEL } from '../validation/limits.js';
+
 /** The photos that insurers ask for, in the order of one walk around the vehicle. */
 export const VEHICLE_SUBJECT_LABELS = {
   left_front: 'Left front corner',
@@ -16,4 +18,10 @@ export function findNextSubject(photos, previousSubject) {
   const remainingSubjects = VEHICLE_SUBJECTS.slice(VEHICLE_SUBJECTS.indexOf(previousSubject) + 1);
   const isMissing = (subject) => !photos.some((photo) => photo.subject === subject);
   return remainingSubjects.find(isMissing) ?? 'prior_damage';
+}
+
+/** Lists the subjects that can take another photo. Each holds as many as a panel. */
+export function listOpenSubjects(photos) {
+  const countPhotos = (subject) => photos.filter((photo) => photo.subject === subject).length;
+  return VEHICLE_SUBJECTS.filter((subject) => countPhotos(subject) < MAX_PHOTOS_PER_PANEL);
 }

@@ -1,2 +1,4 @@
+import { registerPhotoListeners } from './photos/photoListeners.js';
+
 /** Each function receives `startListening`, and registers the listeners of one feature. */
-export const listenerRegistrations = [];
+export const listenerRegistrations = [registerPhotoListeners];

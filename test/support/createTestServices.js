@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient } from '../../src/services/api/createApiClient.js';
 import { createManualClock } from './manualClock.js';
+import { createMemoryFiles } from './memoryFiles.js';
 import { createMemoryStorage } from './memoryStorage.js';
 
 const APP_VERSION = '1.0.0';
@@ -51,6 +52,7 @@ export function createTestServices({ apiUrl, axiosOptions, ...overrides } = {}) 
       ...axiosOptions,
     }),
     storage: createMemoryStorage(),
+    files: createMemoryFiles(),
     keychain: createMemoryKeychain(),
     network: createEventSource(),
     appState: createEventSource(),

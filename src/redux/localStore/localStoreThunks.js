@@ -5,7 +5,7 @@ import { LocalStore } from './LocalStore.js';
 import { localCopyDropped, localStoreClosed, localStoreOpened } from './localStoreActions.js';
 import { readStoreContents } from './readStoreContents.js';
 import { removeStoreContents } from './removeStoreContents.js';
-import { AREA_PREFIX, getStoreName, META_KEY, STORE_VERSION } from './storageKeys.js';
+import { getStoreName, META_KEY, STORE_VERSION } from './storageKeys.js';
 
 export class StoreVersionError extends Error {
   constructor() {
@@ -90,29 +90,4 @@ export function dropLocalCopy({ user, keepUnsynced }) {
       await removeStoreContents(storage, { keepUnsynced });
       dispatch(localCopyDropped({ storeName, keepUnsynced }));
     });
-}
-
-/**
- * Returns a namespace of the open store for JSON values that are not records. Its writes are
- * ordered with the store's own, and stay with this user after sign-out.
- */
-export function getLocalStoreArea(namespace) {
-  return (dispatch, getState, { localStores }) => {
-    const { name, storage, api } = localStores.getOpenStore();
-    const prefix = `${AREA_PREFIX}${namespace}/`;
-    return {
-      storeName: name,
-      api,
-      read: (key) => storage.read(prefix + key),
-      write: (key, value) => storage.write(prefix + key, value),
-      remove: (key) => storage.write(prefix + key, null),
-      /** Resolves with all values by key. It lists every key of the store, so call it rarely. */
-      async readAll() {
-        const keys = await storage.listKeys(prefix);
-        const values = await storage.readMany(keys);
-        const pairs = keys.map((key, index) => [key.slice(prefix.length), values[index]]);
-        return Object.fromEntries(pairs.filter(([, value]) => value !== null));
-      },
-    };
-  };
 }

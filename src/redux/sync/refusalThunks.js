@@ -1,11 +1,8 @@
 import { buildDraftCopy } from '@dentwright/domain/estimates/buildDraftCopy.js';
-import { createAction } from '@reduxjs/toolkit';
 import { REFUSAL_PREFIX } from '../localStore/storageKeys.js';
+import { copyPhotosToDraft } from '../photos/photoThunks.js';
 import { editRecord, issueNumber } from '../records/recordThunks.js';
 import { refusalRemoved } from './syncSlice.js';
-
-/** Payload: `{source, estimateId}`, the refused estimate and the id of its new draft. */
-export const refusedEstimateCopied = createAction('sync/refusedEstimateCopied');
 
 export function discardRefusal(refusalId) {
   return (dispatch, getState, { localStores }) => {
@@ -26,7 +23,7 @@ export function saveRefusalAsDrafts(refusalId) {
       const number = await dispatch(issueNumber('estimate'));
       const patch = { ...buildDraftCopy(source), number };
       await dispatch(editRecord({ kind: 'estimate', id, patch, create: true }));
-      dispatch(refusedEstimateCopied({ source, estimateId: id }));
+      await dispatch(copyPhotosToDraft({ source, estimateId: id }));
       drafts.push({ id, number });
     }
     await dispatch(discardRefusal(refusalId));

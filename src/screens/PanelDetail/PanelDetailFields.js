@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { PanelPhotos } from '../Photos/PanelPhotos.js';
 import { ConditionCard } from './ConditionCard.js';
 import { DentsCard } from './DentsCard.js';
 import { NoteField } from './NoteField.js';
@@ -6,7 +7,7 @@ import { OverrideDialog } from './OverrideDialog.js';
 import { PanelExtras } from './PanelExtras.js';
 import { PriceNotice } from './PriceNotice.js';
 
-export function PanelDetailFields({ panel }) {
+export function PanelDetailFields({ panel, onLeave }) {
   const [isOverrideOpen, setIsOverrideOpen] = useState(false);
   const openOverride = () => setIsOverrideOpen(true);
 
@@ -15,6 +16,12 @@ export function PanelDetailFields({ panel }) {
       <PriceNotice panel={panel} onEditOverride={openOverride} />
       <DentsCard panel={panel} />
       <ConditionCard panel={panel} />
+      <PanelPhotos
+        estimateId={panel.estimate.id}
+        panelKey={panel.panelKey}
+        readOnly={panel.isReadOnly}
+        onLeave={onLeave}
+      />
       <PanelExtras panel={panel} onEditOverride={openOverride} />
       <NoteField panel={panel} />
       <OverrideDialog

@@ -41,3 +41,13 @@ export function convertAxiosError({ response }) {
     fields,
   });
 }
+
+/** A captive portal can answer 200 with a page of its own. */
+export function assertApiResponse(isValid) {
+  if (isValid) return;
+  throw new ApiRequestError({
+    kind: 'server',
+    code: 'unexpected_response',
+    message: 'The server could not be reached. Try again in a moment.',
+  });
+}

@@ -1,14 +1,4 @@
-import { ApiRequestError } from './ApiRequestError.js';
-
-/** A captive portal can answer 200 with a page of its own. */
-function assertApiResponse(isValid) {
-  if (isValid) return;
-  throw new ApiRequestError({
-    kind: 'server',
-    code: 'unexpected_response',
-    message: 'The server could not be reached. Try again in a moment.',
-  });
-}
+import { assertApiResponse } from './ApiRequestError.js';
 
 export async function requestNumberSeries(api) {
   const response = await api.request({ method: 'POST', path: '/number-series', body: {} });

@@ -1,9 +1,5 @@
 import { selectLocalFlag, setLocalFlag } from '../../../src/redux/flags/flagsSlice.js';
-import {
-  dropLocalCopy,
-  getLocalStoreArea,
-  openLocalStore,
-} from '../../../src/redux/localStore/localStoreThunks.js';
+import { dropLocalCopy, openLocalStore } from '../../../src/redux/localStore/localStoreThunks.js';
 import { issueNumber } from '../../../src/redux/records/recordThunks.js';
 import { selectSyncStatus } from '../../../src/redux/sync/syncSelectors.js';
 import { createFaultyStorage, throwStorageError } from '../../support/faultyStorage.js';
@@ -44,15 +40,6 @@ describe('after a restart', () => {
     await phone.dispatch(setLocalFlag({ name: 'diagramGuideSeen', value: true }));
     await phone.restart();
     expect(selectLocalFlag(phone.getState(), 'diagramGuideSeen')).toBe(true);
-  });
-
-  test('an area holds only its own values', async () => {
-    await phone.dispatch(getLocalStoreArea('first')).write('key', { count: 1 });
-    await phone.dispatch(getLocalStoreArea('second')).write('key', { count: 2 });
-    await phone.restart();
-    expect(await phone.dispatch(getLocalStoreArea('first')).readAll()).toEqual({
-      key: { count: 1 },
-    });
   });
 });
 
