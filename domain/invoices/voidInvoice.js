@@ -33,6 +33,15 @@ async function releaseEstimates(context, invoice) {
   }
 }
 
+/** Makes an invoice void, takes back its pay and releases its estimates. */
+export async function markInvoiceVoid(context, invoice, voidFields) {
+  const date = voidFields.voidDate;
+  cancelWriteOffs(context, invoice, date);
+  const voided = context.patchRecord('invoice', invoice.id, { status: 'void', ...voidFields });
+  await postPayChanges(context, voided, context.changeId, { type: 'void', date });
+  await releaseEstimates(context, voided);
+}
+
 /** Voids an invoice and, in the same step, optionally reopens one estimate and reissues. */
 async function voidInvoice(context, { invoiceId, date, reason, reopen, reissue }) {
   const invoice = await context.getVisibleRecord('invoice', invoiceId);
@@ -42,15 +51,7 @@ async function voidInvoice(context, { invoiceId, date, reason, reopen, reissue }
   }
   if (invoice.status !== 'void') {
     const voidDate = date > invoice.issueDate ? date : invoice.issueDate;
-    cancelWriteOffs(context, invoice, voidDate);
-    const voided = context.patchRecord('invoice', invoiceId, {
-      status: 'void',
-      voidDate,
-      voidCause: 'owner',
-      voidReason: reason,
-    });
-    await postPayChanges(context, voided, context.changeId, { type: 'void', date: voidDate });
-    await releaseEstimates(context, voided);
+    await markInvoiceVoid(context, invoice, { voidDate, voidCause: 'owner', voidReason: reason });
     if (reopen) await reopenEstimate(context, reopen);
   }
   // When another phone reissued first, this reissue is kept as a void duplicate.

@@ -5,6 +5,7 @@ import {
   mergeEdit,
   mergeRestoredCopy,
 } from '@dentwright/domain/sync/merge.js';
+import { reconcileRestoredCopy } from '@dentwright/domain/sync/reconcileRestoredCopy.js';
 import { canSeeRecord, RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
 import { resolveCommand, resolveEdit } from '@dentwright/domain/sync/resolveChange.js';
 import { lockSyncState } from './recordQueries.js';
@@ -43,7 +44,7 @@ function createRecordTransaction({ trx, orgId, appSecret, now, epoch, workingSet
     return effects;
   }
 
-  async function applyRestoredCopy(actor, { record: copy }) {
+  async function applyRestoredCopy(actor, { id, record: copy }) {
     if (RECORD_KINDS[copy.kind].isRestorable === false || getSealEpoch(copy) === epoch) return [];
     if (!hasValidSeal({ appSecret, orgId }, copy) || !canSeeRecord(actor, copy)) {
       throw new ChangeRefusedError(
@@ -51,8 +52,14 @@ function createRecordTransaction({ trx, orgId, appSecret, now, epoch, workingSet
         'The restored server could not verify this copy',
       );
     }
+    const previous = await getRecord(copy.kind, copy.id);
     await workingSet.updateEntry(copy, (entry) => mergeRestoredCopy(entry, copy));
-    return [];
+    if (!previous || previous === (await getRecord(copy.kind, copy.id))) return [];
+
+    const change = { id, updatedAt: new Date(now).toISOString() };
+    const effects = await reconcileRestoredCopy({ change, previous, copy, getRecords });
+    for (const effect of effects) await writeEffect(effect, change.updatedAt);
+    return effects;
   }
 
   return {

@@ -6,6 +6,7 @@ import { fetchSubscription } from '../../src/services/api/billingApi.js';
 import { createTestServices } from '../support/createTestServices.js';
 import { createFaultyStorage } from '../support/faultyStorage.js';
 import { createManualClock } from '../support/manualClock.js';
+import { createMemoryFiles } from '../support/memoryFiles.js';
 import { createMemoryStorage } from '../support/memoryStorage.js';
 import { StorageFaults } from './StorageFaults.js';
 
@@ -26,6 +27,7 @@ export class SimulatedPhone {
 
   #world;
   #memoryStorage = createMemoryStorage();
+  #files = createMemoryFiles();
   #skewMs = 0;
   #idCount = 0;
 
@@ -54,6 +56,7 @@ export class SimulatedPhone {
       axiosOptions: { adapter },
       billing: { getStatus: (options) => fetchSubscription(services.api, options) },
       clock,
+      files: this.#files,
       ids: { createId: () => this.#createId() },
       keychain: createKeychain(storage.open('keychain')),
       storage,

@@ -12,6 +12,7 @@ const setsPath = (change, id, path) =>
 /** For each type of change, whether `record` proves that the change took effect. */
 const EVIDENCE_TESTS = {
   create: (record, { id }) => record.id === id,
+  photo: (record, { id, result: photoId }) => record.id === id && record.photos?.[photoId],
   approveEstimate: (record, { changeId }) => record.approvals?.[changeId],
   reopenEstimate: (record, { payload }) => record.approvals?.[payload.approvalId]?.withdrawnAt,
   reassignEstimate: (record, { payload }) =>
@@ -104,6 +105,13 @@ function checkSavedField(world, savedEdit, path, records) {
   }
 }
 
+/** The id of a photo's edit is made inside the photo queue, so it is looked up on the wire. */
+function findPhotoChangeId({ wireLog }, { id, result: photoId }) {
+  return wireLog.deliveries.find(
+    ({ change }) => change.recordId === id && change.patch.photos?.[photoId],
+  )?.change.id;
+}
+
 function checkSavedEffect(world, change, records) {
   const isEvidence = (record) => EVIDENCE_TESTS[change.type](record, change);
   const delivery = world.wireLog.findLastDelivery(change.changeId);
@@ -125,6 +133,8 @@ export function checkSavedChanges(world, records) {
     world.countEvent(`saved: ${change.type}`);
     if (change.type === 'edit') {
       listPatchPaths(change.patch).forEach((path) => checkSavedField(world, change, path, records));
+    } else if (change.type === 'photo') {
+      checkSavedEffect(world, { ...change, changeId: findPhotoChangeId(world, change) }, records);
     } else {
       checkSavedEffect(world, change, records);
     }

@@ -9,7 +9,8 @@ const MAX_ROUND_COUNT = 6;
 
 function isDrained(phone, sinceMs) {
   const status = selectSyncStatus(phone.getState());
-  const isQueueEmpty = status.pendingCount === 0 && status.pendingPhotoCount === 0;
+  const isQueueEmpty =
+    status.pendingCount + status.pendingPhotoCount + status.failedPhotoCount === 0;
   return isQueueEmpty && !status.problem && Date.parse(status.lastSyncAt) >= sinceMs;
 }
 
@@ -77,9 +78,10 @@ export async function healWorld(world) {
 
   // No traffic is delivered after this relaunch, so each phone shows only what it had stored.
   const recordRows = await world.backend.readRecordRows();
-  world.phones.forEach((phone) => phone.launchApp());
-  await world.runPhones();
   for (const [phone, account] of listStores(world)) {
-    if (phone.getUser().id === account.userId) checkPhoneEqualsServer(phone, account, recordRows);
+    if (phone.getUser()?.id !== account.userId) continue;
+    phone.launchApp();
+    await world.runPhones();
+    checkPhoneEqualsServer(phone, account, recordRows);
   }
 }

@@ -2,6 +2,7 @@ import { selectSessionStatus } from '../../src/redux/session/sessionSelectors.js
 import { BUSINESS_FAULTS, restoreBackup, takeBackup } from './businessFaults.js';
 import { checkInvoices, checkNumbersAreUnique } from './checkInvoices.js';
 import { checkRunningPhone } from './checkPhone.js';
+import { checkPhotosAreUploaded } from './checkPhotos.js';
 import { checkSavedChanges } from './checkSavedChanges.js';
 import { healWorld } from './healWorld.js';
 import { deliverLateRequest, NETWORK_FAULTS } from './networkFaults.js';
@@ -99,6 +100,7 @@ export async function runSeed(backend, seed) {
     checkSavedChanges(world, records);
     checkInvoices(world, records);
     checkNumbersAreUnique(recordRows);
+    await checkPhotosAreUploaded(world, recordRows);
     return { seed, counts: world.counts };
   } catch (error) {
     return { seed, counts: world.counts, failure: error.stack, trace: world.trace };

@@ -3,13 +3,17 @@ import {
   buildReopenPayload,
 } from '@dentwright/domain/approvals/approvals.js';
 import { buildInvoicePayload } from '@dentwright/domain/invoices/invoicePayload.js';
+import { addPhoto } from '../../src/redux/photos/photoThunks.js';
 import { selectDefaultPricing } from '../../src/redux/prices/priceSelectors.js';
 import { issueNumber, openRecord } from '../../src/redux/records/recordThunks.js';
 import { saveRefusalAsDrafts } from '../../src/redux/sync/refusalThunks.js';
 import { selectRefusals } from '../../src/redux/sync/syncSelectors.js';
+import { toDataUri } from '../support/memoryFiles.js';
 import { ESTIMATE_FIELDS } from '../support/phoneActions.js';
+import { createTestJpeg } from '../support/photoImages.js';
 
 const DATE = '2027-01-08';
+const PHOTO_URI = toDataUri(await createTestJpeg({ width: 8, height: 8 }));
 
 const ESTIMATE_PATCH_BUILDERS = [
   (value) => ({ color: `Color ${value}` }),
@@ -39,6 +43,12 @@ async function tapPanelQuickly(session) {
   const tapPanel = () =>
     session.editRecord(estimate, { panels: { hood: { dime: session.createUniqueNumber() } } });
   await Promise.all([tapPanel(), tapPanel(), tapPanel()]);
+}
+
+async function takePhoto(session) {
+  const { id } = await session.pickRecord('estimate', isListed);
+  const thunk = addPhoto({ estimateId: id, panelKey: 'hood', sourceUri: PHOTO_URI });
+  await session.saveChange({ type: 'photo', id }, thunk);
 }
 
 async function deleteDraft(session) {
@@ -125,6 +135,7 @@ const TECHNICIAN_ACTIONS = [
   [4, createEstimate],
   [10, editEstimate],
   [3, tapPanelQuickly],
+  [1.5, takePhoto],
   [1.5, deleteDraft],
   [1, undoDeletion],
   [1, createCustomer],

@@ -12,6 +12,8 @@ export class LocalStore {
   isClosed = false;
   /** The keys that are still to be offered to a restored server; null until they are listed. */
   restoreKeys = null;
+  /** The edits that wait for their record to be read from storage. */
+  loadingEdits = new Set();
 
   #dispatch;
   #recordMutex = new Mutex();

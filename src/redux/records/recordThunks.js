@@ -1,6 +1,6 @@
 import { COUNTERS_KEY, getEntryKey } from '../localStore/storageKeys.js';
 import { loadViews, saveCommand } from './saveCommand.js';
-import { saveEdit } from './saveEdit.js';
+import { saveEditInOrder } from './saveEdit.js';
 
 const FIRST_NUMBER = 1001;
 
@@ -12,16 +12,8 @@ const FIRST_NUMBER = 1001;
 export function editRecord({ kind, id, patch, create = false }) {
   return async (dispatch, getState, { ids, localStores }) => {
     const localStore = localStores.getOpenStore();
-    const key = getEntryKey(kind, id);
     const edit = { changeId: ids.createId(), kind, id, patch, create };
-    if (create || localStore.cache.isLoaded(key)) {
-      saveEdit(localStore, edit);
-    } else {
-      await localStore.runExclusive(async () => {
-        await localStore.cache.loadEntries([key]);
-        saveEdit(localStore, edit);
-      });
-    }
+    await saveEditInOrder(localStore, edit);
     await localStore.storage.waitUntilDurable();
     return { changeId: edit.changeId };
   };

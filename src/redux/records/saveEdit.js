@@ -21,7 +21,7 @@ function dropSupersededEdits({ cache, lastSentSequence }, key, patch) {
 }
 
 /** Applies an edit to a record that is in memory, and queues its write. Throws ChangeRefusedError. */
-export function saveEdit(localStore, { changeId, kind, id, patch, create }) {
+function saveEdit(localStore, { changeId, kind, id, patch, create }) {
   const { actor, cache, changeClock, journal, publisher, storage } = localStore;
   const key = getEntryKey(kind, id);
   const record = cache.getView(key);
@@ -55,4 +55,24 @@ export function saveEdit(localStore, { changeId, kind, id, patch, create }) {
   if (!isListCovered) publisher.publishIndexes();
   if (!wasPending) publisher.publishPendingKeys();
   localStore.sync.scheduleAfterChange();
+}
+
+/** Saves synchronously if the record is in memory, and never ahead of an earlier edit of it. */
+export async function saveEditInOrder(localStore, edit) {
+  const { cache, loadingEdits } = localStore;
+  const key = getEntryKey(edit.kind, edit.id);
+  const hasEarlierEdit = [...loadingEdits].some(({ id }) => id === edit.id);
+  if (!hasEarlierEdit && (edit.create || cache.isLoaded(key))) {
+    saveEdit(localStore, edit);
+    return;
+  }
+  loadingEdits.add(edit);
+  await localStore.runExclusive(async () => {
+    try {
+      await cache.loadEntries([key]);
+      saveEdit(localStore, edit);
+    } finally {
+      loadingEdits.delete(edit);
+    }
+  });
 }

@@ -28,9 +28,8 @@ function purgeExpiredVinDigests(localStore) {
   if (removals.length > 0) storeServerState(localStore, { serverCopiesByKey: new Map(removals) });
 }
 
-/** Returns `{wasRestored}` once both sides are current, or null if it had to stop before that. */
+/** Resolves with true once both sides are current, or with false if the store cannot take a page. */
 async function exchangeUntilCurrent(localStore, { ids, failureCount, signal }) {
-  let wasRestored = false;
   let hasMore = true;
   while (hasMore) {
     const batch = await localStore.runExclusive(() => buildSyncBatch(localStore, ids));
@@ -42,7 +41,7 @@ async function exchangeUntilCurrent(localStore, { ids, failureCount, signal }) {
       postSync(localStore.api, { body, timeoutMs: getTimeoutMs(batch, failureCount), signal }),
       localStore.storage.flush(),
     ]);
-    if (!isWritable) return null;
+    if (!isWritable) return false;
 
     localStore.changeClock.observeServerTime(response.serverTime);
     await localStore.runExclusive(() => {
@@ -50,11 +49,10 @@ async function exchangeUntilCurrent(localStore, { ids, failureCount, signal }) {
       applySyncResponse(localStore, batch, response);
       purgeExpiredVinDigests(localStore);
     });
-    if (localStore.isClosed) return null;
-    wasRestored ||= batch.restoredKeyCount > 0;
+    if (localStore.isClosed) return false;
     hasMore = batch.hasMore || response.hasMore || response.reset;
   }
-  return (await localStore.storage.flush()) ? { wasRestored } : null;
+  return localStore.storage.flush();
 }
 
 function getErrorKind(error) {
@@ -69,9 +67,9 @@ export async function runSync(localStore, options) {
   try {
     await localStore.loadIndexes();
     localStore.dispatch(syncStarted());
-    const outcome = await exchangeUntilCurrent(localStore, options);
-    localStore.dispatch(outcome ? syncCompleted(outcome) : syncFailed('storage'));
-    return outcome !== null;
+    const isCurrent = await exchangeUntilCurrent(localStore, options);
+    localStore.dispatch(isCurrent ? syncCompleted() : syncFailed('storage'));
+    return isCurrent;
   } catch (error) {
     localStore.dispatch(syncFailed(getErrorKind(error)));
     return false;

@@ -34,7 +34,7 @@ const syncSlice = createSlice({
       state.isSyncing = true;
       state.hasReadFailure = false;
     },
-    /** The phone has the server's current state. Payload: `{wasRestored}`. */
+    /** The phone has the server's current state. */
     syncCompleted(state) {
       state.isSyncing = false;
       state.errorKind = null;

@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { buildApprovalPayload } from '@dentwright/domain/approvals/approvals.js';
+import { buildInvoicePayload } from '@dentwright/domain/invoices/invoicePayload.js';
 import { sql } from 'kysely';
 import { beginNewSyncEpoch } from '../../../server/sync/syncEpoch.js';
-import { buildCommand, buildEdit, createSyncClient } from '../../support/syncClient.js';
+import {
+  buildCommand,
+  buildEdit,
+  createSyncClient,
+  issueTestNumber,
+} from '../../support/syncClient.js';
 import { startTestServer } from '../../support/testServer.js';
 
 let server;
@@ -70,6 +76,38 @@ test('a copy offered late keeps the fields edited since the restore', async () =
   await editAndCopy({ plate: 'NEW' });
   await client.sync([buildOffer(copy)]);
   expect(getEstimate()).toMatchObject({ color: 'Before restore', plate: 'NEW' });
+});
+
+test('an invoice issued since the restore becomes void when an earlier one comes back', async () => {
+  async function issueInvoice() {
+    const payload = buildInvoicePayload({
+      invoiceId: randomUUID(),
+      number: issueTestNumber(),
+      issueDate: '2027-01-08',
+      estimates: [getEstimate()],
+      settings: {},
+    });
+    await client.sync([buildCommand('issueInvoice', payload)]);
+    return client.getRecord('invoice', payload.invoiceId);
+  }
+  const copies = [await issueInvoice(), getEstimate()];
+  await restoreRecords();
+  await client.sync();
+  const laterInvoice = await issueInvoice();
+  await client.sync(copies.map(buildOffer));
+  expect(client.listRecords('invoice')).toMatchObject([
+    { id: copies[0].id, status: 'issued' },
+    { id: laterInvoice.id, status: 'void', voidCause: 'duplicate' },
+  ]);
+});
+
+test('a restored approval brings back a draft that was deleted since the restore', async () => {
+  await client.sync([buildCommand('approveEstimate', buildApprovalPayload(getEstimate()))]);
+  const copy = getEstimate();
+  await restoreRecords();
+  await editAndCopy({ deletedAt: new Date().toISOString() });
+  await client.sync([buildOffer(copy)]);
+  expect(getEstimate()).toMatchObject({ status: 'approved', deletedAt: null });
 });
 
 test('without a restore, an offered copy changes nothing', async () => {

@@ -1,0 +1,65 @@
+import { listActiveApprovals } from '../approvals/approvals.js';
+import { listActiveBillings } from '../invoices/billings.js';
+import { markInvoiceVoid } from '../invoices/voidInvoice.js';
+import { createCommandContext } from './commandContext.js';
+
+const SERVER_ACTOR = { userId: null, role: 'owner' };
+
+function deriveStatus(estimate) {
+  if (listActiveBillings(estimate).length > 0) return 'invoiced';
+  return listActiveApprovals(estimate).length > 0 ? 'approved' : 'draft';
+}
+
+/** An invoice issued since the restore is the second one if the copy brings back an earlier one. */
+async function voidDuplicateInvoices(context, previous, copy) {
+  const bringsBackBilling = listActiveBillings(copy).some(({ id }) => !previous.billings?.[id]);
+  if (!bringsBackBilling) return;
+  const duplicateIds = listActiveBillings(previous)
+    .map(({ id }) => id)
+    .filter((id) => !copy.billings[id]);
+  for (const invoice of await context.findRecords('invoice', duplicateIds)) {
+    await markInvoiceVoid(context, invoice, {
+      voidDate: invoice.issueDate,
+      voidCause: 'duplicate',
+      conflictEstimateIds: [copy.id],
+    });
+  }
+}
+
+async function reconcileEstimate(context, previous, copy) {
+  await voidDuplicateInvoices(context, previous, copy);
+  const estimate = await context.findRecord('estimate', copy.id);
+  for (const { approvalId } of listActiveBillings(estimate)) {
+    if (!estimate.approvals[approvalId].withdrawnAt) continue;
+    context.patchRecord('estimate', copy.id, {
+      approvals: { [approvalId]: { withdrawnAt: null } },
+    });
+  }
+  const status = deriveStatus(estimate);
+  if (status !== estimate.status) context.patchRecord('estimate', copy.id, { status });
+  if (status !== 'draft' && (estimate.deletedAt || estimate.declined)) {
+    context.patchRecord('estimate', copy.id, { deletedAt: null, declined: false });
+  }
+}
+
+/** A phone that lost its reply issues the invoice again, possibly with the other outcome. */
+async function reconcileInvoice(context, previous, copy) {
+  const invoice = await context.findRecord('invoice', copy.id);
+  if (invoice.status === previous.status) return;
+  if (invoice.status === 'issued') {
+    context.patchRecord('invoice', copy.id, { voidDate: null, voidCause: null });
+  } else if (copy.voidCause !== 'owner') {
+    await markInvoiceVoid(context, invoice, { voidDate: copy.voidDate });
+  }
+}
+
+/**
+ * A restored server accepts commands before every phone has offered its copies. Returns the effects
+ * that make a record obey the status and billing rules again after `copy` was merged into `previous`.
+ */
+export async function reconcileRestoredCopy({ change, previous, copy, getRecords }) {
+  const context = createCommandContext({ actor: SERVER_ACTOR, change, getRecords });
+  if (copy.kind === 'estimate') await reconcileEstimate(context, previous, copy);
+  if (copy.kind === 'invoice') await reconcileInvoice(context, previous, copy);
+  return context.listEffects();
+}
