@@ -1,14 +1,15 @@
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
-import yazl from 'yazl';
+import { promisify } from 'node:util';
+import ZipStream from 'zip-stream';
 
-async function writeFiles(zipFile, files, signal) {
+async function writeFiles(archive, files, signal) {
+  const addEntry = promisify(archive.entry.bind(archive));
   for await (const { name, chunks, compress = true } of files) {
     const contents = Readable.from(chunks, { objectMode: false, signal });
-    zipFile.addReadStream(contents, name, { compress });
-    await finished(contents);
+    await Promise.all([finished(contents), addEntry(contents, { name, store: !compress })]);
   }
-  zipFile.end();
+  archive.finalize();
 }
 
 /**
@@ -16,13 +17,9 @@ async function writeFiles(zipFile, files, signal) {
  * read only as fast as the archive is consumed, and reading stops when the stream is destroyed.
  */
 export function createZipStream(files) {
-  const zipFile = new yazl.ZipFile();
-  const { outputStream } = zipFile;
+  const archive = new ZipStream();
   const abortController = new AbortController();
-  const destroyStream = (error) => outputStream.destroy(error);
-
-  outputStream.on('close', () => abortController.abort());
-  zipFile.on('error', destroyStream);
-  writeFiles(zipFile, files, abortController.signal).catch(destroyStream);
-  return outputStream;
+  archive.on('close', () => abortController.abort());
+  writeFiles(archive, files, abortController.signal).catch((error) => archive.destroy(error));
+  return archive;
 }
