@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { listPhotos } from '@dentwright/domain/photos/listPhotos.js';
-import { createNotFoundError } from '@dentwright/domain/sync/recordKinds.js';
+import { canSeeRecord, createNotFoundError } from '@dentwright/domain/sync/recordKinds.js';
 import { ApiError, createInvalidInputError } from '../errors/ApiError.js';
 import { convertPhoto } from './convertPhoto.js';
 import { isPhotoStored, storePhotoFile } from './photoFiles.js';
@@ -17,6 +17,26 @@ async function loadPhotoItems(app, member, estimateId) {
 async function findPhotoItem(app, member, { estimateId, photoId }) {
   const items = await loadPhotoItems(app, member, estimateId);
   return items.find((item) => item.id === photoId);
+}
+
+/** An estimate can be handed to a colleague while its images are still on the first phone. */
+async function findHandedOverItem({ db, records }, member, { estimateId, photoId }) {
+  const estimate = await records.find(member.orgId, 'estimate', estimateId);
+  if (!estimate || canSeeRecord(member, estimate)) return undefined;
+  const revocation = await db
+    .selectFrom('recordRevocations')
+    .select('id')
+    .where((expression) =>
+      expression.and({
+        orgId: member.orgId,
+        audience: member.userId,
+        kind: 'estimate',
+        id: estimateId,
+      }),
+    )
+    .executeTakeFirst();
+  if (!revocation) return undefined;
+  return listPhotos(estimate).find((item) => item.id === photoId && !item.uploadState);
 }
 
 function createPhotoEdit({ clock }, { estimateId, photoId }, itemPatch) {
@@ -45,7 +65,8 @@ function createPhotoItem({ clock }, { id, panelKey = null, subject = null, taken
 export async function savePhoto(app, member, upload) {
   const { estimateId, id: photoId = randomUUID() } = upload;
   const photo = { orgId: member.orgId, estimateId, photoId };
-  const existingItem = await findPhotoItem(app, member, photo);
+  const existingItem =
+    (await findHandedOverItem(app, member, photo)) ?? (await findPhotoItem(app, member, photo));
   const item = existingItem ?? createPhotoItem(app, upload);
 
   if (!(await isPhotoStored(app, photo))) {

@@ -1,0 +1,135 @@
+import sharp from 'sharp';
+import { createMarkedImage, createTestJpeg, findMarkedQuarter } from '../support/photoImages.js';
+import {
+  closePanelDetail,
+  expectTotal,
+  getPanel,
+  holdPanel,
+  skipGuide,
+  tapPanel,
+} from './support/diagramSteps.js';
+import { createEstimate, getButton, openEstimate } from './support/estimateSteps.js';
+import { expect, test } from './support/fixtures.js';
+
+const getThumbnails = (page) => page.getByRole('button', { name: /^Photo \d+,/ });
+
+async function openHoodOfNewEstimate(phone) {
+  await createEstimate(phone.page);
+  await skipGuide(phone.page);
+  await holdPanel(phone, 'Hood');
+}
+
+async function takePhotos(page, photoCount) {
+  await getButton(page, 'Open camera').tap();
+  for (let index = 0; index < photoCount; index += 1) await getButton(page, 'Take photo').tap();
+  await getButton(page, 'Done').tap();
+}
+
+function pickPhotos(phone, buffers) {
+  const files = buffers.map((buffer, index) => ({
+    name: `${index}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer,
+  }));
+  return phone.pickFiles(() => getButton(phone.page, 'Choose from library').tap(), files);
+}
+
+async function listServerPhotos(account) {
+  const [estimate] = (await account.request('GET', '/estimates')).body.items;
+  return (await account.request('GET', `/photos?estimateId=${estimate.id}`)).body.items;
+}
+
+test('acceptance check 7: a photo added offline shows pending, then uploaded', async ({
+  phone,
+  team,
+}) => {
+  const { page } = phone;
+  await phone.goOffline();
+  await openHoodOfNewEstimate(phone);
+  await takePhotos(page, 1);
+  await expect(getThumbnails(page)).toHaveText(['Pending']);
+
+  await phone.goOnline();
+  await expect(getThumbnails(page)).toHaveText(['Uploaded']);
+  expect(await listServerPhotos(team.owner)).toMatchObject([
+    { panelKey: 'hood', uploadState: 'uploaded' },
+  ]);
+});
+
+test('acceptance check 7: the photo also uploads when the app restarts before reconnecting', async ({
+  phone,
+  team,
+}) => {
+  const { page } = phone;
+  await phone.goOffline();
+  await openHoodOfNewEstimate(phone);
+  await takePhotos(page, 1);
+
+  await phone.restart();
+  await openEstimate(page);
+  await holdPanel(phone, 'Hood');
+  await expect(getThumbnails(page)).toHaveText(['Pending']);
+
+  await phone.goOnline();
+  await expect(getThumbnails(page)).toHaveText(['Uploaded']);
+  expect(await listServerPhotos(team.owner)).toMatchObject([
+    { panelKey: 'hood', uploadState: 'uploaded' },
+  ]);
+});
+
+test('a large sideways photo from the library reaches the server upright and scaled', async ({
+  phone,
+  team,
+}) => {
+  const sidewaysImage = createMarkedImage({ width: 3000, height: 1500 }).withMetadata({
+    orientation: 6,
+  });
+  await openHoodOfNewEstimate(phone);
+  await pickPhotos(phone, [await sidewaysImage.jpeg().toBuffer()]);
+  await expect(getThumbnails(phone.page)).toHaveText(['Uploaded']);
+
+  const [{ storagePath }] = await listServerPhotos(team.owner);
+  const { buffer } = await team.owner.request('GET', storagePath);
+  expect(await sharp(buffer).metadata()).toMatchObject({ width: 1000, height: 2000 });
+  expect(await findMarkedQuarter(buffer)).toBe('top right');
+});
+
+test('a panel takes 10 photos, and its circle says so', async ({ phone }) => {
+  const { page } = phone;
+  await openHoodOfNewEstimate(phone);
+  await pickPhotos(phone, Array(11).fill(await createTestJpeg()));
+  await expect(page.getByText('10 of 10')).toBeVisible();
+  await expect(getButton(page, 'Open camera')).toBeDisabled();
+
+  await closePanelDetail(page);
+  await expect(getPanel(page, 'Hood')).toHaveAccessibleName(/10 photos/);
+});
+
+test('Undo brings back a photo that was removed in the viewer', async ({ phone }) => {
+  const { page } = phone;
+  await openHoodOfNewEstimate(phone);
+  await pickPhotos(phone, [await createTestJpeg()]);
+  await getThumbnails(page).tap();
+  await getButton(page, 'Remove photo').tap();
+  await expect(getButton(page, 'Open camera')).toBeVisible();
+  await expect(getThumbnails(page)).toHaveCount(0);
+
+  await getButton(page.getByRole('dialog'), 'Undo').tap();
+  await expect(getThumbnails(page)).toHaveCount(1);
+});
+
+test('a denied camera points to Settings, and the estimate still works', async ({
+  openPhone,
+  team,
+}) => {
+  const phone = await openPhone(team.owner, { permissions: [] });
+  const { page } = phone;
+  await openHoodOfNewEstimate(phone);
+  await getButton(page, 'Open camera').tap();
+  await expect(page.getByText('Allow camera access in Settings to add photos')).toBeVisible();
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
+
+  await closePanelDetail(page);
+  await tapPanel(page, 'Hood', { size: 'Quarter', count: 2 });
+  await expectTotal(page, '$120.00');
+});
