@@ -3,6 +3,7 @@ import {
   listDocumentPhotos,
   renderEstimateDocument,
 } from '@dentwright/domain/documents/estimate/estimateDocument.js';
+import { loadPhotoDataUris } from '../photos/loadPhotoDataUris.js';
 import { selectSettings } from '../settings/settingsSelectors.js';
 import { sharePdf } from './sharePdf.js';
 
@@ -13,7 +14,9 @@ import { sharePdf } from './sharePdf.js';
 export function shareEstimatePdf({ estimate, version, includesPhotos = false }) {
   return async (dispatch, getState) => {
     const listedPhotos = includesPhotos ? listDocumentPhotos(estimate, version) : [];
-    const dataUris = {};
+    const dataUris = await dispatch(
+      loadPhotoDataUris({ estimateId: estimate.id, photoIds: listedPhotos.map(({ id }) => id) }),
+    );
     const photos = listedPhotos
       .filter(({ id }) => dataUris[id])
       .map(({ id, caption }) => ({ src: dataUris[id], caption }));

@@ -2,6 +2,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog.js';
 import { Sheet } from '../../components/Sheet.js';
 import { HandOverSheet } from '../HandOver/HandOverSheet.js';
 import { PanelDetailSheet } from '../PanelDetail/PanelDetailSheet.js';
+import { VehiclePhotos } from '../Photos/VehiclePhotos.js';
 import { AdjustmentSheet } from './modals/AdjustmentSheet.js';
 import { ApproverSheet } from './modals/ApproverSheet.js';
 import { FreeLineSheet } from './modals/FreeLineSheet.js';
@@ -36,7 +37,9 @@ export function SummaryModals({ modal, estimate, version, isEditable, actions })
       />
       <TaxSheet {...getModalProps('tax')} estimate={estimate} />
       <FreeLineSheet {...getModalProps('freeLine')} estimate={estimate} lineId={modal?.lineId} />
-      <Sheet {...getModalProps('photos')} title="Vehicle photos"></Sheet>
+      <Sheet {...getModalProps('photos')} title="Vehicle photos">
+        <VehiclePhotos estimateId={estimate.id} readOnly={!isEditable} />
+      </Sheet>
       <HandOverSheet {...getModalProps('handOver')} estimateId={estimate.id} />
       <UnpricedDialog
         {...getModalProps('unpriced')}
