@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { listHistory } from '@dentwright/domain/estimates/history.js';
 import { listPhotos } from '@dentwright/domain/photos/listPhotos.js';
 import { canSeeRecord, createNotFoundError } from '@dentwright/domain/sync/recordKinds.js';
 import { ApiError, createInvalidInputError } from '../errors/ApiError.js';
@@ -20,22 +21,14 @@ async function findPhotoItem(app, member, { estimateId, photoId }) {
 }
 
 /** An estimate can be handed to a colleague while its images are still on the first phone. */
-async function findHandedOverItem({ db, records }, member, { estimateId, photoId }) {
+async function findHandedOverItem({ records }, member, { estimateId, photoId }) {
   const estimate = await records.find(member.orgId, 'estimate', estimateId);
   if (!estimate || canSeeRecord(member, estimate)) return undefined;
-  const revocation = await db
-    .selectFrom('recordRevocations')
-    .select('id')
-    .where((expression) =>
-      expression.and({
-        orgId: member.orgId,
-        audience: member.userId,
-        kind: 'estimate',
-        id: estimateId,
-      }),
-    )
-    .executeTakeFirst();
-  if (!revocation) return undefined;
+  // Unlike a revocation row, the history comes back with a phone's copy after a restore.
+  const wasAuthor = listHistory(estimate).some(
+    (event) => (event.type === 'created' ? event.userId : event.assigneeId) === member.userId,
+  );
+  if (!wasAuthor) return undefined;
   return listPhotos(estimate).find((item) => item.id === photoId && !item.uploadState);
 }
 

@@ -14,7 +14,9 @@ const EVIDENCE_TESTS = {
   create: (record, { id }) => record.id === id,
   photo: (record, { id, result: photoId }) => record.id === id && record.photos?.[photoId],
   approveEstimate: (record, { changeId }) => record.approvals?.[changeId],
-  reopenEstimate: (record, { payload }) => record.approvals?.[payload.approvalId]?.withdrawnAt,
+  // Null means that an invoice issued across a restore has put the approval back in force.
+  reopenEstimate: (record, { payload }) =>
+    record.approvals?.[payload.approvalId]?.withdrawnAt !== undefined,
   reassignEstimate: (record, { payload }) =>
     record.id === payload.estimateId &&
     (record.authorId === payload.authorId ||

@@ -1,3 +1,4 @@
+import { ChangeRefusedError } from '@dentwright/domain/sync/ChangeRefusedError.js';
 import { Mutex } from 'async-mutex';
 import { localReadFailed } from '../sync/syncSlice.js';
 import { ChangeClock } from './ChangeClock.js';
@@ -44,13 +45,18 @@ export class LocalStore {
     this.changeClock = new ChangeClock({
       clock,
       offsetMs: cursor.clockOffsetMs,
-      knownTimestamps: [
-        cursor.lastSyncAt,
-        ...cache.listPendingChanges().map(({ change }) => change.updatedAt),
-      ],
+      lastSyncAt: cursor.lastSyncAt,
+      pendingTimestamps: cache.listPendingChanges().map(({ change }) => change.updatedAt),
     });
     // An earlier run of the app may have sent any of the stored changes.
     this.lastSentSequence = cache.getLastSequence();
+  }
+
+  /** Call between the steps of a thunk, so that its rest cannot go into the next user's store. */
+  assertOpen() {
+    if (this.isClosed) {
+      throw new ChangeRefusedError('signed_out', 'You were signed out before this was saved');
+    }
   }
 
   /** Work that finishes after sign-out must not reach the next user's state. */

@@ -48,6 +48,7 @@ export function addPhoto({ estimateId, panelKey, subject, sourceUri }) {
     await localStore.photoQueue.originalsMutex.runExclusive(async () => {
       const path = getOriginalPath(localStore.name, photo);
       await files.importImage({ sourceUri, path, ...ORIGINAL_SCALE }).catch(rejectUnsavedImage);
+      localStore.assertOpen();
       await dispatch(queuePhoto(photo, { panelKey, subject, takenAt }));
     });
     return photo.photoId;
@@ -74,7 +75,7 @@ export function retryPhotoUpload(photo) {
 /** Adds the photos of the refused estimate `source` that were taken on this phone to a new draft. */
 export function copyPhotosToDraft({ source, estimateId }) {
   return async (dispatch, getState, { files, localStores }) => {
-    const { name: storeName } = localStores.getOpenStore();
+    const localStore = localStores.getOpenStore();
     // Photos that exist nowhere else go first, in case a panel has more than its limit.
     const items = listItems(source.photos).sort(
       (left, right) =>
@@ -82,7 +83,8 @@ export function copyPhotosToDraft({ source, estimateId }) {
     );
     for (const item of items) {
       const photo = { estimateId, photoId: item.id };
-      if (!(await files.findUri(getOriginalPath(storeName, photo)))) continue;
+      if (!(await files.findUri(getOriginalPath(localStore.name, photo)))) continue;
+      localStore.assertOpen();
       await dispatch(queuePhoto(photo, item)).catch((error) => {
         if (error.code !== 'too_many_photos') throw error;
       });

@@ -16,17 +16,22 @@ export function discardRefusal(refusalId) {
 
 /** Saves each estimate of a refused change as a new draft. Resolves with their `{id, number}`. */
 export function saveRefusalAsDrafts(refusalId) {
-  return async (dispatch, getState, { ids }) => {
+  return async (dispatch, getState, { ids, localStores }) => {
+    const localStore = localStores.getOpenStore();
+    const runStep = (thunk) => {
+      localStore.assertOpen();
+      return dispatch(thunk);
+    };
     const drafts = [];
     for (const source of getState().sync.refusalsById[refusalId].estimates) {
       const id = ids.createId();
-      const number = await dispatch(issueNumber('estimate'));
+      const number = await runStep(issueNumber('estimate'));
       const patch = { ...buildDraftCopy(source), number };
-      await dispatch(editRecord({ kind: 'estimate', id, patch, create: true }));
-      await dispatch(copyPhotosToDraft({ source, estimateId: id }));
+      await runStep(editRecord({ kind: 'estimate', id, patch, create: true }));
+      await runStep(copyPhotosToDraft({ source, estimateId: id }));
       drafts.push({ id, number });
     }
-    await dispatch(discardRefusal(refusalId));
+    await runStep(discardRefusal(refusalId));
     return drafts;
   };
 }

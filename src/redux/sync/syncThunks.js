@@ -21,7 +21,7 @@ export function syncNow() {
  * - `serverPhoto`: the item as the server last sent it. Its file can be uploaded.
  * - `localPhoto`: the item as the user sees it.
  * - `isPending`: a change or a download is outstanding, so a missing item may still appear.
- * - `isRefused`: a refused change holds the item, and the user may save it in a new draft.
+ * - `isRefused`: the edit that added the item was refused, and the user may save it in a new draft.
  */
 export function getServerPhoto({ estimateId, photoId }) {
   return async (dispatch, getState, { localStores }) => {
@@ -37,8 +37,8 @@ export function getServerPhoto({ estimateId, photoId }) {
         serverPhoto: isRevoked ? undefined : serverCopy?.photos?.[photoId],
         localPhoto: cache.getView(key)?.photos?.[photoId],
         isPending: cache.isPending(key) || isDownloading || localStore.isClosed,
-        isRefused: selectRefusals(getState()).some(({ estimates }) =>
-          estimates.some(({ id, photos }) => id === estimateId && photos?.[photoId]),
+        isRefused: selectRefusals(getState()).some(({ changes }) =>
+          changes.some(({ recordId, patch }) => recordId === estimateId && patch.photos?.[photoId]),
         ),
       };
     });

@@ -9,7 +9,7 @@ let changeClock;
 
 beforeEach(() => {
   clock = createManualClock(() => Date.parse(SERVER_TIME));
-  changeClock = new ChangeClock({ clock, offsetMs: 0, knownTimestamps: [] });
+  changeClock = new ChangeClock({ clock, offsetMs: 0, pendingTimestamps: [] });
 });
 
 test.each([-3 * YEAR_MS, 3 * YEAR_MS])('corrects a clock that is off by %i ms', (skewMs) => {
@@ -26,8 +26,8 @@ test('never goes backwards when the clock is set back', () => {
 });
 
 test('continues after the timestamps of an earlier run', () => {
-  const knownTimestamps = [null, '2027-02-01T00:00:00.000Z'];
-  changeClock = new ChangeClock({ clock, offsetMs: 0, knownTimestamps });
+  const pendingTimestamps = ['2027-02-01T00:00:00.000Z'];
+  changeClock = new ChangeClock({ clock, offsetMs: 0, pendingTimestamps });
   expect(changeClock.issueTimestamp()).toBe('2027-02-01T00:00:00.001Z');
 });
 
