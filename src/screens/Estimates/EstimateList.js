@@ -12,6 +12,9 @@ import { useToday } from './useToday.js';
 const ROWS_PER_SCREEN = 7;
 const MOUNTED_SCREEN_COUNT = 5;
 
+// Rows hold no state, so keying by index lets new results update the mounted views in place.
+const getRowKey = (row, index) => String(index);
+
 /** A list of estimate index `rows` below a scrolling `header`. Other props go to the FlatList. */
 export function EstimateList({ rows, showsAuthors, showsCustomers, header, ...listProps }) {
   const styles = useStyles();
@@ -31,6 +34,7 @@ export function EstimateList({ rows, showsAuthors, showsCustomers, header, ...li
     <>
       <FlatList
         data={rows}
+        keyExtractor={getRowKey}
         renderItem={({ item, index }) => (
           <EstimateRow
             row={item}

@@ -55,6 +55,7 @@ export function EstimatesScreen({ navigation }) {
         rows={results.rows}
         showsCustomers
         showsAuthors={filters.scope === 'team'}
+        onScrollBeginDrag={results.loadNextPage}
         onEndReached={results.loadNextPage}
         header={
           <>
