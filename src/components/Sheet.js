@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef } from 'react';
+import { useEffect, useReducer, useRef, useState } from 'react';
 import { View } from 'react-native';
 import ActionSheet, { ScrollView as SheetScrollView } from 'react-native-actions-sheet';
 import { IconButton } from './IconButton.js';
@@ -7,6 +7,7 @@ import { ModalLayer } from './layers/ModalLayer.js';
 import { useModalLifecycle } from './layers/useModalLifecycle.js';
 import { useRetainedContent } from './layers/useRetainedContent.js';
 import { ScrollArea } from './scrolling/ScrollArea.js';
+import { SheetToastArea } from './toast/SheetToastArea.js';
 import { Text } from './Text.js';
 import { createThemedStyles } from './theme/createThemedStyles.js';
 import { useTheme } from './theme/useTheme.js';
@@ -21,7 +22,12 @@ export function Sheet({ visible, onClose, onClosed, ...contentProps }) {
   const { colors, opacities } = useTheme();
   const sheetRef = useRef(null);
   const { phase, layer, finishClosing } = useModalLifecycle({ visible, onClosed });
-  const content = useRetainedContent(visible, <SheetContent onClose={onClose} {...contentProps} />);
+  const retainedProps = useRetainedContent(visible, contentProps);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [hasRoomAbove, setHasRoomAbove] = useState(true);
+  // The library repositions a sheet only when the sheet's own size changes. Alternating one point
+  // of padding makes it do so after a rotation or a split-screen resize too.
+  const [resizePadding, toggleResizePadding] = useReducer((padding) => 1 - padding, 1);
 
   useEffect(() => {
     if (phase === 'open') sheetRef.current.show();
@@ -36,25 +42,40 @@ export function Sheet({ visible, onClose, onClosed, ...contentProps }) {
 
   if (phase === 'closed') return null;
   return (
-    <ActionSheet
-      ref={sheetRef}
-      gestureEnabled
-      onRequestClose={handleCloseRequest}
-      onClose={finishClosing}
-      overlayColor={colors.scrim}
-      defaultOverlayOpacity={opacities.scrim}
-      backdropProps={{ accessible: false, tabIndex: -1 }}
-      containerStyle={styles.container}
-      indicatorStyle={styles.indicator}
-    >
-      <View style={[styles.shrink, !visible && styles.inert]} onAccessibilityEscape={onClose}>
-        <ModalLayer layer={layer}>{content}</ModalLayer>
-      </View>
-    </ActionSheet>
+    <ModalLayer layer={layer}>
+      <ActionSheet
+        ref={sheetRef}
+        gestureEnabled
+        onRequestClose={handleCloseRequest}
+        onClose={finishClosing}
+        overlayColor={colors.scrim}
+        defaultOverlayOpacity={opacities.scrim}
+        backdropProps={{ accessible: false, tabIndex: -1 }}
+        containerStyle={styles.container}
+        indicatorStyle={styles.indicator}
+        ExtraOverlayComponent={
+          <SheetToastArea
+            sheetHeight={contentHeight}
+            onResize={toggleResizePadding}
+            onRoomChange={setHasRoomAbove}
+          >
+            {hasRoomAbove && <ToastHost />}
+          </SheetToastArea>
+        }
+      >
+        <View
+          style={[styles.shrink, !visible && styles.inert, { paddingBottom: resizePadding }]}
+          onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+          onAccessibilityEscape={onClose}
+        >
+          <SheetContent {...retainedProps} onClose={onClose} showsToasts={!hasRoomAbove} />
+        </View>
+      </ActionSheet>
+    </ModalLayer>
   );
 }
 
-function SheetContent({ title, subtitle, actions, footer, onClose, children }) {
+function SheetContent({ title, subtitle, actions, footer, onClose, showsToasts, children }) {
   const styles = useStyles();
   return (
     <>
@@ -76,7 +97,7 @@ function SheetContent({ title, subtitle, actions, footer, onClose, children }) {
         <ScrollArea component={SheetScrollView} style={styles.shrink} contentStyle={styles.body}>
           {children}
         </ScrollArea>
-        <ToastHost />
+        {showsToasts && <ToastHost />}
       </View>
       {footer && <View style={styles.footer}>{footer}</View>}
     </>

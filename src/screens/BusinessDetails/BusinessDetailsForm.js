@@ -12,9 +12,10 @@ import { Screen } from '../../components/Screen.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { showToast } from '../../components/toast/showToast.js';
 import { editRecord } from '../../redux/records/recordThunks.js';
+import { pickChangedFields } from '../shared/pickChangedFields.js';
 import { showErrorToast } from '../shared/showErrorToast.js';
 import { useDiscardGuard } from '../shared/useDiscardGuard.js';
-import { buildSettingsPatch, businessFormSchema, getFormValues } from './businessForm.js';
+import { businessFormSchema, getFormValues } from './businessForm.js';
 import { LogoField } from './LogoField.js';
 import { listTimeZoneOptions } from './timeZoneOptions.js';
 
@@ -28,7 +29,8 @@ export function BusinessDetailsForm({ settings, onBack }) {
   const guard = useDiscardGuard(form.formState.isDirty);
 
   async function saveAndLeave(values) {
-    const patch = buildSettingsPatch(initialValues, values);
+    // Only changed fields are saved, so that edits made meanwhile on another phone survive.
+    const patch = pickChangedFields(values, initialValues);
     if (Object.keys(patch).length > 0) {
       await dispatch(editRecord({ kind: 'settings', id: SETTINGS_ID, patch }));
       showToast({ message: 'Business details saved' });

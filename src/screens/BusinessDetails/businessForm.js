@@ -31,10 +31,3 @@ export function getFormValues(settings) {
     Object.entries(EMPTY_VALUES).map(([name, emptyValue]) => [name, settings[name] ?? emptyValue]),
   );
 }
-
-/** Only what was changed here is saved, so that edits made on another phone meanwhile survive. */
-export function buildSettingsPatch(initialValues, values) {
-  return Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => value !== initialValues[name]),
-  );
-}

@@ -25,7 +25,9 @@ export function ResetPasswordScreen({ navigation, route }) {
       onBack={navigation.goBack}
       footer={<SubmitFooter label="Send code" request={request} onSubmit={submit} />}
     >
-      <Text color="textMuted">We'll e-mail you a code to choose a new password with.</Text>
+      <Text color="textMuted">
+        We'll e-mail you a code. Enter it on the next screen and choose a new password.
+      </Text>
       <FormEmailField
         form={form}
         name="email"

@@ -15,7 +15,7 @@ export function PastDueBanner({ style }) {
     <Banner
       tone="warning"
       title="Your payment is past due"
-      message={`Pay before ${formatMonthDay(graceEndsAt)} to keep everyone signed in.`}
+      message={`Pay before ${formatMonthDay(graceEndsAt)} so that you and your team stay signed in.`}
       actionLabel="Manage billing"
       onAction={openBillingPortal}
       style={style}

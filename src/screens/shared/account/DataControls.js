@@ -43,7 +43,7 @@ export function DataControls() {
           <ExternalLinkRow
             icon={Download}
             title="Export all data"
-            subtitle="Every record and photo in one ZIP file"
+            subtitle="One ZIP file, with photos"
             onPress={() => runWithRetryToast(downloadExport)}
           />
         )}
