@@ -25,6 +25,8 @@ body,
   height: 100%;
   margin: 0;
   overflow: hidden;
+  /* The browser would take a left-to-right signature stroke for its own Back gesture. */
+  overscroll-behavior: none;
 }
 
 body {

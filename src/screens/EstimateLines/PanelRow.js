@@ -8,9 +8,13 @@ import { Text } from '../../components/Text.js';
 import { AmountRow } from './AmountRow.js';
 import { LineRow } from './LineRow.js';
 
+const NON_BREAKING_SEPARATOR = '\u00a0·\u00a0';
+
 /** A line of 0 cents gives the reason in its label, such as "(included)". */
 function describeLine(line) {
-  return line.cents === 0 ? line.label : `${line.label} · ${formatLineAmount(line)}`;
+  return line.cents === 0
+    ? line.label
+    : `${line.label}${NON_BREAKING_SEPARATOR}${formatLineAmount(line)}`;
 }
 
 /** `group` is an element of `listPanelGroups`. */

@@ -1,19 +1,24 @@
 import { canHaveClaim } from '@dentwright/domain/claims/claim.js';
 import { hasDamage } from '@dentwright/domain/pricing/hasDamage.js';
 import Car from 'lucide-react-native/icons/car';
+import { useSelector } from 'react-redux';
 import { ListRow } from '../../components/ListRow.js';
+import { selectFairPayHints } from '../../redux/prices/fairPaySelectors.js';
 import { LinesCard } from '../EstimateLines/LinesCard.js';
+import { TotalsCard } from '../EstimateLines/TotalsCard.js';
 import { UpdatePricesBanner } from '../EstimatePricing/UpdatePricesBanner.js';
 import { FairPayCard } from '../FairPay/FairPayCard.js';
 import { ApprovalCard } from './ApprovalCard.js';
 import { ClaimSection } from './ClaimSection.js';
 import { CustomerCard } from './CustomerCard.js';
 import { EditableTotalsCard } from './EditableTotalsCard.js';
-import { TotalsCard } from '../EstimateLines/TotalsCard.js';
 import { StatusNotices } from './StatusNotices.js';
 
 export function SummaryBody({ estimate, version, isEditable, actions }) {
   const { openModal, openScreen } = actions;
+  const hasHints = useSelector((state) => selectFairPayHints(state, estimate.id).length > 0);
+  // Without hints the card only offers a comparison, which other work finds in the menu.
+  const showsFairPay = (isEditable && hasHints) || estimate.workType === 'hail';
   return (
     <>
       <CustomerCard estimate={estimate} />
@@ -43,7 +48,7 @@ export function SummaryBody({ estimate, version, isEditable, actions }) {
           <TotalsCard version={version} />
         </>
       )}
-      <FairPayCard estimateId={estimate.id} editable={isEditable} />
+      {showsFairPay && <FairPayCard estimateId={estimate.id} editable={isEditable} />}
       {canHaveClaim(estimate) && (
         <ClaimSection
           estimate={estimate}

@@ -9,6 +9,7 @@ import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Percent from 'lucide-react-native/icons/percent';
 import Plus from 'lucide-react-native/icons/plus';
+import Scale from 'lucide-react-native/icons/scale';
 import Signature from 'lucide-react-native/icons/signature';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -52,6 +53,7 @@ export function SummaryMenu({ estimate, version, isEditable, actions, ...sheetPr
       onPress: actions.requestSignature,
     },
     { label: 'Approval links', icon: Link, onPress: () => openScreen('CustomerLinks') },
+    { label: 'Compare prices', icon: Scale, onPress: () => openScreen('ComparePrices') },
     { label: 'History', icon: History, onPress: () => openScreen('History') },
     isOwner &&
       hasTeam && { label: 'Hand over', icon: ArrowRightLeft, onPress: () => openModal('handOver') },
