@@ -1,14 +1,20 @@
 import { Readable } from 'node:stream';
-import { finished } from 'node:stream/promises';
-import { promisify } from 'node:util';
 import ZipStream from 'zip-stream';
 
-async function writeFiles(archive, files, signal) {
-  const addEntry = promisify(archive.entry.bind(archive));
-  for await (const { name, chunks, compress = true } of files) {
+function writeFile(archive, { name, chunks, compress = true }, signal) {
+  // ZipStream calls back neither when the source fails nor when the archive is destroyed.
+  return new Promise((resolve, reject) => {
     const contents = Readable.from(chunks, { objectMode: false, signal });
-    await Promise.all([finished(contents), addEntry(contents, { name, store: !compress })]);
-  }
+    contents.on('error', reject);
+    signal.onabort = () => reject(signal.reason);
+    archive.entry(contents, { name, store: !compress }, (error) =>
+      error ? reject(error) : resolve(),
+    );
+  });
+}
+
+async function writeFiles(archive, files, signal) {
+  for await (const file of files) await writeFile(archive, file, signal);
   archive.finalize();
 }
 
