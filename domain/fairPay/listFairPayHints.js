@@ -46,6 +46,11 @@ function suggestPanelPrices({ estimate, damages, pricedEstimate, otherLists }) {
   });
 }
 
+/** Unpriced panels come first, then the largest amounts. */
+function getUrgency(hint) {
+  return hint.panelKey ? Number.MAX_SAFE_INTEGER : hint.cents;
+}
+
 /**
  * Lists the charges that an estimate probably misses, as `{key, title, reason, patch, cents}`.
  * `cents` is exactly what applying `patch` adds to the total. For an unpriced panel that none of
@@ -71,5 +76,6 @@ export function listFairPayHints({ estimate, prices, otherLists, riCatalog, riRa
   ]
     .filter((hint) => !dismissedKeys.includes(hint.key))
     .map((hint) => ({ ...hint, cents: hint.patch && getAddedCents(hint.patch) }))
-    .filter((hint) => hint.cents === null || hint.cents > 0);
+    .filter((hint) => hint.cents === null || hint.cents > 0)
+    .sort((left, right) => getUrgency(right) - getUrgency(left));
 }

@@ -1,5 +1,5 @@
 export const LIST_TYPE_LABELS = {
-  matrix: 'Size and count matrix',
+  matrix: 'Size × count',
   hailByPanel: 'Hail by panel',
   byInch: 'By the inch',
   flat: 'Flat rate',

@@ -4,7 +4,7 @@ import { ALUMINUM_MARKUP_KEY } from '../priceLists/standardMarkups.js';
 import { listItems } from '../sync/patch.js';
 import { compareText } from './lines.js';
 
-/** PostgreSQL's jsonb does not preserve key order, and lines must not depend on it. */
+/** Two devices can add the same items in different orders, and must list the same lines. */
 export function listItemsById(collection) {
   return listItems(collection).sort((left, right) => compareText(left.id, right.id));
 }

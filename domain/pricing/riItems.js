@@ -37,12 +37,12 @@ function describeRiItem({ name, flatCents, hours, rateCents }) {
 }
 
 export function priceRiItems(items, panelKey) {
-  return items
+  return [...items]
+    .sort((left, right) => compareText(left.name, right.name))
     .map((item) => ({
       key: `ri:${item.id}`,
       panelKey,
       label: describeRiItem(item),
       cents: getRiItemCents(item),
-    }))
-    .sort((left, right) => compareText(left.label, right.label));
+    }));
 }

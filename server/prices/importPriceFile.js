@@ -38,6 +38,7 @@ function createNoPricesError(results) {
 
 /** Reads a CSV or xlsx hail matrix. Of a workbook, it reads the first sheet that holds prices. */
 export async function importPriceFile(bytes) {
+  if (bytes.length === 0) throw createUnreadableFileError('This file is empty.');
   const isWorkbook = bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE);
   const sheets = isWorkbook ? await readWorkbook(bytes) : readCsv(bytes);
   assertSheetsWithinLimits(sheets);

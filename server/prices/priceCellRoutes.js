@@ -34,12 +34,12 @@ async function listPriceCells(transaction, orgId) {
 
 async function savePriceCells(transaction, items) {
   for (const matrix of await loadBuiltInMatrices(transaction)) {
-    const prices = structuredClone(matrix.prices);
+    const cells = { ...matrix.prices.cells };
     for (const { workType, size, bracket, priceCents } of items) {
       if (workType !== matrix.matrixWorkType) continue;
-      prices.cells[size][BRACKET_KEYS.indexOf(bracket)] = priceCents;
+      cells[size] = cells[size].with(BRACKET_KEYS.indexOf(bracket), priceCents);
     }
-    await replacePrices(transaction, matrix, prices);
+    await replacePrices(transaction, matrix, { ...matrix.prices, cells });
   }
 }
 

@@ -10,8 +10,8 @@ import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
 import { insertPriceList } from './priceListStore.js';
 
 const STARTER_LISTS = [
-  { name: 'Hail by panel', prices: STARTER_PRICES.hailByPanel },
-  { name: 'By the inch', prices: STARTER_PRICES.byInch },
+  { name: 'Standard hail', prices: STARTER_PRICES.hailByPanel },
+  { name: 'Retail by the inch', prices: STARTER_PRICES.byInch },
   { name: 'Dealer per car', prices: STARTER_PRICES.flat },
 ];
 

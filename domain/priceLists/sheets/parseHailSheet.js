@@ -41,11 +41,12 @@ function listNonEmptyRows(table) {
     .filter((row) => row.cells.some(Boolean));
 }
 
-/** A title or header row that starts with a panel name introduces that panel's section. */
-function findSectionPanel(row, priceColumns = []) {
-  const columnIndex = row.cells.findIndex(Boolean);
-  const isPriceHeading = priceColumns.some((column) => column.index === columnIndex);
-  return isPriceHeading ? null : parsePanelGroups(row.cells[columnIndex]);
+/** A block can name its one panel in the corner of its header, or in a title row above it. */
+function findSectionPanel({ headerRows }, precedingRow, { priceColumns }) {
+  const cornerTexts = headerRows.flatMap((row) => row.cells.slice(0, priceColumns[0]?.index));
+  const precedingTexts = precedingRow?.cells.filter(Boolean) ?? [];
+  const titleTexts = precedingTexts.length === 1 ? precedingTexts : [];
+  return [...cornerTexts, ...titleTexts].map(parsePanelGroups).find(Boolean) ?? null;
 }
 
 function listTitleWarnings(titleRows) {
@@ -105,14 +106,12 @@ export function parseHailSheet(table) {
   const { titleRows, blocks } = splitIntoBlocks(listNonEmptyRows(table));
   const entries = [];
   const warnings = listTitleWarnings(titleRows);
-  let panelGroups = titleRows.length > 0 ? findSectionPanel(titleRows.at(-1)) : null;
 
-  for (const block of blocks) {
+  for (const [blockIndex, block] of blocks.entries()) {
     const layout = readLayout(block);
     warnings.push(...listColumnWarnings(block, layout));
-    for (const row of block.headerRows) {
-      panelGroups = findSectionPanel(row, layout.priceColumns) ?? panelGroups;
-    }
+    const precedingRow = (blocks[blockIndex - 1]?.bodyRows ?? titleRows).at(-1);
+    let panelGroups = findSectionPanel(block, precedingRow, layout);
     const priceColumns = layout.priceColumns.filter(
       (column) => !findMissingHeading(column, layout),
     );

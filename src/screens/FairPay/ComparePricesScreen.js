@@ -19,9 +19,10 @@ import {
 } from '../../redux/prices/priceSelectors.js';
 import { selectRecord } from '../../redux/records/recordSelectors.js';
 import { useOpenRecord } from '../../redux/records/useOpenRecord.js';
+import { toOptions } from '../shared/toOptions.js';
 import { ComparisonTable } from './ComparisonTable.js';
 
-const SIZE_OPTIONS = Object.entries(DENT_SIZE_LABELS).map(([value, label]) => ({ value, label }));
+const SIZE_OPTIONS = toOptions(DENT_SIZE_LABELS);
 
 function describeOutcome({ rows, differenceCents }, listName) {
   const panelRows = rows.filter((row) => row.panelKey);

@@ -3,7 +3,6 @@ import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card.js';
-import { Chip } from '../../components/Chip.js';
 import { ListRow } from '../../components/ListRow.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { showUndoToast } from '../../components/toast/showToast.js';
@@ -44,10 +43,7 @@ export function FairPayCard({ estimateId, editable = true }) {
 
   return (
     <>
-      <SectionHeader
-        title="Fair-pay check"
-        action={<Chip label="Never shown to customers" tone="outline" />}
-      />
+      <SectionHeader title="Fair-pay check · never printed" />
       <Card>
         {editable &&
           hints.map((hint) => (

@@ -5,10 +5,12 @@ import { createRuleKey } from '@dentwright/domain/priceLists/ruleKeys.js';
 import Plus from 'lucide-react-native/icons/plus';
 import { useWatch } from 'react-hook-form';
 import { Card } from '../../../components/Card.js';
+import { Column } from '../../../components/Column.js';
 import { FormMoneyField } from '../../../components/form/FormMoneyField.js';
 import { FormSwitchField } from '../../../components/form/FormSwitchField.js';
 import { FormTextField } from '../../../components/form/FormTextField.js';
 import { ListRow } from '../../../components/ListRow.js';
+import { Row } from '../../../components/Row.js';
 import { SectionHeader } from '../../../components/SectionHeader.js';
 import { FormDialog } from '../FormDialog.js';
 import { useItemEditor } from './useItemEditor.js';
@@ -26,8 +28,19 @@ function renderChargeFields(form) {
   return (
     <>
       <FormTextField form={form} name="name" label="Name" nextName="cents" />
-      <FormMoneyField form={form} name="cents" label="Price per panel" nextName="vehicleCapCents" />
-      <FormMoneyField form={form} name="vehicleCapCents" label="Most per vehicle" optional />
+      <Row gap="md" align="flex-start">
+        <Column grow>
+          <FormMoneyField form={form} name="cents" label="Per panel" nextName="vehicleCapCents" />
+        </Column>
+        <Column grow>
+          <FormMoneyField
+            form={form}
+            name="vehicleCapCents"
+            label="Vehicle cap"
+            placeholder="None"
+          />
+        </Column>
+      </Row>
       <FormSwitchField form={form} name="automatic" label="Add to every repaired panel" />
     </>
   );

@@ -1,23 +1,39 @@
 import { formatCentsCompact } from '@dentwright/domain/money/formatMoney.js';
 import { findPriceDrops } from '@dentwright/domain/priceLists/findPriceDrops.js';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { get, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../../components/Banner.js';
 import { FieldFrame } from '../../../components/FieldFrame.js';
 import { Text } from '../../../components/Text.js';
 import { GridFrame } from './GridFrame.js';
 import { PriceCell } from './PriceCell.js';
 
-function listPriceDrops(rows, columnLabels) {
-  return columnLabels.flatMap((_, columnIndex) => {
-    const cells = rows.map((row) => row.cells[columnIndex]);
-    return findPriceDrops(cells.map((cell) => cell.cents)).map(({ index, previousIndex }) => {
-      const { name, label, cents } = cells[index];
-      const previous = `${formatCentsCompact(cells[previousIndex].cents)} for ${rows[previousIndex].spokenLabel}`;
-      return { name, description: `${label}: ${formatCentsCompact(cents)}, after ${previous}` };
+// The first digits of a price are nearly always lower than the bracket before it.
+const PRICE_DROP_DELAY_MS = 600;
+
+function useDebouncedValue(value, delayMs) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+  return debouncedValue;
+}
+
+/** Returns a message by field name for each price that is lower than the one before it. */
+function describePriceDrops(values, rows, columnLabels) {
+  const entries = columnLabels.flatMap((columnLabel, columnIndex) => {
+    const names = rows.map((row) => row.names[columnIndex]);
+    const columnCents = names.map((name) => get(values, name));
+    return findPriceDrops(columnCents).map(({ index, previousIndex }) => {
+      const previousPrice = formatCentsCompact(columnCents[previousIndex]);
+      return [
+        names[index],
+        `${columnLabel} is lower than the ${previousPrice} for ${rows[previousIndex].spokenLabel}`,
+      ];
     });
   });
+  return Object.fromEntries(entries);
 }
 
 /**
@@ -38,7 +54,8 @@ export function PriceGrid({ form, cornerLabel, columnLabels, rows }) {
       cents: get(values, name),
     })),
   }));
-  const priceDrops = listPriceDrops(gridRows, columnLabels);
+  const settledValues = useDebouncedValue(values, PRICE_DROP_DELAY_MS);
+  const priceDropMessages = describePriceDrops(settledValues, rows, columnLabels);
 
   function renderCell({ name, nextName, label }) {
     return (
@@ -48,43 +65,44 @@ export function PriceGrid({ form, cornerLabel, columnLabels, rows }) {
         name={name}
         nextName={nextName}
         label={label}
-        isLowerThanPrevious={priceDrops.some((drop) => drop.name === name)}
+        isLowerThanPrevious={name in priceDropMessages}
         onParseError={(message) => setParseErrors((current) => ({ ...current, [name]: message }))}
       />
     );
   }
 
-  function renderRowError({ cells }) {
-    const index = cells.findIndex(({ name }) => get(errors, name));
-    if (index === -1) return null;
-    const { name, cents } = cells[index];
-    const message = (Number.isNaN(cents) && parseErrors[name]) || get(errors, name).message;
+  function renderCellMessage({ name, cents }, columnIndex) {
+    const error = get(errors, name);
+    if (error) {
+      const message = (Number.isNaN(cents) && parseErrors[name]) || error.message;
+      return (
+        <FieldFrame
+          key={name}
+          hideLabel
+          error={`${columnLabels[columnIndex]}: ${message}`}
+          style={styles.message}
+        />
+      );
+    }
     return (
-      <FieldFrame hideLabel error={`${columnLabels[index]}: ${message}`} style={styles.error} />
+      name in priceDropMessages && (
+        <Text key={name} variant="label" color="warningText" style={styles.message}>
+          {priceDropMessages[name]}
+        </Text>
+      )
     );
   }
 
   return (
-    <>
-      <GridFrame
-        cornerLabel={cornerLabel}
-        columnLabels={columnLabels}
-        rows={gridRows}
-        renderCell={renderCell}
-        renderRowFooter={renderRowError}
-      />
-      {priceDrops.length > 0 && (
-        <Banner tone="warning" title="Lower than the bracket before it">
-          {priceDrops.map(({ name, description }) => (
-            <Text key={name} variant="secondary">
-              {description}
-            </Text>
-          ))}
-        </Banner>
-      )}
-    </>
+    <GridFrame
+      cornerLabel={cornerLabel}
+      columnLabels={columnLabels}
+      rows={gridRows}
+      renderCell={renderCell}
+      renderRowFooter={(row) => row.cells.map(renderCellMessage)}
+    />
   );
 }
 
-// The message wraps at the grid's width instead of widening it.
-const styles = StyleSheet.create({ error: { width: 0, minWidth: '100%' } });
+// A message wraps at the grid's width instead of widening it.
+const styles = StyleSheet.create({ message: { width: 0, minWidth: '100%' } });

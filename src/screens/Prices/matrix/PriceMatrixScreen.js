@@ -19,6 +19,7 @@ import {
   selectDefaultPricing,
   selectPriceList,
 } from '../../../redux/prices/priceSelectors.js';
+import { toOptions } from '../../shared/toOptions.js';
 import { MatrixGrid } from '../editors/MatrixGrid.js';
 import { PriceEditorFooter } from '../editors/PriceEditorFooter.js';
 import { RaisePricesDialog } from '../editors/RaisePricesDialog.js';
@@ -26,7 +27,7 @@ import { usePriceEditor } from '../editors/usePriceEditor.js';
 import { PricesUnavailableScreen } from '../PricesUnavailableScreen.js';
 
 const TITLE = 'Price matrix';
-const WORK_TYPE_OPTIONS = WORK_TYPES.map((value) => ({ value, label: WORK_TYPE_LABELS[value] }));
+const WORK_TYPE_OPTIONS = toOptions(WORK_TYPE_LABELS);
 
 function OtherDefaultBanner({ matrix }) {
   const workType = matrix.matrixWorkType;
