@@ -9,7 +9,7 @@ async function listNativeDependencies() {
     const fileNames = await readdir(path.join(PROJECT_DIRECTORY, 'node_modules', packageName));
     if (fileNames.some((fileName) => fileName.endsWith('.podspec'))) packageNames.push(packageName);
   }
-  return packageNames;
+  return packageNames.filter((packageName) => packageName !== 'react-native');
 }
 
 /** Checks that every dependency with native code autolinks, runs codegen, and returns their count. */

@@ -6,8 +6,8 @@ export const WORKING_SHOP = {
   subscriptionStatus: 'active',
   owner: { name: 'Olivia Marsh', email: 'owner@summitdent.test' },
   technicians: [
-    { name: 'Tess Okafor', email: 'tess@summitdent.test' },
-    { name: 'Theo Lindqvist', email: 'theo@summitdent.test' },
+    { name: 'Tess Okafor', email: 'tess@summitdent.test', payPct: 60 },
+    { name: 'Theo Lindqvist', email: 'theo@summitdent.test', payPct: 55 },
   ],
 };
 
@@ -16,7 +16,7 @@ export const LAPSED_SHOP = {
   timeZone: 'America/Chicago',
   subscriptionStatus: 'canceled',
   owner: { name: 'Walt Brenner', email: 'owner@prairiehail.test' },
-  technicians: [{ name: 'Nina Castillo', email: 'nina@prairiehail.test' }],
+  technicians: [{ name: 'Nina Castillo', email: 'nina@prairiehail.test', payPct: 50 }],
 };
 
 function listLogins({ businessName, subscriptionStatus, owner, technicians }) {

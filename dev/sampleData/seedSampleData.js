@@ -1,26 +1,53 @@
+import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
 import { createOrganization } from '../../server/accounts/createOrganization.js';
 import { setSubscription } from '../../server/billing/subscriptions.js';
 import { addTechnician } from '../accounts/addTechnician.js';
+import { createSamplePhone } from './createSamplePhone.js';
+import { recordSampleJob } from './recordSampleJob.js';
 import { LAPSED_SHOP, SAMPLE_PASSWORD, WORKING_SHOP } from './sampleAccounts.js';
+import { SAMPLE_BUSINESS_DETAILS, SAMPLE_CUSTOMERS } from './sampleCustomers.js';
+import { LAPSED_SHOP_JOBS, WORKING_SHOP_JOBS } from './sampleJobs.js';
 
+/** Returns a sample phone for each member, the owner's first. */
 async function createTeam(app, shop) {
   const { businessName, timeZone, subscriptionStatus } = shop;
   const password = SAMPLE_PASSWORD;
   const owner = await createOrganization(app, { ...shop.owner, password, businessName, timeZone });
   const { orgId } = owner;
+  // A lapsed shop was active once, unlike one that has never subscribed.
   await setSubscription(app, { orgId, status: 'active' });
   await setSubscription(app, { orgId, status: subscriptionStatus });
 
-  const technicians = [];
-  for (const technician of shop.technicians) {
-    technicians.push(await addTechnician(app, { ...technician, orgId, password }));
+  const ownerPhone = await createSamplePhone(app, owner);
+  const phones = [ownerPhone];
+  for (const { name, email, payPct } of shop.technicians) {
+    const technician = await addTechnician(app, { orgId, name, email, password });
+    await ownerPhone.editRecord('payPlan', technician.userId, { payPct });
+    phones.push(await createSamplePhone(app, technician));
   }
-  return { owner, technicians };
+  return phones;
+}
+
+async function addCustomers(ownerPhone) {
+  for (const { priceListName, ...customer } of SAMPLE_CUSTOMERS) {
+    const priceList = await ownerPhone.findRecordByName('priceList', priceListName);
+    await ownerPhone.createRecord('customer', { ...customer, priceListId: priceList?.id ?? null });
+  }
 }
 
 export async function seedSampleDataIfEmpty(app) {
-  const organization = await app.db.selectFrom('organizations').select('id').executeTakeFirst();
+  const organization = await app.db
+    .selectFrom('organizations')
+    .select('id')
+    .limit(1)
+    .executeTakeFirst();
   if (organization) return;
-  await createTeam(app, WORKING_SHOP);
-  await createTeam(app, LAPSED_SHOP);
+
+  const workingPhones = await createTeam(app, WORKING_SHOP);
+  await workingPhones[0].editRecord('settings', SETTINGS_ID, SAMPLE_BUSINESS_DETAILS);
+  await addCustomers(workingPhones[0]);
+  for (const job of WORKING_SHOP_JOBS) await recordSampleJob(workingPhones, job);
+
+  const lapsedPhones = await createTeam(app, LAPSED_SHOP);
+  for (const job of LAPSED_SHOP_JOBS) await recordSampleJob(lapsedPhones, job);
 }
