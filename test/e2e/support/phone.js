@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { API_PATH } from '../../../dev/browser/paths.js';
-import { extractText } from 'unpdf';
+import { readPdf } from '../../support/readPdf.js';
 
 const SCREENSHOT_VIEWPORTS = [
   { width: 360, height: 640 },
@@ -75,8 +75,7 @@ export function createPhone(page) {
 
     async capturePdf(triggerShare) {
       const { fileName, buffer } = await captureShare(triggerShare);
-      const { text: pages } = await extractText(new Uint8Array(buffer));
-      return { fileName, buffer, pages, text: pages.join('\n') };
+      return { fileName, buffer, ...(await readPdf(buffer)) };
     },
 
     /** Runs `openPicker`, and picks `files`: paths, or `{name, mimeType, buffer}` objects. */

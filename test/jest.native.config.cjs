@@ -1,0 +1,39 @@
+// Packages that publish JSX, Flow or ES modules for React Native.
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  '@hookform/',
+  '@react-native',
+  '@react-navigation/',
+  '@reduxjs/',
+  'exifreader/',
+  'immer/',
+  'lucide-react-native/',
+  'react-native',
+  'react-redux/',
+  'standard-navigation/',
+  'uuid/',
+];
+
+const createProject = (platform) => ({
+  displayName: platform,
+  rootDir: `${__dirname}/..`,
+  roots: ['<rootDir>/test/native'],
+  testMatch: ['**/*.test.js'],
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/native/support/mockSafeArea.js',
+  ],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
+});
+
+// Renders the app on each phone's own code path, against the real server.
+module.exports = {
+  rootDir: '..',
+  projects: ['ios', 'android'].map(createProject),
+  globalSetup: '<rootDir>/test/native/support/startServer.mjs',
+  globalTeardown: '<rootDir>/test/native/support/stopServer.mjs',
+  testTimeout: 120_000,
+};

@@ -1,0 +1,113 @@
+import { generatePDF } from 'react-native-html-to-pdf';
+import NativeShare from 'react-native-share';
+import sharp from 'sharp';
+import { files } from '../../../src/services/native/files.js';
+import { pdf } from '../../../src/services/native/pdf.js';
+import { share } from '../../../src/services/native/share.js';
+import { createMarkedImage, createTestJpeg, findMarkedQuarter } from '../../support/photoImages.js';
+import { buffersByPath, downloadFile } from '../support/memoryFileSystem.js';
+
+jest.mock('@dr.pogodin/react-native-fs', () =>
+  jest.requireActual('../support/memoryFileSystem.js'),
+);
+jest.mock('react-native-nitro-image', () => jest.requireActual('../support/sharpNitroImage.js'));
+jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+
+const PATH = 'photos/first.jpg';
+
+beforeEach(() => buffersByPath.clear());
+
+describe('files.importImage', () => {
+  async function importImage(image) {
+    buffersByPath.set('/caches/picked photo', image);
+    await files.importImage({
+      sourceUri: 'file:///caches/picked%20photo',
+      path: PATH,
+      maxEdgePixels: 40,
+      quality: 0.8,
+    });
+    return buffersByPath.get(`/documents/${PATH}`);
+  }
+
+  test.each([1, 2, 3, 4, 5, 6, 7, 8])('turns EXIF orientation %i upright', async (orientation) => {
+    const image = await createMarkedImage().withMetadata({ orientation }).jpeg().toBuffer();
+    const expectedImage = await sharp(image, { autoOrient: true })
+      .resize(40, 40, { fit: 'inside' })
+      .toBuffer();
+    const importedImage = await importImage(image);
+    expect(await findMarkedQuarter(importedImage)).toBe(await findMarkedQuarter(expectedImage));
+    expect((await sharp(importedImage).metadata()).width).toBe(
+      (await sharp(expectedImage).metadata()).width,
+    );
+  });
+
+  test('converts a PNG to JPEG', async () => {
+    const importedImage = await importImage(await createMarkedImage().png().toBuffer());
+    expect((await sharp(importedImage).metadata()).format).toBe('jpeg');
+  });
+
+  test('leaves no temporary file', async () => {
+    await importImage(await createTestJpeg());
+    expect([...buffersByPath.keys()]).toEqual([`/documents/${PATH}`]);
+  });
+});
+
+describe('files.download', () => {
+  function download(settleDownload) {
+    downloadFile.mockImplementation(({ toFile }) => {
+      buffersByPath.set(toFile, Buffer.from('bytes'));
+      return { promise: settleDownload() };
+    });
+    return files.download({
+      path: PATH,
+      request: { url: 'https://api.dentwright.test/photos/1', headers: {} },
+    });
+  }
+
+  test('stores the file of a 200 response', async () => {
+    await download(async () => ({ statusCode: 200 }));
+    expect(await files.findUri(PATH)).toBe(`file:///documents/${PATH}`);
+  });
+
+  test("rejects with the API's error for another status", async () => {
+    const body = JSON.stringify({ code: 'not_found', message: 'This photo was not found' });
+    await expect(download(async () => ({ statusCode: 404, body }))).rejects.toMatchObject({
+      kind: 'refused',
+      code: 'not_found',
+    });
+  });
+
+  test('keeps nothing of an interrupted download', async () => {
+    await expect(download(() => Promise.reject(new Error('Timed out')))).rejects.toMatchObject({
+      kind: 'network',
+    });
+    expect(buffersByPath.size).toBe(0);
+  });
+});
+
+describe('sharing a PDF', () => {
+  const fileName = 'Estimate B-1001 A/B Motors.pdf';
+
+  beforeEach(() => {
+    generatePDF.mockImplementation(async ({ html }) => {
+      buffersByPath.set('/temporary/PDF_1.pdf', Buffer.from(html));
+      return { filePath: '/temporary/PDF_1.pdf' };
+    });
+  });
+
+  test('hands over a file in the cache directory under its own name', async () => {
+    await share.shareFile(await pdf.createFile({ html: 'first', fileName }));
+    expect(NativeShare.open).toHaveBeenCalledWith({
+      url: 'file:///caches/shared/Estimate%20B-1001%20A-B%20Motors.pdf',
+      type: 'application/pdf',
+      failOnCancel: false,
+    });
+  });
+
+  test('replaces an earlier file of the same name', async () => {
+    await pdf.createFile({ html: 'first', fileName });
+    const { path } = await pdf.createFile({ html: 'second', fileName });
+    expect(buffersByPath.get(path).toString()).toBe('second');
+  });
+});

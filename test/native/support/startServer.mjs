@@ -1,0 +1,9 @@
+// An .mjs file, so that Jest leaves it and the server to Node: Babel cannot load `import.meta`.
+import { startTestServer } from '../../support/testServer.js';
+
+export default async function startServer() {
+  const server = await startTestServer();
+  globalThis.testServer = server;
+  const { owner } = await server.createTeam();
+  process.env.TEST_SERVER = JSON.stringify({ apiUrl: server.url, owner });
+}
