@@ -3,6 +3,7 @@ import { DAY_MS } from '../durations.js';
 import { buildDeletionDoneMail } from '../mail/mailTemplates.js';
 import { DELETION_GRACE_MS, FINISHED_REQUEST_VALUES } from './deletionRequests.js';
 import { eraseOrganization, eraseTechnician } from './erasure.js';
+import { insertErasureMarkers } from './erasureMarkers.js';
 
 // After this long, an address that takes no mail is deleted without the confirmation.
 const CONFIRMATION_TIMEOUT_MS = 3 * DAY_MS;
@@ -15,6 +16,7 @@ async function eraseMembership({ records, ledger }, trx, { orgId, userId, role }
   await records.transactWithin(trx, orgId, (transaction) =>
     eraseData(transaction, { orgId, userId }),
   );
+  await insertErasureMarkers(trx, { type, orgId, userId });
   await ledger.appendEntry(trx, { type, orgId, userId });
 }
 

@@ -81,6 +81,11 @@ CREATE TABLE deletion_requests (
 );
 CREATE UNIQUE INDEX deletion_requests_pending ON deletion_requests (user_id) WHERE erased_at IS NULL;
 
+-- Hashes of erased user and organization ids, from which a signed-out phone learns of a deletion.
+CREATE TABLE erasure_markers (
+  id_hash text PRIMARY KEY
+);
+
 -- The ledger entries that this database reflects. After a restore, the others are replayed.
 CREATE TABLE applied_ledger_entries (
   id uuid PRIMARY KEY

@@ -7,8 +7,11 @@ import {
   insertDeletionRequest,
 } from '../deletion/deletionRequests.js';
 import { eraseOrganization, eraseTechnician } from '../deletion/erasure.js';
+import { insertErasureMarkers } from '../deletion/erasureMarkers.js';
 import { removeMember } from '../team/removeMember.js';
 import { markEntryApplied } from './createLedger.js';
+
+const ERASURE_TYPES = ['organizationErased', 'technicianErased'];
 
 function createCounterReplayer(columnName) {
   return ({ db }, entry) =>
@@ -69,6 +72,7 @@ export async function filterUnappliedEntries(db, entries) {
 export function replayEntry({ db, records }, entry) {
   return db.transaction().execute(async (trx) => {
     await markEntryApplied(trx, entry);
+    if (ERASURE_TYPES.includes(entry.type)) await insertErasureMarkers(trx, entry);
     const organization = await trx
       .selectFrom('organizations')
       .select('id')

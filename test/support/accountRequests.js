@@ -10,6 +10,11 @@ export function joinTeam(server, { email, code = server.mailbox.readCode(email) 
   return server.request('POST', '/auth/join', { body });
 }
 
+export async function getDeletionCode(server, { orgId, userId }) {
+  return (await server.request('GET', `/deletion-status?orgId=${orgId}&userId=${userId}`)).body
+    .code;
+}
+
 export function postForm(server, url, fields) {
   return server.request('POST', url, {
     body: new URLSearchParams(fields).toString(),

@@ -62,6 +62,11 @@ export const ROUTE_TABLE = [
   ['GET /delete-account', expectForAll(200)],
   ['POST /delete-account', expectForAll(200), (fixture) => ({ form: buildGuess(fixture) })],
   ['POST /delete-account/confirm', expectForAll(400), (fixture) => ({ form: buildGuess(fixture) })],
+  [
+    'GET /deletion-status',
+    expectForAll(200),
+    ({ orgId, author }) => ({ query: { orgId, userId: author.userId } }),
+  ],
   ['POST /auth/register', expectForAll(409), withGuess],
   ['POST /auth/login', expectForAll(401), withGuess],
   ['POST /auth/reset', expectForAll(204), withGuess],

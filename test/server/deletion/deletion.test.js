@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { buildConfiguredServer } from '../../../server/buildConfiguredServer.js';
 import { DAY_MS } from '../../../server/durations.js';
 import { runJobs } from '../../../server/jobs/runJobs.js';
-import { buildWrongCode, joinTeam, postForm } from '../../support/accountRequests.js';
+import {
+  buildWrongCode,
+  getDeletionCode,
+  joinTeam,
+  postForm,
+} from '../../support/accountRequests.js';
 import { createPopulatedTeam } from '../../support/populatedTeam.js';
 import { searchDirectory, searchTables } from '../../support/searchStorage.js';
 import { createUniqueEmail } from '../../support/testAccounts.js';
@@ -131,6 +136,10 @@ describe("after a technician's deletion", () => {
     );
   });
 
+  test('their signed-out phone can learn of it', async () => {
+    expect(await getDeletionCode(server, team.author)).toBe('account_deleted');
+  });
+
   test('their phone learns of it from the old token', async () => {
     expect((await team.author.request('GET', '/me')).body.code).toBe('account_deleted');
   });
@@ -176,6 +185,10 @@ describe("after an owner's deletion", () => {
 
   test("a technician's phone learns of it from the old token", async () => {
     expect((await team.author.request('GET', '/me')).body.code).toBe('organization_deleted');
+  });
+
+  test("a technician's signed-out phone can learn of it", async () => {
+    expect(await getDeletionCode(server, team.author)).toBe('organization_deleted');
   });
 
   test('another organization keeps its photos', async () => {

@@ -5,7 +5,7 @@ import { runJobs } from '../../../server/jobs/runJobs.js';
 import { createLedger } from '../../../server/restore/createLedger.js';
 import { finishRestore } from '../../../server/restore/finishRestore.js';
 import { editRecord, issueNumber } from '../../../src/redux/records/recordThunks.js';
-import { joinTeam, logIn } from '../../support/accountRequests.js';
+import { getDeletionCode, joinTeam, logIn } from '../../support/accountRequests.js';
 import { createPopulatedTeam } from '../../support/populatedTeam.js';
 import { searchDirectory, searchTables } from '../../support/searchStorage.js';
 import { runAdminProcess } from '../../support/serverProcess.js';
@@ -142,6 +142,11 @@ test('a deleted technician stays deleted', async () => {
 test('a deleted organization stays deleted, photos included', async () => {
   expect(await searchTables(server.db, erasedTeam.orgId)).toEqual([]);
   expect(await searchDirectory(server.config.mediaDirectory, erasedTeam.orgId)).toEqual([]);
+});
+
+test('phones can tell a deleted account from one that the backup lacks', async () => {
+  expect(await getDeletionCode(server, erased)).toBe('account_deleted');
+  expect(await getDeletionCode(server, laterTeam.owner)).toBeNull();
 });
 
 test('a withdrawn deletion request stays withdrawn', async () => {
