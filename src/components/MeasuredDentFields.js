@@ -1,7 +1,7 @@
 import { MAX_DENT_LENGTH_INCHES } from '@dentwright/domain/validation/limits.js';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CheckboxRow } from './CheckboxRow.js';
 import { IconButton } from './IconButton.js';
 import { createNumberCodec } from './parsing/numberCodec.js';
@@ -10,8 +10,10 @@ import { FieldFrame } from './FieldFrame.js';
 import { Row } from './Row.js';
 import { RowInsetContext } from './RowInsetContext.js';
 import { TextField } from './TextField.js';
-import { fonts, spacing } from './theme/tokens.js';
+import { fonts, MAX_FONT_SCALE, spacing } from './theme/tokens.js';
 
+const MIN_FIELD_WIDTH = 76;
+const CHECKBOX_WIDTH = 112;
 const MIN_LENGTH_INCHES = 0.25;
 const lengthCodec = createNumberCodec({
   min: MIN_LENGTH_INCHES,
@@ -21,6 +23,7 @@ const lengthCodec = createNumberCodec({
 
 /** Edits `{lengthInches, crease}`. The buttons step by whole inches; a fraction can be typed. */
 export function MeasuredDentFields({ dent: { lengthInches, crease }, onChange }) {
+  const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
   const { error, ...inputProps } = useLiveInput({
     value: lengthInches,
     codec: lengthCodec,
@@ -30,7 +33,7 @@ export function MeasuredDentFields({ dent: { lengthInches, crease }, onChange })
 
   return (
     <FieldFrame hideLabel error={error}>
-      <Row gap="xs">
+      <Row gap="xs" wrap>
         <IconButton
           icon={Minus}
           variant="filled"
@@ -44,7 +47,7 @@ export function MeasuredDentFields({ dent: { lengthInches, crease }, onChange })
           suffix="in"
           inputMode="decimal"
           selectTextOnFocus
-          style={styles.field}
+          style={[styles.field, { width: MIN_FIELD_WIDTH * fontScale }]}
           inputStyle={styles.input}
           {...inputProps}
         />
@@ -55,19 +58,21 @@ export function MeasuredDentFields({ dent: { lengthInches, crease }, onChange })
           disabled={lengthInches >= MAX_DENT_LENGTH_INCHES}
           onPress={() => onChange({ lengthInches: Math.floor(lengthInches) + 1 })}
         />
-        <RowInsetContext value={spacing.sm}>
-          <CheckboxRow
-            label="Crease"
-            checked={crease}
-            onChange={(checked) => onChange({ crease: checked })}
-          />
-        </RowInsetContext>
+        <View style={{ width: CHECKBOX_WIDTH * fontScale }}>
+          <RowInsetContext value={spacing.sm}>
+            <CheckboxRow
+              label="Crease"
+              checked={crease}
+              onChange={(checked) => onChange({ crease: checked })}
+            />
+          </RowInsetContext>
+        </View>
       </Row>
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1 },
+  field: { flexGrow: 1 },
   input: { textAlign: 'center', fontFamily: fonts.bold },
 });

@@ -145,8 +145,14 @@ test('a hold adds no dent', async ({ openDiagram }) => {
   await expect(getPanel(phone.page, 'Roof')).toHaveAccessibleName('Roof, no damage');
 });
 
-test('damage can be entered by labels and the keyboard alone', async ({ openDiagram, team }) => {
-  const { page, estimateId } = await openDiagram();
+test('an estimate can be written by labels alone, through the panel list', async ({
+  phone,
+  team,
+}) => {
+  const { page } = phone;
+  await createEstimate(page);
+  await getButton(page, 'Skip').press('Enter');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await getButton(page, 'Show panel list').press('Enter');
   await getRadio(page, 'Quarter').press('Enter');
@@ -161,7 +167,7 @@ test('damage can be entered by labels and the keyboard alone', async ({ openDiag
 
   await expectTotal(page, '$200.00');
   const getServerTotal = async () =>
-    (await team.owner.request('GET', `/estimates/${estimateId}`)).body.total;
+    (await team.owner.request('GET', '/estimates')).body.items[0]?.total;
   await expect.poll(getServerTotal).toBe(20000);
 });
 

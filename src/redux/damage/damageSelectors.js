@@ -3,7 +3,7 @@ import { isPanelMarked } from '@dentwright/domain/panels/describePanel.js';
 import { PANEL_KEYS, listVisiblePanelKeys } from '@dentwright/domain/panels/panels.js';
 import { getEntryMode } from '@dentwright/domain/pricing/entryMode.js';
 import { listItems } from '@dentwright/domain/sync/patch.js';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { selectEstimatePrices, selectPricedEstimate } from '../prices/priceSelectors.js';
 import { selectActor, selectRecord } from '../records/recordSelectors.js';
 
@@ -43,23 +43,36 @@ const selectPhotoCounts = createSelector(
   },
 );
 
+// Undamaged panels share one summary, so they also share one result.
+const addPhotoCount = weakMapMemoize((summary, photoCount) => ({ ...summary, photoCount }));
+
+const selectPanelSummaries = createSelector(
+  [selectPricedEstimate, selectPhotoCounts],
+  ({ panels }, photoCounts) =>
+    Object.fromEntries(
+      PANEL_KEYS.map((panelKey) => [
+        panelKey,
+        addPhotoCount(panels[panelKey], photoCounts[panelKey]),
+      ]),
+    ),
+);
+
 /** The panel's priced summary plus `photoCount`. Compare results with shallowEqual. */
 export function selectPanelSummary(state, estimateId, panelKey) {
-  return {
-    ...selectPricedEstimate(state, estimateId).panels[panelKey],
-    photoCount: selectPhotoCounts(state, estimateId)[panelKey],
-  };
+  return selectPanelSummaries(state, estimateId)[panelKey];
 }
 
 /** Compare results with shallowEqual. */
-export function selectVisiblePanelKeys(state, estimateId) {
-  const { bodyStyle, panels } = selectEstimate(state, estimateId);
-  const markedKeys = PANEL_KEYS.filter((panelKey) => {
-    const summary = selectPanelSummary(state, estimateId, panelKey);
-    return isPanelMarked(summary) || summary.photoCount > 0 || Boolean(panels?.[panelKey]?.note);
-  });
-  return listVisiblePanelKeys(bodyStyle, markedKeys);
-}
+export const selectVisiblePanelKeys = createSelector(
+  [selectEstimate, selectPanelSummaries],
+  ({ bodyStyle, panels }, summaries) => {
+    const hasContent = (key) =>
+      isPanelMarked(summaries[key]) ||
+      summaries[key].photoCount > 0 ||
+      Boolean(panels?.[key]?.note);
+    return listVisiblePanelKeys(bodyStyle, PANEL_KEYS.filter(hasContent));
+  },
+);
 
 /** Compare results with shallowEqual. */
 export function selectRunningTotal(state, estimateId) {

@@ -7,6 +7,7 @@ import { PriceTag } from './PriceTag.js';
 import { usePanelState } from './usePanelState.js';
 
 const HOLD_DELAY_MS = 450;
+const RING_OFFSET = 5;
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Open panel details' }];
 
 export const PanelCircle = memo(function PanelCircle({
@@ -22,6 +23,8 @@ export const PanelCircle = memo(function PanelCircle({
   const styles = useStyles();
   const { summary, isSelected, viewRef } = usePanelState(estimateId, panelKey);
   const isMarked = isPanelMarked(summary);
+  const diameter = isMarked ? layout.markedDiameter : layout.emptyDiameter;
+  const ringDiameter = diameter + 2 * RING_OFFSET;
 
   return (
     <Pressable
@@ -42,30 +45,27 @@ export const PanelCircle = memo(function PanelCircle({
       ]}
     >
       <View style={styles.content}>
-        <View style={[styles.ring, isSelected && styles.selectedRing]}>
-          <PanelBadge
-            summary={summary}
-            diameter={isMarked ? layout.markedDiameter : layout.emptyDiameter}
-            showsPlus={!isReadOnly}
-          />
-        </View>
+        {isSelected && (
+          <View style={[styles.ring, { width: ringDiameter, height: ringDiameter }]} />
+        )}
+        <PanelBadge summary={summary} diameter={diameter} showsPlus={!isReadOnly} />
         {isMarked && <PriceTag summary={summary} top={layout.tagOffset} />}
       </View>
     </Pressable>
   );
 });
 
-const useStyles = createThemedStyles(({ colors, opacities, radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, opacities, radii, sizes }) => ({
   target: { position: 'absolute', borderRadius: radii.sm },
   raised: { zIndex: 1 },
   pressed: { opacity: opacities.pressed },
   // The tag overhangs the target, and must not take touches that belong to a neighbor.
   content: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   ring: {
-    padding: spacing.xxs,
+    position: 'absolute',
     borderRadius: radii.pill,
     borderWidth: 2 * sizes.border,
-    borderColor: colors.transparent,
+    borderColor: colors.action,
+    backgroundColor: colors.card,
   },
-  selectedRing: { borderColor: colors.action, backgroundColor: colors.card },
 }));

@@ -16,13 +16,13 @@ export function PanelDetailFields({ panel, onLeave }) {
       <PriceNotice panel={panel} onEditOverride={openOverride} />
       <DentsCard panel={panel} />
       <ConditionCard panel={panel} />
+      <PanelExtras panel={panel} onEditOverride={openOverride} />
       <PanelPhotos
         estimateId={panel.estimate.id}
         panelKey={panel.panelKey}
         readOnly={panel.isReadOnly}
         onLeave={onLeave}
       />
-      <PanelExtras panel={panel} onEditOverride={openOverride} />
       <NoteField panel={panel} />
       <OverrideDialog
         visible={isOverrideOpen}

@@ -28,7 +28,11 @@ export function GuideCard({ step, progress, target, nextLabel, onNext, onSkip })
   return (
     <View style={[styles.card, { left, top, width, maxHeight }]}>
       <View style={[styles.arrow, { left: target.x - left - ARROW_SIZE / 2 }]} />
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.content}
+      >
         <Text role="heading" variant="title">
           {step.title}
         </Text>
@@ -72,6 +76,7 @@ const useStyles = createThemedStyles(({ colors, isDark, radii }) => {
       backgroundColor,
       transform: [{ rotate: '45deg' }],
     },
+    scroller: { flexGrow: 0 },
     content: { gap: spacing.sm },
     progress: { flexGrow: 1 },
     next: { paddingHorizontal: spacing.xl },
