@@ -46,6 +46,7 @@ export function SummaryMenu({ estimate, version, isEditable, actions, ...sheetPr
   ];
   const items = [
     ...(isEditable ? editItems : []),
+    !isEditable && { label: 'View diagram', icon: Car, onPress: () => openScreen('Diagram') },
     { label: 'Vehicle photos', icon: Camera, onPress: () => openModal('photos') },
     isApprovedUnsigned && {
       label: 'Get signature',
