@@ -1,3 +1,4 @@
+import { LOGO_SVG } from '@dentwright/domain/brand/logoSvg.js';
 import { html, trustMarkup } from '@dentwright/domain/documents/html.js';
 import { PAGE_STYLES } from './pageStyles.js';
 
@@ -7,11 +8,6 @@ export const FONT_FILES_BY_WEIGHT = {
   700: 'Barlow-Bold.ttf',
 };
 
-const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 96 96">
-<rect width="96" height="96" rx="22" fill="#1849d6"/><circle cx="48" cy="48" r="11" fill="#fff"/>
-<path fill="none" stroke="#fff" stroke-width="6" stroke-linecap="round"
-d="M16 32h8c11 0 13-9 24-9s13 9 24 9h8M16 48h12M68 48h12M16 64h8c11 0 13 9 24 9s13-9 24-9h8"/>
-</svg>`;
 const LOGO_DATA_URI = `data:image/svg+xml,${encodeURIComponent(LOGO_SVG)}`;
 
 function renderFontFaces(publicUrl) {

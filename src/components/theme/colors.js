@@ -8,7 +8,6 @@ const fixedColors = {
   onBar: '#FFFFFF',
   onBarMuted: '#C3CDDF',
   actionOnBar: '#A9C2FF',
-  brand: '#2459E8',
   scrim: '#050912',
   media: '#000000',
   onMedia: '#FFFFFF',

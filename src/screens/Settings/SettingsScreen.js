@@ -41,7 +41,7 @@ export function SettingsScreen({ navigation }) {
     >
       <Card>
         <ListRow
-          label={`Profile: ${user.name}, ${user.email}`}
+          accessibilityHint="Opens your profile"
           leading={<Avatar name={user.name} />}
           title={user.name}
           subtitle={user.email}
