@@ -2,6 +2,7 @@ import { endMemberSessions } from '../access/sessions.js';
 import { findMemberByUserId } from '../accounts/memberQueries.js';
 import { listTeamMembers } from '../team/teamQueries.js';
 import { writeMemberRecord } from '../team/writeMemberRecord.js';
+import { insertErasureMarkers } from './erasureMarkers.js';
 
 const ERASED_MEMBER_NAME = 'Former technician';
 
@@ -28,4 +29,17 @@ export async function eraseOrganization({ db }, { orgId }) {
     await endMemberSessions(db, { memberId: id, endReason });
   }
   await db.deleteFrom('organizations').where('id', '=', orgId).execute();
+}
+
+/** Erases a technician, or an owner's whole organization, in `trx`, and records that it did. */
+export async function eraseMembership({ records, ledger }, trx, { orgId, userId, role }) {
+  const [type, eraseData] =
+    role === 'owner'
+      ? ['organizationErased', eraseOrganization]
+      : ['technicianErased', eraseTechnician];
+  await records.transactWithin(trx, orgId, (transaction) =>
+    eraseData(transaction, { orgId, userId }),
+  );
+  await insertErasureMarkers(trx, { type, orgId, userId });
+  await ledger.appendEntry(trx, { type, orgId, userId });
 }

@@ -2,23 +2,10 @@ import { findMemberByUserId, listMembersByEmail } from '../accounts/memberQuerie
 import { DAY_MS } from '../durations.js';
 import { buildDeletionDoneMail } from '../mail/mailTemplates.js';
 import { DELETION_GRACE_MS, FINISHED_REQUEST_VALUES } from './deletionRequests.js';
-import { eraseOrganization, eraseTechnician } from './erasure.js';
-import { insertErasureMarkers } from './erasureMarkers.js';
+import { eraseMembership } from './erasure.js';
 
 // After this long, an address that takes no mail is deleted without the confirmation.
 const CONFIRMATION_TIMEOUT_MS = 3 * DAY_MS;
-
-async function eraseMembership({ records, ledger }, trx, { orgId, userId, role }) {
-  const [type, eraseData] =
-    role === 'owner'
-      ? ['organizationErased', eraseOrganization]
-      : ['technicianErased', eraseTechnician];
-  await records.transactWithin(trx, orgId, (transaction) =>
-    eraseData(transaction, { orgId, userId }),
-  );
-  await insertErasureMarkers(trx, { type, orgId, userId });
-  await ledger.appendEntry(trx, { type, orgId, userId });
-}
 
 /** Returns the time of the erasure, or undefined if the request was withdrawn meanwhile. */
 function eraseRequester(app, { id, userId }) {

@@ -7,6 +7,7 @@ import {
 import { hashPassword } from '../accounts/passwords.js';
 import { loadUser } from '../accounts/users.js';
 import { generateCode, redeemCode, storeCode, verifyCode } from '../codes/oneTimeCodes.js';
+import { eraseMembership } from '../deletion/erasure.js';
 import { createFieldError } from '../errors/ApiError.js';
 import { buildInvitationMail } from '../mail/mailTemplates.js';
 import { listInvitationThrottles } from '../throttles/throttleRules.js';
@@ -73,6 +74,23 @@ export async function sendInvitation(app, { owner, email, name = '', ip }) {
   });
 }
 
+/**
+ * An invited person who chose Create account by mistake owns an organization that would block the
+ * join. One that never had a subscription cannot hold any work, so nothing is lost with it.
+ */
+async function eraseUnusedOrganization(app, trx, email) {
+  const owner = await trx
+    .selectFrom('members')
+    .innerJoin('organizations', 'organizations.id', 'members.orgId')
+    .select(['orgId', 'userId', 'role'])
+    .where('role', '=', 'owner')
+    .where('email', '=', email)
+    .where('hasSubscribed', '=', false)
+    .forNoKeyUpdate('organizations')
+    .executeTakeFirst();
+  if (owner) await eraseMembership(app, trx, owner);
+}
+
 /** Activates the membership that `code` was mailed for, and returns its `members` row. */
 export async function acceptInvitation(app, { email, code, name, password, ip }) {
   const verifiedCode = await verifyCode(app, { purpose: 'invitation', email, code, ip });
@@ -80,6 +98,7 @@ export async function acceptInvitation(app, { email, code, name, password, ip })
   try {
     return await app.records.transact(verifiedCode.orgId, async (transaction) => {
       await redeemCode(transaction.db, verifiedCode);
+      await eraseUnusedOrganization(app, transaction.db, email);
       const member = await updateMember(transaction.db, verifiedCode.memberId, {
         name,
         passwordHash,

@@ -17,7 +17,9 @@ test('a technician requests deletion on the public page', async ({ page, server,
   await page.getByLabel('Code').fill(server.mailbox.readCode(technician.email));
   await page.getByRole('button', { name: 'Delete my data' }).tap();
 
-  await expect(page.getByRole('heading')).toHaveText('Request received; your data will be removed within 30 days');
+  await expect(page.getByRole('heading')).toHaveText(
+    'Request received; your data will be removed within 30 days',
+  );
   expect((await technician.request('GET', '/me')).body.deletionRequest.state).toBe('received');
 });
 

@@ -103,9 +103,17 @@ describe('an invitation', () => {
     expect(body.fields.email).toMatch(/already belongs to another team/);
   });
 
-  test('cannot be accepted after the address has started a business', async () => {
+  test('can be accepted after creating an account that never subscribed', async () => {
     await inviteMember(email);
     await registerAccount(email);
+
+    expect((await joinTeam(server, { email })).body.user.orgId).toBe(owner.orgId);
+  });
+
+  test('cannot be accepted by the owner of a business that has ever subscribed', async () => {
+    await inviteMember(email);
+    const { user } = (await registerAccount(email)).body;
+    await server.setSubscription(user.orgId, 'canceled');
 
     expect((await joinTeam(server, { email })).body.code).toBe('other_team');
   });
