@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { makeZip } from 'client-zip';
 import { z } from 'zod';
 import { authenticateSessionId } from '../access/sessions.js';
 import { MINUTE_MS } from '../durations.js';
@@ -5,7 +7,6 @@ import { ApiError } from '../errors/ApiError.js';
 import { temporaryLinkSchema } from '../http/commonSchemas.js';
 import { sendErrorPage } from '../pages/sendPage.js';
 import { createTemporaryLink, verifyReference } from '../security/signedReference.js';
-import { createZipStream } from './createZipStream.js';
 import { generateExportFiles } from './generateExportFiles.js';
 
 const EXPORT_LINK_LIFETIME_MS = 10 * MINUTE_MS;
@@ -18,7 +19,7 @@ export async function exportRoutes(app) {
     return reply
       .type('application/zip')
       .header('content-disposition', `attachment; filename="dentwright-${date}.zip"`)
-      .send(createZipStream(generateExportFiles(app, orgId)));
+      .send(Readable.fromWeb(makeZip(generateExportFiles(app, orgId))));
   }
 
   app.get(

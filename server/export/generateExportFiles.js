@@ -24,7 +24,7 @@ const CSV_COLUMNS = [
 
 const sanitizeFileName = (name) => name.replace(/[^\w-]/g, '_');
 
-const buildJsonFile = (name, value) => ({ name, chunks: [JSON.stringify(value, null, 2)] });
+const buildJsonFile = (name, value) => ({ name, input: JSON.stringify(value, null, 2) });
 
 async function* generateJsonArray(pages) {
   let separator = '\n';
@@ -55,11 +55,11 @@ async function* generatePhotoFiles(media, orgId, estimate) {
     // A photo that a phone has not uploaded yet has no file.
     if (!jpeg) continue;
     const fileName = sanitizeFileName(`${panelKey ?? subject ?? 'vehicle'}_${photoId}`);
-    yield { name: `photos/${directoryName}/${fileName}.jpg`, chunks: [jpeg], compress: false };
+    yield { name: `photos/${directoryName}/${fileName}.jpg`, input: jpeg };
   }
 }
 
-/** Yields the files of an organization's export, in the form that `createZipStream` takes. */
+/** Yields an organization's files for `makeZip`, which reads them only as fast as they download. */
 export async function* generateExportFiles({ db, media }, orgId) {
   const organization = await db
     .selectFrom('organizations')
@@ -68,12 +68,12 @@ export async function* generateExportFiles({ db, media }, orgId) {
     .executeTakeFirstOrThrow();
   const readPages = (kind) => readRecordPages(db, orgId, kind);
 
-  yield { name: 'README.txt', chunks: [README] };
+  yield { name: 'README.txt', input: README };
   yield buildJsonFile('organization.json', organization);
   yield buildJsonFile('members.json', await listTeamMembers(db, orgId));
-  yield { name: 'estimates.csv', chunks: generateEstimateCsv(readPages('estimate')) };
+  yield { name: 'estimates.csv', input: generateEstimateCsv(readPages('estimate')) };
   for (const kind of Object.keys(RECORD_KINDS)) {
-    yield { name: `records/${kind}.json`, chunks: generateJsonArray(readPages(kind)) };
+    yield { name: `records/${kind}.json`, input: generateJsonArray(readPages(kind)) };
   }
   for await (const page of readPages('estimate')) {
     for (const json of page) yield* generatePhotoFiles(media, orgId, JSON.parse(json));
