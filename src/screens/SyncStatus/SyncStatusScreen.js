@@ -21,7 +21,7 @@ export function SyncStatusScreen({ navigation }) {
     await dispatch(syncNow());
     const newStatus = selectSyncStatus(store.getState());
     if (newStatus.problem) {
-      showToast({ message: `Not synced. ${describeSyncProgress(newStatus).title}.` });
+      showToast({ message: `${describeSyncProgress(newStatus).title}. Dentwright keeps trying.` });
     }
   }
 
@@ -47,7 +47,7 @@ export function SyncStatusScreen({ navigation }) {
           onAction={handleSyncNow}
         />
       )}
-      <StatusCard status={status} />
+      {!status.hasWriteFailure && <StatusCard status={status} />}
       <RefusalList />
       <WaitingList status={status} />
     </Screen>

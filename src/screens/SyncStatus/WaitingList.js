@@ -18,7 +18,7 @@ export function WaitingList({ status: { pendingCount, pendingPhotoCount, failedP
 
   return (
     <>
-      <SectionHeader title={`Saved on this phone · ${totalCount.toLocaleString('en-US')}`} />
+      <SectionHeader title={`Waiting to sync · ${totalCount.toLocaleString('en-US')}`} />
       <Card>
         {failedPhotoCount > 0 && (
           <ListRow

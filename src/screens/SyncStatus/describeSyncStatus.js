@@ -36,7 +36,8 @@ export function getDownloadFraction({ storedCount, totalCount }) {
 }
 
 /** Describes the connection and the queue as `{icon, title, explanation, line}`. */
-export function describeSyncProgress({ problem, download, pendingCount, pendingPhotoCount }) {
+export function describeSyncProgress(status) {
+  const { problem, download, pendingCount, pendingPhotoCount } = status;
   const waitingCount = pendingCount + pendingPhotoCount;
   if (problem) {
     const { title, explanation } = PROBLEMS[problem] ?? PROBLEMS.server;
@@ -61,6 +62,13 @@ export function describeSyncProgress({ problem, download, pendingCount, pendingP
         pendingCount > 0
           ? `Sending · ${waitingCount} saved on this phone`
           : `Uploading ${formatCount(pendingPhotoCount, 'photo')}`,
+    };
+  }
+  if (status.refusedCount + status.failedPhotoCount > 0) {
+    return {
+      icon: 'alert',
+      title: 'Some work needs you',
+      explanation: 'What is listed below is only on this phone. Everything else is synced.',
     };
   }
   return {
