@@ -25,8 +25,6 @@ body,
   height: 100%;
   margin: 0;
   overflow: hidden;
-  /* The browser would take a left-to-right signature stroke for its own Back gesture. */
-  overscroll-behavior: none;
 }
 
 body {
@@ -36,6 +34,12 @@ body {
 
 #root {
   display: flex;
+}
+
+/* Otherwise the browser takes a stroke for a fling, its Back gesture or a text selection. */
+[aria-label='Signature pad'] {
+  touch-action: none;
+  user-select: none;
 }
 
 .phone-frame {
