@@ -1,3 +1,4 @@
+import { createSyncClient } from '../support/syncClient.js';
 import { VIN_PREFIXES, buildVin } from '../support/vins.js';
 import { expectTotal, getPanel, skipGuide, tapPanel } from './support/diagramSteps.js';
 import {
@@ -36,6 +37,34 @@ test('a VIN fills empty fields and replaces typed ones only on request', async (
   await expect(getTextbox(page, 'Model')).toHaveValue('Sorento');
   await getButton(page, 'Use these details').tap();
   await expect(getTextbox(page, 'Model')).toHaveValue('Telluride');
+});
+
+test("a colleague's VIN gives a warning without their estimate", async ({ openPhone, team }) => {
+  const [technician, colleague] = team.technicians;
+  const vin = buildVin(VIN_PREFIXES.camry2022);
+  await createSyncClient(colleague).createEstimate({ vin, number: 'Z-4321' });
+  const { page } = await openPhone(technician);
+
+  await getButton(page, 'New estimate').tap();
+  await fillEstimateForm(page, { vin });
+
+  await expect(page.getByText('Someone on your team wrote an estimate')).toBeVisible();
+  await expect(page.getByText('Z-4321')).toHaveCount(0);
+});
+
+test('an edit keeps a field that was changed elsewhere meanwhile', async ({ openPhone, team }) => {
+  const path = `/estimates/${await createSyncClient(team.owner).createEstimate({ color: 'Red' })}`;
+  const phone = await openPhone(team.owner);
+  await phone.hold(getEstimateRows(phone.page));
+  await getButton(phone.page, 'Edit details').tap();
+  await fillEstimateForm(phone.page, { plate: 'KXT-4820' });
+
+  await team.owner.request('PATCH', path, { color: 'Blue' });
+  await getButton(phone.page, 'Save changes').tap();
+
+  await expect
+    .poll(async () => (await team.owner.request('GET', path)).body, { intervals: [100] })
+    .toMatchObject({ plate: 'KXT-4820', color: 'Blue' });
 });
 
 test('suggestions, a swatch and a stock number describe the vehicle', async ({ phone }) => {
