@@ -23,5 +23,5 @@ export function mergePrices({ base, local, remote }) {
   const mergeAt = (key) => mergePrices({ base: base[key], local: local[key], remote: remote[key] });
   return Array.isArray(local)
     ? local.map((_, index) => mergeAt(index))
-    : Object.fromEntries(Object.keys(local).map((key) => [key, mergeAt(key)]));
+    : Object.fromEntries(Object.keys(remote).map((key) => [key, mergeAt(key)]));
 }

@@ -1,3 +1,4 @@
+import { MAX_PRICE_CENTS } from '../money/moneyLimits.js';
 import { addPercentToCents } from '../money/percent.js';
 import { divideRoundingHalfUp } from '../money/roundHalfUp.js';
 import { DENT_SIZES } from '../panels/panels.js';
@@ -12,8 +13,8 @@ function mapValues(object, transform) {
  */
 export function raisePrices(prices, { pct, roundToDollar }) {
   function raiseCents(cents) {
-    if (cents === null) return null;
-    const raisedCents = addPercentToCents(cents, pct);
+    if (!Number.isInteger(cents)) return cents;
+    const raisedCents = Math.min(addPercentToCents(cents, pct), MAX_PRICE_CENTS);
     return roundToDollar ? divideRoundingHalfUp(BigInt(raisedCents), 100n) * 100 : raisedCents;
   }
 

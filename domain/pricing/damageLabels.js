@@ -15,6 +15,14 @@ export function describeMeasuredDent({ lengthInches, crease }) {
   return `${lengthInches}-inch ${crease ? 'crease' : 'dent'}`;
 }
 
+function describeMeasuredDents(dents) {
+  const countsByLabel = new Map();
+  for (const label of dents.map(describeMeasuredDent)) {
+    countsByLabel.set(label, (countsByLabel.get(label) ?? 0) + 1);
+  }
+  return [...countsByLabel].map(([label, count]) => (count > 1 ? `${count} × ${label}` : label));
+}
+
 export function describeOversizeDents(count) {
   return `${count} oversize`;
 }
@@ -24,7 +32,7 @@ export function describeDamage(damage) {
   const parts = [
     ...DENT_SIZES.map((size) => damage[size] > 0 && describeCoinDents(damage[size], size)),
     damage.hailCount > 0 && describeHailDents(damage.hailCount, damage.hailSize),
-    ...damage.dents.map(describeMeasuredDent),
+    ...describeMeasuredDents(damage.dents),
     damage.oversize > 0 && describeOversizeDents(damage.oversize),
   ];
   return parts.filter(Boolean).join(', ') || 'Dent repair';

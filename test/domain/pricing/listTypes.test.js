@@ -128,6 +128,12 @@ describe('flat', () => {
     ]);
   });
 
+  test('equal measured dents are counted in the label', () => {
+    expect(priceCar({}, RETAIL_DOOR_DAMAGE).lines[0].label).toBe(
+      '4-inch crease, 2 × 1-inch dent (included)',
+    );
+  });
+
   test('a deep dent adds 30% to the car', () => {
     const deep = createMarkupPatch({ panelKey: 'hood', markupKey: 'deep', selected: true });
     expect(priceCar({ hood: { dime: 1 } }, deep).totalCents).toBe(10400);
