@@ -5,7 +5,11 @@ import {
 } from '@dentwright/domain/priceLists/sheets/sheetWarnings.js';
 import Papa from 'papaparse';
 import { readWorkbook } from './readWorkbook.js';
-import { assertSheetsWithinLimits, createUnreadableFileError } from './sheetLimits.js';
+import {
+  assertSheetsWithinLimits,
+  createUnreadableFileError,
+  trimTrailingCells,
+} from './sheetLimits.js';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const DELIMITERS = [';', '\t', '|', ','];
@@ -24,7 +28,7 @@ function readCsv(bytes) {
       `Row ${errors[0].row + 1} has a stray quotation mark. Check that the file is CSV UTF-8 or .xlsx.`,
     );
   }
-  return [{ name: 'CSV', table: data }];
+  return [{ name: 'CSV', table: trimTrailingCells(data) }];
 }
 
 function createNoPricesError(results) {

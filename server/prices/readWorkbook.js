@@ -1,7 +1,11 @@
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { ApiError } from '../errors/ApiError.js';
-import { createSheetTooLargeError, createUnreadableFileError } from './sheetLimits.js';
+import {
+  createSheetTooLargeError,
+  createUnreadableFileError,
+  trimTrailingCells,
+} from './sheetLimits.js';
 
 const MAX_EXPANDED_BYTES = 5 * 1024 * 1024;
 /** Deflate expands about 1,000 times at most, so one chunk yields no more than about 1 MB. */
@@ -75,7 +79,7 @@ export async function readWorkbook(archive) {
     const sheets = await readExcelFile(Buffer.from(zipSync(files, { level: 0 })));
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
-      table: data.map((row) => row.map(formatCellValue)),
+      table: trimTrailingCells(data.map((row) => row.map(formatCellValue))),
     }));
   } catch (error) {
     if (error instanceof ApiError) throw error;

@@ -99,7 +99,7 @@ test('a new R&I item is offered on its panel, at the labor rate', async ({ phone
   await getTextbox(page, 'Labor rate').fill('75');
   await getButton(page, 'New R&I item').tap();
   await page.getByRole('checkbox', { name: 'Hood' }).tap();
-  await submitDialog(page, { Part: 'Scoop', Hours: '0.5' }, 'Save item');
+  await submitDialog(page, { Part: 'Scoop', Hours: '0.5' }, 'Save');
   await getButton(page, 'Back').tap();
   await getButton(page, 'Back').tap();
 

@@ -1,7 +1,7 @@
 import { parseMoney } from '../../money/parseMoney.js';
 
-const CLOSED_RANGE = /(\d+)\s*(?:[-_\u2010-\u2015\u2212]|to|thru|through)\s*(\d+)/i;
-const OPEN_RANGE = /(\d+)\s*(?:\+|plus|(?:and|or|&) (?:up|more|over))/i;
+const CLOSED_RANGE = /(?<!\d)(\d+)\s*(?:[-_\u2010-\u2015\u2212]|to|thru|through)\s*(\d+)/i;
+const OPEN_RANGE = /(?<!\d)(\d+)\s*(?:\+|plus|(?:and|or|&) (?:up|more|over))/i;
 const OPEN_MAXIMUM = /^(\+|(and |or )?(up|more|over))?$/i;
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const OFF_MATRIX_MARK = /^(mce|mca|cr|rr|na|x|conv|conventional|replace|)$/;

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { fillFields, openMenuEntry } from './accountSteps.js';
-import { skipGuide } from './diagramSteps.js';
-import { getButton, openEstimate } from './estimateSteps.js';
+import { getButton } from './estimateSteps.js';
+import { openDraftSummary } from './summarySteps.js';
 
 /** A list row, whose name is its title followed by its subtitle and value. */
 export const getRow = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
@@ -12,11 +12,9 @@ export async function openPriceList(page, name) {
 }
 
 export async function chooseOption(page, label) {
-  await page
-    .getByRole('dialog')
-    .getByRole('radio', { name: new RegExp(`^${label}`) })
-    .tap();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  const option = page.getByRole('dialog').getByRole('radio', { name: new RegExp(`^${label}`) });
+  await option.tap();
+  await expect(option).toBeHidden();
 }
 
 export async function chooseListAction(page, label) {
@@ -39,10 +37,8 @@ export async function savePrices(page) {
 }
 
 /** Opens the summary of the draft from seedEstimate, on a phone that has not seen the guide. */
-export async function openSeededSummary(page) {
-  await openEstimate(page, 'Retail customer');
-  await skipGuide(page);
-  await getButton(page, 'Review').tap();
+export function openSeededSummary(page) {
+  return openDraftSummary(page, 'Retail customer');
 }
 
 export function chooseCsvFile(phone, name, text) {

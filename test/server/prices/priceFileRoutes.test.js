@@ -99,6 +99,7 @@ test.each(['csv', 'xlsx'])('an exported %s file imports to the same tables', asy
 test.each([
   ['a file over 1 MB', () => 'x'.repeat(1024 * 1024 + 1), '1 MB'],
   ['too many rows', () => 'x\n'.repeat(5001), '5,000 rows'],
+  ['short rows under a wide header', () => 'x,'.repeat(200) + '\nx'.repeat(200), '20,000 cells'],
   ['too many columns', () => 'x,'.repeat(251), '250 columns'],
   [
     'a workbook that expands past the limit',

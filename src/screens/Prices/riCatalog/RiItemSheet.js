@@ -1,6 +1,5 @@
 import { getPanelLabel, PANEL_KEYS } from '@dentwright/domain/panels/panels.js';
 import { riItemFormSchema } from '@dentwright/domain/priceLists/priceFormSchemas.js';
-import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button.js';
@@ -10,12 +9,10 @@ import { FormMoneyField } from '../../../components/form/FormMoneyField.js';
 import { FormNumberField } from '../../../components/form/FormNumberField.js';
 import { FormSwitchField } from '../../../components/form/FormSwitchField.js';
 import { FormTextField } from '../../../components/form/FormTextField.js';
-import { submitForm } from '../../../components/form/submitForm.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
-import { Sheet } from '../../../components/Sheet.js';
 import { showUndoToast } from '../../../components/toast/showToast.js';
 import { createRiCatalogItem, updateRiCatalogItem } from '../../../redux/prices/priceThunks.js';
-import { DiscardDialog } from '../../shared/DiscardDialog.js';
+import { FormSheet } from '../../shared/FormSheet.js';
 
 const PANEL_OPTIONS = PANEL_KEYS.map((value) => ({ value, label: getPanelLabel(value) }));
 const BASIS_OPTIONS = [
@@ -43,20 +40,13 @@ function buildFormValues({
 /** Edits `item`, or adds a catalog item when it is undefined. */
 export function RiItemSheet({ visible, item, onClose }) {
   const dispatch = useDispatch();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const form = useZodForm(riItemFormSchema, { defaultValues: buildFormValues(item) });
+  const initialValues = buildFormValues(item);
+  const form = useZodForm(riItemFormSchema, { defaultValues: initialValues });
   const basis = useWatch({ control: form.control, name: 'basis' });
-  const { reset } = form;
-  const { isDirty } = form.formState;
 
-  useEffect(() => {
-    if (visible) reset(buildFormValues(item));
-  }, [visible, item, reset]);
-
-  async function saveItem({ basis, ...values }) {
+  function saveItem({ basis, ...values }) {
     const fields = { hours: null, flatCents: null, ...values };
-    await dispatch(item ? updateRiCatalogItem(item.id, fields) : createRiCatalogItem(fields));
-    onClose();
+    return dispatch(item ? updateRiCatalogItem(item.id, fields) : createRiCatalogItem(fields));
   }
 
   function removeItem() {
@@ -66,17 +56,14 @@ export function RiItemSheet({ visible, item, onClose }) {
     showUndoToast(`${item.name} removed`, () => setRemoved(false));
   }
 
-  function discardChanges() {
-    setIsConfirmingDiscard(false);
-    onClose();
-  }
-
   return (
-    <Sheet
+    <FormSheet
       visible={visible}
       title={item ? 'Edit R&I item' : 'New R&I item'}
-      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-      footer={<Button label="Save item" onPress={() => submitForm(form, saveItem)} />}
+      form={form}
+      initialValues={initialValues}
+      onSave={saveItem}
+      onClose={onClose}
     >
       <FormTextField form={form} name="name" label="Part" />
       <FormChoiceField form={form} name="basis" label="Priced by" options={BASIS_OPTIONS} />
@@ -98,11 +85,6 @@ export function RiItemSheet({ visible, item, onClose }) {
         multiple
       />
       {item && <Button variant="dangerPlain" label="Remove from catalog" onPress={removeItem} />}
-      <DiscardDialog
-        visible={isConfirmingDiscard}
-        onConfirm={discardChanges}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -12,7 +12,7 @@ import { useZodForm } from '../../../components/form/useZodForm.js';
 import { showUndoToast } from '../../../components/toast/showToast.js';
 import { addFreeLine, editFreeLine } from '../../../redux/estimates/freeLineThunks.js';
 import { showErrorToast } from '../../shared/showErrorToast.js';
-import { FormSheet } from './FormSheet.js';
+import { FormSheet } from '../../shared/FormSheet.js';
 
 const freeLineFormSchema = z.object({
   description: createRequiredNameSchema('Describe the charge'),

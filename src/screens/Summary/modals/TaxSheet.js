@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { FormPercentField } from '../../../components/form/FormPercentField.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { editRecord } from '../../../redux/records/recordThunks.js';
-import { FormSheet } from './FormSheet.js';
+import { FormSheet } from '../../shared/FormSheet.js';
 
 const TAX_RATE_DECIMALS = 4;
 const taxFormSchema = z.object({ taxRatePct: estimateFieldSchemas.taxRatePct });

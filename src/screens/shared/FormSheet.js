@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { Button } from '../../../components/Button.js';
-import { submitForm } from '../../../components/form/submitForm.js';
-import { Sheet } from '../../../components/Sheet.js';
-import { useLatestRef } from '../../../components/useLatestRef.js';
-import { DiscardDialog } from '../../shared/DiscardDialog.js';
-import { showErrorToast } from '../../shared/showErrorToast.js';
+import { Button } from '../../components/Button.js';
+import { submitForm } from '../../components/form/submitForm.js';
+import { Sheet } from '../../components/Sheet.js';
+import { useLatestRef } from '../../components/useLatestRef.js';
+import { DiscardDialog } from './DiscardDialog.js';
+import { showErrorToast } from './showErrorToast.js';
 
 /** A sheet that fills `form` with `initialValues` as it opens, and asks before discarding input. */
 export function FormSheet({
