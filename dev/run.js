@@ -72,6 +72,7 @@ async function startDevelopmentStack() {
 try {
   await startDevelopmentStack();
 } catch (error) {
-  console.error(error.message);
+  // An error with a cause carries instructions, which a stack trace would only bury.
+  console.error(error.cause ? error.message : error);
   process.exit(1);
 }

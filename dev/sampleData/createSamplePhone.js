@@ -36,11 +36,11 @@ export async function createSamplePhone(app, member) {
       return recordId;
     },
 
-    async findRecordByName(kind, name) {
+    async findRecordByField(kind, fieldName, value) {
       const records = await app.records.transact(orgId, (transaction) =>
         transaction.listRecords(kind),
       );
-      return records.find((record) => record.name === name);
+      return records.find((record) => record[fieldName] === value);
     },
   };
 }

@@ -15,7 +15,7 @@ const VIN_SERIAL_NUMBER_COUNT = 1_000_000;
 const getPastTimeMs = ({ daysAgo }) => Date.now() - daysAgo * DAY_MS;
 
 async function findPriceList({ phone, job, settings, customer }) {
-  if (job.priceListName) return phone.findRecordByName('priceList', job.priceListName);
+  if (job.listType) return phone.findRecordByField('priceList', 'listType', job.listType);
   return phone.getRecord(
     'priceList',
     customer?.priceListId ?? settings[getDefaultListField(job.workType)],
@@ -39,7 +39,7 @@ async function writeEstimate(context, { model, riNames = {}, photoPanelKeys = []
   const estimateId = await phone.createRecord('estimate', patch, getPastTimeMs(job));
 
   for (const [panelKey, name] of Object.entries(riNames)) {
-    const catalogItem = await phone.findRecordByName('riCatalogItem', name);
+    const catalogItem = await phone.findRecordByField('riCatalogItem', 'name', name);
     const riPatch = createRiItemPatch({ catalogItem, panelKey, rateCents: settings.riRateCents });
     await phone.editRecord('estimate', estimateId, riPatch, getPastTimeMs(job));
   }
@@ -97,7 +97,7 @@ async function invoiceAndCollect({ phone, job, settings, customer }, estimates) 
 export async function recordSampleJob(phones, job) {
   const phone = phones[job.memberIndex];
   const settings = await phone.getRecord('settings', SETTINGS_ID);
-  const customer = await phone.findRecordByName('customer', job.customerName);
+  const customer = await phone.findRecordByField('customer', 'name', job.customerName);
   const context = { phones, phone, job, settings, customer };
 
   const estimates = [];

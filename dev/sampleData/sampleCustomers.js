@@ -1,3 +1,5 @@
+import { STARTER_PRICES } from '@dentwright/domain/priceLists/starterPrices.js';
+
 export const SAMPLE_BUSINESS_DETAILS = {
   address: '4180 Foundry Road, Suite B\nArvada, CO 80002',
   phone: '(303) 555-0142',
@@ -6,7 +8,7 @@ export const SAMPLE_BUSINESS_DETAILS = {
   terms: 'Prices hold for 30 days. Hidden damage is quoted as a supplement before we repair it.',
 };
 
-/** `priceListName` names one of the starter price lists. */
+/** `listType` selects one of the starter price lists. */
 export const SAMPLE_CUSTOMERS = [
   {
     name: 'Lakeside Motors',
@@ -17,7 +19,7 @@ export const SAMPLE_CUSTOMERS = [
     termsDays: 15,
     taxExempt: true,
     needsPo: true,
-    priceListName: 'Dealer per car',
+    listType: STARTER_PRICES.flat.listType,
   },
   {
     name: 'Front Range Auto Auction',

@@ -1,3 +1,4 @@
+import { STARTER_PRICES } from '@dentwright/domain/priceLists/starterPrices.js';
 import { MODELS } from './sampleVehicles.js';
 
 /**
@@ -28,7 +29,7 @@ function listLotCars(firstStockNumber, carCount) {
 const ROUTE = { workType: 'route', customerName: 'Lakeside Motors', memberIndex: 1 };
 const AUCTION = { workType: 'wholesale', customerName: 'Front Range Auto Auction', memberIndex: 2 };
 const RETAIL = { workType: 'retail', memberIndex: 0 };
-const HAIL = { workType: 'hail', memberIndex: 0, priceListName: 'Hail by panel' };
+const HAIL = { workType: 'hail', memberIndex: 0, listType: STARTER_PRICES.hailByPanel.listType };
 
 const HAIL_PANELS = {
   hood: { hailCount: 42, hailSize: 'quarter', aluminum: true, oversize: 2 },

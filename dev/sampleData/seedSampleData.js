@@ -29,8 +29,8 @@ async function createTeam(app, shop) {
 }
 
 async function addCustomers(ownerPhone) {
-  for (const { priceListName, ...customer } of SAMPLE_CUSTOMERS) {
-    const priceList = await ownerPhone.findRecordByName('priceList', priceListName);
+  for (const { listType, ...customer } of SAMPLE_CUSTOMERS) {
+    const priceList = await ownerPhone.findRecordByField('priceList', 'listType', listType);
     await ownerPhone.createRecord('customer', { ...customer, priceListId: priceList?.id ?? null });
   }
 }
