@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ScrollIntoView } from '../../components/scrolling/ScrollIntoView.js';
 import { PanelPhotos } from '../Photos/PanelPhotos.js';
 import { ConditionCard } from './ConditionCard.js';
 import { DentsCard } from './DentsCard.js';
@@ -7,7 +8,7 @@ import { OverrideDialog } from './OverrideDialog.js';
 import { PanelExtras } from './PanelExtras.js';
 import { PriceNotice } from './PriceNotice.js';
 
-export function PanelDetailFields({ panel, onLeave }) {
+export function PanelDetailFields({ panel, revealsPhotos, onLeave }) {
   const [isOverrideOpen, setIsOverrideOpen] = useState(false);
   const openOverride = () => setIsOverrideOpen(true);
 
@@ -17,12 +18,14 @@ export function PanelDetailFields({ panel, onLeave }) {
       <DentsCard panel={panel} />
       <ConditionCard panel={panel} />
       <PanelExtras panel={panel} onEditOverride={openOverride} />
-      <PanelPhotos
-        estimateId={panel.estimate.id}
-        panelKey={panel.panelKey}
-        readOnly={panel.isReadOnly}
-        onLeave={onLeave}
-      />
+      <ScrollIntoView isEnabled={revealsPhotos}>
+        <PanelPhotos
+          estimateId={panel.estimate.id}
+          panelKey={panel.panelKey}
+          readOnly={panel.isReadOnly}
+          onLeave={onLeave}
+        />
+      </ScrollIntoView>
       <NoteField panel={panel} />
       <OverrideDialog
         visible={isOverrideOpen}

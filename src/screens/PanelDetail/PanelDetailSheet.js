@@ -5,6 +5,7 @@ import {
 } from '@dentwright/domain/panels/describePanel.js';
 import { createClearPanelPatch } from '@dentwright/domain/panels/panelEntries.js';
 import { formatCount } from '@dentwright/domain/text/formatCount.js';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Row } from '../../components/Row.js';
@@ -23,6 +24,14 @@ export function PanelDetailSheet({ estimateId, panelKey, onClose }) {
   const dispatchDamage = useDamageDispatch();
   const panel = usePanelEditor(estimateId, panelKey);
   const { isSuspended, suspendFor, handleClosed } = useSheetSuspension();
+  // The sheet's content mounts again after the camera or the viewer, and must return to the photos.
+  const [photoPanelKey, setPhotoPanelKey] = useState(null);
+  if (photoPanelKey && photoPanelKey !== panelKey) setPhotoPanelKey(null);
+
+  function leaveForPhotos(action) {
+    setPhotoPanelKey(panelKey);
+    suspendFor(action);
+  }
 
   async function handleClear() {
     onClose();
@@ -67,7 +76,12 @@ export function PanelDetailSheet({ estimateId, panelKey, onClose }) {
       onClose={onClose}
       onClosed={handleClosed}
     >
-      <PanelDetailFields key={panelKey} panel={panel} onLeave={suspendFor} />
+      <PanelDetailFields
+        key={panelKey}
+        panel={panel}
+        revealsPhotos={panelKey === photoPanelKey}
+        onLeave={leaveForPhotos}
+      />
     </Sheet>
   );
 }

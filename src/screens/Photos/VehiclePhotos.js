@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card.js';
+import { EmptyState } from '../../components/EmptyState.js';
 import { MenuSheet } from '../../components/MenuSheet.js';
 import { selectPhotos } from '../../redux/photos/photoSelectors.js';
 import { AddPhotosRow } from './AddPhotosRow.js';
@@ -19,18 +20,20 @@ export function VehiclePhotos({ estimateId, readOnly }) {
   const photos = useSelector((state) => selectPhotos(state, estimateId));
   const [isChoosingSubject, setIsChoosingSubject] = useState(false);
 
-  if (readOnly && photos.length === 0) return null;
+  if (readOnly && photos.length === 0)
+    return <EmptyState title="No photos" message="This estimate was invoiced without photos." />;
   return (
     <>
       <Card>
-        <AddPhotosRow
-          title="Vehicle photos"
-          subtitle={readOnly ? null : 'Four corners, VIN, odometer, prior damage'}
-          sources={sources}
-          readOnly={readOnly}
-          onOpenCamera={() => navigation.navigate('Camera', { estimateId })}
-          onOpenLibrary={() => setIsChoosingSubject(true)}
-        />
+        {!readOnly && (
+          <AddPhotosRow
+            title="Add photos"
+            subtitle="Four corners, VIN, odometer, prior damage"
+            sources={sources}
+            onOpenCamera={() => navigation.navigate('Camera', { estimateId })}
+            onOpenLibrary={() => setIsChoosingSubject(true)}
+          />
+        )}
         {photos.length > 0 && (
           <PhotoStrip
             estimateId={estimateId}

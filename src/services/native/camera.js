@@ -1,10 +1,7 @@
-import { useImperativeHandle, useRef, useState } from 'react';
-import {
-  Camera,
-  CommonResolutions,
-  usePhotoOutput,
-  VisionCamera,
-} from 'react-native-vision-camera';
+import { useImperativeHandle, useMemo } from 'react';
+import { CommonResolutions, usePhotoOutput, VisionCamera } from 'react-native-vision-camera';
+import { BackCamera } from './BackCamera.js';
+import { toFileUri } from './fileSystem.js';
 
 const PHOTO_OUTPUT_OPTIONS = {
   // The default on iOS is HEIC.
@@ -12,40 +9,18 @@ const PHOTO_OUTPUT_OPTIONS = {
   targetResolution: CommonResolutions.QHD_4_3,
 };
 
-function CameraView({ ref, isActive, isTorchOn, onReady, onError, style }) {
-  const cameraRef = useRef(null);
+function CameraView({ ref, ...cameraProps }) {
   const photoOutput = usePhotoOutput(PHOTO_OUTPUT_OPTIONS);
-  const [hasTorch, setHasTorch] = useState(false);
-  const torchMode = isTorchOn ? 'on' : 'off';
+  const outputs = useMemo(() => [photoOutput], [photoOutput]);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       const { filePath } = await photoOutput.capturePhotoToFile({}, {});
-      return { uri: `file://${filePath}` };
+      return { uri: toFileUri(filePath) };
     },
   }));
 
-  function handleStarted() {
-    const { device } = cameraRef.current.controller;
-    setHasTorch(device.hasTorch);
-    onReady({ hasTorch: device.hasTorch });
-  }
-
-  return (
-    <Camera
-      ref={cameraRef}
-      style={style}
-      device="back"
-      outputs={[photoOutput]}
-      isActive={isActive}
-      // Setting any mode fails on a device that has no torch, or before the session runs.
-      torchMode={hasTorch && isActive ? torchMode : undefined}
-      enableNativeTapToFocusGesture
-      enableNativeZoomGesture
-      onStarted={handleStarted}
-      onError={onError}
-    />
-  );
+  return <BackCamera {...cameraProps} outputs={outputs} />;
 }
 
 export const camera = {

@@ -1,34 +1,11 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Platform } from 'react-native';
-import {
-  Camera,
-  isScannedCode,
-  useCameraDevice,
-  useObjectOutput,
-} from 'react-native-vision-camera';
+import { isScannedCode, useObjectOutput } from 'react-native-vision-camera';
 import { startFrameScanning } from '../barcodes/startFrameScanning.js';
+import { BackCamera } from './BackCamera.js';
 
 // A constant, because useObjectOutput creates a new output whenever the array's identity changes.
 const VIN_BARCODE_TYPES = ['code-39', 'code-128', 'qr', 'data-matrix'];
-
-function BackCamera({ isTorchOn, ...cameraProps }) {
-  const device = useCameraDevice('back');
-  const [isSessionRunning, setIsSessionRunning] = useState(false);
-  // Android rejects any torch mode, even 'off', on a camera that is stopped or has no torch.
-  const canSetTorchMode = isSessionRunning && device?.hasTorch;
-  const torchMode = isTorchOn ? 'on' : 'off';
-  return (
-    <Camera
-      {...cameraProps}
-      device="back"
-      torchMode={canSetTorchMode ? torchMode : undefined}
-      onStarted={() => setIsSessionRunning(true)}
-      onStopped={() => setIsSessionRunning(false)}
-      enableNativeTapToFocusGesture
-      enableNativeZoomGesture
-    />
-  );
-}
 
 /** iOS recognizes barcodes itself. */
 function ObjectOutputScannerView({ onScan, ...cameraProps }) {

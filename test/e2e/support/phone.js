@@ -20,7 +20,10 @@ function setVisibilityState(page, state) {
 
 function waitForPaint(page) {
   return page.evaluate(
-    () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
+    () =>
+      new Promise((resolve) =>
+        requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 1000 })),
+      ),
   );
 }
 
