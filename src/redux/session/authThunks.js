@@ -6,15 +6,10 @@ import {
   revokeSession,
 } from '../../services/api/accountApi.js';
 import { closeLocalStore } from '../localStore/localStoreThunks.js';
-import { findKnownUser } from './knownUsers.js';
+import { dropDeletedCopies, dropRemovedMemberCopies } from './localCopyThunks.js';
 import { signedOut } from './sessionSlice.js';
 import { checkSubscription } from './sessionThunks.js';
-import {
-  applyUser,
-  dropEndedMembership,
-  endsMembership,
-  runTransition,
-} from './sessionTransitions.js';
+import { applyUser, runTransition } from './sessionTransitions.js';
 
 /** `sendRequest(api, values)` resolves with `{token, user}`. The thunk rejects with its error. */
 function authenticate(sendRequest, values) {
@@ -30,12 +25,15 @@ export const joinTeam = (values) => authenticate(acceptInvitation, values);
 export const resetPassword = (values) => authenticate(confirmReset, values);
 
 export function signIn(credentials) {
-  return async (dispatch, getState, services) => {
+  return async (dispatch) => {
     try {
       await dispatch(authenticate(createSession, credentials));
     } catch (error) {
-      const user = endsMembership(error.code) && (await findKnownUser(services, credentials.email));
-      if (user) await dispatch(runTransition(null, dropEndedMembership(user, error.code)));
+      // A cleanup that fails is repeated at the next attempt, and must not replace the refusal.
+      await Promise.allSettled([
+        error.code === 'member_removed' && dispatch(dropRemovedMemberCopies(credentials.email)),
+        error.code === 'no_account' && dispatch(dropDeletedCopies()),
+      ]);
       throw error;
     }
   };

@@ -1,20 +1,22 @@
-// Who has a local store on this phone, by e-mail address. A refused sign-in returns no user, so this
-// is how the phone finds the copy to drop when it learns of a removal or deletion there.
+// Who has a local store on this phone. After a sign-out there is no token, so this list is how the
+// phone finds the copy to drop when it learns of a removal or a deletion.
 const STORE_NAME = 'known-users';
 
-const getKey = (config, email) => `${config.apiUrl} ${email.trim().toLowerCase()}`;
+const getKeyPrefix = (config) => `${config.apiUrl} `;
+const getKey = (config, user) => `${getKeyPrefix(config)}${user.orgId} ${user.id}`;
 
-export function saveKnownUser({ storage, config }, { email, id, orgId, role }) {
-  return storage
-    .open(STORE_NAME)
-    .setItem(getKey(config, email), JSON.stringify({ id, orgId, role }));
+export function saveKnownUser({ storage, config }, { id, orgId, email }) {
+  const user = { id, orgId, email };
+  return storage.open(STORE_NAME).setItem(getKey(config, user), JSON.stringify(user));
 }
 
-export async function findKnownUser({ storage, config }, email) {
-  const json = await storage.open(STORE_NAME).getItem(getKey(config, email));
-  return json === null ? null : { ...JSON.parse(json), email };
+export async function listKnownUsers({ storage, config }) {
+  const store = storage.open(STORE_NAME);
+  const keys = (await store.getAllKeys()).filter((key) => key.startsWith(getKeyPrefix(config)));
+  const values = await Promise.all(keys.map((key) => store.getItem(key)));
+  return values.filter((json) => json !== null).map((json) => JSON.parse(json));
 }
 
-export function removeKnownUser({ storage, config }, email) {
-  return storage.open(STORE_NAME).removeItem(getKey(config, email));
+export function removeKnownUser({ storage, config }, user) {
+  return storage.open(STORE_NAME).removeItem(getKey(config, user));
 }

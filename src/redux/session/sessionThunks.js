@@ -1,3 +1,4 @@
+import { dropDeletedCopies } from './localCopyThunks.js';
 import { selectSessionStatus, selectUser } from './sessionSelectors.js';
 import {
   checkFinished,
@@ -28,7 +29,7 @@ async function openStoredSession(dispatch, getState, { keychain }) {
 export function restoreSession() {
   return async (dispatch, getState, { api }) => {
     await dispatch(runTransition(api.getToken(), openStoredSession));
-    await dispatch(checkSubscription());
+    await Promise.allSettled([dispatch(checkSubscription()), dispatch(dropDeletedCopies())]);
   };
 }
 

@@ -1,7 +1,8 @@
 import { Mutex } from 'async-mutex';
 import isEqual from 'fast-deep-equal';
-import { closeLocalStore, dropLocalCopy, openLocalStore } from '../localStore/localStoreThunks.js';
-import { removeKnownUser, saveKnownUser } from './knownUsers.js';
+import { closeLocalStore, openLocalStore } from '../localStore/localStoreThunks.js';
+import { saveKnownUser } from './knownUsers.js';
+import { dropEndedMembership } from './localCopyThunks.js';
 import { selectSessionStatus, selectUser } from './sessionSelectors.js';
 import {
   signedIn,
@@ -10,15 +11,6 @@ import {
   subscriptionFoundInactive,
   userUpdated,
 } from './sessionSlice.js';
-
-/** The server's error codes that end a membership, and whether unsynced work outlives each. */
-const KEEPS_UNSYNCED_BY_CODE = {
-  member_removed: true,
-  // An unknown address usually means a finished deletion, but a restored server also answers so.
-  no_account: true,
-  account_deleted: false,
-  organization_deleted: false,
-};
 
 const mutexesByStore = new WeakMap();
 
@@ -44,6 +36,8 @@ export function openSession({ token, user }) {
   return async (dispatch, getState, services) => {
     services.api.setToken(token);
     try {
+      // A full disk must not lock the user out of saved work. The next start writes this again.
+      await Promise.allSettled([saveKnownUser(services, user)]);
       await dispatch(openLocalStore({ user }));
       dispatch(signedIn(user));
     } catch (error) {
@@ -58,7 +52,6 @@ export function applyUser({ token, user }) {
     if (!user.subscriptionActive) {
       await dispatch(suspendSession({ token, user }));
     } else if (selectSessionStatus(getState()) !== 'signedIn') {
-      await saveKnownUser(services, user);
       await services.keychain.setSession({ token, user });
       await dispatch(openSession({ token, user }));
     } else if (!isEqual(user, selectUser(getState()))) {
@@ -90,15 +83,5 @@ export function terminateSession(code) {
     await Promise.allSettled([
       dispatch(dropEndedMembership(user, code)).then(() => keychain.clearSession()),
     ]);
-  };
-}
-
-export const endsMembership = (code) => code in KEEPS_UNSYNCED_BY_CODE;
-
-export function dropEndedMembership(user, code) {
-  return async (dispatch, getState, services) => {
-    if (!endsMembership(code)) return;
-    await dispatch(dropLocalCopy({ user, keepUnsynced: KEEPS_UNSYNCED_BY_CODE[code] }));
-    await removeKnownUser(services, user.email);
   };
 }

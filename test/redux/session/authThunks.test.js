@@ -109,7 +109,11 @@ describe('starting the app', () => {
 
   test.each([
     ['keychain', 'getSession', rejectAsBroken],
-    ['storage', 'open', () => ({ getItem: rejectAsBroken, getMany: rejectAsBroken })],
+    [
+      'storage',
+      'open',
+      () => ({ getItem: rejectAsBroken, getMany: rejectAsBroken, setItem: async () => {} }),
+    ],
   ])(
     'a failed %s read is reported and does not sign out',
     async (serviceName, methodName, brokenMethod) => {

@@ -77,6 +77,22 @@ describe('a deletion', () => {
     expect(phone.readStoredText()).toBe('');
   });
 
+  test('is learned at the next start by a phone that was signed out', async () => {
+    await phone.dispatch(requestDataDeletion());
+    await phone.dispatch(signOut());
+    await finishDeletions();
+    await phone.restart();
+    expect(phone.readStoredText()).toBe('');
+  });
+
+  test('is not inferred from an account that the server does not know', async () => {
+    await phone.dispatch(signOut());
+    // As after a restore from a backup that predates the organization.
+    await server.db.deleteFrom('organizations').where('id', '=', owner.orgId).execute();
+    await expect(phone.signIn(technician)).rejects.toMatchObject({ code: 'no_account' });
+    expect(phone.readStoredText()).toContain('Uploaded customer');
+  });
+
   test('that was withdrawn leaves the user signed in', async () => {
     await phone.dispatch(requestDataDeletion());
     await phone.dispatch(withdrawDataDeletion());

@@ -1,0 +1,39 @@
+import { fetchDeletionCode } from '../../services/api/accountApi.js';
+import { dropLocalCopy } from '../localStore/localStoreThunks.js';
+import { listKnownUsers, removeKnownUser } from './knownUsers.js';
+import { selectUser } from './sessionSelectors.js';
+
+const DELETION_CODES = ['account_deleted', 'organization_deleted'];
+
+/** Drops what the server's `code` says that `user` may no longer keep. Other codes drop nothing. */
+export function dropEndedMembership(user, code) {
+  return async (dispatch, getState, services) => {
+    if (code === 'member_removed') {
+      await dispatch(dropLocalCopy({ user, keepUnsynced: true }));
+    } else if (DELETION_CODES.includes(code)) {
+      await dispatch(dropLocalCopy({ user, keepUnsynced: false }));
+      await removeKnownUser(services, user);
+    }
+  };
+}
+
+export function dropRemovedMemberCopies(email) {
+  return async (dispatch, getState, services) => {
+    const users = (await listKnownUsers(services)).filter((user) => user.email === email);
+    for (const user of users) await dispatch(dropEndedMembership(user, 'member_removed'));
+  };
+}
+
+/**
+ * Drops the copy of each signed-out user whose deletion the server confirms. An unknown account is
+ * no such proof: after a restore from backup, this phone may hold the only copy of its work.
+ */
+export function dropDeletedCopies() {
+  return async (dispatch, getState, services) => {
+    const currentUserId = selectUser(getState())?.id;
+    const users = (await listKnownUsers(services)).filter((user) => user.id !== currentUserId);
+    for (const user of users) {
+      await dispatch(dropEndedMembership(user, await fetchDeletionCode(services.api, user)));
+    }
+  };
+}
