@@ -3,7 +3,7 @@ import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card.js';
 import { Text } from '../../../components/Text.js';
 import { createThemedStyles } from '../../../components/theme/createThemedStyles.js';
-import { MAX_FONT_SCALE } from '../../../components/theme/tokens.js';
+import { MAX_FONT_SCALE, spacing } from '../../../components/theme/tokens.js';
 import { formatCellText } from './PriceCell.js';
 
 // In points, at the default text size.
@@ -35,9 +35,10 @@ function RowLabel({ row, style }) {
  * Lays out `rows` of `{label, spokenLabel, onPress?, cells: [{cents}]}` under `columnLabels`.
  * Where long prices or large text do not fit, the grid scrolls sideways instead of cutting them.
  */
-export function GridFrame({ cornerLabel, columnLabels, rows, renderCell, renderRowFooter }) {
+export function GridFrame({ cornerLabel, columnLabels, rows, renderCell, renderCellMessage }) {
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const dimensions = useWindowDimensions();
+  const fontScale = Math.min(dimensions.fontScale, MAX_FONT_SCALE);
   const digitCounts = rows
     .flatMap((row) => row.cells)
     .filter((cell) => Number.isInteger(cell.cents))
@@ -45,6 +46,8 @@ export function GridFrame({ cornerLabel, columnLabels, rows, renderCell, renderR
   const cellWidth = Math.max(MIN_CELL_DIGITS, ...digitCounts) * DIGIT_WIDTH * fontScale;
   const cellStyle = [styles.cell, { width: cellWidth }];
   const labelStyle = { width: ROW_LABEL_WIDTH * fontScale };
+  // Text in a horizontal scroll view wraps only at an explicit width.
+  const messageStyle = { maxWidth: dimensions.width - 2 * spacing.xl };
 
   return (
     <Card>
@@ -81,7 +84,7 @@ export function GridFrame({ cornerLabel, columnLabels, rows, renderCell, renderR
                   </View>
                 ))}
               </View>
-              {renderRowFooter?.(row)}
+              {row.cells.map((cell, index) => renderCellMessage?.(cell, index, messageStyle))}
             </Fragment>
           ))}
         </View>

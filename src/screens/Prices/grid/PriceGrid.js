@@ -2,7 +2,6 @@ import { formatCentsCompact } from '@dentwright/domain/money/formatMoney.js';
 import { findPriceDrops } from '@dentwright/domain/priceLists/findPriceDrops.js';
 import { useEffect, useState } from 'react';
 import { get, useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { FieldFrame } from '../../../components/FieldFrame.js';
 import { Text } from '../../../components/Text.js';
 import { GridFrame } from './GridFrame.js';
@@ -71,7 +70,7 @@ export function PriceGrid({ form, cornerLabel, columnLabels, rows }) {
     );
   }
 
-  function renderCellMessage({ name, cents }, columnIndex) {
+  function renderCellMessage({ name, cents }, columnIndex, style) {
     const error = get(errors, name);
     if (error) {
       const message = (Number.isNaN(cents) && parseErrors[name]) || error.message;
@@ -80,13 +79,13 @@ export function PriceGrid({ form, cornerLabel, columnLabels, rows }) {
           key={name}
           hideLabel
           error={`${columnLabels[columnIndex]}: ${message}`}
-          style={styles.message}
+          style={style}
         />
       );
     }
     return (
       name in priceDropMessages && (
-        <Text key={name} variant="label" color="warningText" style={styles.message}>
+        <Text key={name} variant="label" color="warningText" style={style}>
           {priceDropMessages[name]}
         </Text>
       )
@@ -99,10 +98,7 @@ export function PriceGrid({ form, cornerLabel, columnLabels, rows }) {
       columnLabels={columnLabels}
       rows={gridRows}
       renderCell={renderCell}
-      renderRowFooter={(row) => row.cells.map(renderCellMessage)}
+      renderCellMessage={renderCellMessage}
     />
   );
 }
-
-// A message wraps at the grid's width instead of widening it.
-const styles = StyleSheet.create({ message: { width: 0, minWidth: '100%' } });
