@@ -19,7 +19,7 @@ function cancelWriteOffs(context, invoice, date) {
   appendLedgerEntry(context, invoice, context.changeId, entry);
 }
 
-async function releaseEstimates(context, invoice) {
+export async function releaseEstimates(context, invoice) {
   const estimateIds = invoice.vehicles.map(({ estimateId }) => estimateId);
   const details = { invoiceId: invoice.id, invoiceNumber: invoice.number };
   for (const estimate of await context.findRecords('estimate', estimateIds)) {

@@ -54,7 +54,7 @@ function createRecordTransaction({ trx, orgId, appSecret, now, epoch, workingSet
     }
     const previous = await getRecord(copy.kind, copy.id);
     await workingSet.updateEntry(copy, (entry) => mergeRestoredCopy(entry, copy));
-    if (!previous || previous === (await getRecord(copy.kind, copy.id))) return [];
+    if (previous === (await getRecord(copy.kind, copy.id))) return [];
 
     const change = { id, updatedAt: new Date(now).toISOString() };
     const effects = await reconcileRestoredCopy({ change, previous, copy, getRecords });

@@ -13,7 +13,7 @@ export const listEffectKeys = ({ effects }) => effects.map(({ kind, id }) => get
 /**
  * The stored entries that are in memory, and the pending commands.
  *
- * An entry is `{serverCopy, edits, isRevoked?}`. A pending edit or command is `{sequence, change,
+ * An entry is `{serverCopy, edits, revokedView?}`. A pending edit or command is `{sequence, change,
  * effects}`. Resident records and everything with a pending change are always in memory.
  */
 export class RecordCache {
@@ -94,7 +94,7 @@ export class RecordCache {
 
   /** Returns the record as the user sees it: the server copy plus pending effects, in order. */
   getView(key) {
-    return this.getEntry(key).isRevoked ? undefined : this.getLastKnownView(key);
+    return this.getEntry(key).revokedView ? undefined : this.getLastKnownView(key);
   }
 
   /** Like `getView`, but also for a record that was revoked while changes to it were pending. */
@@ -125,8 +125,8 @@ export class RecordCache {
   #getResidentRecord = (kind, id) => this.getView(getEntryKey(kind, id));
 
   #computeView(key) {
-    const { serverCopy, edits } = this.getEntry(key);
-    let record = serverCopy ?? undefined;
+    const { serverCopy, edits, revokedView } = this.getEntry(key);
+    let record = revokedView ?? serverCopy ?? undefined;
     for (const pending of [...edits, ...this.listCommands(key)].sort(compareSequence)) {
       const effect = pending.effects.find(({ kind, id }) => getEntryKey(kind, id) === key);
       // Once a record's creation is refused, the changes behind it have nothing to apply to.

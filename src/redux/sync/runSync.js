@@ -35,8 +35,10 @@ async function exchangeUntilCurrent(localStore, { ids, failureCount, signal }) {
     const batch = await localStore.runExclusive(() => buildSyncBatch(localStore, ids));
     const { position, lastSyncAt } = localStore.cursor;
     const body = { position, lastSyncAt, changes: batch.changes };
-    // The previous page is written while the next one downloads. Changes are sent even if writes
-    // fail, since the server is then the only place that can keep them.
+    // Changes are saved before they are sent. If that fails they still go, since the server is then
+    // the only place that can keep them.
+    if (batch.pendingChanges.length > 0) await localStore.storage.flush();
+    // The previous page is written while the next one downloads.
     const [response, isWritable] = await Promise.all([
       postSync(localStore.api, { body, timeoutMs: getTimeoutMs(batch, failureCount), signal }),
       localStore.storage.flush(),

@@ -1,17 +1,19 @@
 import { listEffectKeys } from '../localStore/RecordCache.js';
 import { COMMAND_PREFIX, RECORD_PREFIX, REFUSAL_PREFIX } from '../localStore/storageKeys.js';
 
-/** A revoked record keeps its last copy while changes are pending, for the sake of their refusal. */
+/** Call while `settledChanges` are still pending. */
 function buildEntry(cache, key, serverCopy, settledChanges) {
+  const isUnsettled = (pending) => !settledChanges.has(pending);
   const previous = cache.getEntry(key);
-  const edits = previous.edits.filter((edit) => !settledChanges.has(edit));
+  const edits = previous.edits.filter(isUnsettled);
   if (serverCopy) return { serverCopy, edits };
 
-  const isRemoved = serverCopy === null || previous.isRevoked;
+  const isRemoved = serverCopy === null || previous.revokedView;
   if (!isRemoved) return { ...previous, edits };
-  const isPending = edits.length > 0 || cache.listCommands(key).length > 0;
-  return isPending && previous.serverCopy
-    ? { ...previous, edits, isRevoked: true }
+  // The remaining changes will be refused, and their refusal needs the record as the user saw it.
+  const isPending = edits.length > 0 || cache.listCommands(key).some(isUnsettled);
+  return isPending
+    ? { ...previous, edits, revokedView: cache.getLastKnownView(key) }
     : { serverCopy: null, edits };
 }
 
@@ -29,17 +31,18 @@ export function storeServerState(
   const commands = settledChanges.filter(({ change }) => change.type !== 'edit');
   const commandKeys = commands.map(({ change }) => COMMAND_PREFIX + change.id);
   const refusalPairs = refusals.map((refusal) => [REFUSAL_PREFIX + refusal.id, refusal]);
+  // Sorted, so that an interrupted write never leaves an invoice newer than its estimates.
   const keys = [
     ...new Set([...serverCopiesByKey.keys(), ...settledChanges.flatMap(listEffectKeys)]),
-  ];
+  ].sort();
 
-  commands.forEach((command) => cache.removeCommand(command));
   const settledSet = new Set(settledChanges);
   const entryPairs = keys.map((key) => {
     const entry = buildEntry(cache, key, serverCopiesByKey.get(key), settledSet);
     cache.setEntry(key, entry);
     return [key, entry.serverCopy || entry.edits.length > 0 ? entry : null];
   });
+  commands.forEach((command) => cache.removeCommand(command));
   const hasChangedRows = publisher.updateIndexRows(keys);
 
   journal.addKeys([...keys, ...refusalPairs.map(([key]) => key)]);

@@ -30,11 +30,11 @@ export function getServerPhoto({ estimateId, photoId }) {
     const key = getEntryKey('estimate', estimateId);
     return localStore.runExclusive(async () => {
       await cache.loadEntries([key]);
-      const { serverCopy, isRevoked } = cache.getEntry(key);
+      const { serverCopy, revokedView } = cache.getEntry(key);
       const { position, download, lastRestoredKey } = localStore.cursor;
       const isDownloading = position === null || download !== null || lastRestoredKey !== null;
       return {
-        serverPhoto: isRevoked ? undefined : serverCopy?.photos?.[photoId],
+        serverPhoto: revokedView ? undefined : serverCopy?.photos?.[photoId],
         localPhoto: cache.getView(key)?.photos?.[photoId],
         isPending: cache.isPending(key) || isDownloading || localStore.isClosed,
         isRefused: selectRefusals(getState()).some(({ changes }) =>
