@@ -33,6 +33,7 @@ test.each([
 });
 
 describe.each(Object.keys(CALLERS))('as %s', (callerName) => {
+  const ownsData = ['owner', 'lapsedOwner'].includes(callerName);
   let fixture, token, initialRecords;
 
   async function loadRecords() {
@@ -110,7 +111,7 @@ describe.each(Object.keys(CALLERS))('as %s', (callerName) => {
         const { status, buffer } = await sendTableRequest(server, { route, token, request });
 
         expect(status).toBe(statuses[callerName]);
-        if (callerName !== 'owner') expect(buffer.includes(PRIVATE_CUSTOMER_NAME)).toBe(false);
+        if (!ownsData) expect(buffer.includes(PRIVATE_CUSTOMER_NAME)).toBe(false);
       });
     }
 
