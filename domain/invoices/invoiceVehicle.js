@@ -7,8 +7,11 @@ import { sumField } from './ledger.js';
  * Says why an invoice made on a stale phone cannot bill `estimate`: 'duplicate' when another invoice
  * bills it already, 'changed' when an approval or invoice that it relied on is no longer in force.
  */
-export function findBillingConflict(estimate, { billedInvoiceIds, approvalId }) {
-  const activeIds = listActiveBillings(estimate).map(({ id }) => id);
+export function findBillingConflict(estimate, { billedInvoiceIds, approvalId }, invoiceId) {
+  // After a server restore, a copy of the estimate can already list the invoice being issued.
+  const activeIds = listActiveBillings(estimate)
+    .map(({ id }) => id)
+    .filter((id) => id !== invoiceId);
   if (activeIds.some((id) => !billedInvoiceIds.includes(id))) return 'duplicate';
   if (billedInvoiceIds.some((id) => !activeIds.includes(id))) return 'changed';
   if (estimate.approvals?.[approvalId]?.withdrawnAt) return 'changed';

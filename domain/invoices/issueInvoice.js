@@ -33,7 +33,7 @@ async function listConflicts(context, payload) {
   const conflicts = [];
   for (const vehiclePayload of payload.vehicles) {
     const estimate = await context.getVisibleRecord('estimate', vehiclePayload.estimateId);
-    const cause = findBillingConflict(estimate, vehiclePayload);
+    const cause = findBillingConflict(estimate, vehiclePayload, payload.invoiceId);
     if (cause) conflicts.push({ estimateId: estimate.id, cause });
   }
   return conflicts;

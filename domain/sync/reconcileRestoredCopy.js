@@ -1,6 +1,6 @@
 import { listActiveApprovals } from '../approvals/approvals.js';
 import { listActiveBillings } from '../invoices/billings.js';
-import { markInvoiceVoid } from '../invoices/voidInvoice.js';
+import { markInvoiceVoid, releaseEstimates } from '../invoices/voidInvoice.js';
 import { createCommandContext } from './commandContext.js';
 
 const SERVER_ACTOR = { userId: null, role: 'owner' };
@@ -27,7 +27,11 @@ async function voidDuplicateInvoices(context, previous, copy) {
 }
 
 async function reconcileEstimate(context, previous, copy) {
-  await voidDuplicateInvoices(context, previous, copy);
+  const billingIds = listActiveBillings(copy).map(({ id }) => id);
+  for (const invoice of await context.findRecords('invoice', billingIds)) {
+    if (invoice.voidCause === 'owner') await releaseEstimates(context, invoice);
+  }
+  if (previous) await voidDuplicateInvoices(context, previous, copy);
   const estimate = await context.findRecord('estimate', copy.id);
   for (const { approvalId } of listActiveBillings(estimate)) {
     if (!estimate.approvals[approvalId].withdrawnAt) continue;
@@ -45,10 +49,12 @@ async function reconcileEstimate(context, previous, copy) {
 /** A phone that lost its reply issues the invoice again, possibly with the other outcome. */
 async function reconcileInvoice(context, previous, copy) {
   const invoice = await context.findRecord('invoice', copy.id);
-  if (invoice.status === previous.status) return;
-  if (invoice.status === 'issued') {
+  if (invoice.status === previous?.status) return;
+  if (copy.voidCause === 'owner') {
+    await releaseEstimates(context, invoice);
+  } else if (previous?.status === 'void') {
     context.patchRecord('invoice', copy.id, { voidDate: null, voidCause: null });
-  } else if (copy.voidCause !== 'owner') {
+  } else if (previous?.status === 'issued') {
     await markInvoiceVoid(context, invoice, { voidDate: copy.voidDate });
   }
 }

@@ -24,6 +24,8 @@ export class World {
   /** Refusals that a user has dealt with, and those that phones show at the end. */
   handledRefusals = [];
   finalRefusals = [];
+  /** The drafts made from refusals. */
+  savedDrafts = [];
   pendingRecoveries = [];
   removedAccounts = new Set();
   survivingCopies = [];

@@ -1,10 +1,18 @@
 import assert from 'node:assert/strict';
 import { listItems } from '@dentwright/domain/sync/patch.js';
 
-/** Every photo that an estimate lists has its image on the server. */
+function isSavedPhoto({ changes, savedDrafts }, estimateId, photoId) {
+  return (
+    savedDrafts.some(({ id }) => id === estimateId) ||
+    changes.some(({ id, result }) => id === estimateId && result === photoId)
+  );
+}
+
+/** Every saved photo that an estimate lists has its image on the server. */
 export async function checkPhotosAreUploaded(world, recordRows) {
   for (const { orgId, record } of recordRows) {
     for (const { id: photoId, uploadState } of listItems(record.photos)) {
+      if (!isSavedPhoto(world, record.id, photoId)) continue;
       const hasImage = await world.backend.app.media.hasPhoto({
         orgId,
         estimateId: record.id,

@@ -27,11 +27,18 @@ async function waitUntilDrained(world, phone, account, sinceMs) {
 }
 
 /** Lists `[phone, account]` for every local store, a phone's open one first. */
-function listStores({ phones }) {
+function listStores({ changes, phones }) {
   return phones.flatMap((phone) => {
     const isOpen = ({ userId }) => userId === phone.getUser()?.id;
+    const hasChanges = ({ userId }) =>
+      changes.some(({ storeId }) => storeId === `${phone.name}/${userId}`);
     return phone.accounts
-      .filter((account) => isOpen(account) || phone.listStoredEntries(account.user).length > 0)
+      .filter(
+        (account) =>
+          isOpen(account) ||
+          hasChanges(account) ||
+          phone.listStoredEntries(account.user).length > 0,
+      )
       .sort((first, second) => isOpen(second) - isOpen(first))
       .map((account) => [phone, account]);
   });

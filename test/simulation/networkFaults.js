@@ -31,10 +31,10 @@ function startHeldRequest(network, exchange, instance) {
       resolve();
       return released;
     });
-    held.finished = network.deliverRequest(exchange, instance).finally(() => {
-      instance.interceptNextCommit(null);
-      resolve();
-    });
+    held.finished = network
+      .deliverRequest(exchange, instance)
+      .finally(() => instance.interceptNextCommit(null));
+    held.finished.then(resolve, resolve);
   }).then(() => {
     held.hasStopped = true;
   });

@@ -105,7 +105,7 @@ async function recordPayment(session) {
 async function saveRefusalAsDraft(session, world) {
   const refusal = session.pickItem(selectRefusals(session.getState()));
   world.handledRefusals.push(refusal);
-  await session.dispatch(saveRefusalAsDrafts(refusal.id));
+  world.savedDrafts.push(...(await session.dispatch(saveRefusalAsDrafts(refusal.id))));
 }
 
 async function reopenEstimate(session) {
