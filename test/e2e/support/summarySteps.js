@@ -72,3 +72,8 @@ export async function approveOnLinkPage(page, name) {
   await getTextbox(page, 'Your name').fill(name);
   await page.getByRole('button', { name: /^Approve \$/ }).click();
 }
+
+export async function expectSummaryTotal(page, amount) {
+  const totalRow = page.getByText('Total', { exact: true }).filter({ visible: true }).locator('..');
+  await expect(totalRow).toHaveText(`Total${amount}`);
+}

@@ -1,0 +1,167 @@
+import { createSyncClient, buildEdit } from '../support/syncClient.js';
+import { closePanelDetail } from './support/diagramSteps.js';
+import { getButton, getRadio, getTextbox, openEstimate } from './support/estimateSteps.js';
+import { expect, test } from './support/fixtures.js';
+import { seedEstimate } from './support/seedEstimate.js';
+import {
+  expectSummaryTotal,
+  getDialog,
+  markInvoiced,
+  openDraftSummary,
+  selectSummaryAction,
+  waitForModalsToClose,
+} from './support/summarySteps.js';
+
+const HOOD_JOB = { customerName: 'Dana Whitfield', panels: { hood: { quarter: 3 } } };
+
+async function saveSheet(page) {
+  await getButton(page, 'Save').tap();
+  await waitForModalsToClose(page);
+}
+
+function pollServerEstimate(server, team, estimateId) {
+  return expect.poll(() => server.app.records.find(team.orgId, 'estimate', estimateId));
+}
+
+async function seedApprovedEstimate(team, fields) {
+  const estimateId = await seedEstimate(team, { ...HOOD_JOB, ...fields });
+  await team.owner.request('PATCH', `/estimates/${estimateId}`, { status: 'approved' });
+  return estimateId;
+}
+
+test('a free line, a discount, an add-on and sales tax change the total', async ({
+  team,
+  openPhone,
+}) => {
+  await seedEstimate(team, HOOD_JOB);
+  const { page } = await openPhone(team.owner);
+  await openDraftSummary(page);
+
+  await selectSummaryAction(page, 'Add a line');
+  await getTextbox(page, 'Description').fill('Touch-up paint');
+  await getTextbox(page, 'Amount').fill('80');
+  await saveSheet(page);
+  await expectSummaryTotal(page, '$200.00');
+
+  await page.getByRole('button', { name: /^Discount or add-on/ }).tap();
+  await getTextbox(page, 'Percent').fill('101');
+  await getButton(page, 'Save').tap();
+  await expect(getDialog(page)).toContainText('Enter a percent from 0 to 100');
+  await getTextbox(page, 'Percent').fill('12.5');
+  await saveSheet(page);
+  await expectSummaryTotal(page, '$175.00');
+
+  await page.getByRole('button', { name: /^Discount 12.5%/ }).tap();
+  await getRadio(page, 'Add-on').tap();
+  await getRadio(page, 'Amount').tap();
+  await getTextbox(page, 'Amount').fill('40');
+  await saveSheet(page);
+  await expectSummaryTotal(page, '$240.00');
+
+  await selectSummaryAction(page, 'Sales tax');
+  await getTextbox(page, 'Tax rate').fill('8.875');
+  await saveSheet(page);
+  await expectSummaryTotal(page, '$261.30');
+});
+
+test('a technician approves and invoices offline, and can then only read', async ({
+  server,
+  team,
+  openPhone,
+}) => {
+  const [author] = team.technicians;
+  const estimateId = await seedEstimate(team, { ...HOOD_JOB, author });
+  const phone = await openPhone(author);
+  const { page } = phone;
+  await openDraftSummary(page);
+  await phone.goOffline();
+
+  await getButton(page, 'Mark approved').tap();
+  await markInvoiced(page);
+
+  await expect(page.getByText('Only the account owner can change it').last()).toBeVisible();
+  await expect(page.getByRole('button', { name: /^(Hood|Discount)/ })).toHaveCount(0);
+  await getButton(page, 'More actions').tap();
+  await expect(getButton(page, 'History')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^(Edit|Add|Move back|Delete)/ })).toHaveCount(0);
+  await phone.goOnline();
+  await pollServerEstimate(server, team, estimateId).toMatchObject({ status: 'invoiced' });
+});
+
+test('the owner moves an approved estimate back to draft, and its history says so', async ({
+  team,
+  openPhone,
+}) => {
+  await seedApprovedEstimate(team);
+  const { page } = await openPhone(team.owner);
+  await openEstimate(page);
+
+  await selectSummaryAction(page, 'Move back to draft');
+  await getButton(page, 'Move to draft').tap();
+
+  await expect(getButton(page, 'Mark approved')).toBeVisible();
+  await selectSummaryAction(page, 'History');
+  await expect(page.getByText('Moved back to draft')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Approved by the customer/ })).toContainText(
+    'No longer in force',
+  );
+});
+
+test('unpriced damage must be priced or left out before approval', async ({ team, openPhone }) => {
+  await seedEstimate(team, {
+    ...HOOD_JOB,
+    panels: { ...HOOD_JOB.panels, roof: { hailCount: 40 } },
+  });
+  const { page } = await openPhone(team.owner);
+  await openDraftSummary(page);
+  await expect(page.getByText('The total is incomplete')).toBeVisible();
+
+  await getButton(page, 'Mark approved').tap();
+  await getButton(page, 'Price it').tap();
+  await expect(page.getByRole('heading', { name: 'Roof', exact: true })).toBeVisible();
+  await closePanelDetail(page);
+  await getButton(page, 'Mark approved').tap();
+  await getButton(page, 'Leave it out').tap();
+
+  await expect(getButton(page, 'Mark invoiced')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Roof/ })).toContainText('Not included');
+});
+
+test('a supplement approved after invoicing gets an invoice for the difference', async ({
+  server,
+  team,
+  openPhone,
+}) => {
+  const [author] = team.technicians;
+  const estimateId = await seedApprovedEstimate(team, { author });
+  await createSyncClient(author).sync([
+    buildEdit(estimateId, { panels: { hood: { riCents: 5000 } } }),
+  ]);
+  const { page } = await openPhone(author);
+  await openEstimate(page);
+
+  await getButton(page, 'Mark invoiced').tap();
+  await expect(getButton(page, 'With supplement, $170.00')).toBeVisible();
+  await getButton(page, 'Approved amount, $120.00').tap();
+  await getButton(page, 'Mark supplement 1 approved').tap();
+  await getButton(page, 'Invoice supplement 1').tap();
+  await getButton(page, 'Issue invoice').tap();
+
+  const readBilledCents = async () => {
+    const estimate = await server.app.records.find(team.orgId, 'estimate', estimateId);
+    return Object.values(estimate.billings ?? {}).map(({ cents }) => cents);
+  };
+  await expect.poll(readBilledCents).toEqual([12000, 5000]);
+});
+
+test('a draft deleted from its summary comes back with Undo', async ({ team, openPhone }) => {
+  await seedEstimate(team, HOOD_JOB);
+  const { page } = await openPhone(team.owner);
+  await openDraftSummary(page);
+
+  await selectSummaryAction(page, 'Delete draft');
+  await expect(page.getByText('No estimates yet')).toBeVisible();
+  await getButton(page, 'Undo').tap();
+
+  await expect(page.getByText('Dana Whitfield')).toBeVisible();
+});
