@@ -29,7 +29,7 @@ th, td { padding-top: 0.5rem; padding-bottom: 0.5rem; }
 
 @media screen and (max-width: 48rem) {
   .letterhead { flex-wrap: wrap; }
-  .business { flex-basis: 12rem; }
+  .business { flex-basis: 19rem; }
   .identity, .totals { width: 100%; }
   .parties { display: block; }
   .parties section + section { margin-top: 0.75rem; }

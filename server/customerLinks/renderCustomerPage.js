@@ -28,7 +28,7 @@ function renderNotice(title, message, role = 'status') {
   </div>`;
 }
 
-function renderOutcome({ estimate, version, settings, formState }) {
+function renderOutcome({ estimate, version, settings, link, formState }) {
   if (formState.isOutdated) {
     const message = 'Your answer was not recorded. Please read the new version, then answer again.';
     return renderNotice('This estimate has changed', message, 'alert');
@@ -40,7 +40,11 @@ function renderOutcome({ estimate, version, settings, formState }) {
   if (approval) return renderNotice('Approved', describeAnswer(approval, approval.approvedAt));
   const decline = findDecline(estimate, version);
   if (decline) return renderNotice('Declined', describeAnswer(decline, decline.occurredAt));
-  return null;
+  if (!canApproveByLink(estimate, version, link.party)) return null;
+  return renderNotice(
+    `${formatCents(getTotalWithTaxCents(version.priced))} awaits your approval`,
+    html`Read it below, then <a href="#answer">give your answer</a>.`,
+  );
 }
 
 function renderDecisionForm({ estimate, version, versionHash, settings, link, url, formState }) {
@@ -58,7 +62,7 @@ function renderDecisionForm({ estimate, version, versionHash, settings, link, ur
   </button>`;
 
   // A disabled first button stops the return key in the name field from approving.
-  return html`<form class="card decision" method="post" action="${url}">
+  return html`<form id="answer" class="card decision" method="post" action="${url}">
     <button disabled hidden></button>
     <h2>Your answer</h2>
     <input type="hidden" name="versionHash" value="${versionHash}" />

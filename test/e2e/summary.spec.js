@@ -46,7 +46,7 @@ test('a free line, a discount, an add-on and sales tax change the total', async 
   await page.getByRole('button', { name: /^Discount or add-on/ }).tap();
   await getTextbox(page, 'Percent').fill('101');
   await getButton(page, 'Save').tap();
-  await expect(getDialog(page)).toContainText('Enter a percent from 0 to 100');
+  await expect(getDialog(page)).toContainText('Enter a number from 0 to 100');
   await getTextbox(page, 'Percent').fill('12.5');
   await saveSheet(page);
   await expectSummaryTotal(page, '$175.00');

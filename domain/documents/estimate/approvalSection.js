@@ -32,19 +32,19 @@ function renderApproval(approval, timeZone) {
   </div>`;
 }
 
-export function renderApprovals({ approvals }, { timeZone }) {
+export function renderApprovals({ inputs, approvals }, { timeZone }) {
   if (approvals.length === 0) return null;
   return html`<section class="block">
-    <h2>Approval</h2>
+    <h2>Approval of ${inputs.number}</h2>
     <div class="approvals">${approvals.map((approval) => renderApproval(approval, timeZone))}</div>
   </section>`;
 }
 
 /** Lines for signing on paper. An approved or incomplete estimate has nothing to sign. */
-export function renderSignatureLines({ approvals, priced }, { businessName }) {
+export function renderSignatureLines({ inputs, approvals, priced }, { businessName }) {
   if (approvals.length > 0 || priced.unpricedCount > 0) return null;
   return html`<section class="block">
-    <h2>Authorization</h2>
+    <h2>Authorization for ${inputs.number}</h2>
     <p>${describeAuthorization({ businessName, amountCents: getTotalWithTaxCents(priced) })}</p>
     <div class="signature-lines">
       <p>Signature</p>

@@ -30,9 +30,9 @@ function buildRow(line, bodyStyle) {
   const panelLabel = panelKey && getPanelLabel(panelKey, bodyStyle);
   const change = describeLineChange(line);
   return {
-    markup: html`<tr class="${isChanged ? 'changed' : 'unchanged'}">
+    markup: html`<tr class="${isChanged ? 'changed' : 'unchanged compact'}">
       <td>
-        ${panelLabel && html`<strong>${panelLabel}</strong>`} ${label}
+        ${panelLabel && html`<strong>${panelLabel}</strong> ·`} ${label}
         <span class="muted">${change}</span>
       </td>
       <td class="amount">${approved ? formatLineAmount(approved) : NO_AMOUNT}</td>
@@ -41,6 +41,7 @@ function buildRow(line, bodyStyle) {
         ${differenceCents === 0 ? NO_AMOUNT : formatDifference(differenceCents)}
       </td>
     </tr>`,
+    isCompact: !isChanged,
     lineCount: countTextLines(joinParts([panelLabel, label, change], ' '), LABEL_WIDTH_PX),
   };
 }

@@ -2,6 +2,7 @@ import { html } from '../html.js';
 import { LINE_HEIGHT_PX, PAGE_HEIGHT_PX } from '../pageMetrics.js';
 
 const ROW_SPACING_PX = 9;
+const COMPACT_ROW_SPACING_PX = 3;
 const HEADER_HEIGHT_PX = 25;
 const CAPTION_HEIGHT_PX = 22;
 const SAFETY_MARGIN_PX = 24;
@@ -11,7 +12,8 @@ function splitIntoPages(rows, offsetPx, trailingHeightPx) {
   const pages = [[]];
   let usedHeightPx = offsetPx;
   rows.forEach((row, index) => {
-    const heightPx = row.lineCount * LINE_HEIGHT_PX + ROW_SPACING_PX;
+    const spacingPx = row.isCompact ? COMPACT_ROW_SPACING_PX : ROW_SPACING_PX;
+    const heightPx = row.lineCount * LINE_HEIGHT_PX + spacingPx;
     const reservedPx = index === rows.length - 1 ? trailingHeightPx : 0;
     if (index > 0 && usedHeightPx + heightPx + reservedPx > ROWS_HEIGHT_PX) {
       pages.push([]);
@@ -56,7 +58,7 @@ export function renderTable({ columns, rows, caption, className }) {
  * whole when it prints, so the page breaks are chosen here, from predicted heights.
  *
  * @param {{markup: object, lineCount: number}[]} parameters.rows `lineCount` is the number of text
- *   lines in the row's tallest cell; see `countTextLines`.
+ *   lines in the row's tallest cell; see `countTextLines`. A row of class `compact` sets `isCompact`.
  * @param {string} parameters.name Names the document on later pages, such as "Estimate B-1042".
  * @param {number} parameters.offsetPx The height of what precedes the table on its first page.
  * @param {number} [parameters.trailingHeightPx] The height of what must stay with the last row.

@@ -44,6 +44,7 @@ thead tr { border-bottom-color: var(--ink); }
 th, td { padding: 4px 0 4px 12px; text-align: left; vertical-align: top; }
 th:first-child, td:first-child { padding-left: 0; }
 thead th { white-space: nowrap; }
+:where(.compact) td { padding-top: 1px; padding-bottom: 1px; }
 .panel-name { width: 104px; }
 .changed .difference { color: var(--accent); font-weight: 600; }
 .unchanged { color: var(--muted); }

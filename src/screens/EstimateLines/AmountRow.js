@@ -11,7 +11,7 @@ export function AmountRow({
   amountColor,
 }) {
   return (
-    <Row wrap gap="xs" justify="flex-end" accessible>
+    <Row wrap gap="sm" justify="flex-end" accessible>
       <Text variant={variant} style={styles.label}>
         {label}
       </Text>

@@ -6,10 +6,24 @@ const STROKE_OPTIONS = { size: 4, thinning: 0.4, smoothing: 0.5, streamline: 0.4
 const MARGIN = STROKE_OPTIONS.size;
 /** Anything smaller in both directions is a stray touch. */
 const MIN_SIGNATURE_EXTENT = 20;
+const MAX_POINT_DISTANCE = 6;
+
+/** A fast finger leaves its points far apart, and the outline would pinch between them. */
+function interpolatePoints(points) {
+  return points.flatMap(([x, y], index) => {
+    const [previousX, previousY] = points[Math.max(0, index - 1)];
+    const distance = Math.hypot(x - previousX, y - previousY);
+    const stepCount = Math.max(1, Math.ceil(distance / MAX_POINT_DISTANCE));
+    return Array.from({ length: stepCount }, (_, stepIndex) => {
+      const fraction = (stepIndex + 1) / stepCount;
+      return [previousX + (x - previousX) * fraction, previousY + (y - previousY) * fraction];
+    });
+  });
+}
 
 /** Returns the outline of a stroke as a closed SVG path, to be filled. */
 export function getStrokePath(points) {
-  const outline = getStroke(points, STROKE_OPTIONS);
+  const outline = getStroke(interpolatePoints(points), STROKE_OPTIONS);
   return `M${outline.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`;
 }
 

@@ -6,9 +6,8 @@ import { LineRow } from '../EstimateLines/LineRow.js';
 import { EstimateChips } from '../shared/EstimateChips.js';
 
 export function CustomerCard({ estimate }) {
-  const details = joinParts([
-    estimate.number,
-    estimate.customerPhone,
+  const contact = joinParts([estimate.number, estimate.customerPhone]);
+  const references = joinParts([
     labelValue('Stock', estimate.stockNumber),
     labelValue('RO', estimate.roNumber),
     labelValue('PO', estimate.poNumber),
@@ -21,7 +20,7 @@ export function CustomerCard({ estimate }) {
           <EstimateChips estimate={estimate} />
         </Row>
         <Text variant="secondary" color="textMuted">
-          {details}
+          {joinParts([contact, references], '\n')}
         </Text>
       </LineRow>
     </Card>

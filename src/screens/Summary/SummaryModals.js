@@ -62,7 +62,7 @@ export function SummaryModals({ modal, estimate, version, isEditable, actions })
         visible={modal?.name === 'reopen'}
         title="Move back to draft?"
         message="It will need a new approval. Earlier approvals and signatures stay in its history."
-        confirmLabel="Move back to draft"
+        confirmLabel="Move to draft"
         onConfirm={actions.moveBackToDraft}
         onCancel={onClose}
       />

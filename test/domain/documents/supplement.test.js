@@ -34,15 +34,15 @@ test.each([
   [
     'a changed line',
     { panels: { lf_door: { quarter: 2 } } },
-    'Left front door 2 quarter (was 1 quarter) $85.00 $120.00 +$35.00',
+    'Left front door · 2 quarter (was 1 quarter) $85.00 $120.00 +$35.00',
   ],
-  ['an added line', { panels: { hood: { riCents: 5000 } } }, 'Hood R&I (added) — $50.00 +$50.00'],
+  ['an added line', { panels: { hood: { riCents: 5000 } } }, 'Hood · R&I (added) — $50.00 +$50.00'],
   [
     'a removed line',
     { panels: { lf_door: { quarter: 0 } } },
-    'Left front door 1 quarter (removed) $85.00 — −$85.00',
+    'Left front door · 1 quarter (removed) $85.00 — −$85.00',
   ],
-  ['an unchanged line', { adjustmentPct: 10 }, 'Hood 3 quarter $120.00 $120.00 —'],
+  ['an unchanged line', { adjustmentPct: 10 }, 'Hood · 3 quarter $120.00 $120.00 —'],
   ['sales tax', { taxRatePct: 10 }, 'Sales tax 10% (added) — $20.50 +$20.50'],
   [
     'the totals',

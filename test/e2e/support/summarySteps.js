@@ -11,6 +11,7 @@ const SIGNATURE_POINTS = [
   [0.5, 0.6],
   [0.8, 0.5],
 ];
+const TOUCH_INTERVAL_SECONDS = 0.2;
 
 export const getDialog = (page) => page.getByRole('dialog').last();
 
@@ -39,13 +40,17 @@ export async function markInvoiced(page) {
 export async function drawSignature({ page, context }) {
   const pad = await page.getByRole('img', { name: 'Signature pad' }).boundingBox();
   const session = await context.newCDPSession(page);
-  for (const [index, [xFraction, yFraction]] of SIGNATURE_POINTS.entries()) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: index === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: pad.x + xFraction * pad.width, y: pad.y + yFraction * pad.height }],
-    });
+  const moves = SIGNATURE_POINTS.map(([xFraction, yFraction], index) => ({
+    type: index === 0 ? 'touchStart' : 'touchMove',
+    touchPoints: [{ x: pad.x + xFraction * pad.width, y: pad.y + yFraction * pad.height }],
+  }));
+  const events = [...moves, { type: 'touchEnd', touchPoints: [] }];
+  // The timestamps make the stroke slow. After a fast one, Chromium discards the next tap.
+  const startSeconds = Date.now() / 1000 - events.length * TOUCH_INTERVAL_SECONDS;
+  for (const [index, event] of events.entries()) {
+    const timestamp = startSeconds + index * TOUCH_INTERVAL_SECONDS;
+    await session.send('Input.dispatchTouchEvent', { ...event, timestamp });
   }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 /** Starts and ends on the Summary of an estimate that waits for approval. */

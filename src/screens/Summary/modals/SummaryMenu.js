@@ -30,8 +30,7 @@ export function SummaryMenu({ estimate, version, isEditable, actions, ...sheetPr
   const hasTeam = useSelector(selectHasTeam);
   const { deleteWithUndo, toggleDeclined } = useDraftActions();
   const isDraft = estimate.status === 'draft';
-  const isApprovedUnsigned =
-    version.state === 'approved' && !version.approvals.some((approval) => approval.signature);
+  const isSigned = version.approvals.some((approval) => approval.signature);
 
   function deleteDraft() {
     navigation.popToTop();
@@ -48,7 +47,7 @@ export function SummaryMenu({ estimate, version, isEditable, actions, ...sheetPr
     ...(isEditable ? editItems : []),
     !isEditable && { label: 'View diagram', icon: Car, onPress: () => openScreen('Diagram') },
     { label: 'Vehicle photos', icon: Camera, onPress: () => openModal('photos') },
-    isApprovedUnsigned && {
+    !isSigned && {
       label: 'Get signature',
       icon: Signature,
       onPress: actions.requestSignature,
