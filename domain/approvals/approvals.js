@@ -5,6 +5,7 @@ import { pickApprovalInputs } from './approvalInputs.js';
  * Lists the approvals in force, oldest first. Each is `{id, approvedAt, userId, party, approverName,
  * method, signature, supplementNumber, inputs, priced}`, where `inputs` is the frozen estimate,
  * `priced` its frozen `priceEstimate` result, and `supplementNumber` is 0 for the original price.
+ * One by signature or link also has `terms`, the business's terms as the person read them.
  */
 export function listActiveApprovals(estimate) {
   return listItems(estimate.approvals)
@@ -35,7 +36,7 @@ export function getPendingSupplementNumber(estimate, priced) {
 /** Builds the payload of `approveEstimate` for the estimate exactly as the person saw it. */
 export function buildApprovalPayload(
   estimate,
-  { party = 'customer', method = 'marked', approverName, signature } = {},
+  { party = 'customer', method = 'marked', approverName, signature, terms } = {},
 ) {
   return {
     estimateId: estimate.id,
@@ -45,6 +46,7 @@ export function buildApprovalPayload(
     method,
     ...(approverName ? { approverName } : {}),
     ...(signature ? { signature } : {}),
+    ...(terms === undefined ? {} : { terms }),
   };
 }
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { buildHistoryPatch } from '../estimates/history.js';
 import { canEditEstimate, createReadOnlyError } from '../estimates/status.js';
 import { priceEstimate } from '../pricing/priceEstimate.js';
+import { businessFieldSchemas } from '../settings/settingsKind.js';
 import { ChangeRefusedError } from '../sync/ChangeRefusedError.js';
 import { idSchema, nameSchema } from '../validation/fieldSchemas.js';
 import { MAX_SIGNATURE_PATH_LENGTH } from '../validation/limits.js';
@@ -29,6 +30,7 @@ export const approvalPayloadSchema = z
     method: z.enum(['marked', 'signature', 'link']),
     approverName: nameSchema.optional(),
     signature: signatureSchema.optional(),
+    terms: businessFieldSchemas.terms.optional(),
   })
   .refine(({ method, signature }) => (method === 'signature') === Boolean(signature), {
     path: ['signature'],

@@ -73,6 +73,12 @@ export function getApprovedVersion(estimate, approvalId) {
   };
 }
 
+/** Returns the terms that were accepted with this version, or else the business's current ones. */
+export function getVersionTerms({ approvals }, settings) {
+  const approval = approvals.find(({ isExact, terms }) => isExact && terms !== undefined);
+  return approval?.terms ?? settings.terms ?? '';
+}
+
 /** Presents a supplemented version as one whole estimate instead of a comparison. */
 export function omitBaseline({ baseline, ...version }) {
   return version;

@@ -1,5 +1,8 @@
 import { createHash } from 'node:crypto';
-import { getCurrentVersion } from '@dentwright/domain/approvals/estimateVersion.js';
+import {
+  getCurrentVersion,
+  getVersionTerms,
+} from '@dentwright/domain/approvals/estimateVersion.js';
 import { priceEstimate } from '@dentwright/domain/pricing/priceEstimate.js';
 import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
 import stringify from 'safe-stable-stringify';
@@ -26,8 +29,9 @@ export async function loadLinkedEstimate(getRecord, estimateId) {
     estimate.priceListVersionId &&
     (await getRecord('priceListVersion', estimate.priceListVersionId));
   const version = getCurrentVersion(estimate, priceEstimate(estimate, priceListVersion?.prices));
+  const terms = getVersionTerms(version, settings);
   const versionHash = createHash('sha256')
-    .update(stringify([version.inputs, version.supplementNumber, settings.terms]))
+    .update(stringify([version.inputs, version.supplementNumber, terms]))
     .digest('base64url');
-  return { estimate, settings, version, versionHash };
+  return { estimate, settings, version, terms, versionHash };
 }

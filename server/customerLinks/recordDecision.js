@@ -5,12 +5,12 @@ import { canApproveByLink, canDeclineByLink } from '@dentwright/domain/approvals
 import { buildHistoryPatch } from '@dentwright/domain/estimates/history.js';
 import { loadLinkedEstimate } from './linkedEstimate.js';
 
-function approveByLink(transaction, { estimate }, { party, approverName, timestamp }) {
+function approveByLink(transaction, { estimate, terms }, { party, approverName, timestamp }) {
   return transaction.applyChange(CUSTOMER_LINK_ACTOR, {
     id: randomUUID(),
     type: 'approveEstimate',
     updatedAt: timestamp,
-    payload: buildApprovalPayload(estimate, { method: 'link', party, approverName }),
+    payload: buildApprovalPayload(estimate, { method: 'link', party, approverName, terms }),
   });
 }
 

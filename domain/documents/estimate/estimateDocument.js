@@ -1,4 +1,5 @@
 import { listChangedPanelKeys } from '../../approvals/comparePrices.js';
+import { getVersionTerms } from '../../approvals/estimateVersion.js';
 import { formatVehicle } from '../../estimates/formatVehicle.js';
 import { listPhotos } from '../../photos/listPhotos.js';
 import { html } from '../html.js';
@@ -68,7 +69,7 @@ export function renderEstimateBody({ version, settings, isPaged }) {
     </div>`,
     isPaged ? renderPagedTable({ ...table, ...paging }) : renderTable(table),
     renderTotals(totals),
-    renderTerms(settings.terms),
+    renderTerms(getVersionTerms(version, settings)),
     renderApprovals(version, settings),
   ];
 }

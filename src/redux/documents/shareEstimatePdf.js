@@ -4,7 +4,7 @@ import {
   renderEstimateDocument,
 } from '@dentwright/domain/documents/estimate/estimateDocument.js';
 import { loadPhotoDataUris } from '../photos/loadPhotoDataUris.js';
-import { selectSettings } from '../settings/settingsSelectors.js';
+import { selectDocumentSettings } from '../settings/settingsSelectors.js';
 import { sharePdf } from './sharePdf.js';
 
 /**
@@ -21,7 +21,11 @@ export function shareEstimatePdf({ estimate, version, includesPhotos = false }) 
       .filter(({ id }) => dataUris[id])
       .map(({ id, caption }) => ({ src: dataUris[id], caption }));
 
-    const html = renderEstimateDocument({ version, settings: selectSettings(getState()), photos });
+    const html = renderEstimateDocument({
+      version,
+      settings: selectDocumentSettings(getState()),
+      photos,
+    });
     await dispatch(sharePdf({ html, name: getDocumentName(version) }));
     return { missingPhotoCount: listedPhotos.length - photos.length };
   };

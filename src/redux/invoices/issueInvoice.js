@@ -2,7 +2,7 @@ import { getBusinessDate } from '@dentwright/domain/dates/businessDate.js';
 import { buildInvoicePayload } from '@dentwright/domain/invoices/invoicePayload.js';
 import { selectRecord } from '../records/recordSelectors.js';
 import { getCorrectedTime, issueNumber, runCommand } from '../records/recordThunks.js';
-import { selectSettings } from '../settings/settingsSelectors.js';
+import { selectDocumentSettings } from '../settings/settingsSelectors.js';
 
 /**
  * Resolves with an invoice payload dated today, under the next number. It takes the options of
@@ -10,7 +10,7 @@ import { selectSettings } from '../settings/settingsSelectors.js';
  */
 export function prepareInvoicePayload({ estimates, ...options }) {
   return async (dispatch, getState, { ids }) => {
-    const settings = selectSettings(getState());
+    const settings = selectDocumentSettings(getState());
     return buildInvoicePayload({
       invoiceId: ids.createId(),
       issueDate: getBusinessDate(dispatch(getCorrectedTime()), settings.timeZone),

@@ -18,7 +18,7 @@ import {
   loadCustomerLinks,
   revokeCustomerLink,
 } from '../../redux/customerLinks/customerLinkThunks.js';
-import { selectSettings } from '../../redux/settings/settingsSelectors.js';
+import { selectDocumentSettings } from '../../redux/settings/settingsSelectors.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { OpenEstimate } from '../shared/OpenEstimate.js';
 import { RequestError } from '../shared/RequestError.js';
@@ -43,7 +43,7 @@ function CustomerLinks({ estimateId }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { share } = useServices();
-  const { businessName } = useSelector(selectSettings);
+  const { businessName } = useSelector(selectDocumentSettings);
   const { estimate, version } = useEstimateVersion(estimateId);
   const [party, setParty] = useState('customer');
   const links = useServerQuery(() => dispatch(loadCustomerLinks(estimateId)));

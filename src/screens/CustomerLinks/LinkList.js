@@ -9,7 +9,7 @@ import { ListRow } from '../../components/ListRow.js';
 import { Row } from '../../components/Row.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { Text } from '../../components/Text.js';
-import { selectSettings } from '../../redux/settings/settingsSelectors.js';
+import { selectDocumentSettings } from '../../redux/settings/settingsSelectors.js';
 import { runWithRetryToast } from '../shared/runWithRetryToast.js';
 
 function describeLifetime({ createdAt, expiresAt }, timeZone) {
@@ -19,7 +19,7 @@ function describeLifetime({ createdAt, expiresAt }, timeZone) {
 
 /** Only `newLink` has a `url`: the server stores none, so an older link cannot be shared again. */
 export function LinkList({ links, newLink, onShare, onRevoke }) {
-  const { timeZone } = useSelector(selectSettings);
+  const { timeZone } = useSelector(selectDocumentSettings);
   const [revokedLinkId, setRevokedLinkId] = useState(null);
 
   async function confirmRevocation() {

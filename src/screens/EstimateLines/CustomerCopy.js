@@ -3,13 +3,14 @@ import { joinParts, labelValue } from '@dentwright/domain/documents/parts/text.j
 import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
+import { Text } from '../../components/Text.js';
 import { ClaimFigures } from './ClaimFigures.js';
 import { LinesCard } from './LinesCard.js';
 import { SupplementCard } from './SupplementCard.js';
 import { TotalsCard } from './TotalsCard.js';
 
 /** An `EstimateVersion` as its customer reads it: nothing to edit and nothing internal. */
-export function CustomerCopy({ version }) {
+export function CustomerCopy({ version, terms }) {
   const { inputs, priced, baseline } = version;
   const vehicle = joinParts([formatVehicle(inputs), inputs.color]);
   return (
@@ -24,6 +25,14 @@ export function CustomerCopy({ version }) {
       {priced.lines.length > 0 && <LinesCard version={version} />}
       <TotalsCard version={version} />
       <ClaimFigures claim={inputs} amountCents={getTotalWithTaxCents(priced)} />
+      {Boolean(terms) && (
+        <Card padded>
+          <Text role="heading" variant="label" color="textMuted">
+            Terms
+          </Text>
+          <Text variant="secondary">{terms}</Text>
+        </Card>
+      )}
     </>
   );
 }

@@ -6,11 +6,11 @@ import { formatTimestamp } from '@dentwright/domain/dates/formatDate.js';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useSelector } from 'react-redux';
 import { ListRow } from '../../components/ListRow.js';
-import { selectSettings } from '../../redux/settings/settingsSelectors.js';
+import { selectDocumentSettings } from '../../redux/settings/settingsSelectors.js';
 
 /** Who approved, how and when. */
 export function ApprovalRow({ approval, onPress }) {
-  const { timeZone } = useSelector(selectSettings);
+  const { timeZone } = useSelector(selectDocumentSettings);
   return (
     <ListRow
       icon={CircleCheck}

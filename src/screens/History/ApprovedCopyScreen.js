@@ -59,7 +59,7 @@ function ApprovedCopy({ estimateId, approvalId }) {
         <ApprovalRow approval={approval} />
         {approval.signature && <SignatureImage signature={approval.signature} />}
       </Card>
-      <CustomerCopy version={version} />
+      <CustomerCopy version={version} terms={approval.terms} />
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ import { ListRow } from '../../components/ListRow.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { selectRecord, selectResidentRecords } from '../../redux/records/recordSelectors.js';
-import { selectSettings } from '../../redux/settings/settingsSelectors.js';
+import { selectDocumentSettings } from '../../redux/settings/settingsSelectors.js';
 import { OpenEstimate } from '../shared/OpenEstimate.js';
 
 const ICONS_BY_TYPE = {
@@ -68,7 +68,7 @@ function History({ estimateId }) {
 
 function EventRow({ event, estimate }) {
   const navigation = useNavigation();
-  const { timeZone } = useSelector(selectSettings);
+  const { timeZone } = useSelector(selectDocumentSettings);
   const members = useSelector((state) => selectResidentRecords(state, 'member'));
   const getMemberName = (userId) =>
     members.find(({ id }) => id === userId)?.name || 'Former member';

@@ -8,10 +8,9 @@ import { FormTextField } from '../../components/form/FormTextField.js';
 import { submitForm } from '../../components/form/submitForm.js';
 import { useZodForm } from '../../components/form/useZodForm.js';
 import { Screen } from '../../components/Screen.js';
-import { Text } from '../../components/Text.js';
 import { CustomerCopy } from '../EstimateLines/CustomerCopy.js';
 
-export function ReviewStep({ version, settings, signer, onContinue, ...screenProps }) {
+export function ReviewStep({ version, terms, signer, onContinue, ...screenProps }) {
   const { inputs } = version;
   const form = useZodForm(approverSchema, { defaultValues: signer });
 
@@ -33,15 +32,7 @@ export function ReviewStep({ version, settings, signer, onContinue, ...screenPro
       }
       {...screenProps}
     >
-      <CustomerCopy version={version} />
-      {Boolean(settings.terms) && (
-        <Card padded>
-          <Text role="heading" variant="label" color="textMuted">
-            Terms
-          </Text>
-          <Text variant="secondary">{settings.terms}</Text>
-        </Card>
-      )}
+      <CustomerCopy version={version} terms={terms} />
       <Card padded>
         {canHaveClaim(inputs) && (
           <FormChoiceField

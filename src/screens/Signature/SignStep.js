@@ -15,7 +15,7 @@ import { describeRequestError } from '../shared/describeRequestError.js';
 import { SignaturePad } from './SignaturePad.js';
 import { buildSignature } from './signaturePath.js';
 
-export function SignStep({ version, settings, signer, onSign, onBack, ...screenProps }) {
+export function SignStep({ version, businessName, signer, onSign, onBack, ...screenProps }) {
   const [strokes, setStrokes] = useState([]);
   const [failure, setFailure] = useState(null);
   const amountCents = getTotalWithTaxCents(version.priced);
@@ -53,9 +53,7 @@ export function SignStep({ version, settings, signer, onSign, onBack, ...screenP
       {...screenProps}
     >
       <ScrollView alwaysBounceVertical={false} style={styles.authorization}>
-        <Text variant="title">
-          {describeAuthorization({ businessName: settings.businessName, amountCents })}
-        </Text>
+        <Text variant="title">{describeAuthorization({ businessName, amountCents })}</Text>
       </ScrollView>
       <SignaturePad strokes={strokes} setStrokes={setStrokes} signerName={signer.approverName} />
       <Row>

@@ -1,3 +1,4 @@
+import { getVersionTerms } from '@dentwright/domain/approvals/estimateVersion.js';
 import { getDocumentName } from '@dentwright/domain/documents/estimate/estimateDocument.js';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -7,7 +8,7 @@ import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
 import { approveEstimate } from '../../redux/approvals/approvalThunks.js';
-import { selectSettings } from '../../redux/settings/settingsSelectors.js';
+import { selectDocumentSettings } from '../../redux/settings/settingsSelectors.js';
 import { OpenEstimate } from '../shared/OpenEstimate.js';
 import { useEstimateVersion } from '../shared/useEstimateVersion.js';
 import { ReviewStep } from './ReviewStep.js';
@@ -26,13 +27,14 @@ export function SignatureScreen({ route }) {
 function SignatureSteps({ estimateId }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const settings = useSelector(selectSettings);
+  const settings = useSelector(selectDocumentSettings);
   // Kept from the first render, so that a sync cannot change what the customer reads and signs.
   const [{ estimate, version }] = useState(useEstimateVersion(estimateId));
+  const [terms] = useState(getVersionTerms(version, settings));
   const [signer, setSigner] = useState({ party: 'customer', approverName: estimate.customerName });
   const [step, setStep] = useState('review');
   const titles = { title: settings.businessName, subtitle: getDocumentName(version) };
-  const stepProps = { version, settings, signer, ...titles };
+  const stepProps = { version, signer, ...titles };
 
   function startSigning(confirmedSigner) {
     setSigner(confirmedSigner);
@@ -40,15 +42,29 @@ function SignatureSteps({ estimateId }) {
   }
 
   async function saveSignature(signature) {
-    await dispatch(approveEstimate(estimate, { ...signer, method: 'signature', signature }));
+    await dispatch(approveEstimate(estimate, { ...signer, method: 'signature', signature, terms }));
     setStep('done');
   }
 
   if (step === 'review') {
-    return <ReviewStep {...stepProps} onBack={navigation.goBack} onContinue={startSigning} />;
+    return (
+      <ReviewStep
+        {...stepProps}
+        terms={terms}
+        onBack={navigation.goBack}
+        onContinue={startSigning}
+      />
+    );
   }
   if (step === 'sign') {
-    return <SignStep {...stepProps} onBack={() => setStep('review')} onSign={saveSignature} />;
+    return (
+      <SignStep
+        {...stepProps}
+        businessName={settings.businessName}
+        onBack={() => setStep('review')}
+        onSign={saveSignature}
+      />
+    );
   }
   return (
     <Screen

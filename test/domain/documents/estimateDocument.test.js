@@ -110,6 +110,14 @@ describe('an approval', () => {
   });
 });
 
+test('a signature prints under the terms that were signed, not later ones', async () => {
+  const fixture = createEstimateFixture();
+  await fixture.approve({ ...SIGNED_BY_DANA, terms: 'Lifetime guarantee' });
+  const settings = { ...SETTINGS, terms: 'No guarantee' };
+
+  expect(getHtmlText(renderFixture(fixture, { settings }))).toContain('Terms Lifetime guarantee');
+});
+
 test('escapes markup in every text that a person enters', async () => {
   const markup = '"><script>alert(1)</script>';
   const fillFields = (names) => Object.fromEntries(names.map((name) => [name, markup]));

@@ -33,5 +33,5 @@ test('refuses an amount above the subtotal', () => {
 test('refuses a percent above 100', () => {
   const { error } = schema.safeParse({ direction: 'discount', unit: 'percent', pct: 100.01 });
 
-  expect(error.issues[0].message).toBe('Enter a number from 0 to 100');
+  expect(error.issues[0].message).toBe('Enter a percent from 0 to 100');
 });

@@ -1,0 +1,34 @@
+import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
+import { issueInvoice } from '../../../src/redux/invoices/issueInvoice.js';
+import { createManualClock } from '../../support/manualClock.js';
+import { buildPricePatch } from '../../support/memoryOrganization.js';
+import { ESTIMATE_FIELDS } from '../../support/syncClient.js';
+import { startOfflineTestPhone } from '../../support/testPhone.js';
+
+test("dates an offline invoice in the business's time zone, on the customer's terms", async () => {
+  const phone = await startOfflineTestPhone({
+    clock: createManualClock(() => Date.parse('2027-02-01T03:00:00Z')),
+    records: [
+      { kind: 'settings', id: SETTINGS_ID, businessName: 'Summit', timeZone: 'America/Denver' },
+      { kind: 'customer', id: 'dealer', name: 'Metro Ford', termsDays: 30 },
+      {
+        ...ESTIMATE_FIELDS,
+        ...buildPricePatch(8000),
+        kind: 'estimate',
+        id: 'estimate-1',
+        number: 'A-1',
+        status: 'draft',
+        customerId: 'dealer',
+      },
+    ],
+  });
+  const estimates = [await phone.loadRecord('estimate', 'estimate-1')];
+
+  const { invoiceId } = await phone.dispatch(issueInvoice({ estimates }));
+
+  expect(await phone.loadRecord('invoice', invoiceId)).toMatchObject({
+    number: 'A-1001',
+    issueDate: '2027-01-31',
+    dueDate: '2027-03-02',
+  });
+});
