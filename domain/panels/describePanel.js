@@ -17,7 +17,9 @@ export function isPanelMarked({ dentCount, severity, needsPrice }) {
 export function describePanelPrice(summary, formatAmount = formatCents) {
   if (summary.needsPrice) return 'Needs a price';
   if (summary.included) {
-    return summary.subtotalCents > 0 ? `+${formatAmount(summary.subtotalCents)}` : 'Included';
+    return summary.subtotalCents > 0
+      ? `Included + ${formatAmount(summary.subtotalCents)}`
+      : 'Included';
   }
   if (summary.leftOut && summary.subtotalCents === 0) return 'Left out';
   return formatAmount(summary.subtotalCents);

@@ -52,7 +52,7 @@ export function PanelDetailSheet({ estimateId, panelKey, onClose }) {
       subtitle={describeDamage(panel.summary)}
       actions={
         <Text
-          variant={panel.summary.needsPrice ? 'label' : 'title'}
+          variant={panel.summary.needsPrice || panel.summary.included ? 'label' : 'title'}
           tabular
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >

@@ -6,14 +6,38 @@ import {
 } from '@dentwright/domain/diagram/diagramLayout.js';
 import { BODY_STYLES, PANEL_KEYS } from '@dentwright/domain/panels/panels.js';
 
-// What is left of each screen between the status bar and title bar above, and the size picker or
-// keypad, the footer and the home bar below.
+// The title bar and the footer together.
+const BARS_HEIGHT = 142;
+const PICKER_HEIGHT = 66;
+const KEYPAD_HEIGHT = 218;
+
+// Each height also leaves out the phone's status bar (first) and home bar (last).
 const VIEWPORTS = [
-  { name: '360×640 with the size picker', width: 360, height: 640 - 24 - 60 - 72 - 68 - 48 },
-  { name: '360×640 with the hail keypad', width: 360, height: 640 - 24 - 60 - 204 - 68 - 48 },
-  { name: '390×844 with the size picker', width: 390, height: 844 - 47 - 60 - 72 - 68 - 34 },
-  { name: '390×844 with the hail keypad', width: 390, height: 844 - 47 - 60 - 204 - 68 - 34 },
-  { name: '820×1180 with the size picker', width: 820, height: 1180 - 24 - 60 - 72 - 68 - 20 },
+  {
+    name: '360×640 with the size picker',
+    width: 360,
+    height: 640 - 24 - BARS_HEIGHT - PICKER_HEIGHT - 48,
+  },
+  {
+    name: '360×640 with the hail keypad',
+    width: 360,
+    height: 640 - 24 - BARS_HEIGHT - KEYPAD_HEIGHT - 48,
+  },
+  {
+    name: '390×844 with the size picker',
+    width: 390,
+    height: 844 - 47 - BARS_HEIGHT - PICKER_HEIGHT - 34,
+  },
+  {
+    name: '390×844 with the hail keypad',
+    width: 390,
+    height: 844 - 47 - BARS_HEIGHT - KEYPAD_HEIGHT - 34,
+  },
+  {
+    name: '820×1180 with the size picker',
+    width: 820,
+    height: 1180 - 24 - BARS_HEIGHT - PICKER_HEIGHT - 20,
+  },
 ];
 
 const CASES = BODY_STYLES.flatMap((bodyStyle) =>

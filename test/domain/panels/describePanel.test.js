@@ -18,7 +18,7 @@ test.each([
   ['Hood, 40 dents, Needs a price', { hailCount: 40 }, 'matrix'],
   ['Hood, 40 dents, Left out', { hailCount: 40, leftOut: true }, 'matrix'],
   ['Hood, 2 dents, light damage, Included', { dime: 2 }, 'flat'],
-  ['Hood, 2 dents, light damage, +$50.00', { dime: 2, riCents: 5000 }, 'flat'],
+  ['Hood, 2 dents, light damage, Included + $50.00', { dime: 2, riCents: 5000 }, 'flat'],
 ])('a panel is spoken as "%s"', (expected, hood, listType) => {
   expect(describePanel('Hood', summarizeHood(hood, listType), 0)).toBe(expected);
 });
