@@ -12,11 +12,15 @@ export function listActiveBillings(estimate) {
     .sort((first, second) => first.sequence - second.sequence);
 }
 
+/** Returns what the invoices in force bill for an estimate, tax included. */
+export function getBilledCents(estimate) {
+  const billings = listActiveBillings(estimate);
+  return sumField(billings, 'cents') + sumField(billings, 'taxCents');
+}
+
 /** Returns the approved amount, tax included, that no invoice bills. Negative means overbilled. */
 export function getUnbilledCents(estimate) {
   const approval = getLatestApproval(estimate);
   if (!approval) return 0;
-  const billings = listActiveBillings(estimate);
-  const billedCents = sumField(billings, 'cents') + sumField(billings, 'taxCents');
-  return approval.priced.totalCents + approval.priced.taxCents - billedCents;
+  return approval.priced.totalCents + approval.priced.taxCents - getBilledCents(estimate);
 }

@@ -21,6 +21,11 @@ const INDEX_FIELDS = [
   'ledger',
 ];
 
+/** Returns the two fields by which estimates and index rows name their customer. */
+export function getInvoiceCustomer({ customerId, customer }) {
+  return { customerId, customerName: customer.name };
+}
+
 /** An invoice that spans authors would show a technician a colleague's money. */
 function getInvoiceAudience({ vehicles }) {
   const { authorId } = vehicles[0];

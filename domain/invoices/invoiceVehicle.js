@@ -3,6 +3,8 @@ import { listItems } from '../sync/patch.js';
 import { listActiveBillings } from './billings.js';
 import { sumField } from './ledger.js';
 
+export const ALREADY_INVOICED_LINE_KEY = 'alreadyInvoiced';
+
 /**
  * Says why an invoice made on a stale phone cannot bill `estimate`: 'duplicate' when another invoice
  * bills it already, 'changed' when an approval or invoice that it relied on is no longer in force.
@@ -59,7 +61,7 @@ export function buildInvoiceVehicle(
     deductibleCents: null,
     lines: [
       ...priced.lines,
-      { key: 'alreadyInvoiced', panelKey: null, label, cents: 0 - billedCents },
+      { key: ALREADY_INVOICED_LINE_KEY, panelKey: null, label, cents: 0 - billedCents },
     ],
   };
 }

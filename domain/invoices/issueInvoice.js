@@ -7,7 +7,7 @@ import { listItems } from '../sync/patch.js';
 import { invoicePayloadSchema } from './invoicePayload.js';
 import { buildInvoiceVehicle, findBillingConflict } from './invoiceVehicle.js';
 import { getInvoiceBalance, sumField } from './ledger.js';
-import { isSameCustomer, moveCredit } from './ledgerWrites.js';
+import { haveSameCustomer, moveCredit } from './ledgerWrites.js';
 
 function getApproval(estimate, approvalId) {
   const approval = listItems(estimate.approvals).find(({ id }) => id === approvalId);
@@ -89,7 +89,9 @@ async function listReplacedInvoices(context, invoice, estimates) {
     .filter((billing) => billing.voided)
     .map(({ id }) => id);
   const earlierInvoices = await context.findRecords('invoice', voidIds);
-  const candidates = new Set(earlierInvoices.filter((earlier) => isSameCustomer(earlier, invoice)));
+  const candidates = new Set(
+    earlierInvoices.filter((earlier) => haveSameCustomer(earlier, invoice)),
+  );
   if (invoice.reissueOfId)
     candidates.add(await context.getVisibleRecord('invoice', invoice.reissueOfId));
   return [...candidates].filter(({ status, reissuedAsId }) => status === 'void' && !reissuedAsId);

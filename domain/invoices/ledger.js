@@ -26,6 +26,11 @@ export function listLedgerEntries(invoice) {
   return listItems(invoice.ledger).sort((first, second) => first.sequence - second.sequence);
 }
 
+/** The id derives from the reversed entry's, so that two phones reverse it only once. */
+export function getReversalId(entryId) {
+  return `${entryId}:reversed`;
+}
+
 /** `balanceCents` is negative for an overpayment, and for credit left on a void invoice. */
 export function getInvoiceBalance(invoice) {
   let paidCents = 0;

@@ -1,13 +1,11 @@
-import { getCustomerKey } from '../customers/customerKey.js';
+import { isSameCustomer } from '../customers/customerKey.js';
 import { buildHistoryPatch } from '../estimates/history.js';
 import { postPayChanges } from '../pay/postPayChanges.js';
+import { getInvoiceCustomer } from './invoiceKind.js';
 import { getInvoiceBalance } from './ledger.js';
 
-export function isSameCustomer(firstInvoice, secondInvoice) {
-  const [firstKey, secondKey] = [firstInvoice, secondInvoice].map(({ customerId, customer }) =>
-    getCustomerKey({ customerId, customerName: customer.name }),
-  );
-  return firstKey === secondKey;
+export function haveSameCustomer(firstInvoice, secondInvoice) {
+  return isSameCustomer(getInvoiceCustomer(firstInvoice), getInvoiceCustomer(secondInvoice));
 }
 
 function isPaid(invoice) {

@@ -10,8 +10,8 @@ import {
   nameSchema,
 } from '../validation/fieldSchemas.js';
 import { forwardCreditToReissue, recallMovedCredit } from './creditRouting.js';
-import { getInvoiceBalance, listLedgerEntries, PAYMENT_METHODS } from './ledger.js';
-import { isSameCustomer, moveCredit, postLedgerEntry } from './ledgerWrites.js';
+import { getInvoiceBalance, getReversalId, listLedgerEntries, PAYMENT_METHODS } from './ledger.js';
+import { haveSameCustomer, moveCredit, postLedgerEntry } from './ledgerWrites.js';
 
 const MAX_INVOICES_PER_PAYMENT = 500;
 
@@ -73,8 +73,7 @@ async function reversePayment(context, { entryId, invoiceIds, date, reason }) {
   for (const invoiceId of invoiceIds) {
     const invoice = await context.getVisibleRecord('invoice', invoiceId);
     assertOwner(context.actor, 'reverse a payment');
-    // The id derives from the payment's, so that two phones reverse it only once.
-    const reversalId = `${entryId}:reversed`;
+    const reversalId = getReversalId(entryId);
     if (invoice.ledger?.[reversalId]) continue;
     const reversal = { ...buildReversal(invoice, entryId), reversedId: entryId, date, reason };
     await postLedgerEntry(context, invoiceId, reversalId, reversal);
@@ -118,7 +117,7 @@ async function transferCredit(context, transfer) {
   const source = await context.getVisibleRecord('invoice', transfer.fromInvoiceId);
   const target = await context.getVisibleRecord('invoice', transfer.toInvoiceId);
   if (listLedgerEntries(source).some(({ id }) => id.startsWith(`${context.changeId}:`))) return;
-  if (source.id === target.id || target.status === 'void' || !isSameCustomer(source, target)) {
+  if (source.id === target.id || target.status === 'void' || !haveSameCustomer(source, target)) {
     throw new ChangeRefusedError(
       'invalid_target',
       "Credit can only move to another of the same customer's open invoices",

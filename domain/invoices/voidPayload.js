@@ -11,6 +11,8 @@ import { buildInvoicePayload } from './invoicePayload.js';
  * @param {string[]} [parameters.repricedEstimateIds] These are approved and billed as they are now.
  * @param {() => Promise<{invoiceId: string, number: string}>} parameters.issueInvoiceIdentity Called
  *   only if a vehicle remains, so that no number is wasted.
+ * @param {object} [parameters.reissueOptions] `customer`, `termsDays` or `poNumber` for the new
+ *   invoice, in place of those of `invoice`.
  */
 export async function buildVoidAndReissuePayload({
   invoice,
@@ -21,6 +23,7 @@ export async function buildVoidAndReissuePayload({
   reopenEstimateId,
   repricedEstimateIds = [],
   issueInvoiceIdentity,
+  reissueOptions,
 }) {
   const payload = { invoiceId: invoice.id, date, reason };
   const reopened = estimates.find(({ id }) => id === reopenEstimateId);
@@ -42,6 +45,7 @@ export async function buildVoidAndReissuePayload({
     poNumber: invoice.poNumber,
     reissueOfId: invoice.id,
     currentPriceEstimateIds: repricedEstimateIds,
+    ...reissueOptions,
   });
   return payload;
 }

@@ -3,6 +3,7 @@ import { customerRoutes } from './routes/customerRoutes.js';
 import { diagramRoutes } from './routes/diagramRoutes.js';
 import { documentRoutes } from './routes/documentRoutes.js';
 import { estimateRoutes } from './routes/estimateRoutes.js';
+import { invoiceRoutes } from './routes/invoiceRoutes.js';
 import { photoRoutes } from './routes/photoRoutes.js';
 import { priceRoutes } from './routes/priceRoutes.js';
 import { syncRoutes } from './routes/syncRoutes.js';
@@ -19,6 +20,7 @@ const ROUTES_BY_STATUS = {
     ...diagramRoutes,
     ...photoRoutes,
     ...documentRoutes,
+    ...invoiceRoutes,
     ...customerRoutes,
     ...priceRoutes,
     ...accountRoutes,

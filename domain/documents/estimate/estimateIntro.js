@@ -13,7 +13,7 @@ const STATE_LABELS = {
   withdrawn: 'No longer in force',
 };
 
-function describeVehicle(inputs) {
+export function describeVehicle(inputs) {
   return {
     heading: 'Vehicle',
     name: formatVehicle(inputs),
@@ -37,7 +37,13 @@ function describeCustomer({ customerName, customerPhone, roNumber, poNumber }) {
   };
 }
 
-function describeClaim({ insurerName, claimNumber, lossDate, adjusterName, adjusterContact }) {
+export function describeClaim({
+  insurerName,
+  claimNumber,
+  lossDate,
+  adjusterName,
+  adjusterContact,
+}) {
   const lines = [
     labelValue('Claim', claimNumber),
     labelValue('Date of loss', lossDate && formatDate(lossDate)),

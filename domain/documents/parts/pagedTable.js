@@ -8,12 +8,20 @@ const CAPTION_HEIGHT_PX = 22;
 const SAFETY_MARGIN_PX = 24;
 const ROWS_HEIGHT_PX = PAGE_HEIGHT_PX - HEADER_HEIGHT_PX - SAFETY_MARGIN_PX;
 
+function measureRowHeightPx({ lineCount, isCompact }) {
+  return lineCount * LINE_HEIGHT_PX + (isCompact ? COMPACT_ROW_SPACING_PX : ROW_SPACING_PX);
+}
+
+/** Predicts the height of a table that is not split into pages. */
+export function measureTableHeightPx({ rows }) {
+  return rows.reduce((heightPx, row) => heightPx + measureRowHeightPx(row), HEADER_HEIGHT_PX);
+}
+
 function splitIntoPages(rows, offsetPx, trailingHeightPx) {
   const pages = [[]];
   let usedHeightPx = offsetPx;
   rows.forEach((row, index) => {
-    const spacingPx = row.isCompact ? COMPACT_ROW_SPACING_PX : ROW_SPACING_PX;
-    const heightPx = row.lineCount * LINE_HEIGHT_PX + spacingPx;
+    const heightPx = measureRowHeightPx(row);
     const reservedPx = index === rows.length - 1 ? trailingHeightPx : 0;
     if (index > 0 && usedHeightPx + heightPx + reservedPx > ROWS_HEIGHT_PX) {
       pages.push([]);

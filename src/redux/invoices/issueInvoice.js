@@ -1,33 +1,59 @@
-import { getBusinessDate } from '@dentwright/domain/dates/businessDate.js';
+import { isBillable } from '@dentwright/domain/invoices/billableEstimates.js';
 import { buildInvoicePayload } from '@dentwright/domain/invoices/invoicePayload.js';
-import { selectRecord } from '../records/recordSelectors.js';
-import { getCorrectedTime, issueNumber, runCommand } from '../records/recordThunks.js';
+import { priceEstimate } from '@dentwright/domain/pricing/priceEstimate.js';
+import { selectCustomer } from '../customers/customerSelectors.js';
+import { selectLocalFlag, setLocalFlag } from '../flags/flagsSlice.js';
+import { selectPrices } from '../prices/priceSelectors.js';
+import { issueNumber, loadRecords, runCommand } from '../records/recordThunks.js';
+import { getBusinessToday } from '../settings/getBusinessToday.js';
 import { selectDocumentSettings } from '../settings/settingsSelectors.js';
+import { DISMISSED_NOTICES_FLAG } from './invoiceSelectors.js';
 
-/**
- * Resolves with an invoice payload dated today, under the next number. It takes the options of
- * `buildInvoicePayload`, of which only `estimates` is required.
- */
-export function prepareInvoicePayload({ estimates, ...options }) {
-  return async (dispatch, getState, { ids }) => {
-    const settings = selectDocumentSettings(getState());
-    return buildInvoicePayload({
-      invoiceId: ids.createId(),
-      issueDate: getBusinessDate(dispatch(getCorrectedTime()), settings.timeZone),
-      customer: selectRecord(getState(), 'customer', estimates[0].customerId),
-      number: await dispatch(issueNumber('invoice')),
-      estimates,
-      settings,
-      ...options,
-    });
+/** Resolves with `{invoiceId, number}` for a new invoice. */
+export function issueInvoiceIdentity() {
+  return async (dispatch, getState, { ids }) => ({
+    invoiceId: ids.createId(),
+    number: await dispatch(issueNumber('invoice')),
+  });
+}
+
+/** Resolves with `{estimate, priced}` for each of `estimateIds` that can still be invoiced. */
+export function loadBillableEstimates(estimateIds) {
+  return async (dispatch, getState) => {
+    const estimates = await dispatch(loadRecords({ kind: 'estimate', ids: estimateIds }));
+    return estimates.filter(isBillable).map((estimate) => ({
+      estimate,
+      priced: priceEstimate(estimate, selectPrices(getState(), estimate.priceListVersionId)),
+    }));
   };
 }
 
-/** Takes the options of `prepareInvoicePayload`, and resolves with `{invoiceId, number}`. */
-export function issueInvoice(options) {
-  return async (dispatch) => {
-    const payload = await dispatch(prepareInvoicePayload(options));
+export function dismissVoidNotice(invoiceId) {
+  return (dispatch, getState) => {
+    const dismissedIds = selectLocalFlag(getState(), DISMISSED_NOTICES_FLAG) ?? [];
+    return dispatch(
+      setLocalFlag({ name: DISMISSED_NOTICES_FLAG, value: [...dismissedIds, invoiceId] }),
+    );
+  };
+}
+
+/**
+ * Issues an invoice dated today under the next number, and resolves with `{invoiceId, number}`. It
+ * takes the options of `buildInvoicePayload`, of which only `estimates` is required.
+ */
+export function issueInvoice({ estimates, ...options }) {
+  return async (dispatch, getState) => {
+    const identity = await dispatch(issueInvoiceIdentity());
+    const payload = buildInvoicePayload({
+      ...identity,
+      issueDate: dispatch(getBusinessToday()),
+      customer: selectCustomer(getState(), estimates[0].customerId),
+      estimates,
+      settings: selectDocumentSettings(getState()),
+      ...options,
+    });
     await dispatch(runCommand({ type: 'issueInvoice', payload }));
-    return { invoiceId: payload.invoiceId, number: payload.number };
+    if (options.reissueOfId) await dispatch(dismissVoidNotice(options.reissueOfId));
+    return identity;
   };
 }

@@ -1,35 +1,31 @@
-import { getCustomerKey } from '@dentwright/domain/customers/customerKey.js';
+import { isBillable } from '@dentwright/domain/invoices/billableEstimates.js';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { IconButton } from '../../components/IconButton.js';
+import { Row } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { selectCustomer } from '../../redux/customers/customerSelectors.js';
 import { selectEstimateRows } from '../../redux/estimates/estimateSelectors.js';
 import { selectIsOwner } from '../../redux/session/sessionSelectors.js';
 import { EstimateList } from '../Estimates/EstimateList.js';
-import { useFocusedSelector } from '../shared/useFocusedSelector.js';
+import { useCustomerRows } from '../shared/useCustomerRows.js';
+import { CustomerAccount } from './CustomerAccount.js';
 import { CustomerDetails } from './CustomerDetails.js';
-
-/** Includes the estimates that were written under the customer's name before it was saved. */
-function filterCustomerRows(rows, customer) {
-  const customerKeys = [customer.id, getCustomerKey({ customerName: customer.name })];
-  return rows.filter((row) => !row.deletedAt && customerKeys.includes(getCustomerKey(row)));
-}
 
 export function CustomerScreen({ navigation, route }) {
   const { customerId } = route.params;
   const customer = useSelector((state) => selectCustomer(state, customerId));
   const isOwner = useSelector(selectIsOwner);
-  const allRows = useFocusedSelector(selectEstimateRows);
-  const rows = useMemo(
-    () => customer && filterCustomerRows(allRows, customer),
-    [allRows, customer],
-  );
+  const customerParams = { customerId, customerName: customer?.name ?? '' };
+  const customerRows = useCustomerRows(selectEstimateRows, customerParams);
+  const rows = useMemo(() => customerRows.filter((row) => !row.deletedAt), [customerRows]);
+  const canInvoice = rows.some(isBillable);
 
   if (!customer) {
     return (
@@ -57,11 +53,22 @@ export function CustomerScreen({ navigation, route }) {
         )
       }
       footer={
-        <Button
-          label="New estimate"
-          icon={Plus}
-          onPress={() => navigation.navigate('EstimateForm', { customerId })}
-        />
+        <Row wrap>
+          <Button
+            label="New estimate"
+            icon={canInvoice ? undefined : Plus}
+            variant={canInvoice ? 'secondary' : 'primary'}
+            onPress={() => navigation.navigate('EstimateForm', { customerId })}
+            style={styles.grow}
+          />
+          {canInvoice && (
+            <Button
+              label="New invoice"
+              onPress={() => navigation.navigate('NewInvoice', customerParams)}
+              style={styles.grow}
+            />
+          )}
+        </Row>
       }
     >
       <EstimateList
@@ -70,6 +77,7 @@ export function CustomerScreen({ navigation, route }) {
         header={
           <>
             <CustomerDetails customer={customer} />
+            <CustomerAccount {...customerParams} />
             <SectionHeader title={isOwner ? 'Estimates' : 'Your estimates'} />
           </>
         }
@@ -78,3 +86,5 @@ export function CustomerScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

@@ -1,4 +1,4 @@
-export const formatTerms = (termsDays) => (termsDays ? `Net ${termsDays}` : 'Due on receipt');
+import { formatTerms } from '@dentwright/domain/invoices/terms.js';
 
 /** Summarizes how a customer is billed: "Net 30 · Tax exempt · Needs a PO". */
 export function describeBilling({ termsDays, taxExempt, needsPo }) {

@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
 import { selectIsOwner } from '../../redux/session/sessionSelectors.js';
 import { HomeMenuButton } from '../HomeMenu/HomeMenuButton.js';
+import { VoidNoticeBanner } from '../Invoices/VoidNoticeBanner.js';
 import { ScanVinButton } from '../ScanVin/ScanVinButton.js';
 import { PastDueBanner } from '../Subscription/PastDueBanner.js';
 import { SyncStatusLine } from '../SyncStatus/SyncStatusLine.js';
@@ -60,6 +61,7 @@ export function EstimatesScreen({ navigation }) {
         header={
           <>
             <PastDueBanner />
+            <VoidNoticeBanner />
             <EstimateFilters filters={filters} onChange={updateFilters} canSeeTeam={isOwner} />
           </>
         }

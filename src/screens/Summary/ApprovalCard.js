@@ -34,6 +34,7 @@ export function ApprovalCard({ estimate, version: { approvals }, actions }) {
               icon={Receipt}
               title={`Invoice ${number}`}
               value={formatCents(cents + taxCents)}
+              onPress={actions.canOpenInvoice(id) ? () => actions.openInvoice(id) : undefined}
             />
           ))}
         </Card>

@@ -1,17 +1,15 @@
 import { findDecline } from '@dentwright/domain/approvals/customerLinks.js';
 import { describeApprover } from '@dentwright/domain/approvals/describeApproval.js';
 import { describeUnpricedPanels } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
-import { getUnbilledCents } from '@dentwright/domain/invoices/billings.js';
-import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import Lock from 'lucide-react-native/icons/lock';
 import { Banner } from '../../components/Banner.js';
 import { SupplementCard } from '../EstimateLines/SupplementCard.js';
+import { RepricingNotice } from './RepricingNotice.js';
 
-export function StatusNotices({ estimate, version, isEditable }) {
+export function StatusNotices({ estimate, version, isEditable, actions }) {
   const { state, priced } = version;
   const decline = findDecline(estimate, version);
   const declineText = decline && `Declined by ${describeApprover(decline)}`;
-  const overbilledCents = estimate.status === 'invoiced' ? -getUnbilledCents(estimate) : 0;
 
   return (
     <>
@@ -31,13 +29,7 @@ export function StatusNotices({ estimate, version, isEditable }) {
           message={`${describeUnpricedPanels(priced, estimate.bodyStyle)}.`}
         />
       )}
-      {overbilledCents > 0 && (
-        <Banner
-          tone="warning"
-          title={`Invoiced ${formatCents(overbilledCents)} more than is approved`}
-          message="The account owner can void the invoice and reissue it."
-        />
-      )}
+      <RepricingNotice estimate={estimate} version={version} onReissue={actions.reissueInvoice} />
       {state === 'pending' && (
         <SupplementCard version={version} statusText={declineText ?? 'Waiting for approval'} />
       )}

@@ -22,7 +22,12 @@ export function SummaryBody({ estimate, version, isEditable, actions }) {
   return (
     <>
       <CustomerCard estimate={estimate} />
-      <StatusNotices estimate={estimate} version={version} isEditable={isEditable} />
+      <StatusNotices
+        estimate={estimate}
+        version={version}
+        isEditable={isEditable}
+        actions={actions}
+      />
       <UpdatePricesBanner estimateId={estimate.id} />
       {isEditable ? (
         <>

@@ -1,4 +1,4 @@
-import { getUnbilledCents } from '@dentwright/domain/invoices/billings.js';
+import { getUnbilledCents, listActiveBillings } from '@dentwright/domain/invoices/billings.js';
 import Check from 'lucide-react-native/icons/check';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { StyleSheet } from 'react-native';
@@ -19,7 +19,11 @@ function getNextAction({ estimate, version: { state, supplementNumber }, actions
     const label = `Invoice supplement ${supplementNumber}`;
     return { label, icon: Receipt, onPress: actions.markInvoiced };
   }
-  return null;
+  const billing = listActiveBillings(estimate)
+    .filter(({ id }) => actions.canOpenInvoice(id))
+    .pop();
+  if (!billing) return null;
+  return { label: 'Open invoice', icon: Receipt, onPress: () => actions.openInvoice(billing.id) };
 }
 
 export function SummaryFooter({ estimate, version, actions }) {

@@ -7,6 +7,7 @@ import { AdjustmentSheet } from './modals/AdjustmentSheet.js';
 import { ApproverSheet } from './modals/ApproverSheet.js';
 import { FreeLineSheet } from './modals/FreeLineSheet.js';
 import { InvoiceDialog } from './modals/InvoiceDialog.js';
+import { ReissueDialog } from './modals/ReissueDialog.js';
 import { SummaryMenu } from './modals/SummaryMenu.js';
 import { TaxSheet } from './modals/TaxSheet.js';
 import { UnpricedDialog } from './modals/UnpricedDialog.js';
@@ -15,6 +16,8 @@ import { UnpricedDialog } from './modals/UnpricedDialog.js';
 export function SummaryModals({ modal, estimate, version, isEditable, actions }) {
   const onClose = actions.closeModal;
   const getModalProps = (name) => ({ visible: modal?.name === name, onClose });
+  const isReopening = modal?.name === 'reopen';
+  const isInvoiced = estimate.status === 'invoiced';
 
   return (
     <>
@@ -58,8 +61,16 @@ export function SummaryModals({ modal, estimate, version, isEditable, actions })
         version={version}
         onConfirm={actions.recordInvoice}
       />
+      <ReissueDialog {...getModalProps('reissue')} estimate={estimate} version={version} />
+      <ReissueDialog
+        isReopening
+        visible={isReopening && isInvoiced}
+        estimate={estimate}
+        version={version}
+        onClose={onClose}
+      />
       <ConfirmDialog
-        visible={modal?.name === 'reopen'}
+        visible={isReopening && !isInvoiced}
         title="Move back to draft?"
         message="It will need a new approval. Earlier approvals and signatures stay in its history."
         confirmLabel="Move to draft"

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch, useStore } from 'react-redux';
+import { useState } from 'react';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { showToast } from '../../components/toast/showToast.js';
 import { approveEstimate, reopenEstimate } from '../../redux/approvals/approvalThunks.js';
 import { editDamage } from '../../redux/damage/damageThunks.js';
+import { selectInvoiceRows } from '../../redux/invoices/invoiceSelectors.js';
 import { issueInvoice } from '../../redux/invoices/issueInvoice.js';
 import { selectRecord } from '../../redux/records/recordSelectors.js';
 import { showErrorToast } from '../shared/showErrorToast.js';
@@ -12,6 +14,8 @@ export function useSummaryActions({ estimate, version, setModal }) {
   const dispatch = useDispatch();
   const store = useStore();
   const navigation = useNavigation();
+  const invoiceRows = useSelector(selectInvoiceRows);
+  const [newInvoiceId, setNewInvoiceId] = useState(null);
   const estimateId = estimate.id;
 
   const openModal = (name, parameters) => setModal({ name, ...parameters });
@@ -44,9 +48,10 @@ export function useSummaryActions({ estimate, version, setModal }) {
   async function recordInvoice({ poNumber, billsCurrentPrice }) {
     const currentPriceEstimateIds = billsCurrentPrice ? [estimateId] : [];
     closeModal();
-    const { number } = await dispatch(
+    const { invoiceId, number } = await dispatch(
       issueInvoice({ estimates: [estimate], poNumber, currentPriceEstimateIds }),
     );
+    setNewInvoiceId(invoiceId);
     showToast({ message: `Invoice ${number} issued` });
   }
 
@@ -62,6 +67,11 @@ export function useSummaryActions({ estimate, version, setModal }) {
     moveBackToDraft,
     markApproved: () => requirePrices(markApproved),
     markInvoiced: () => requirePrices(() => openModal('invoice')),
+    reissueInvoice: () => requirePrices(() => openModal('reissue')),
+    // A technician does not receive an invoice that also bills a colleague's work.
+    canOpenInvoice: (invoiceId) => invoiceRows.some(({ id }) => id === invoiceId),
+    openInvoice: (invoiceId) =>
+      navigation.navigate('Invoice', { invoiceId, isNew: invoiceId === newInvoiceId }),
     requestSignature: () => requirePrices(() => openScreen('Signature')),
     sendLink: () => requirePrices(() => openScreen('CustomerLinks')),
     recordApproval: (details) => recordApproval(estimate, details),

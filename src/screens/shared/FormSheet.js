@@ -11,6 +11,8 @@ export function FormSheet({
   form,
   initialValues,
   visible,
+  saveLabel = 'Save',
+  destructive = false,
   onSave,
   onClose,
   children,
@@ -40,7 +42,11 @@ export function FormSheet({
       visible={visible}
       onClose={isDirty ? () => setIsAsking(true) : onClose}
       footer={
-        <Button label="Save" onPress={() => submitForm(form, saveValues).catch(showErrorToast)} />
+        <Button
+          label={saveLabel}
+          variant={destructive ? 'danger' : 'primary'}
+          onPress={() => submitForm(form, saveValues).catch(showErrorToast)}
+        />
       }
       {...sheetProps}
     >

@@ -1,6 +1,5 @@
-import { describeUnpricedPanels } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
-import { PANEL_KEYS } from '@dentwright/domain/panels/panels.js';
 import { ConfirmDialog } from '../../../components/ConfirmDialog.js';
+import { buildUnpricedQuestion } from '../../NewInvoice/invoiceQuestions.js';
 
 export function UnpricedDialog({
   visible,
@@ -9,17 +8,11 @@ export function UnpricedDialog({
   onLeaveOut,
   onClose,
 }) {
-  const panelKeys = PANEL_KEYS.filter((panelKey) => priced.panels[panelKey].needsPrice);
-  return (
-    <ConfirmDialog
-      visible={visible}
-      title="Some damage has no price"
-      message={`${describeUnpricedPanels(priced, inputs.bodyStyle)}. Damage that you leave out is listed as not included, and is not charged.`}
-      confirmLabel="Price it"
-      onConfirm={() => onPrice(panelKeys[0])}
-      secondaryLabel="Leave it out"
-      onSecondary={() => onLeaveOut(panelKeys)}
-      onCancel={onClose}
-    />
-  );
+  const question = buildUnpricedQuestion({
+    priced,
+    bodyStyle: inputs.bodyStyle,
+    onPrice,
+    onLeaveOut,
+  });
+  return <ConfirmDialog visible={visible} onCancel={onClose} {...question} />;
 }

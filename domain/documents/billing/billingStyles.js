@@ -1,0 +1,11 @@
+/** The styles that invoices, receipts and statements add to those of the document parts. */
+export const BILLING_STYLES = `
+.fixed-columns { table-layout: fixed; }
+.no-wrap { white-space: nowrap; }
+.stamp { display: flex; align-items: center; gap: 16px; border-width: 2px; }
+.stamp strong { flex: none; font-size: 30px; line-height: 36px; letter-spacing: 0.06em; }
+.closing { display: flex; align-items: flex-start; gap: 40px; break-inside: avoid; }
+.closing-notes { flex: 0 1 360px; }
+.closing .totals { flex: none; width: 300px; }
+.parties section:first-child:not(:only-child) { flex-basis: 240px; }
+`;

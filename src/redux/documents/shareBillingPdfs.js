@@ -1,0 +1,61 @@
+import {
+  getInvoiceDocumentName,
+  renderInvoiceDocument,
+} from '@dentwright/domain/documents/billing/invoiceDocument.js';
+import {
+  getReceiptDocumentName,
+  renderReceiptDocument,
+} from '@dentwright/domain/documents/billing/receiptDocument.js';
+import {
+  getStatementDocumentName,
+  renderStatementDocument,
+} from '@dentwright/domain/documents/billing/statementDocument.js';
+import { findPayment } from '@dentwright/domain/invoices/payments.js';
+import { selectCustomer } from '../customers/customerSelectors.js';
+import { selectInvoiceRows } from '../invoices/invoiceSelectors.js';
+import { getBusinessToday } from '../settings/getBusinessToday.js';
+import { selectDocumentSettings } from '../settings/settingsSelectors.js';
+import { sharePdf } from './sharePdf.js';
+
+function selectAddressee(state, { customerId, customerName }) {
+  return selectCustomer(state, customerId) ?? { name: customerName };
+}
+
+export function shareInvoicePdf(invoice) {
+  return (dispatch, getState) => {
+    const replacedNumbers = selectInvoiceRows(getState())
+      .filter((row) => row.reissuedAsId === invoice.id)
+      .map(({ number }) => number);
+    const html = renderInvoiceDocument({
+      invoice,
+      settings: selectDocumentSettings(getState()),
+      replacedNumbers,
+    });
+    return dispatch(sharePdf({ html, name: getInvoiceDocumentName(invoice) }));
+  };
+}
+
+export function shareReceiptPdf(paymentId) {
+  return (dispatch, getState) => {
+    const payment = findPayment(selectInvoiceRows(getState()), paymentId);
+    const html = renderReceiptDocument({
+      payment,
+      customer: selectAddressee(getState(), payment.allocations[0].invoice),
+      settings: selectDocumentSettings(getState()),
+      today: dispatch(getBusinessToday()),
+    });
+    return dispatch(sharePdf({ html, name: getReceiptDocumentName(payment) }));
+  };
+}
+
+export function shareStatementPdf({ statement, customerId, customerName }) {
+  return (dispatch, getState) => {
+    const customer = selectAddressee(getState(), { customerId, customerName });
+    const html = renderStatementDocument({
+      statement,
+      customer,
+      settings: selectDocumentSettings(getState()),
+    });
+    return dispatch(sharePdf({ html, name: getStatementDocumentName({ statement, customer }) }));
+  };
+}

@@ -1,0 +1,56 @@
+import { formatDate } from '@dentwright/domain/dates/formatDate.js';
+import { joinParts, labelValue } from '@dentwright/domain/documents/parts/text.js';
+import { buildBalanceRows, isInvoiceOpen } from '@dentwright/domain/invoices/invoiceState.js';
+import { formatTerms } from '@dentwright/domain/invoices/terms.js';
+import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { Card } from '../../components/Card.js';
+import { Column } from '../../components/Column.js';
+import { Row } from '../../components/Row.js';
+import { Text } from '../../components/Text.js';
+import { AmountRow } from '../EstimateLines/AmountRow.js';
+import { LineRow } from '../EstimateLines/LineRow.js';
+import { InvoiceChip } from '../Invoices/InvoiceChip.js';
+
+function listTaxRows({ subtotalCents, taxCents }) {
+  if (taxCents === 0) return [];
+  return [
+    { label: 'Subtotal', cents: subtotalCents },
+    { label: 'Sales tax', cents: taxCents },
+  ];
+}
+
+export function InvoiceTotalsCard({ invoice, today }) {
+  const { issueDate, dueDate, termsDays, poNumber } = invoice;
+  const { rows, total } = buildBalanceRows(invoice);
+  const showsDueDate = termsDays > 0 && isInvoiceOpen(invoice);
+  return (
+    <Card role="group" aria-label="Invoice totals">
+      <LineRow>
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="bodyStrong">{`Issued ${formatDate(issueDate)}`}</Text>
+          <InvoiceChip invoice={invoice} today={today} />
+        </Row>
+        <Text variant="secondary" color="textMuted">
+          {joinParts([
+            formatTerms(termsDays),
+            showsDueDate && `Due ${formatDate(dueDate)}`,
+            labelValue('PO', poNumber),
+          ])}
+        </Text>
+      </LineRow>
+      <LineRow>
+        <Column gap="xs">
+          {[...listTaxRows(invoice), ...rows].map(({ label, cents }) => (
+            <AmountRow key={label} label={label} amount={formatCents(cents)} />
+          ))}
+          <AmountRow
+            variant="bodyStrong"
+            amountVariant="display"
+            label={total.label}
+            amount={formatCents(total.cents)}
+          />
+        </Column>
+      </LineRow>
+    </Card>
+  );
+}

@@ -1,0 +1,14 @@
+import { joinParts, labelValue } from '@dentwright/domain/documents/parts/text.js';
+
+// Dealers and parts counters identify a car by the last eight characters of its VIN.
+const SHORT_VIN_LENGTH = 8;
+
+export function describeVehicleIds({ color, stockNumber, vin, roNumber, poNumber }) {
+  return joinParts([
+    color,
+    labelValue('Stock', stockNumber),
+    labelValue('VIN', vin && `…${vin.slice(-SHORT_VIN_LENGTH)}`),
+    labelValue('RO', roNumber),
+    labelValue('PO', poNumber),
+  ]);
+}

@@ -1,0 +1,57 @@
+import {
+  createInvoiceFormSchema,
+  voidFormSchema,
+} from '@dentwright/domain/invoices/invoiceFormSchemas.js';
+import { isInvoicePoRequired } from '@dentwright/domain/invoices/terms.js';
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { useZodForm } from '../../../components/form/useZodForm.js';
+import { Text } from '../../../components/Text.js';
+import { selectCustomer } from '../../../redux/customers/customerSelectors.js';
+import { voidAndReissueInvoice } from '../../../redux/invoices/voidThunks.js';
+import { TermsFields } from '../../NewInvoice/TermsFields.js';
+import { FormSheet } from '../../shared/FormSheet.js';
+import { ReasonField } from './ReasonField.js';
+
+export function ReissueSheet({ invoice, ...sheetProps }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const reissueRef = useRef(null);
+  const customer = useSelector((state) => selectCustomer(state, invoice.customerId));
+  const isPoRequired = isInvoicePoRequired(customer, invoice.vehicles);
+  const initialValues = { poNumber: invoice.poNumber, termsDays: invoice.termsDays, reason: '' };
+  const form = useZodForm(createInvoiceFormSchema({ isPoRequired }).extend(voidFormSchema.shape), {
+    defaultValues: initialValues,
+  });
+
+  async function reissueInvoice({ reason, ...reissueOptions }) {
+    reissueRef.current = await dispatch(
+      voidAndReissueInvoice({ invoiceId: invoice.id, reason, reissueOptions }),
+    );
+  }
+
+  function openReissue() {
+    if (!reissueRef.current) return;
+    navigation.replace('Invoice', { invoiceId: reissueRef.current.invoiceId, isNew: true });
+  }
+
+  return (
+    <FormSheet
+      title={`Reissue ${invoice.number}?`}
+      form={form}
+      initialValues={initialValues}
+      saveLabel="Void and reissue"
+      onSave={reissueInvoice}
+      onClosed={openReissue}
+      {...sheetProps}
+    >
+      <Text color="textMuted">
+        It stays on record as void. A new invoice takes over its payments, with the current details
+        and approved prices.
+      </Text>
+      <TermsFields form={form} isPoRequired={isPoRequired} />
+      <ReasonField form={form} optional />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,99 @@
+import { PAYMENT_METHOD_LABELS } from '@dentwright/domain/invoices/ledger.js';
+import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { Button } from '../../components/Button.js';
+import { FormChoiceField } from '../../components/form/FormChoiceField.js';
+import { FormDateField } from '../../components/form/FormDateField.js';
+import { FormMoneyField } from '../../components/form/FormMoneyField.js';
+import { FormTextField } from '../../components/form/FormTextField.js';
+import { submitForm } from '../../components/form/submitForm.js';
+import { Row } from '../../components/Row.js';
+import { Screen } from '../../components/Screen.js';
+import { showToast } from '../../components/toast/showToast.js';
+import { shareReceiptPdf } from '../../redux/documents/shareBillingPdfs.js';
+import { recordPayment } from '../../redux/invoices/paymentThunks.js';
+import { showErrorToast } from '../shared/showErrorToast.js';
+import { toOptions } from '../shared/toOptions.js';
+import { useDiscardGuard } from '../shared/useDiscardGuard.js';
+import { ClaimShareField } from './ClaimShareField.js';
+import { CoveredInvoicesField } from './CoveredInvoicesField.js';
+import { usePaymentForm } from './usePaymentForm.js';
+
+const METHOD_OPTIONS = toOptions(PAYMENT_METHOD_LABELS);
+
+function describeOutcome(remainingCents) {
+  if (remainingCents === null) return undefined;
+  if (remainingCents > 0) return `Leaves ${formatCents(remainingCents)} due`;
+  return remainingCents < 0
+    ? `${formatCents(-remainingCents)} more than is due. It stays as credit.`
+    : 'Pays in full';
+}
+
+/** Takes `{customerId, customerName}`, and optionally the `invoiceId` to start with. */
+export function PaymentScreen({ navigation, route }) {
+  const dispatch = useDispatch();
+  const { form, rows, allocations, remainingCents, claimShares, suggestAmount } = usePaymentForm(
+    route.params,
+  );
+  const discardGuard = useDiscardGuard(form.formState.isDirty);
+  const { customerName, invoiceId } = route.params;
+  const hasNoChoice = rows.length === 1 && rows[0].id === invoiceId;
+
+  async function savePayment({ cents, date, method, reference }) {
+    const paymentId = await dispatch(recordPayment({ date, method, reference, allocations }));
+    discardGuard.leaveScreen();
+    showToast({
+      message: `${formatCents(cents)} recorded`,
+      actionLabel: 'Receipt',
+      onAction: () => dispatch(shareReceiptPdf(paymentId)).catch(showErrorToast),
+    });
+  }
+
+  return (
+    <Screen
+      title="Record payment"
+      subtitle={hasNoChoice ? `${rows[0].number} · ${customerName}` : customerName}
+      onBack={navigation.goBack}
+      footer={
+        <Button
+          label="Save payment"
+          onPress={() => submitForm(form, savePayment).catch(showErrorToast)}
+        />
+      }
+    >
+      {claimShares && <ClaimShareField form={form} shares={claimShares} />}
+      <FormMoneyField
+        form={form}
+        name="cents"
+        label="Amount"
+        hint={describeOutcome(remainingCents)}
+      />
+      <FormChoiceField form={form} name="method" label="Paid by" options={METHOD_OPTIONS} />
+      <Row gap="md" align="flex-start">
+        <FormTextField
+          form={form}
+          name="reference"
+          label="Reference"
+          optional
+          placeholder="Check number"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          style={styles.half}
+        />
+        <FormDateField form={form} name="date" label="Date" style={styles.half} />
+      </Row>
+      {!hasNoChoice && (
+        <CoveredInvoicesField
+          form={form}
+          rows={rows}
+          allocations={allocations}
+          onChange={suggestAmount}
+        />
+      )}
+      {discardGuard.dialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flex: 1 } });
