@@ -25,13 +25,14 @@ export function collectDamage(estimate) {
   const getDamage = (panelKey) => {
     const entry = estimate.panels?.[panelKey];
     damageByPanelKey[panelKey] ??= {
-      ...EMPTY_PANEL,
-      ...entry,
       panelKey,
+      dentCount: 0,
       dents: [],
       markupKeys: entry?.aluminum ? [ALUMINUM_MARKUP_KEY] : [],
       chargeKeys: [],
       riItems: [],
+      ...EMPTY_PANEL,
+      ...entry,
     };
     return damageByPanelKey[panelKey];
   };

@@ -49,6 +49,10 @@ function findSectionPanel({ headerRows }, precedingRow, { priceColumns }) {
   return [...cornerTexts, ...titleTexts].map(parsePanelGroups).find(Boolean) ?? null;
 }
 
+function namesSeveralPanels({ cells }) {
+  return cells.filter((text) => parsePanelGroups(text) && !parseSize(text)).length > 1;
+}
+
 function listTitleWarnings(titleRows) {
   return titleRows
     .filter((row) => countPrices(row.cells) > 0)
@@ -108,6 +112,19 @@ export function parseHailSheet(table) {
   const warnings = listTitleWarnings(titleRows);
 
   for (const [blockIndex, block] of blocks.entries()) {
+    const transposedHeader = block.headerRows.find(namesSeveralPanels);
+    if (transposedHeader) {
+      const text = 'Panels must run down the side, not across the top. The table was skipped.';
+      warnings.push(
+        createWarning(
+          transposedHeader.rowNumber,
+          transposedHeader.cells.findIndex(parsePanelGroups),
+          text,
+        ),
+      );
+      continue;
+    }
+
     const layout = readLayout(block);
     warnings.push(...listColumnWarnings(block, layout));
     const precedingRow = (blocks[blockIndex - 1]?.bodyRows ?? titleRows).at(-1);

@@ -155,6 +155,13 @@ test('a bracket that Excel turned into a date is recovered, with a warning', () 
   expect([cells.at(-1), warnings]).toMatchObject([{ min: 6, max: 15 }, [{ row: 3, column: 'B' }]]);
 });
 
+test('panels across the top are refused, not read as one panel and the quarter size', () => {
+  expect(parseRows('Dents|Size|Hood|Roof|Quarter', '1-5|Dime|90|110|130')).toMatchObject({
+    cells: [],
+    warnings: [{ row: 1, column: 'C' }],
+  });
+});
+
 test('warnings past the first hundred are counted', () => {
   const { warnings } = parseRows(HEADER, `Hood|1-5|${LOW}`, ...Array(150).fill('A note'));
   expect(warnings.at(-1).message).toBe('50 more problems follow, from row 103 on.');
