@@ -9,9 +9,34 @@ import {
   dateSchema,
   idSchema,
 } from '../validation/fieldSchemas.js';
-import { buildPayEntryFields } from './createPayEntries.js';
+import { buildPayEntryFields, buildPayJob } from './createPayEntries.js';
 import { getPayEntryId, HOST_PAYEE_ID } from './payKinds.js';
-import { findPayEntries, postPayChanges } from './postPayChanges.js';
+import { appendPosting, findPayEntries, listPayDifferences } from './postPayChanges.js';
+
+/** Names the work behind a share that the invoice did not have: its only vehicle, or the payee's own. */
+function listAddedJobs({ vehicles }, payeeId) {
+  return vehicles
+    .filter(({ authorId }) => vehicles.length === 1 || authorId === payeeId)
+    .map((vehicle) => buildPayJob(vehicle, 0));
+}
+
+/** A correction can move a rounded cent between other payees, who must not receive its reason. */
+async function postCorrection(context, invoice, { payeeId, date, reason }) {
+  const { changeId } = context;
+  const differences = await listPayDifferences(context, invoice, changeId);
+  for (const { payEntry, difference, isChanged } of differences) {
+    if (payEntry.payeeId === payeeId) {
+      appendPosting(context, payEntry, changeId, {
+        type: 'correction',
+        date,
+        reason,
+        ...difference,
+      });
+    } else if (isChanged) {
+      appendPosting(context, payEntry, changeId, { type: 'rounding', date, ...difference });
+    }
+  }
+}
 
 /** Sets one payee's share of an issued invoice. The difference is posted on `date`. */
 async function correctPay(context, { invoiceId, payeeId, shareCents, date, reason }) {
@@ -23,6 +48,9 @@ async function correctPay(context, { invoiceId, payeeId, shareCents, date, reaso
   if (payeeId !== HOST_PAYEE_ID) await context.getVisibleRecord('member', payeeId);
 
   const payEntries = await findPayEntries(context, invoice);
+  // After a server restore, the command can arrive behind a copy that already holds it.
+  if (payEntries.some(({ postings }) => postings?.[context.changeId]?.type === 'correction'))
+    return;
   const otherEntries = payEntries.filter((payEntry) => payEntry.payeeId !== payeeId);
   const availableCents = invoice.subtotalCents - sumField(otherEntries, 'shareCents');
   if (shareCents > availableCents) {
@@ -31,13 +59,13 @@ async function correctPay(context, { invoiceId, payeeId, shareCents, date, reaso
   }
 
   const isNewPayee = otherEntries.length === payEntries.length;
-  context.patchRecord('payEntry', getPayEntryId(invoiceId, payeeId), {
-    ...(isNewPayee ? buildPayEntryFields(invoice, payeeId, []) : {}),
-    shareCents,
-  });
+  const patch = isNewPayee
+    ? buildPayEntryFields(invoice, { payeeId, jobs: listAddedJobs(invoice, payeeId), shareCents })
+    : { shareCents };
+  context.patchRecord('payEntry', getPayEntryId(invoiceId, payeeId), patch);
   const payeeIds = [...new Set([...invoice.payeeIds, payeeId])];
   const withPayee = context.patchRecord('invoice', invoiceId, { payeeIds });
-  await postPayChanges(context, withPayee, context.changeId, { type: 'correction', date, reason });
+  await postCorrection(context, withPayee, { payeeId, date, reason });
 }
 
 export const correctPayCommand = {

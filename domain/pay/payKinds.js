@@ -2,10 +2,22 @@ import { z } from 'zod';
 import { createOwnerPatchResolver, OWNER_AUDIENCE } from '../sync/audience.js';
 import { pickFields } from '../sync/pickFields.js';
 import { createPatchSchema, idSchema, percentSchema } from '../validation/fieldSchemas.js';
+import { sumSplitPct } from './divideJob.js';
 
 /** The payee of the host shop's cut. Every other payee is a user id. */
 export const HOST_PAYEE_ID = 'host';
-const MAX_TECHNICIANS_PER_JOB = 20;
+export const MAX_TECHNICIANS_PER_JOB = 20;
+
+const PAY_ENTRY_INDEX_FIELDS = [
+  'id',
+  'createdAt',
+  'payeeId',
+  'invoiceId',
+  'invoiceNumber',
+  'invoiceDate',
+  'shareCents',
+  'postings',
+];
 
 export function getPayEntryId(invoiceId, payeeId) {
   return `${invoiceId}:${payeeId}`;
@@ -14,10 +26,7 @@ export function getPayEntryId(invoiceId, payeeId) {
 export const paySharesSchema = z
   .array(z.strictObject({ userId: idSchema.max(50), pct: percentSchema }))
   .max(MAX_TECHNICIANS_PER_JOB, `Split a job between ${MAX_TECHNICIANS_PER_JOB} people at most`)
-  .refine(
-    (shares) => shares.reduce((sum, { pct }) => sum + Math.round(pct * 100), 0) === 10_000,
-    'The split must add up to 100%',
-  )
+  .refine((shares) => sumSplitPct(shares) === 100, 'The split must add up to 100%')
   .refine(
     (shares) => new Set(shares.map(({ userId }) => userId)).size === shares.length,
     'List each person only once',
@@ -54,15 +63,9 @@ export const paySplitKind = {
 export const payEntryKind = {
   label: 'pay entry',
   getAudience: ({ payeeId }) => (payeeId === HOST_PAYEE_ID ? OWNER_AUDIENCE : payeeId),
-  toIndexRow: (payEntry) =>
-    pickFields(payEntry, [
-      'id',
-      'createdAt',
-      'payeeId',
-      'invoiceId',
-      'invoiceNumber',
-      'invoiceDate',
-      'shareCents',
-      'postings',
-    ]),
+  toIndexRow: (payEntry) => ({
+    ...pickFields(payEntry, PAY_ENTRY_INDEX_FIELDS),
+    jobCount: payEntry.jobs.length,
+    firstVehicleName: payEntry.jobs[0]?.vehicleName ?? null,
+  }),
 };

@@ -1,40 +1,43 @@
-import { getInvoiceBalance, sumField } from '../invoices/ledger.js';
-import { allocateCents } from '../money/allocateCents.js';
+import { sumField } from '../invoices/ledger.js';
 import { listItems } from '../sync/patch.js';
 import { getPayEntryId } from './payKinds.js';
-
-/** A share is collected, written off or outstanding in the same proportions as its invoice. */
-function getShareTotals(invoice, shareCents) {
-  if (invoice.status === 'void' || shareCents === 0) return { earnedCents: 0, collectedCents: 0 };
-  const { paidCents, writtenOffCents, balanceCents } = getInvoiceBalance(invoice);
-  const [collectedCents, forgoneCents] = allocateCents(shareCents, [
-    Math.max(0, paidCents),
-    writtenOffCents,
-    Math.max(0, balanceCents),
-  ]);
-  return { earnedCents: shareCents - forgoneCents, collectedCents };
-}
+import { allocateShareTotals } from './shareTotals.js';
 
 export function findPayEntries(context, invoice) {
   const ids = (invoice.payeeIds ?? []).map((payeeId) => getPayEntryId(invoice.id, payeeId));
   return context.findRecords('payEntry', ids);
 }
 
+/** Lists, for each pay entry of `invoice`, the `difference` that would bring it in step. */
+export async function listPayDifferences(context, invoice, postingId) {
+  const payEntries = await findPayEntries(context, invoice);
+  const totals = allocateShareTotals(
+    invoice,
+    payEntries.map(({ shareCents }) => shareCents),
+  );
+  return payEntries.map((payEntry, index) => {
+    const postings = listItems(payEntry.postings).filter(({ id }) => id !== postingId);
+    const earnedCents = totals[index].earnedCents - sumField(postings, 'earnedCents');
+    const collectedCents = totals[index].collectedCents - sumField(postings, 'collectedCents');
+    return {
+      payEntry,
+      difference: { earnedCents, collectedCents, sequence: postings.length + 1 },
+      isChanged: earnedCents !== 0 || collectedCents !== 0,
+    };
+  });
+}
+
+export function appendPosting(context, payEntry, postingId, posting) {
+  context.patchRecord('payEntry', payEntry.id, { postings: { [postingId]: posting } });
+}
+
 /**
  * Brings each pay entry of `invoice` in step with it by posting the difference on `posting.date`,
- * so that a period that was already paid out never changes.
+ * so that the postings of earlier periods never change.
  */
 export async function postPayChanges(context, invoice, postingId, posting) {
-  for (const payEntry of await findPayEntries(context, invoice)) {
-    const postings = listItems(payEntry.postings).filter(({ id }) => id !== postingId);
-    const totals = getShareTotals(invoice, payEntry.shareCents);
-    const earnedCents = totals.earnedCents - sumField(postings, 'earnedCents');
-    const collectedCents = totals.collectedCents - sumField(postings, 'collectedCents');
-    if (earnedCents === 0 && collectedCents === 0) continue;
-    context.patchRecord('payEntry', payEntry.id, {
-      postings: {
-        [postingId]: { ...posting, earnedCents, collectedCents, sequence: postings.length + 1 },
-      },
-    });
+  const differences = await listPayDifferences(context, invoice, postingId);
+  for (const { payEntry, difference, isChanged } of differences) {
+    if (isChanged) appendPosting(context, payEntry, postingId, { ...posting, ...difference });
   }
 }
