@@ -4,11 +4,17 @@ const createFormatter = (options) =>
   new Intl.DateTimeFormat('en-US', { ...options, timeZone: 'UTC' });
 
 const monthFormatter = createFormatter({ year: 'numeric', month: 'long' });
+const shortMonthFormatter = createFormatter({ month: 'short' });
 const shortDateFormatter = createFormatter({ month: 'short', day: 'numeric' });
 
 /** "2027-01-08" → "Jan 8". */
 export function formatShortDate(date) {
   return shortDateFormatter.format(new Date(date));
+}
+
+/** "2027-01-08" → "Jan". */
+export function formatShortMonth(date) {
+  return shortMonthFormatter.format(new Date(date));
 }
 
 /** Returns text such as "January 2027" or "Jan 4 – Jan 10, 2027". */

@@ -9,12 +9,21 @@ import { addDaysToDate, countDaysBetween } from './businessDate.js';
  */
 
 export const DAYS_PER_WEEK = 7;
+export const RECENT_WEEK_COUNT = 12;
 export const ALL_TIME = { unit: 'all', startDate: '0001-01-01', endDate: '9999-12-31' };
 
 const MONTH_COUNTS_BY_UNIT = { month: 1, quarter: 3, year: 12 };
 
+export const MIN_PERIOD_DATE = '2000-01-01';
+const MAX_PERIOD_DATE = '2099-12-31';
+
+const periodDateSchema = dateSchema.refine(
+  (date) => date >= MIN_PERIOD_DATE && date <= MAX_PERIOD_DATE,
+  'Enter a date in the years 2000 to 2099',
+);
+
 export const periodSchema = z
-  .object({ startDate: dateSchema, endDate: dateSchema })
+  .object({ startDate: periodDateSchema, endDate: periodDateSchema })
   .refine(({ startDate, endDate }) => startDate <= endDate, {
     path: ['endDate'],
     message: 'Enter a date on or after the first one',

@@ -6,6 +6,7 @@ import { estimateRoutes } from './routes/estimateRoutes.js';
 import { invoiceRoutes } from './routes/invoiceRoutes.js';
 import { photoRoutes } from './routes/photoRoutes.js';
 import { priceRoutes } from './routes/priceRoutes.js';
+import { reportRoutes } from './routes/reportRoutes.js';
 import { syncRoutes } from './routes/syncRoutes.js';
 
 /**
@@ -22,6 +23,7 @@ const ROUTES_BY_STATUS = {
     ...documentRoutes,
     ...invoiceRoutes,
     ...customerRoutes,
+    ...reportRoutes,
     ...priceRoutes,
     ...accountRoutes,
     ...syncRoutes,

@@ -37,6 +37,8 @@ const COLOR_PAIRS = [
   ...listPairs('onAction', ['actionFill', 'dangerFill'], 4.5),
   ...listPairs('outline', SURFACES, 3),
   ...listPairs('actionFill', SURFACES, 3),
+  ...listPairs('chartSoft', [...SURFACES, 'chartStrong'], 3),
+  ...listPairs('chartStrong', SURFACES, 3),
 ];
 
 test('the contrast formula gives the WCAG ratio for #767676 on white', () => {

@@ -1,5 +1,5 @@
 import { formatPeriod } from '@dentwright/domain/dates/formatPeriod.js';
-import { shiftPeriod } from '@dentwright/domain/dates/periods.js';
+import { MIN_PERIOD_DATE, shiftPeriod } from '@dentwright/domain/dates/periods.js';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -24,7 +24,7 @@ export function PeriodPicker({ period, today, onChange, allowsAllTime = false })
         icon={ChevronLeft}
         label="Previous period"
         color="action"
-        disabled={period.unit === 'all'}
+        disabled={period.startDate <= MIN_PERIOD_DATE}
         onPress={() => onChange(shiftPeriod(period, -1))}
       />
       <Pressable

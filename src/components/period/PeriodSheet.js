@@ -3,6 +3,7 @@ import {
   getPeriod,
   getRecentWeeks,
   isSamePeriod,
+  RECENT_WEEK_COUNT,
 } from '@dentwright/domain/dates/periods.js';
 import { useState } from 'react';
 import { OptionSheet } from '../OptionSheet.js';
@@ -14,7 +15,7 @@ function listPresets(today, allowsAllTime) {
   return [
     { label: 'This week', period: getPeriod('week', today) },
     { label: 'This month', period: getPeriod('month', today) },
-    { label: 'Last 12 weeks', period: getRecentWeeks(12, today) },
+    { label: `Last ${RECENT_WEEK_COUNT} weeks`, period: getRecentWeeks(RECENT_WEEK_COUNT, today) },
     { label: 'This quarter', period: getPeriod('quarter', today) },
     { label: 'This year', period: getPeriod('year', today) },
     ...(allowsAllTime ? [{ label: 'All time', period: ALL_TIME }] : []),

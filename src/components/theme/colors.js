@@ -43,6 +43,8 @@ export const lightColors = {
   warningTint: '#FFF1C9',
   inverse: '#0E1B33',
   onInverse: '#FFFFFF',
+  chartSoft: '#5C87F2',
+  chartStrong: '#12308F',
   severity: { none: { fill: '#D0D5DD', text: '#344054' }, ...damageSeverityColors },
   vehicle: LIGHT_DIAGRAM_COLORS,
 };
@@ -68,6 +70,8 @@ export const darkColors = {
   warningTint: '#3A2C0A',
   inverse: '#E4E9F2',
   onInverse: '#101828',
+  chartSoft: '#3F73F2',
+  chartStrong: '#D1DEFF',
   severity: { none: { fill: '#46546E', text: '#F2F4F7' }, ...damageSeverityColors },
   vehicle: {
     none: 'none',

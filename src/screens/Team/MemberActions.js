@@ -1,17 +1,24 @@
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import MailX from 'lucide-react-native/icons/mail-x';
 import Send from 'lucide-react-native/icons/send';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { MenuSheet } from '../../components/MenuSheet.js';
 import { showToast } from '../../components/toast/showToast.js';
+import { selectPayeeLookup } from '../../redux/pay/paySelectors.js';
 import { inviteMember, removeMember, resendInvitation } from '../../services/api/accountApi.js';
 import { useServices } from '../../services/ServicesContext.js';
+import { describePayRate } from '../shared/pay/describePayRate.js';
+import { PayRateSheet } from '../shared/pay/PayRateSheet.js';
 import { runWithRetryToast } from '../shared/runWithRetryToast.js';
 import { RemoveMemberDialog } from './RemoveMemberDialog.js';
 
 /** The menu for `member`, which is null while no one is selected. */
 export function MemberActions({ member, onClose, onChanged }) {
   const { api } = useServices();
+  const getPayee = useSelector(selectPayeeLookup);
+  const [editedPayeeId, setEditedPayeeId] = useState(null);
   const [memberToRemove, setMemberToRemove] = useState(null);
 
   function sendChange(sendRequest, { pendingMessage, successMessage }) {
@@ -23,7 +30,7 @@ export function MemberActions({ member, onClose, onChanged }) {
     });
   }
 
-  function listItems({ id, email, status }) {
+  function listItems({ id, userId, email, status }) {
     const sendMessages = {
       pendingMessage: 'Sending…',
       successMessage: `New code sent to ${email}`,
@@ -42,6 +49,12 @@ export function MemberActions({ member, onClose, onChanged }) {
         icon: MailX,
         destructive: true,
         onPress: () => sendChange(() => removeMember(api, id), revokeMessages),
+      },
+      status === 'active' && {
+        label: 'Pay percent',
+        description: describePayRate(getPayee(userId)),
+        icon: HandCoins,
+        onPress: () => setEditedPayeeId(userId),
       },
       status === 'active' && {
         label: 'Remove from team',
@@ -67,6 +80,7 @@ export function MemberActions({ member, onClose, onChanged }) {
         items={member ? listItems(member) : []}
         onClose={onClose}
       />
+      <PayRateSheet payeeId={editedPayeeId} onClose={() => setEditedPayeeId(null)} />
       <RemoveMemberDialog
         member={memberToRemove}
         onClose={() => setMemberToRemove(null)}

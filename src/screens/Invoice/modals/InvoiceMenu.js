@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Eraser from 'lucide-react-native/icons/eraser';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Store from 'lucide-react-native/icons/store';
@@ -30,6 +31,11 @@ export function InvoiceMenu({ invoice, openModal, onRecordPayment, ...sheetProps
       label: 'Customer statement',
       icon: ScrollText,
       onPress: () => navigation.navigate('Statement', getInvoiceCustomer(invoice)),
+    },
+    isOwner && {
+      label: 'Pay shares',
+      icon: HandCoins,
+      onPress: () => navigation.navigate('InvoicePay', { invoiceId: invoice.id }),
     },
     isOwner &&
       isOpen && {

@@ -4,6 +4,7 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Ban from 'lucide-react-native/icons/ban';
 import Camera from 'lucide-react-native/icons/camera';
 import Car from 'lucide-react-native/icons/car';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import History from 'lucide-react-native/icons/history';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -55,6 +56,7 @@ export function SummaryMenu({ estimate, version, isEditable, actions, ...sheetPr
     { label: 'Approval links', icon: Link, onPress: () => openScreen('CustomerLinks') },
     { label: 'Compare prices', icon: Scale, onPress: () => openScreen('ComparePrices') },
     { label: 'History', icon: History, onPress: () => openScreen('History') },
+    isOwner && { label: 'Pay split', icon: HandCoins, onPress: () => openScreen('PaySplit') },
     isOwner &&
       hasTeam && { label: 'Hand over', icon: ArrowRightLeft, onPress: () => openModal('handOver') },
     isOwner &&

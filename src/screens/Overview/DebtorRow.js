@@ -1,0 +1,28 @@
+import { joinParts } from '@dentwright/domain/documents/parts/text.js';
+import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { formatCount } from '@dentwright/domain/text/formatCount.js';
+import { useNavigation } from '@react-navigation/native';
+import { ListRow } from '../../components/ListRow.js';
+import { Money } from '../../components/Money.js';
+
+function describeDebts({ debts, overdueDayCount, creditCents }) {
+  const age = `${debts.length > 1 ? 'up to ' : ''}${formatCount(overdueDayCount, 'day')} overdue`;
+  return joinParts([
+    formatCount(debts.length, 'invoice'),
+    overdueDayCount > 0 ? age : 'not overdue',
+    creditCents > 0 && `${formatCents(creditCents)} credit`,
+  ]);
+}
+
+export function DebtorRow({ debtor }) {
+  const navigation = useNavigation();
+  const { customerId, customerName, owedCents } = debtor;
+  return (
+    <ListRow
+      title={customerName}
+      subtitle={describeDebts(debtor)}
+      trailing={<Money cents={owedCents} />}
+      onPress={() => navigation.navigate('Invoices', { customerId, customerName })}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export const REVENUE_SERIES = [
+  { label: 'Invoiced', fieldName: 'invoicedCents', color: 'chartSoft' },
+  { label: 'Collected', fieldName: 'collectedCents', color: 'chartStrong' },
+];
