@@ -8,7 +8,7 @@ import {
   skipGuide,
   tapPanel,
 } from './support/diagramSteps.js';
-import { createEstimate, getButton, openEstimate } from './support/estimateSteps.js';
+import { createEstimate, getButton, getRadio, openEstimate } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
 
 const getThumbnails = (page) => page.getByRole('button', { name: /^Photo \d+,/ });
@@ -48,6 +48,7 @@ test('acceptance check 7: a photo added offline shows pending, then uploaded', a
   await openHoodOfNewEstimate(phone);
   await takePhotos(page, 1);
   await expect(getThumbnails(page)).toHaveText(['Pending']);
+  await expect(getThumbnails(page)).toBeInViewport();
 
   await phone.goOnline();
   await expect(getThumbnails(page)).toHaveText(['Uploaded']);
@@ -132,4 +133,32 @@ test('a denied camera points to Settings, and the estimate still works', async (
   await closePanelDetail(page);
   await tapPanel(page, 'Hood', { size: 'Quarter', count: 2 });
   await expectTotal(page, '$120.00');
+});
+
+test("a technician's vehicle photos are captioned in the PDF that the owner shares", async ({
+  openPhone,
+  team,
+}) => {
+  const { page } = await openPhone(team.technicians[0]);
+  await createEstimate(page);
+  await skipGuide(page);
+  await tapPanel(page, 'Hood');
+  await getButton(page, 'Review').tap();
+  await getButton(page, 'More actions').tap();
+  await getButton(page, 'Vehicle photos').tap();
+  await takePhotos(page, 2);
+  await expect(getThumbnails(page)).toHaveText([
+    /Left front corner.*Uploaded/,
+    /Right front corner.*Uploaded/,
+  ]);
+
+  const ownerPhone = await openPhone(team.owner);
+  await getRadio(ownerPhone.page, 'Team').tap();
+  await openEstimate(ownerPhone.page);
+  await skipGuide(ownerPhone.page);
+  await getButton(ownerPhone.page, 'Review').tap();
+  await getButton(ownerPhone.page, 'Share PDF').tap();
+  const pdf = await ownerPhone.capturePdf(() => getButton(ownerPhone.page, /with 2 photos/).tap());
+  expect(pdf.pages[1]).toMatch(/Left front corner.*Right front corner/);
+  expect(pdf.buffer.toString('latin1').match(/\/DCTDecode/g)).toHaveLength(2);
 });

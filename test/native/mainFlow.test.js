@@ -35,3 +35,15 @@ test('a user signs in, marks three dents and shares their PDF', async () => {
   await waitFor(() => expect(share.shareFile).toHaveBeenCalled());
   expect(share.shareFile.mock.calls[0][0].html).toContain('$120.00');
 });
+
+test('a user holds a panel, takes a photo by torchlight and views it', async () => {
+  await renderApp();
+  await openNewDiagram();
+  fireEvent(await screen.findByRole('button', { name: /^Hood,/ }), 'longPress');
+  await pressControl('Open camera');
+  await pressControl('Turn torch on');
+  await pressControl('Take photo');
+  await pressControl('View last photo');
+
+  expect(await screen.findByLabelText('Photo: Hood')).toBeOnTheScreen();
+});

@@ -30,5 +30,8 @@ export async function saveScaledJpeg(sourcePath, { maxEdgePixels, quality }) {
     Platform.OS === 'android'
       ? await correctOrientation(scaled, await readExifOrientation(sourcePath))
       : scaled;
-  return upright.saveToTemporaryFileAsync('jpg', Math.round(quality * 100));
+  const scaledPath = await upright.saveToTemporaryFileAsync('jpg', Math.round(quality * 100));
+  // A PDF scales many photos in a row, faster than the garbage collector frees their bitmaps.
+  new Set([original, scaled, upright]).forEach((image) => image.dispose());
+  return scaledPath;
 }

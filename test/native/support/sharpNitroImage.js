@@ -8,6 +8,7 @@ async function createImage(pipeline) {
   return {
     width: info.width,
     height: info.height,
+    dispose() {},
     resizeAsync: (width, height) => createImage(sharp(data).resize(width, height, { fit: 'fill' })),
     rotateAsync: (degrees) => createImage(sharp(data).rotate(degrees)),
     mirrorHorizontallyAsync: () => createImage(sharp(data).flop()),
