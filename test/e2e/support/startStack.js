@@ -6,13 +6,13 @@ import { createViteConfig } from '../../../dev/stack/viteConfig.js';
 import { startTestServer } from '../../support/testServer.js';
 
 /** Starts the real server on a database of its own, and serves the built app in front of it. */
-export async function startStack() {
+export async function startStack(buildDirectory = process.env.APP_BUILD_DIRECTORY) {
   const server = await startTestServer();
   const devListener = await startDevListener(server.app);
   const proxy = createProxyConfig({ apiUrl: server.url, devListenerUrl: devListener.url });
   const pageServer = await preview(
     mergeConfig(createViteConfig('production'), {
-      build: { outDir: process.env.APP_BUILD_DIRECTORY },
+      build: { outDir: buildDirectory },
       preview: { host: '127.0.0.1', port: 0, proxy },
     }),
   );
