@@ -23,7 +23,7 @@ export function findBillingConflict(estimate, { billedInvoiceIds, approvalId }, 
 /** Builds one vehicle of an invoice: the approved lines, less what earlier invoices billed. */
 export function buildInvoiceVehicle(
   estimate,
-  { priced, supplementNumber },
+  { inputs, priced, supplementNumber },
   { details, billedInvoiceIds },
 ) {
   const billings = listItems(estimate.billings).filter(({ id }) => billedInvoiceIds.includes(id));
@@ -34,6 +34,7 @@ export function buildInvoiceVehicle(
     estimateNumber: estimate.number,
     authorId: estimate.authorId,
     workType: estimate.workType,
+    taxRatePct: inputs.taxRatePct ?? 0,
     lines: priced.lines,
     cents: priced.totalCents - billedCents,
     taxCents: priced.taxCents - sumField(billings, 'taxCents'),

@@ -46,6 +46,7 @@ async function recordVoidInvoice(context, payload, conflicts) {
     const estimate = await context.findRecord('estimate', vehiclePayload.estimateId);
     const approval = vehiclePayload.approval
       ? {
+          inputs: vehiclePayload.approval.inputs,
           priced: await priceInputs(context, vehiclePayload.approval.inputs),
           supplementNumber: null,
         }

@@ -1,3 +1,4 @@
+import { createSyncClient } from '../support/syncClient.js';
 import { expectTotal, tapPanel } from './support/diagramSteps.js';
 import {
   continueToDiagram,
@@ -7,9 +8,11 @@ import {
   getTextbox,
 } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
+import { expectBalanceDue, issueSelectedVehicles, shareInvoice } from './support/invoiceSteps.js';
 import {
   DEALER_NAME,
   ROUTE_DAY_CARS,
+  countTouches,
   createDealer,
   showBarcode,
   writeFirstCar,
@@ -17,10 +20,11 @@ import {
 } from './support/routeDaySteps.js';
 
 const [FIRST_CAR, SECOND_CAR] = ROUTE_DAY_CARS;
+const ROUTE_DAY_VINS = ROUTE_DAY_CARS.map(({ vin }) => vin);
 
 test.beforeEach(({ team }) => createDealer(team.owner));
 
-test('a dealer lot is written up offline from barcodes, and then syncs', async ({
+test('route day', async ({
   openPhone,
   team,
 }) => {
@@ -30,14 +34,27 @@ test('a dealer lot is written up offline from barcodes, and then syncs', async (
   await phone.goOffline();
 
   const plainCarTouchCount = await writeRouteDay(phone);
-  await getButton(phone.page, 'Done').tap();
-  await phone.goOnline();
+  let pdf;
+  const invoiceTouchCount = await countTouches(phone.page, async () => {
+    await getButton(phone.page, 'Done').tap();
+    await issueSelectedVehicles(phone.page);
+    pdf = await shareInvoice(phone);
+  });
 
   expect(plainCarTouchCount).toBe(3);
+  expect(invoiceTouchCount).toBe(4);
+  await expectBalanceDue(phone.page, '$1,264.00');
+  expect(pdf.text).toMatch(/Balance due\s+\$1,264\.00/);
+  expect(pdf.text.match(/\b[A-Z\d]{17}\b/g)).toEqual(ROUTE_DAY_VINS);
+
+  await phone.goOnline();
+  const ownerClient = createSyncClient(team.owner);
   await expect(async () => {
-    const { items } = (await technician.request('GET', '/estimates')).body;
-    expect(items.map(({ vin }) => vin).reverse()).toEqual(ROUTE_DAY_CARS.map(({ vin }) => vin));
-    expect(items.reduce((sum, { total }) => sum + total, 0)).toBe(126_400);
+    await ownerClient.sync();
+    expect(ownerClient.listRecords('invoice')).toMatchObject([
+      { status: 'issued', termsDays: 30, totalCents: 126_400, vehicles: ROUTE_DAY_VINS.map((vin) => ({ vin })) },
+    ]);
+    expect(ownerClient.listRecords('estimate')).toMatchObject(ROUTE_DAY_VINS.map(() => ({ status: 'invoiced' })));
   }).toPass();
 });
 

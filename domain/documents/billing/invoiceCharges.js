@@ -8,8 +8,12 @@ import { buildVehicleTable } from './vehicleTable.js';
 
 const isAfterSubtotal = ({ key }) => [ADJUSTMENT_LINE_KEY, ALREADY_INVOICED_LINE_KEY].includes(key);
 
-function listTaxRows({ taxCents }) {
-  return taxCents === 0 ? [] : [{ label: 'Sales tax', cents: taxCents }];
+/** The rate is named when every vehicle has the same. */
+function listTaxRows(vehicles) {
+  const cents = sumField(vehicles, 'taxCents');
+  if (cents === 0) return [];
+  const [ratePct, ...otherRates] = new Set(vehicles.map(({ taxRatePct }) => taxRatePct));
+  return [{ label: otherRates.length > 0 ? 'Sales tax' : `Sales tax ${ratePct}%`, cents }];
 }
 
 function itemizeVehicle(vehicle) {
@@ -20,7 +24,7 @@ function itemizeVehicle(vehicle) {
       return [panelKey, { subtotalCents: sumField(panelLines, 'cents') }];
     }),
   );
-  const steps = [...vehicle.lines.filter(isAfterSubtotal), ...listTaxRows(vehicle)];
+  const steps = [...vehicle.lines.filter(isAfterSubtotal), ...listTaxRows([vehicle])];
   const subtotal = { label: 'Subtotal', cents: sumField(lines, 'cents') };
   return {
     table: buildLineTable({ inputs: vehicle, priced: { lines, panels } }),
@@ -39,7 +43,7 @@ export function buildInvoiceCharges(invoice) {
     table: buildVehicleTable(invoice),
     totalRows: [
       { label: formatCount(vehicles.length, 'vehicle'), cents: subtotalCents },
-      ...listTaxRows(invoice),
+      ...listTaxRows(vehicles),
     ],
   };
 }

@@ -1,5 +1,7 @@
 import { formatDate } from '../../dates/formatDate.js';
+import { buildBalanceRows } from '../../invoices/invoiceState.js';
 import { formatTerms } from '../../invoices/terms.js';
+import { formatCents } from '../../money/formatMoney.js';
 import { describeClaim, describeVehicle } from '../estimate/estimateIntro.js';
 import { describeCustomerParty } from './billingParts.js';
 
@@ -7,6 +9,7 @@ export function buildInvoiceIntro({ invoice, settings, replacedNumbers }) {
   const onlyVehicle = invoice.vehicles.length === 1 ? invoice.vehicles[0] : null;
   const poNumbers = new Set([invoice.poNumber, onlyVehicle?.poNumber].filter(Boolean));
   const { businessName, logoDataUri } = settings;
+  const balance = buildBalanceRows(invoice).total;
   return {
     // The logo is too large to copy into each invoice, so it alone is the current one.
     business: { businessName, ...invoice.business, logoDataUri },
@@ -21,6 +24,8 @@ export function buildInvoiceIntro({ invoice, settings, replacedNumbers }) {
       { label: 'Estimate', value: onlyVehicle?.estimateNumber },
       { label: 'Supplement', value: onlyVehicle?.supplementNumber },
       { label: 'Replaces', value: replacedNumbers.join(', ') },
+// The totals of many vehicles can be pages away.
+{ label: balance.label, value: !onlyVehicle && formatCents(balance.cents) },
     ].filter(({ value }) => value),
     parties: [
       describeCustomerParty('Bill to', invoice.customer),

@@ -92,8 +92,12 @@ export function getStatementDocumentName({ statement, customer }) {
   return `Statement ${statement.endDate} ${customer.name}`;
 }
 
-/** Returns the HTML of a customer statement's PDF. `statement` is from `buildStatement`. */
-export function renderStatementDocument({ statement, customer, settings }) {
+/**
+ * Returns the HTML of a customer statement's PDF. `statement` is from `buildStatement`.
+ *
+ * @param {string} [parameters.technicianName] Set when it covers only that technician's invoices.
+ */
+export function renderStatementDocument({ statement, customer, settings, technicianName }) {
   const balance = describeBalance(statement.closingBalanceCents);
   const intro = {
     business: settings,
@@ -103,7 +107,7 @@ export function renderStatementDocument({ statement, customer, settings }) {
       { label: 'To', value: formatDate(statement.endDate) },
       { label: balance.label, value: formatCents(balance.cents) },
     ],
-    parties: [describeCustomerParty('Account', customer)],
+    parties: [describeCustomerParty('Account', customer), ...(technicianName ? [{ heading: 'Covers only work by', name: technicianName, lines: [] }] : [])],
   };
   const table = buildActivityTable(statement);
   const totals = { rows: listStatementTotals(statement), total: balance };

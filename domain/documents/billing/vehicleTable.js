@@ -33,7 +33,7 @@ function describeJob(vehicle) {
 const COLUMNS = [
   { label: '#', widthPx: 20, isUnbreakable: true, getText: (vehicle, index) => String(index + 1) },
   { label: 'Vehicle', widthPx: 200, getText: formatVehicle, getDetail: describeJob },
-  { label: 'VIN', widthPx: 142, isUnbreakable: true, getText: ({ vin }) => vin },
+  { label: 'VIN', widthPx: 142, getText: ({ vin }) => vin },
   { label: 'Stock', widthPx: 72, getText: ({ stockNumber }) => stockNumber },
   { label: 'RO', widthPx: 68, getText: ({ roNumber }) => roNumber },
   { label: 'PO', widthPx: 78, getText: ({ poNumber }) => poNumber },

@@ -13,6 +13,7 @@ import {
 import { findPayment } from '@dentwright/domain/invoices/payments.js';
 import { selectCustomer } from '../customers/customerSelectors.js';
 import { selectInvoiceRows } from '../invoices/invoiceSelectors.js';
+import { selectIsOwner, selectUser } from '../session/sessionSelectors.js';
 import { getBusinessToday } from '../settings/getBusinessToday.js';
 import { selectDocumentSettings } from '../settings/settingsSelectors.js';
 import { sharePdf } from './sharePdf.js';
@@ -51,11 +52,7 @@ export function shareReceiptPdf(paymentId) {
 export function shareStatementPdf({ statement, customerId, customerName }) {
   return (dispatch, getState) => {
     const customer = selectAddressee(getState(), { customerId, customerName });
-    const html = renderStatementDocument({
-      statement,
-      customer,
-      settings: selectDocumentSettings(getState()),
-    });
+    const html = renderStatementDocument({ statement, customer, settings: selectDocumentSettings(getState()), technicianName: selectIsOwner(getState()) ? undefined : selectUser(getState()).name });
     return dispatch(sharePdf({ html, name: getStatementDocumentName({ statement, customer }) }));
   };
 }

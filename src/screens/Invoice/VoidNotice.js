@@ -53,7 +53,7 @@ export function VoidNotice({ invoice, today }) {
       icon={Ban}
       title={
         conflict
-          ? 'Kept as void, so nothing is billed twice'
+          ? 'This invoice was kept as void'
           : `Voided on ${formatDate(invoice.voidDate)}`
       }
       message={joinParts(

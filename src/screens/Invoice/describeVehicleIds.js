@@ -4,11 +4,10 @@ import { joinParts, labelValue } from '@dentwright/domain/documents/parts/text.j
 const SHORT_VIN_LENGTH = 8;
 
 export function describeVehicleIds({ color, stockNumber, vin, roNumber, poNumber }) {
-  return joinParts([
-    color,
-    labelValue('Stock', stockNumber),
+  const lines = [
+    joinParts([color, labelValue('Stock', stockNumber)]),
     labelValue('VIN', vin && `…${vin.slice(-SHORT_VIN_LENGTH)}`),
-    labelValue('RO', roNumber),
-    labelValue('PO', poNumber),
-  ]);
+    joinParts([labelValue('RO', roNumber), labelValue('PO', poNumber)]),
+  ];
+  return joinParts(lines, '\n');
 }

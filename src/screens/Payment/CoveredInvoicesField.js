@@ -36,7 +36,7 @@ export function CoveredInvoicesField({ form, rows, allocations, onChange }) {
           <CheckboxRow
             key={row.id}
             label={row.number}
-            description={`${formatDate(row.issueDate)} · ${formatCents(getOwedCents(row))} due`}
+            description={`${formatDate(row.issueDate)}\n${formatCents(getOwedCents(row))} due`}
             checked={selectedIds.includes(row.id)}
             onChange={(isSelected) => selectInvoice(row.id, isSelected)}
             trailing={selectedIds.includes(row.id) && <Money cents={centsById.get(row.id) ?? 0} />}

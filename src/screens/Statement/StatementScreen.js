@@ -6,6 +6,7 @@ import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { CardList } from '../../components/CardList.js';
@@ -21,6 +22,7 @@ import {
   selectAreInvoicesLoading,
   selectInvoiceRows,
 } from '../../redux/invoices/invoiceSelectors.js';
+import { selectIsOwner } from '../../redux/session/sessionSelectors.js';
 import { AmountRow } from '../EstimateLines/AmountRow.js';
 import { showErrorToast } from '../shared/showErrorToast.js';
 import { useBusinessToday } from '../shared/useBusinessToday.js';
@@ -50,6 +52,7 @@ export function StatementScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const rows = useCustomerRows(selectInvoiceRows, route.params);
   const isLoading = useSelector(selectAreInvoicesLoading);
+  const isOwner = useSelector(selectIsOwner);
   const today = useBusinessToday();
   const [period, setPeriod] = useState(() => getPeriod('month', today));
   const { startDate } = period;
@@ -89,7 +92,8 @@ export function StatementScreen({ navigation, route }) {
         )}
         header={
           <>
-            <PeriodPicker period={period} today={today} onChange={setPeriod} />
+            {!isOwner && <Banner message="This covers only your own invoices." />}
+<PeriodPicker period={period} today={today} onChange={setPeriod} />
             {statement && <StatementTotals statement={statement} />}
           </>
         }
