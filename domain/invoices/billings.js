@@ -4,7 +4,7 @@ import { sumField } from './ledger.js';
 
 /**
  * Lists the invoices that bill an estimate and are not void, oldest first. Each is
- * `{id, number, approvalId, cents, taxCents}`, where `id` is the invoice's.
+ * `{id, number, approvalId, cents, taxCents, isSupplement}`, where `id` is the invoice's.
  */
 export function listActiveBillings(estimate) {
   return listItems(estimate.billings)

@@ -55,11 +55,11 @@ export function buildInvoiceVehicle(
     .map(({ number }) => number)
     .sort()
     .join(', ')}`;
+  // The first invoice carries the deductible, and so does its reissue beside a supplement's invoice.
+  const isSupplement = billings.some((billing) => !billing.isSupplement);
   return {
     ...vehicle,
-    supplementNumber,
-    // The first invoice carries the deductible.
-    deductibleCents: null,
+    ...(isSupplement && { supplementNumber, deductibleCents: null }),
     lines: [
       ...priced.lines,
       { key: ALREADY_INVOICED_LINE_KEY, panelKey: null, label, cents: 0 - billedCents },

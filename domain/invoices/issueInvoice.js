@@ -70,10 +70,11 @@ async function billEstimate(context, { invoiceId, number }, vehiclePayload) {
   const approvalId = vehiclePayload.approvalId ?? context.changeId;
   const vehicle = buildInvoiceVehicle(estimate, getApproval(estimate, approvalId), vehiclePayload);
   const { cents, taxCents } = vehicle;
+  const isSupplement = 'supplementNumber' in vehicle;
   const sequence = Object.keys(estimate.billings ?? {}).length + 1;
   context.patchRecord('estimate', estimate.id, {
     status: 'invoiced',
-    billings: { [invoiceId]: { number, approvalId, cents, taxCents, sequence } },
+    billings: { [invoiceId]: { number, approvalId, cents, taxCents, isSupplement, sequence } },
     history: buildHistoryPatch(context, estimate, 'invoiced', {
       invoiceId,
       invoiceNumber: number,

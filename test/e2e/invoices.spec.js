@@ -2,9 +2,15 @@ import { createBillingAccount } from '../support/billingAccount.js';
 import { buildPricePatch } from '../support/memoryOrganization.js';
 import { buildVin, VIN_PREFIXES } from '../support/vins.js';
 import { openMenuEntry, tapDialogButton } from './support/accountSteps.js';
-import { getButton, getTextbox, openEstimate } from './support/estimateSteps.js';
+import { getButton, getRadio, getTextbox, openEstimate } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
-import { expectBalanceDue, getInvoiceTotals, issueSelectedVehicles, openInvoice, shareInvoice } from './support/invoiceSteps.js';
+import {
+  expectBalanceDue,
+  getInvoiceTotals,
+  issueSelectedVehicles,
+  openInvoice,
+  shareInvoice,
+} from './support/invoiceSteps.js';
 import { getDialog, markInvoiced, selectSummaryAction } from './support/summarySteps.js';
 
 const TWO_JOBS = [
@@ -19,7 +25,10 @@ async function startInvoiceOfAllVehicles(page) {
   await getButton(page, 'Select all').tap();
 }
 
-test('a new invoice asks for the PO, about unpriced damage and about a supplement', async ({ team, openPhone }) => {
+test('a new invoice asks for the PO, about unpriced damage and about a supplement', async ({
+  team,
+  openPhone,
+}) => {
   const account = await createBillingAccount(team.owner, { needsPo: true });
   const [supplementedId] = await account.addEstimates([
     { cents: 8000 },
@@ -44,7 +53,10 @@ test('a new invoice asks for the PO, about unpriced damage and about a supplemen
   await expect(getInvoiceTotals(page)).toContainText('PO 00451');
 });
 
-test('a one-car invoice is not issued without the PO that its customer needs', async ({ team, openPhone }) => {
+test('a one-car invoice is not issued without the PO that its customer needs', async ({
+  team,
+  openPhone,
+}) => {
   const account = await createBillingAccount(team.owner, { needsPo: true });
   const [estimateId] = await account.addEstimates([{ cents: 8000 }]);
   await account.approveEstimate(estimateId);
@@ -61,7 +73,10 @@ test('a one-car invoice is not issued without the PO that its customer needs', a
   await expect(getInvoiceTotals(page)).toContainText('PO 77');
 });
 
-test('a repriced car is voided and reissued offline, and its payment follows', async ({ team, openPhone }) => {
+test('a repriced car is voided and reissued offline, and its payment follows', async ({
+  team,
+  openPhone,
+}) => {
   const account = await createBillingAccount(team.owner);
   const invoice = await account.addInvoice(TWO_JOBS);
   await account.addPayment(invoice, 5000);
@@ -83,7 +98,10 @@ test('a repriced car is voided and reissued offline, and its payment follows', a
   ]);
 });
 
-test('moving an invoiced car back to draft reissues the other cars', async ({ team, openPhone }) => {
+test('moving an invoiced car back to draft reissues the other cars', async ({
+  team,
+  openPhone,
+}) => {
   const account = await createBillingAccount(team.owner);
   await account.addInvoice(TWO_JOBS);
   const { page } = await openPhone(team.owner);
@@ -93,16 +111,24 @@ test('moving an invoiced car back to draft reissues the other cars', async ({ te
   await tapDialogButton(page, 'Void and reissue');
 
   await expect(getButton(page, 'Mark approved')).toBeVisible();
-  await expect.poll(account.fetchInvoices).toMatchObject([{ status: 'void' }, { status: 'issued', vehicles: [{ model: 'Civic' }] }]);
+  await expect
+    .poll(account.fetchInvoices)
+    .toMatchObject([{ status: 'void' }, { status: 'issued', vehicles: [{ model: 'Civic' }] }]);
 });
 
-test('of two offline invoices of one car the second is void, and the rest is reissued', async ({ team, openPhone }) => {
+test('of two offline invoices of one car the second is void, and the rest is reissued', async ({
+  team,
+  openPhone,
+}) => {
   const [technician] = team.technicians;
   const account = await createBillingAccount(technician);
   const [accordId] = await account.addEstimates(TWO_JOBS);
   await account.approveEstimate(accordId);
-  const [ownerPhone, technicianPhone] = await Promise.all([team.owner, technician].map((member) => openPhone(member)));
+  const [ownerPhone, technicianPhone] = await Promise.all(
+    [team.owner, technician].map((member) => openPhone(member)),
+  );
   const { page } = technicianPhone;
+  await getRadio(ownerPhone.page, 'Team').tap();
   await openEstimate(ownerPhone.page, 'Accord');
   await startInvoiceOfAllVehicles(page);
   await ownerPhone.goOffline();
@@ -125,13 +151,20 @@ test('of two offline invoices of one car the second is void, and the rest is rei
   ]);
   await ownerPhone.restart();
   await getButton(ownerPhone.page, 'Review invoice').tap();
-  await expect(ownerPhone.page.getByRole('button', { name: /Accord/ })).toContainText('Already invoiced');
+  await expect(ownerPhone.page.getByRole('button', { name: /Accord/ })).toContainText(
+    'Already invoiced',
+  );
 });
 
-test('each page of a 150-car invoice repeats the header and holds whole rows', async ({ team, openPhone }) => {
+test('each page of a 150-car invoice repeats the header and holds whole rows', async ({
+  team,
+  openPhone,
+}) => {
   const account = await createBillingAccount(team.owner);
   const vins = Array.from({ length: 150 }, (_, index) => buildVin(VIN_PREFIXES.accord2021, index));
-  const { number } = await account.addInvoice(vins.map((vin) => ({ cents: 8000, vin, color: 'Teal' })));
+  const { number } = await account.addInvoice(
+    vins.map((vin) => ({ cents: 8000, vin, color: 'Teal' })),
+  );
   const phone = await openPhone(team.owner);
   await openInvoice(phone.page, number);
 

@@ -3,7 +3,13 @@ import { createBillingAccount } from '../support/billingAccount.js';
 import { openMenuEntry, tapDialogButton } from './support/accountSteps.js';
 import { getButton, getRadio, getTextbox } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
-import { expectBalanceDue, getInvoiceRows, getInvoiceTotals, openInvoice, recordPayment } from './support/invoiceSteps.js';
+import {
+  expectBalanceDue,
+  getInvoiceRows,
+  getInvoiceTotals,
+  openInvoice,
+  recordPayment,
+} from './support/invoiceSteps.js';
 import { selectSummaryAction as selectMenuAction } from './support/summarySteps.js';
 
 let account;
@@ -20,25 +26,36 @@ test.beforeEach(async ({ team }) => {
   recentInvoice = await account.addInvoice([{ cents: 20000 }]);
 });
 
-test("one check covers two invoices offline, and shows on the receipt and the statement", async ({ phone }) => {
+test('one check covers two invoices offline, and shows on the receipt and the statement', async ({
+  phone,
+}) => {
   const { page } = phone;
   await openMenuEntry(page, 'Customers');
   await page.getByRole('button', { name: /^Metro Ford/ }).tap();
   await expect(page.getByRole('group', { name: 'Balance' })).toContainText('Overdue$300.00');
   await phone.goOffline();
 
-  await recordPayment(page, { invoiceNumbers: [overdueInvoice.number, recentInvoice.number], method: 'Check', reference: '00731', amount: '450' });
+  await recordPayment(page, {
+    invoiceNumbers: [overdueInvoice.number, recentInvoice.number],
+    method: 'Check',
+    reference: '00731',
+    amount: '450',
+  });
   const receipt = await phone.capturePdf(() => getButton(page, 'Receipt').tap());
   await getButton(page, 'Statement').tap();
   const statement = await phone.capturePdf(() => getButton(page, 'Share statement').tap());
 
   expect(receipt.text).toMatch(/Reference\s+00731.*Amount received\s+\$450\.00/s);
-  expect(statement.text).toMatch(/Opening balance\s+\$300\.00.*Check 00731.*Balance due\s+\$50\.00/s);
+  expect(statement.text).toMatch(
+    /Opening balance\s+\$300\.00.*Check 00731.*Balance due\s+\$50\.00/s,
+  );
   await phone.goOnline();
   await expect.poll(fetchBalances).toEqual([0, 5000]);
 });
 
-test('an overpayment shows, and its credit moves to another invoice', async ({ phone: { page } }) => {
+test('an overpayment shows, and its credit moves to another invoice', async ({
+  phone: { page },
+}) => {
   await openInvoice(page, recentInvoice.number);
   await recordPayment(page, { method: 'Cash', amount: '250' });
   await expect(page.getByText('Overpaid by $50.00')).toBeVisible();

@@ -24,10 +24,7 @@ const ROUTE_DAY_VINS = ROUTE_DAY_CARS.map(({ vin }) => vin);
 
 test.beforeEach(({ team }) => createDealer(team.owner));
 
-test('route day', async ({
-  openPhone,
-  team,
-}) => {
+test('route day', async ({ openPhone, team }) => {
   const [technician] = team.technicians;
   const phone = await openPhone(technician);
   await expect(phone.page.getByText('No estimates yet')).toBeVisible();
@@ -52,9 +49,16 @@ test('route day', async ({
   await expect(async () => {
     await ownerClient.sync();
     expect(ownerClient.listRecords('invoice')).toMatchObject([
-      { status: 'issued', termsDays: 30, totalCents: 126_400, vehicles: ROUTE_DAY_VINS.map((vin) => ({ vin })) },
+      {
+        status: 'issued',
+        termsDays: 30,
+        totalCents: 126_400,
+        vehicles: ROUTE_DAY_VINS.map((vin) => ({ vin })),
+      },
     ]);
-    expect(ownerClient.listRecords('estimate')).toMatchObject(ROUTE_DAY_VINS.map(() => ({ status: 'invoiced' })));
+    expect(ownerClient.listRecords('estimate')).toMatchObject(
+      ROUTE_DAY_VINS.map(() => ({ status: 'invoiced' })),
+    );
   }).toPass();
 });
 

@@ -8,10 +8,13 @@ export function createMemoryInvoices() {
     ...organization,
     getInvoice: (invoiceId) => organization.getRecord('invoice', invoiceId),
     /** Newest first, as on a phone. */
-    listInvoiceRows: () => organization.listRecords('invoice').map(invoiceKind.toIndexRow).reverse(),
+    listInvoiceRows: () =>
+      organization.listRecords('invoice').map(invoiceKind.toIndexRow).reverse(),
     /** Each of `jobs` is `{cents}` with any further estimate fields. Returns the invoice's id. */
     addInvoice(jobs, options) {
-      const estimateIds = jobs.map(({ cents, ...fields }) => organization.createEstimate(OWNER, { ...buildPricePatch(cents), ...fields }));
+      const estimateIds = jobs.map(({ cents, ...fields }) =>
+        organization.createEstimate(OWNER, { ...buildPricePatch(cents), ...fields }),
+      );
       return organization.issueInvoice(OWNER, estimateIds, options);
     },
   };

@@ -24,8 +24,8 @@ export function buildInvoiceIntro({ invoice, settings, replacedNumbers }) {
       { label: 'Estimate', value: onlyVehicle?.estimateNumber },
       { label: 'Supplement', value: onlyVehicle?.supplementNumber },
       { label: 'Replaces', value: replacedNumbers.join(', ') },
-// The totals of many vehicles can be pages away.
-{ label: balance.label, value: !onlyVehicle && formatCents(balance.cents) },
+      // The totals of many vehicles can be pages away.
+      { label: balance.label, value: !onlyVehicle && formatCents(balance.cents) },
     ].filter(({ value }) => value),
     parties: [
       describeCustomerParty('Bill to', invoice.customer),

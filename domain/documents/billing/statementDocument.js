@@ -107,7 +107,12 @@ export function renderStatementDocument({ statement, customer, settings, technic
       { label: 'To', value: formatDate(statement.endDate) },
       { label: balance.label, value: formatCents(balance.cents) },
     ],
-    parties: [describeCustomerParty('Account', customer), ...(technicianName ? [{ heading: 'Covers only work by', name: technicianName, lines: [] }] : [])],
+    parties: [
+      describeCustomerParty('Account', customer),
+      ...(technicianName
+        ? [{ heading: 'Covers only work by', name: technicianName, lines: [] }]
+        : []),
+    ],
   };
   const table = buildActivityTable(statement);
   const totals = { rows: listStatementTotals(statement), total: balance };

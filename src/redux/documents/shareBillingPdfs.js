@@ -52,7 +52,12 @@ export function shareReceiptPdf(paymentId) {
 export function shareStatementPdf({ statement, customerId, customerName }) {
   return (dispatch, getState) => {
     const customer = selectAddressee(getState(), { customerId, customerName });
-    const html = renderStatementDocument({ statement, customer, settings: selectDocumentSettings(getState()), technicianName: selectIsOwner(getState()) ? undefined : selectUser(getState()).name });
+    const html = renderStatementDocument({
+      statement,
+      customer,
+      settings: selectDocumentSettings(getState()),
+      technicianName: selectIsOwner(getState()) ? undefined : selectUser(getState()).name,
+    });
     return dispatch(sharePdf({ html, name: getStatementDocumentName({ statement, customer }) }));
   };
 }

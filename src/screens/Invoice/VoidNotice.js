@@ -52,9 +52,7 @@ export function VoidNotice({ invoice, today }) {
       tone={conflict ? 'warning' : 'info'}
       icon={Ban}
       title={
-        conflict
-          ? 'This invoice was kept as void'
-          : `Voided on ${formatDate(invoice.voidDate)}`
+        conflict ? 'This invoice was kept as void' : `Voided on ${formatDate(invoice.voidDate)}`
       }
       message={joinParts(
         [

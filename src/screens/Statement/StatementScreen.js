@@ -93,7 +93,7 @@ export function StatementScreen({ navigation, route }) {
         header={
           <>
             {!isOwner && <Banner message="This covers only your own invoices." />}
-<PeriodPicker period={period} today={today} onChange={setPeriod} />
+            <PeriodPicker period={period} today={today} onChange={setPeriod} />
             {statement && <StatementTotals statement={statement} />}
           </>
         }

@@ -16,7 +16,12 @@ function getNextAction({ estimate, version: { state, supplementNumber }, actions
     return { label: 'Mark invoiced', icon: Receipt, onPress: actions.markInvoiced };
   }
   if (getUnbilledCents(estimate) > 0) {
-    const label = `Invoice supplement ${supplementNumber}`;
+    const isFirstInvoiceVoid = listActiveBillings(estimate).every(
+      ({ isSupplement }) => isSupplement,
+    );
+    const label = isFirstInvoiceVoid
+      ? 'Invoice the rest'
+      : `Invoice supplement ${supplementNumber}`;
     return { label, icon: Receipt, onPress: actions.markInvoiced };
   }
   const billing = listActiveBillings(estimate)

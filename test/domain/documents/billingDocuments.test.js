@@ -20,7 +20,9 @@ beforeEach(() => {
 });
 
 function getInvoiceText(invoiceId) {
-  return getHtmlText(renderInvoiceDocument({ invoice: organization.getInvoice(invoiceId), settings }));
+  return getHtmlText(
+    renderInvoiceDocument({ invoice: organization.getInvoice(invoiceId), settings }),
+  );
 }
 
 function getReceiptText(paymentId) {
@@ -29,7 +31,10 @@ function getReceiptText(paymentId) {
 }
 
 function getStatementText(options) {
-  const statement = buildStatement(organization.listInvoiceRows(), { startDate: '2027-01-01', endDate: TODAY });
+  const statement = buildStatement(organization.listInvoiceRows(), {
+    startDate: '2027-01-01',
+    endDate: TODAY,
+  });
   return getHtmlText(renderStatementDocument({ statement, customer, settings, ...options }));
 }
 
@@ -47,20 +52,26 @@ describe('an invoice', () => {
   });
 
   test('of one vehicle itemizes its lines, discount and tax', async () => {
-    const invoiceId = await organization.addInvoice([{ cents: 8000, panels: { hood: { quarter: 3 } }, adjustmentPct: -10, taxRatePct: 5 }]);
+    const invoiceId = await organization.addInvoice([
+      { cents: 8000, panels: { hood: { quarter: 3 } }, adjustmentPct: -10, taxRatePct: 5 },
+    ]);
     expect(getInvoiceText(invoiceId)).toContain(
       'Hood 3 quarter $120.00 Repair $80.00 Subtotal $200.00 Discount 10% −$20.00 Sales tax 5% $9.00 Total $189.00',
     );
   });
 
   test("of a claim shows the deductible as the customer's share of the whole total", async () => {
-    const text = getInvoiceText(await organization.addInvoice([{ ...CLAIM_DETAILS, cents: 350000 }]));
+    const text = getInvoiceText(
+      await organization.addInvoice([{ ...CLAIM_DETAILS, cents: 350000 }]),
+    );
     expect(text).toContain('Claim 07-4471-K22');
     expect(text).toContain('Insurer $3,000.00 Customer (deductible) $500.00 Total $3,500.00');
   });
 
   test('of a supplement takes off what was already invoiced', async () => {
-    const { number, vehicles } = organization.getInvoice(await organization.addInvoice([{ cents: 8000 }]));
+    const { number, vehicles } = organization.getInvoice(
+      await organization.addInvoice([{ cents: 8000 }]),
+    );
     const [{ estimateId }] = vehicles;
     organization.editRecord(OWNER, 'estimate', estimateId, buildPricePatch(9500));
     await organization.approveEstimate(OWNER, estimateId);
@@ -72,13 +83,17 @@ describe('an invoice', () => {
   test('shows its payments and balance', async () => {
     const invoiceId = await organization.addInvoice([{ cents: 8000 }]);
     await organization.recordPayment(OWNER, { [invoiceId]: 3000 });
-    expect(getInvoiceText(invoiceId)).toContain('Check $30.00 Total $80.00 Paid −$30.00 Balance due $50.00');
+    expect(getInvoiceText(invoiceId)).toContain(
+      'Check $30.00 Total $80.00 Paid −$30.00 Balance due $50.00',
+    );
   });
 
   test('that is void says so and names its reissue', async () => {
     const invoiceId = await organization.addInvoice([{ cents: 8000 }]);
     const { number } = organization.getInvoice(await organization.voidAndReissue(OWNER, invoiceId));
-    expect(getInvoiceText(invoiceId)).toContain(`VOID Voided on Jan 8, 2027. Do not pay this invoice. Invoice ${number} replaces it.`);
+    expect(getInvoiceText(invoiceId)).toContain(
+      `VOID Voided on Jan 8, 2027. Do not pay this invoice. Invoice ${number} replaces it.`,
+    );
   });
 
   test('keeps the business name that it was issued under', async () => {
@@ -86,7 +101,10 @@ describe('an invoice', () => {
   });
 
   test('prints markup in a field as text', async () => {
-    const invoiceId = await organization.addInvoice([{ cents: 8000, stockNumber: '<img src=x>' }, { cents: 8000 }]);
+    const invoiceId = await organization.addInvoice([
+      { cents: 8000, stockNumber: '<img src=x>' },
+      { cents: 8000 },
+    ]);
     expect(getInvoiceText(invoiceId)).toContain('<img src=x>');
   });
 });
@@ -96,15 +114,25 @@ describe('with a partly paid invoice', () => {
   let paymentId;
 
   beforeEach(async () => {
-    invoiceId = await organization.addInvoice([{ cents: 8000 }], { number: 'A-1001', issueDate: '2026-12-29' });
+    invoiceId = await organization.addInvoice([{ cents: 8000 }], {
+      number: 'A-1001',
+      issueDate: '2026-12-29',
+    });
     paymentId = await organization.recordPayment(OWNER, { [invoiceId]: 3000 });
   });
 
   const reversePayment = (reason) =>
-    organization.runCommand(OWNER, 'reversePayment', { entryId: paymentId, invoiceIds: [invoiceId], date: TODAY, reason });
+    organization.runCommand(OWNER, 'reversePayment', {
+      entryId: paymentId,
+      invoiceIds: [invoiceId],
+      date: TODAY,
+      reason,
+    });
 
   test('the receipt shows the payment and what is left', () => {
-    expect(getReceiptText(paymentId)).toContain('A-1001 Dec 29, 2026 $80.00 $50.00 $30.00 Amount received $30.00');
+    expect(getReceiptText(paymentId)).toContain(
+      'A-1001 Dec 29, 2026 $80.00 $50.00 $30.00 Amount received $30.00',
+    );
   });
 
   test('the receipt follows the payment to a reissue', async () => {
@@ -128,8 +156,15 @@ describe('with a partly paid invoice', () => {
   test('no document prints an internal reason', async () => {
     const reason = 'Internal remark';
     await reversePayment(reason);
-    await organization.runCommand(OWNER, 'writeOffBalance', { invoiceId, cents: 100, date: TODAY, reason });
+    await organization.runCommand(OWNER, 'writeOffBalance', {
+      invoiceId,
+      cents: 100,
+      date: TODAY,
+      reason,
+    });
     await organization.voidAndReissue(OWNER, invoiceId, { reason });
-    expect(getInvoiceText(invoiceId) + getReceiptText(paymentId) + getStatementText()).not.toContain(reason);
+    expect(
+      getInvoiceText(invoiceId) + getReceiptText(paymentId) + getStatementText(),
+    ).not.toContain(reason);
   });
 });

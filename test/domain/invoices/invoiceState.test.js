@@ -1,9 +1,15 @@
-import { describeInvoiceState, sumInvoiceBalances } from '@dentwright/domain/invoices/invoiceState.js';
+import {
+  describeInvoiceState,
+  sumInvoiceBalances,
+} from '@dentwright/domain/invoices/invoiceState.js';
 import { isInvoicePoRequired } from '@dentwright/domain/invoices/terms.js';
 import { TODAY } from '../../support/memoryOrganization.js';
 
 function buildRow({ paidCents = 0, writtenOffCents = 0, ...fields }) {
-  const ledger = { first: { type: 'payment', cents: paidCents }, second: { type: 'writeOff', cents: writtenOffCents } };
+  const ledger = {
+    first: { type: 'payment', cents: paidCents },
+    second: { type: 'writeOff', cents: writtenOffCents },
+  };
   return { status: 'issued', totalCents: 10000, dueDate: TODAY, ledger, ...fields };
 }
 
@@ -22,11 +28,18 @@ test.each([
 
 test('credit on a void invoice lowers the balance but not the overdue amount', () => {
   const rows = [{}, { dueDate: '2026-12-01' }, { status: 'void', paidCents: 2500 }].map(buildRow);
-  expect(sumInvoiceBalances(rows, TODAY)).toEqual({ owedCents: 20000, overdueCents: 10000, creditCents: 2500, balanceCents: 17500 });
+  expect(sumInvoiceBalances(rows, TODAY)).toEqual({
+    owedCents: 20000,
+    overdueCents: 10000,
+    creditCents: 2500,
+    balanceCents: 17500,
+  });
 });
 
 test('an invoice needs no PO of its own when each vehicle has one', () => {
-  expect(isInvoicePoRequired({ needsPo: true }, [{ poNumber: '1' }, { poNumber: '2' }])).toBe(false);
+  expect(isInvoicePoRequired({ needsPo: true }, [{ poNumber: '1' }, { poNumber: '2' }])).toBe(
+    false,
+  );
 });
 
 test('an invoice needs a PO when one vehicle lacks it', () => {

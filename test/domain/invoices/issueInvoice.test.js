@@ -139,6 +139,17 @@ describe('void and reissue', () => {
     expect(getInvoice(reissueId).subtotalCents).toBe(29_010);
   });
 
+  test("keeps the deductible on the first invoice's reissue, beside a supplement's invoice", async () => {
+    organization.editRecord(OWNER, 'estimate', firstId, { deductibleCents: 5000 });
+    repriceFirst(15_000);
+    const supplementId = await invoiceFirstAtCurrentPrice();
+    const reissueId = await organization.voidAndReissue(OWNER, invoiceId);
+    const deductibles = [reissueId, supplementId].map(
+      (id) => getInvoice(id).vehicles[0].deductibleCents,
+    );
+    expect(deductibles).toEqual([5000, null]);
+  });
+
   test('is refused to a technician', async () => {
     await expect(organization.voidAndReissue(TECHNICIAN, invoiceId)).rejects.toMatchObject({
       code: 'forbidden',

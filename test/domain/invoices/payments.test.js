@@ -1,4 +1,8 @@
-import { allocatePayment, findPayment, getOutstandingClaimShares } from '@dentwright/domain/invoices/payments.js';
+import {
+  allocatePayment,
+  findPayment,
+  getOutstandingClaimShares,
+} from '@dentwright/domain/invoices/payments.js';
 import { CLAIM_DETAILS } from '../../support/claimFixtures.js';
 import { createMemoryInvoices } from '../../support/memoryInvoices.js';
 import { OWNER, TODAY } from '../../support/memoryOrganization.js';
@@ -18,7 +22,9 @@ test.each([
     { id: 'first', totalCents: 30000 },
     { id: 'second', totalCents: 20000 },
   ]);
-  expect(allocations.map(({ invoiceId, cents }) => [invoiceId, cents])).toEqual(Object.entries(expected));
+  expect(allocations.map(({ invoiceId, cents }) => [invoiceId, cents])).toEqual(
+    Object.entries(expected),
+  );
 });
 
 test('the parts of one check are joined across its invoices', async () => {
@@ -34,14 +40,18 @@ test('the parts of one check are joined across its invoices', async () => {
 
 describe('the outstanding shares of a claim', () => {
   const addClaim = (cents) => organization.addInvoice([{ ...CLAIM_DETAILS, cents }]);
-  const getShares = (invoiceId) => getOutstandingClaimShares(organization.getInvoice(invoiceId), organization.listInvoiceRows());
+  const getShares = (invoiceId) =>
+    getOutstandingClaimShares(organization.getInvoice(invoiceId), organization.listInvoiceRows());
 
   test('are absent without claim details', async () => {
     expect(getShares(await organization.addInvoice([{ cents: 8000 }]))).toBeNull();
   });
 
   test('give the customer the deductible and the insurer the rest', async () => {
-    expect(getShares(await addClaim(350000))).toEqual({ insurerCents: 300000, customerCents: 50000 });
+    expect(getShares(await addClaim(350000))).toEqual({
+      insurerCents: 300000,
+      customerCents: 50000,
+    });
   });
 
   test('give the insurer nothing below the deductible', async () => {
@@ -50,7 +60,12 @@ describe('the outstanding shares of a claim', () => {
 
   test("leave an insurer's short payment with the insurer", async () => {
     const invoiceId = await addClaim(350000);
-    await organization.runCommand(OWNER, 'recordPayment', { date: TODAY, method: 'insurer', reference: '', allocations: [{ invoiceId, cents: 280000 }] });
+    await organization.runCommand(OWNER, 'recordPayment', {
+      date: TODAY,
+      method: 'insurer',
+      reference: '',
+      allocations: [{ invoiceId, cents: 280000 }],
+    });
     expect(getShares(invoiceId)).toEqual({ insurerCents: 20000, customerCents: 50000 });
   });
 

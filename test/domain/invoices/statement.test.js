@@ -31,22 +31,37 @@ test('runs from the opening balance through the activity in date order', () => {
 });
 
 test('lists the open invoices as they stood on the last day', () => {
-  expect(getStatement(DECEMBER).openInvoices).toMatchObject([{ id: decemberId, balanceCents: 30000 }]);
+  expect(getStatement(DECEMBER).openInvoices).toMatchObject([
+    { id: decemberId, balanceCents: 30000 },
+  ]);
 });
 
 test('a later void leaves an earlier period unchanged', async () => {
   await organization.voidAndReissue(OWNER, decemberId);
-  expect(getStatement(DECEMBER)).toMatchObject({ activity: [{ type: 'invoice' }], closingBalanceCents: 30000 });
+  expect(getStatement(DECEMBER)).toMatchObject({
+    activity: [{ type: 'invoice' }],
+    closingBalanceCents: 30000,
+  });
 });
 
 test('a payment that moves to a reissue is listed once', async () => {
   await organization.voidAndReissue(OWNER, decemberId);
-  expect(getStatement(JANUARY).activity.map(({ type }) => type)).toEqual(['invoice', 'payment', 'void', 'invoice']);
+  expect(getStatement(JANUARY).activity.map(({ type }) => type)).toEqual([
+    'invoice',
+    'payment',
+    'void',
+    'invoice',
+  ]);
 });
 
 test('the totals, the open invoices and the invoice list agree with the closing balance', async () => {
   const invoiceId = await organization.voidAndReissue(OWNER, decemberId);
-  await organization.runCommand(OWNER, 'writeOffBalance', { invoiceId, cents: 1500, date: TODAY, reason: 'Goodwill' });
+  await organization.runCommand(OWNER, 'writeOffBalance', {
+    invoiceId,
+    cents: 1500,
+    date: TODAY,
+    reason: 'Goodwill',
+  });
   const statement = getStatement(JANUARY);
 
   expect([

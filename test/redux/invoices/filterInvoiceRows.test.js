@@ -1,4 +1,7 @@
-import { filterInvoiceRows, searchInvoiceRows } from '../../../src/redux/invoices/filterInvoiceRows.js';
+import {
+  filterInvoiceRows,
+  searchInvoiceRows,
+} from '../../../src/redux/invoices/filterInvoiceRows.js';
 import { TODAY } from '../../support/memoryOrganization.js';
 
 const ROWS = [
@@ -6,7 +9,13 @@ const ROWS = [
   { number: 'A-1002', dueDate: '2027-01-07', customerName: 'Peña Auto' },
   { number: 'A-1003', ledger: { check: { type: 'payment', cents: 8000, reference: '7788' } } },
   { number: 'A-1004', status: 'void' },
-].map((fields) => ({ status: 'issued', customerName: 'Metro Ford', totalCents: 8000, dueDate: TODAY, ...fields }));
+].map((fields) => ({
+  status: 'issued',
+  customerName: 'Metro Ford',
+  totalCents: 8000,
+  dueDate: TODAY,
+  ...fields,
+}));
 
 const listNumbers = (rows) => rows.map(({ number }) => number);
 

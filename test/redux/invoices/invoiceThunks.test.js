@@ -2,7 +2,12 @@ import { getInvoiceBalance } from '@dentwright/domain/invoices/ledger.js';
 import { selectInvoiceRows } from '../../../src/redux/invoices/invoiceSelectors.js';
 import { issueInvoice } from '../../../src/redux/invoices/issueInvoice.js';
 import { recordPayment, reverseLedgerEntry } from '../../../src/redux/invoices/paymentThunks.js';
-import { reissueAtCurrentPrice, reopenInvoicedEstimate, voidAndReissueInvoice, voidInvoice } from '../../../src/redux/invoices/voidThunks.js';
+import {
+  reissueAtCurrentPrice,
+  reopenInvoicedEstimate,
+  voidAndReissueInvoice,
+  voidInvoice,
+} from '../../../src/redux/invoices/voidThunks.js';
 import { buildPricePatch, TODAY } from '../../support/memoryOrganization.js';
 import { createEstimate, editEstimate } from '../../support/phoneActions.js';
 import { startOfflineTestPhone } from '../../support/testPhone.js';
@@ -15,16 +20,25 @@ const loadEstimate = () => phone.loadRecord('estimate', estimateId);
 
 async function invoiceAtPrice(cents) {
   await editEstimate(phone, estimateId, buildPricePatch(cents));
-  const identity = await phone.dispatch(issueInvoice({ estimates: [await loadEstimate()], currentPriceEstimateIds: [estimateId] }));
+  const identity = await phone.dispatch(
+    issueInvoice({ estimates: [await loadEstimate()], currentPriceEstimateIds: [estimateId] }),
+  );
   return identity.invoiceId;
 }
 
 function recordCheck(allocations) {
-  return phone.dispatch(recordPayment({ date: TODAY, method: 'check', reference: '', allocations }));
+  return phone.dispatch(
+    recordPayment({ date: TODAY, method: 'check', reference: '', allocations }),
+  );
 }
 
 function getBalancesByNumber() {
-  return Object.fromEntries(selectInvoiceRows(phone.getState()).map((row) => [row.number, getInvoiceBalance(row).balanceCents]));
+  return Object.fromEntries(
+    selectInvoiceRows(phone.getState()).map((row) => [
+      row.number,
+      getInvoiceBalance(row).balanceCents,
+    ]),
+  );
 }
 
 beforeEach(async () => {
@@ -41,8 +55,13 @@ test('a plain void keeps a payment as credit', async () => {
 
 test('a reissue takes a corrected name and a new PO', async () => {
   await editEstimate(phone, estimateId, { customerName: 'Dana Whitford' });
-  const reissue = await phone.dispatch(voidAndReissueInvoice({ invoiceId, reissueOptions: { poNumber: '77' } }));
-  expect(await phone.loadRecord('invoice', reissue.invoiceId)).toMatchObject({ customer: { name: 'Dana Whitford' }, poNumber: '77' });
+  const reissue = await phone.dispatch(
+    voidAndReissueInvoice({ invoiceId, reissueOptions: { poNumber: '77' } }),
+  );
+  expect(await phone.loadRecord('invoice', reissue.invoiceId)).toMatchObject({
+    customer: { name: 'Dana Whitford' },
+    poNumber: '77',
+  });
 });
 
 describe("with one check on an estimate's invoice and its supplement's", () => {

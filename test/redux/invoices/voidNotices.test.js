@@ -15,7 +15,10 @@ const DUPLICATE = {
 };
 
 function startPhone({ userId, role }, invoiceFields) {
-  return startOfflineTestPhone({ user: { id: userId, role }, records: [{ ...DUPLICATE, ...invoiceFields }] });
+  return startOfflineTestPhone({
+    user: { id: userId, role },
+    records: [{ ...DUPLICATE, ...invoiceFields }],
+  });
 }
 
 const countNotices = (phone) => selectVoidNotices(phone.getState(), TODAY).length;

@@ -21,7 +21,12 @@ export function InvoiceMenu({ invoice, openModal, onRecordPayment, ...sheetProps
   const canVoid = isOwner && invoice.status !== 'void';
 
   const items = [
-    !isOpen && { label: 'Record payment', icon: Banknote, onPress: onRecordPayment },
+    !isOpen &&
+      !invoice.reissuedAsId && {
+        label: 'Record payment',
+        icon: Banknote,
+        onPress: onRecordPayment,
+      },
     savedCustomer && {
       label: 'Open customer',
       icon: Store,
