@@ -12,6 +12,7 @@ const SEVERITY_COLORS = {
   severe: { fill: '#C62828', text: PAPER },
 };
 const SEVERITY_LABELS = { light: 'Light', moderate: 'Moderate', severe: 'Severe' };
+const RI_LINE_KEY = /(^|:)ri(:|$)/;
 
 /** A badge on the rim of a circle whose panel has `flag` set. */
 const BADGES = [
@@ -43,6 +44,11 @@ function renderBadge({ path }) {
     <path d="${path}" fill="none" stroke="${PAPER}" stroke-width="2" stroke-linecap="round" />`;
 }
 
+function getCircleText({ dentCount, lines }) {
+  if (dentCount > 0) return dentCount;
+  return lines.some((line) => RI_LINE_KEY.test(line.key)) ? 'R&I' : null;
+}
+
 function renderCircle(group, { x, y }) {
   const { fill, text } = SEVERITY_COLORS[group.severity];
   const badges = BADGES.filter(({ flag }) => group[flag]).map(
@@ -50,7 +56,7 @@ function renderCircle(group, { x, y }) {
   );
   return html`<g transform="translate(${x} ${y})">
     <circle r="22" fill="${fill}" stroke="${INK}" stroke-width="1.5" />
-    <text y="7" fill="${text}" font-size="20">${group.dentCount > 0 && group.dentCount}</text>
+    <text y="7" fill="${text}" font-size="20">${getCircleText(group)}</text>
     ${badges}
   </g>`;
 }

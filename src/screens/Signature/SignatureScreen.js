@@ -4,7 +4,6 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
 import { approveEstimate } from '../../redux/approvals/approvalThunks.js';
@@ -66,15 +65,15 @@ function SignatureSteps({ estimateId }) {
       />
     );
   }
+  // Done is not in the footer, where a double tap on Approve would reveal the Summary.
   return (
-    <Screen
-      {...titles}
-      footer={<Button label="Done" variant="secondary" onPress={navigation.goBack} />}
-    >
+    <Screen {...titles}>
       <EmptyState
         icon={CircleCheck}
         title="Thank you"
         message="Your approval is saved. Please hand the phone back to your technician."
+        actionLabel="Done"
+        onAction={navigation.goBack}
       />
     </Screen>
   );
