@@ -50,6 +50,25 @@ test('a customer signs offline, and the signed copy outlives a change of price',
   expect(pdf.text).toMatch(/\$120\.00 approved by Dana Whitfield \(customer\)\sSigned in person/);
 });
 
+test('a change that syncs in during signing becomes a supplement', async ({ team, openPhone }) => {
+  const estimateId = await seedEstimate(team, ROOF_JOB);
+  const phone = await openPhone(team.owner);
+  const { page } = phone;
+  await openDraftSummary(page);
+  await getButton(page, 'Get signature').tap();
+  await getButton(page, 'Continue to sign').tap();
+  await drawSignature(phone);
+
+  await createSyncClient(team.owner).sync([buildEdit(estimateId, { adjustmentPct: 50 })]);
+  await phone.foreground();
+  // The covered Summary has the new total.
+  await expect(page.getByText('$180.00').first()).toBeAttached();
+  await getButton(page, 'Approve $120.00').tap();
+  await getButton(page, 'Done').tap();
+
+  await expect(getButton(page, 'Mark supplement 1 approved')).toBeVisible();
+});
+
 test('a link approves only the version that its reader saw, until it is revoked', async ({
   team,
   openPhone,

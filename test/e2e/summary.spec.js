@@ -62,6 +62,10 @@ test('a free line, a discount, an add-on and sales tax change the total', async 
   await getTextbox(page, 'Tax rate').fill('8.875');
   await saveSheet(page);
   await expectSummaryTotal(page, '$261.30');
+
+  await page.getByRole('button', { name: /^Touch-up paint/ }).tap();
+  await getButton(page, 'Remove line').tap();
+  await expectSummaryTotal(page, '$174.20');
 });
 
 test('a technician approves and invoices offline, and can then only read', async ({
