@@ -25,18 +25,27 @@ beforeEach(async () => {
 });
 
 test("a signature drawn on the phone prints with the signer's name", async () => {
-  await drawStroke([[20, 80], [120, 30], [220, 90]]);
+  await drawStroke([
+    [20, 80],
+    [120, 30],
+    [220, 90],
+  ]);
   await pressControl('Approve $85.00');
   await pressControl('Done');
   await pressControl('Share PDF');
 
   expect(services.pdf.createFile).toHaveBeenCalledWith(
-    expect.objectContaining({ html: expect.stringMatching(/aria-label="Signature".*approved by Sam Whitfield/s) }),
+    expect.objectContaining({
+      html: expect.stringMatching(/aria-label="Signature".*approved by Sam Whitfield/s),
+    }),
   );
 });
 
 test('a stray touch is not a signature', async () => {
-  await drawStroke([[20, 80], [23, 82]]);
+  await drawStroke([
+    [20, 80],
+    [23, 82],
+  ]);
   await pressControl('Approve $85.00');
 
   expect(await screen.findByText('Sign in the box first')).toBeOnTheScreen();
