@@ -25,11 +25,15 @@ export const vinSchema = z
   .overwrite(normalizeVin)
   .refine((vin) => vin === '' || isWellFormedVin(vin), 'A VIN is 17 characters with no I, O or Q');
 
+// Building a schema costs far more than using it, and every new estimate needs this one.
+const yearSchemasByMaxYear = {};
+
 /** @param {number} now Epoch milliseconds. */
 export function createYearSchema(now) {
   const maxYear = new Date(now).getUTCFullYear() + 1;
   const message = `Enter a year from ${MIN_VEHICLE_YEAR} to ${maxYear}`;
-  return createIntegerSchema(MIN_VEHICLE_YEAR, maxYear, message);
+  yearSchemasByMaxYear[maxYear] ??= createIntegerSchema(MIN_VEHICLE_YEAR, maxYear, message);
+  return yearSchemasByMaxYear[maxYear];
 }
 
 /** The schema of each field that an edit may set, for forms and the server alike. */

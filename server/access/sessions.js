@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import { executePrepared } from '../database/preparedStatements.js';
 import { DAY_MS } from '../durations.js';
 import { ApiError } from '../errors/ApiError.js';
 import { createToken, hashToken } from '../security/tokens.js';
@@ -30,15 +32,14 @@ export async function createSession({ db, clock }, memberId) {
 }
 
 async function authenticate({ db, clock }, column, value) {
-  const row = await db
-    .selectFrom('sessions')
-    .leftJoin('members', 'members.id', 'sessions.memberId')
-    .leftJoin('organizations', 'organizations.id', 'members.orgId')
-    .select(['sessions.id as sessionId', 'lastUsedAt', 'endReason', 'memberId'])
-    .select(['orgId', 'userId', 'role', 'members.name', 'email', 'members.status'])
-    .select(['subscriptionStatus', 'pastDueSince'])
-    .where(column, '=', value)
-    .executeTakeFirst();
+  const query = sql`
+    SELECT sessions.id AS session_id, last_used_at, end_reason, member_id,
+      org_id, user_id, role, members.name, email, members.status, subscription_status, past_due_since
+    FROM sessions
+    LEFT JOIN members ON members.id = sessions.member_id
+    LEFT JOIN organizations ON organizations.id = members.org_id
+    WHERE ${sql.ref(column)} = ${value}`;
+  const [row] = await executePrepared(db, query);
   if (!row) throw createSessionError('unauthorized');
 
   const { sessionId, lastUsedAt, endReason, status, subscriptionStatus, pastDueSince, ...member } =

@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { PreparingClient } from './preparedStatements.js';
 
 const CONNECTION_TIMEOUT_MS = 15_000;
 
@@ -9,9 +10,12 @@ function ignoreConnectionError() {}
 
 export function createDatabase({ databaseUrl, databasePoolSize }) {
   const pool = new pg.Pool({
+    Client: PreparingClient,
     connectionString: databaseUrl,
     max: databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A burst would otherwise wait for new connections and for their statements to be prepared.
+    idleTimeoutMillis: 0,
     keepAlive: true,
     application_name: 'dentwright',
   });

@@ -1,43 +1,30 @@
+import { listSearchTerms } from '@dentwright/domain/estimates/estimateSearch.js';
 import { isOwner } from '@dentwright/domain/sync/audience.js';
 import { sql } from 'kysely';
 import { encodeCursor } from '../sync/cursor.js';
 import { toEstimateResource } from './estimateResource.js';
 
-const SEARCH_FIELDS = [
-  'customerName',
-  'vin',
-  'plate',
-  'number',
-  'stockNumber',
-  'roNumber',
-  'poNumber',
-  'odometer',
-];
-
-const selectField = (name) => sql`data ->> ${sql.lit(name)}`;
-
 /** Returns one page of the estimates that `member` may see, newest first. */
 export async function listEstimates(
   db,
   member,
-  { scope, status, workType, search, limit, cursor },
+  { scope, status, workType, search = '', limit, cursor },
 ) {
   let query = db
     .selectFrom('records')
     .select(['id', 'downloadOrder', 'data'])
     .where('orgId', '=', member.orgId)
     .where('kind', '=', 'estimate')
-    .where(selectField('deletedAt'), 'is', null)
+    .where('status', 'is not', null)
     .orderBy('downloadOrder', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1);
   if (scope === 'mine' || !isOwner(member)) query = query.where('audience', '=', member.userId);
-  if (status) query = query.where(selectField('status'), '=', status);
-  if (workType) query = query.where(selectField('workType'), '=', workType);
+  if (status) query = query.where('status', '=', status);
+  if (workType) query = query.where('workType', '=', workType);
   if (cursor) query = query.where(sql`(download_order, id) < (${sql.join(cursor)})`);
-  if (search) {
-    const searchedText = sql`concat_ws(chr(10), ${sql.join(SEARCH_FIELDS.map(selectField))})`;
-    query = query.where(sql`strpos(lower(${searchedText}), lower(${search})) > 0`);
+  for (const term of listSearchTerms(search)) {
+    query = query.where(sql`strpos(search_text, ${term}) > 0`);
   }
 
   const rows = await query.execute();

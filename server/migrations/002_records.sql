@@ -18,6 +18,11 @@ CREATE TABLE records (
   -- A first download sends higher values first.
   download_order bigint NOT NULL,
   byte_count integer NOT NULL,
+  -- Copied from data, so that a list filters without parsing it. NULL unless the record is an
+  -- estimate that is not deleted.
+  status text,
+  work_type text,
+  search_text text,
   -- json rather than jsonb, so that a sync response copies the stored text without parsing it.
   data json NOT NULL,
   merge_state json NOT NULL,

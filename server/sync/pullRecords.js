@@ -1,7 +1,8 @@
 import { isOwner, TEAM_AUDIENCE } from '@dentwright/domain/sync/audience.js';
 import { DUPLICATE_VIN_WINDOW_MS } from '@dentwright/domain/vinDigests/vinDigests.js';
 import { sql } from 'kysely';
-import { unionOverAudiences } from './recordQueries.js';
+import { executePrepared } from '../database/preparedStatements.js';
+import { buildReferenceTable, unionOverAudiences } from './recordQueries.js';
 
 // Every query here gives rows of `{kind, id, json}`, where null `json` means "drop this record".
 
@@ -22,18 +23,21 @@ function selectVisibleData(member) {
     WHERE org_id = ${member.orgId} AND kind = reference.kind AND id = reference.id)`;
 }
 
-/** Reads candidates in `order` until the page is full by count or by bytes. */
-async function readPage(db, candidates, order, recordCount) {
-  const { rows } = await sql`
+/** Selects candidates in `order` until the page is full by count or by bytes. */
+function buildPageQuery(candidates, order, recordCount) {
+  return sql`
     SELECT kind, id, sequence, download_order, data::text AS json, page_byte_count FROM (
       SELECT *, sum(byte_count) OVER (ORDER BY ${order}) AS page_byte_count
       FROM (SELECT * FROM (${candidates}) AS candidates ORDER BY ${order} LIMIT ${recordCount}) AS limited
     ) AS page
     WHERE page_byte_count - byte_count < ${PAGE_BYTE_COUNT}
-    ORDER BY ${order}`.execute(db);
+    ORDER BY ${order}`;
+}
+
+function describePage(rows, recordCount) {
   const lastRow = rows.at(-1);
   const isFull = rows.length === recordCount || Number(lastRow?.pageByteCount) >= PAGE_BYTE_COUNT;
-  return { rows, lastRow, isFull };
+  return { lastRow, isFull };
 }
 
 /** Reads what changed after `position.sequence`, up to the organization's `latestSequence`. */
@@ -53,12 +57,11 @@ export async function pullChangedRecords(db, member, position, latestSequence) {
     WHERE ${inRange} AND audience IN (${TEAM_AUDIENCE}, ${member.userId})`;
   const candidates = isOwner(member) ? changed : sql`${changed} UNION ALL ${revoked}`;
 
-  const { rows, lastRow, isFull } = await readPage(
+  const rows = await executePrepared(
     db,
-    candidates,
-    sql`sequence`,
-    PAGE_RECORD_COUNT,
+    buildPageQuery(candidates, sql`sequence`, PAGE_RECORD_COUNT),
   );
+  const { lastRow, isFull } = describePage(rows, PAGE_RECORD_COUNT);
   const sequence = isFull ? Number(lastRow.sequence) : latestSequence;
   return { rows, position: { ...position, sequence }, hasMore: isFull };
 }
@@ -97,7 +100,8 @@ export async function pullDownloadPage(db, member, position, { latestSequence, n
       ORDER BY ${order} LIMIT ${recordCount}`,
   );
 
-  const { rows, lastRow, isFull } = await readPage(db, candidates, order, recordCount);
+  const { rows } = await buildPageQuery(candidates, order, recordCount).execute(db);
+  const { lastRow, isFull } = describePage(rows, recordCount);
   const page = isFull
     ? {
         rows,
@@ -120,7 +124,6 @@ export async function pullNamedRecords(db, member, references) {
   if (references.length === 0) return [];
   const { rows } = await sql`
     SELECT kind, id, ${selectVisibleData(member)}::text AS json
-    FROM unnest(${references.map(({ kind }) => kind)}::text[], ${references.map(({ id }) => id)}::text[])
-      AS reference (kind, id)`.execute(db);
+    FROM ${buildReferenceTable(references)}`.execute(db);
   return rows;
 }

@@ -1,43 +1,49 @@
+import { buildEstimateSearchText } from '@dentwright/domain/estimates/estimateSearch.js';
 import { isOwner, TEAM_AUDIENCE } from '@dentwright/domain/sync/audience.js';
 import { RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
 import { sql } from 'kysely';
+import { executePrepared } from '../database/preparedStatements.js';
 
 /** Prices and settings must reach a phone before the estimates that need them. */
 const RESIDENT_DOWNLOAD_ORDER = Number.MAX_SAFE_INTEGER;
 
-function selectSyncState(db, orgId) {
-  return db
-    .selectFrom('organizations')
-    .select(['syncEpoch', 'syncSequence'])
-    .where('id', '=', orgId);
+async function selectSyncState(db, orgId, lockingClause) {
+  const [row] = await executePrepared(
+    db,
+    sql`SELECT sync_epoch, sync_sequence FROM organizations WHERE id = ${orgId} ${lockingClause}`,
+  );
+  if (!row) throw new Error(`Organization ${orgId} does not exist`);
+  return { epoch: row.syncEpoch, sequence: Number(row.syncSequence) };
 }
 
-function toSyncState({ syncEpoch, syncSequence }) {
-  return { epoch: syncEpoch, sequence: Number(syncSequence) };
-}
-
-export async function readSyncState(db, orgId) {
-  return toSyncState(await selectSyncState(db, orgId).executeTakeFirstOrThrow());
+export function readSyncState(db, orgId) {
+  return selectSyncState(db, orgId, sql``);
 }
 
 /** FOR UPDATE would deadlock with the key-share locks that foreign keys take on this row. */
-export async function lockSyncState(trx, orgId) {
-  return toSyncState(await selectSyncState(trx, orgId).forNoKeyUpdate().executeTakeFirstOrThrow());
+export function lockSyncState(trx, orgId) {
+  return selectSyncState(trx, orgId, sql`FOR NO KEY UPDATE`);
+}
+
+/**
+ * Builds a table named `reference` from `{kind, id}` objects. They are passed as JSON because
+ * PostgreSQL plans a prepared statement again whenever it can see the length of an array.
+ */
+export function buildReferenceTable(references) {
+  const json = JSON.stringify(references, ['kind', 'id']);
+  return sql`json_to_recordset(${json}) AS reference (kind text, id text)`;
 }
 
 /** @param {{kind: string, id: string}[]} references */
 export async function readRecordRows(db, orgId, references) {
   if (references.length === 0) return [];
   // LIMIT keeps this a primary key lookup per reference even when the statistics are stale.
-  const { rows } = await sql`
-    SELECT found.data, found.merge_state
-    FROM unnest(${references.map(({ kind }) => kind)}::text[], ${references.map(({ id }) => id)}::text[])
-      AS reference (kind, id),
-    LATERAL (
+  const query = sql`
+    SELECT found.data, found.merge_state FROM ${buildReferenceTable(references)}, LATERAL (
       SELECT data, merge_state FROM records
       WHERE org_id = ${orgId} AND kind = reference.kind AND id = reference.id LIMIT 1
-    ) AS found`.execute(db);
-  return rows;
+    ) AS found`;
+  return executePrepared(db, query);
 }
 
 export function readRecordRowsOfKind(db, orgId, kind) {
@@ -61,6 +67,12 @@ export function unionOverAudiences(member, buildQuery) {
   return sql.join(queries, sql` UNION ALL `);
 }
 
+function buildListColumns(record) {
+  if (record.kind !== 'estimate' || record.deletedAt) return {};
+  const { status, workType } = record;
+  return { status, work_type: workType, search_text: buildEstimateSearchText(record) };
+}
+
 function toRecordRow({ record, mergeState, previousRecord }, sequence) {
   const { getAudience, resident } = RECORD_KINDS[record.kind];
   return {
@@ -72,31 +84,35 @@ function toRecordRow({ record, mergeState, previousRecord }, sequence) {
     download_order: resident ? RESIDENT_DOWNLOAD_ORDER : Date.parse(record.createdAt),
     data: record,
     merge_state: mergeState,
+    ...buildListColumns(record),
   };
 }
 
 /** Writes `entries` with the sequences that follow `lastSequence`, in one round trip. */
 export async function writeRecordRows(trx, orgId, entries, lastSequence) {
   const rows = entries.map((entry, index) => toRecordRow(entry, lastSequence + index + 1));
-  await sql`
+  const query = sql`
     WITH input AS (
       SELECT * FROM json_to_recordset(${JSON.stringify(rows)}) AS (
         kind text, id text, audience text, previous_audience text, sequence bigint,
-        download_order bigint, data json, merge_state json)
+        download_order bigint, status text, work_type text, search_text text,
+        data json, merge_state json)
     ), written AS (
-      INSERT INTO records
-        (org_id, kind, id, audience, sequence, download_order, byte_count, data, merge_state)
+      INSERT INTO records (org_id, kind, id, audience, sequence, download_order, byte_count,
+        status, work_type, search_text, data, merge_state)
       SELECT ${orgId}, kind, id, audience, sequence, download_order, octet_length(data::text),
-        data, merge_state
+        status, work_type, search_text, data, merge_state
       FROM input
       ON CONFLICT (org_id, kind, id) DO UPDATE SET
-        audience = excluded.audience, sequence = excluded.sequence,
-        byte_count = excluded.byte_count, data = excluded.data, merge_state = excluded.merge_state
+        audience = excluded.audience, sequence = excluded.sequence, byte_count = excluded.byte_count,
+        status = excluded.status, work_type = excluded.work_type, search_text = excluded.search_text,
+        data = excluded.data, merge_state = excluded.merge_state
     ), revoked AS (
       INSERT INTO record_revocations (org_id, audience, sequence, kind, id)
       SELECT ${orgId}, previous_audience, sequence, kind, id
       FROM input WHERE previous_audience <> audience
     )
     UPDATE organizations SET sync_sequence = ${lastSequence + rows.length}
-    WHERE id = ${orgId}`.execute(trx);
+    WHERE id = ${orgId}`;
+  await executePrepared(trx, query);
 }

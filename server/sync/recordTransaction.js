@@ -69,6 +69,8 @@ function createRecordTransaction({ trx, orgId, appSecret, now, epoch, workingSet
     getRecords,
     listRecords: workingSet.listRecordsOfKind,
     preloadRecords: workingSet.load,
+    /** Returns the organization's `{epoch, sequence}`. Once committed, it includes these writes. */
+    getSyncState: workingSet.getSyncState,
 
     /** Applies a change that fits `changeSchema` and returns its effects. A refusal changes nothing. */
     applyChange(actor, change) {

@@ -35,19 +35,23 @@ function serializeResponse({ rows, position, ...fields }, now) {
 
 /** Applies a phone's changes, and returns the JSON text of their results and the next page. */
 export async function synchronize({ db, records, clock }, member, { position, changes }) {
-  let syncState = await readSyncState(db, member.orgId);
-  if (position && position.epoch !== syncState.epoch) {
+  const hasOtherEpoch = ({ epoch }) => Boolean(position) && position.epoch !== epoch;
+  const isBehindPhone = ({ sequence }) => Boolean(position) && position.sequence > sequence;
+  const isAcceptedState = (state) => !hasOtherEpoch(state) && !isBehindPhone(state);
+
+  const push = await pushChanges(records, member, changes, isAcceptedState);
+  const syncState = push.syncState ?? (await readSyncState(db, member.orgId));
+  if (hasOtherEpoch(syncState)) {
     return serializeResponse(
       { results: [], rows: [], position: null, hasMore: true, reset: true },
       clock.now(),
     );
   }
-  if (position && position.sequence > syncState.sequence) {
+  if (isBehindPhone(syncState)) {
     throw new ApiError(503, 'restore_unfinished', 'The server is being restored. Try again later.');
   }
 
-  const { results, touchedRecords } = await pushChanges(records, member, changes);
-  if (changes.length > 0) syncState = await readSyncState(db, member.orgId);
+  const { results, touchedRecords } = push;
   const page = await pullPage(db, member, position, syncState, clock.now());
 
   // The phone drops a change when it gets its result, so the same response must hold its records.

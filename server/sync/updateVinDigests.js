@@ -17,17 +17,24 @@ export async function updateVinDigests(transaction, changedEntries, now) {
     .map(({ record }) => record)
     .filter(({ createdAt }) => now - Date.parse(createdAt) <= DUPLICATE_VIN_WINDOW_MS);
 
-  await transaction.getRecords('vinDigest', estimates.map(getDigestId));
+  const additionsById = new Map();
   for (const estimate of estimates) {
     const id = getDigestId(estimate);
-    const digest = await transaction.getRecord('vinDigest', id);
     const vin = getListedVin(estimate);
+    if (!additionsById.has(id))
+      additionsById.set(id, { createdAt: estimate.createdAt, vinHashes: {} });
+    additionsById.get(id).vinHashes[hashText(estimate.id)] = vin && hashText(vin);
+  }
+
+  await transaction.getRecords('vinDigest', [...additionsById.keys()]);
+  for (const [id, { createdAt, vinHashes }] of additionsById) {
+    const digest = await transaction.getRecord('vinDigest', id);
     await transaction.writePatch({
       kind: 'vinDigest',
       id,
       patch: {
-        createdAt: digest?.createdAt ?? estimate.createdAt,
-        vinHashes: { ...digest?.vinHashes, [hashText(estimate.id)]: vin && hashText(vin) },
+        createdAt: digest?.createdAt ?? createdAt,
+        vinHashes: { ...digest?.vinHashes, ...vinHashes },
       },
     });
   }

@@ -1,5 +1,6 @@
 import { markAsRestored } from '@dentwright/domain/sync/merge.js';
 import { deriveFields, getRecordKey, RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
+import { mapCooperatively } from './mapCooperatively.js';
 import { readRecordRows, readRecordRowsOfKind, writeRecordRows } from './recordQueries.js';
 import { createSeal } from './recordSeal.js';
 
@@ -11,6 +12,7 @@ const EMPTY_ENTRY = { record: undefined, mergeState: { stamps: {} } };
  */
 export function createWorkingSet({ trx, orgId, appSecret, syncState }) {
   const { epoch } = syncState;
+  let { sequence } = syncState;
   const storedEntries = new Map();
   const changedEntries = new Map();
 
@@ -83,8 +85,19 @@ export function createWorkingSet({ trx, orgId, appSecret, syncState }) {
     await load(
       entries.flatMap(({ record }) => RECORD_KINDS[record.kind].listDependencies?.(record) ?? []),
     );
-    await writeRecordRows(trx, orgId, entries.map(finalizeEntry), syncState.sequence);
+    await writeRecordRows(trx, orgId, await mapCooperatively(entries, finalizeEntry), sequence);
+    sequence += entries.length;
   }
 
-  return { load, getRecords, listRecordsOfKind, updateEntry, listChangedEntries, flush };
+  const getSyncState = () => ({ epoch, sequence });
+
+  return {
+    load,
+    getRecords,
+    listRecordsOfKind,
+    updateEntry,
+    listChangedEntries,
+    flush,
+    getSyncState,
+  };
 }

@@ -1,18 +1,7 @@
-import { toSearchText } from '@dentwright/domain/search/searchText.js';
-
-const SEARCHED_FIELDS = [
-  'customerName',
-  'vin',
-  'plate',
-  'stockNumber',
-  'roNumber',
-  'poNumber',
-  'odometer',
-  'number',
-  'year',
-  'make',
-  'model',
-];
+import {
+  buildEstimateSearchText,
+  listSearchTerms,
+} from '@dentwright/domain/estimates/estimateSearch.js';
 
 // Index rows are immutable, so each one's text is built once and reused by every keystroke.
 const searchTextsByRow = new WeakMap();
@@ -20,7 +9,7 @@ const searchTextsByRow = new WeakMap();
 function getRowSearchText(row) {
   let searchText = searchTextsByRow.get(row);
   if (searchText === undefined) {
-    searchText = toSearchText(SEARCHED_FIELDS.map((field) => row[field]).join('|'));
+    searchText = buildEstimateSearchText(row);
     searchTextsByRow.set(row, searchText);
   }
   return searchText;
@@ -38,7 +27,7 @@ const hasStatus = (row, status) => (status === 'declined' ? row.declined : row.s
  * Each word of `query` must occur in a searched field. `status` may also be 'declined'.
  */
 export function filterEstimateRows(rows, { authorId, status, workType, query = '', limit }) {
-  const terms = query.split(/\s+/).map(toSearchText).filter(Boolean);
+  const terms = listSearchTerms(query);
   const isMatch = (row) =>
     !row.deletedAt &&
     (!authorId || row.authorId === authorId) &&
