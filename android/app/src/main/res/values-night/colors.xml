@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#8FB0FF</color>
+</resources>
