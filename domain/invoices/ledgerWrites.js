@@ -2,7 +2,7 @@ import { isSameCustomer } from '../customers/customerKey.js';
 import { buildHistoryPatch } from '../estimates/history.js';
 import { postPayChanges } from '../pay/postPayChanges.js';
 import { getInvoiceCustomer } from './invoiceKind.js';
-import { getInvoiceBalance } from './ledger.js';
+import { getInvoiceBalance, listLedgerEntries } from './ledger.js';
 
 export function haveSameCustomer(firstInvoice, secondInvoice) {
   return isSameCustomer(getInvoiceCustomer(firstInvoice), getInvoiceCustomer(secondInvoice));
@@ -20,17 +20,23 @@ export function appendLedgerEntry(context, invoice, entryId, entry) {
   });
 }
 
-/** Money that arrives after a write-off undoes the write-off, and is not an overpayment. */
-function recoverWriteOff(context, invoice, entryId, date) {
+/**
+ * Money that arrives after a write-off undoes the write-off, and is not an overpayment. Returns
+ * that ledger entry, or null. It is never dated before the write-off, even if `paymentDate` is.
+ */
+function buildWriteOffRecovery(invoice, paymentDate) {
   const { writtenOffCents, balanceCents } = getInvoiceBalance(invoice);
   const recoveredCents = Math.min(writtenOffCents, -balanceCents);
-  if (recoveredCents <= 0) return invoice;
-  return appendLedgerEntry(context, invoice, `${entryId}:recovered`, {
+  if (recoveredCents <= 0) return null;
+  const writeOffDates = listLedgerEntries(invoice)
+    .filter(({ type }) => type === 'writeOff')
+    .map(({ date }) => date);
+  return {
     type: 'writeOff',
-    date,
+    date: [paymentDate, ...writeOffDates].sort().pop(),
     cents: -recoveredCents,
     reason: 'Paid after the write-off',
-  });
+  };
 }
 
 async function recordEstimateEvents(context, invoice, type) {
@@ -48,8 +54,12 @@ export async function postLedgerEntry(context, invoiceId, entryId, entry) {
   const previous = await context.findRecord('invoice', invoiceId);
   if (previous.ledger?.[entryId]) return;
   const posted = appendLedgerEntry(context, previous, entryId, entry);
-  const invoice = recoverWriteOff(context, posted, entryId, entry.date);
-  await postPayChanges(context, invoice, entryId, { type: entry.type, date: entry.date });
+  const recovery = buildWriteOffRecovery(posted, entry.date);
+  const invoice = recovery
+    ? appendLedgerEntry(context, posted, `${entryId}:recovered`, recovery)
+    : posted;
+  const { date } = recovery ?? entry;
+  await postPayChanges(context, invoice, entryId, { type: entry.type, date });
   if (isPaid(invoice) !== isPaid(previous)) {
     await recordEstimateEvents(context, invoice, isPaid(invoice) ? 'paid' : 'paymentReversed');
   }

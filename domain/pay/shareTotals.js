@@ -7,11 +7,13 @@ import { allocateCents } from '../money/allocateCents.js';
  */
 export function getPreTaxTotals(invoice) {
   if (invoice.status === 'void') return { earnedCents: 0, collectedCents: 0 };
-  const { paidCents, writtenOffCents, balanceCents } = getInvoiceBalance(invoice);
+  const { paidCents, writtenOffCents } = getInvoiceBalance(invoice);
+  const payableCents = Math.max(0, invoice.totalCents - writtenOffCents);
+  const appliedCents = Math.min(payableCents, Math.max(0, paidCents));
   const [collectedCents, forgoneCents] = allocateCents(invoice.subtotalCents, [
-    Math.max(0, paidCents),
+    appliedCents,
     writtenOffCents,
-    Math.max(0, balanceCents),
+    payableCents - appliedCents,
   ]);
   return { earnedCents: invoice.subtotalCents - forgoneCents, collectedCents };
 }
