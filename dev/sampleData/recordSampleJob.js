@@ -63,7 +63,12 @@ async function splitPay({ phones, job }, estimates) {
     .filter(({ pct }) => pct > 0);
   const [ownerPhone] = phones;
   for (const { id } of estimates)
-    await ownerPhone.editRecord('paySplit', id, { shares }, getPastTimeMs(job));
+    await ownerPhone.editRecord(
+      'paySplit',
+      id,
+      { shares, hostCutPct: job.hostCutPct ?? null },
+      getPastTimeMs(job),
+    );
 }
 
 async function invoiceAndCollect({ phone, job, settings, customer }, estimates) {
@@ -91,6 +96,16 @@ async function invoiceAndCollect({ phone, job, settings, customer }, estimates) 
     };
     await phone.runCommand('recordPayment', paymentPayload, getPastTimeMs(payment));
   }
+  return invoiceId;
+}
+
+function correctPay({ phones, job, settings }, invoiceId) {
+  const { memberIndex, shareCents, reason } = job.payCorrection;
+  const timeMs = getPastTimeMs(job.payCorrection);
+  const date = getBusinessDate(timeMs, settings.timeZone);
+  const payload = { invoiceId, payeeId: phones[memberIndex].userId, shareCents, date, reason };
+  const [ownerPhone] = phones;
+  return ownerPhone.runCommand('correctPay', payload, timeMs);
 }
 
 /** Takes a job of sampleJobs.js as far as its `status` and `payments` say. */
@@ -104,5 +119,7 @@ export async function recordSampleJob(phones, job) {
   for (const car of job.cars) estimates.push(await writeEstimate(context, car));
   if (job.sharePcts) await splitPay(context, estimates);
   if (job.status === 'approved') await approveEstimates(context, estimates);
-  if (job.status === 'invoiced') await invoiceAndCollect(context, estimates);
+  if (job.status !== 'invoiced') return;
+  const invoiceId = await invoiceAndCollect(context, estimates);
+  if (job.payCorrection) await correctPay(context, invoiceId);
 }

@@ -31,6 +31,17 @@ const AUCTION = { workType: 'wholesale', customerName: 'Front Range Auto Auction
 const RETAIL = { workType: 'retail', memberIndex: 0 };
 const HAIL = { workType: 'hail', memberIndex: 0, listType: STARTER_PRICES.hailByPanel.listType };
 
+function buildPaidRouteDay(daysAgo, firstStockNumber, carCount) {
+  return {
+    ...ROUTE,
+    daysAgo,
+    cars: listLotCars(firstStockNumber, carCount),
+    status: 'invoiced',
+    poNumber: `PO-${firstStockNumber + 1400}`,
+    payments: [{ daysAgo: daysAgo - 14, method: 'transfer' }],
+  };
+}
+
 const HAIL_PANELS = {
   hood: { hailCount: 42, hailSize: 'quarter', aluminum: true, oversize: 2 },
   roof: { hailCount: 88, hailSize: 'quarter', oversize: 3 },
@@ -41,6 +52,28 @@ const HAIL_PANELS = {
 
 /** Oldest first. */
 export const WORKING_SHOP_JOBS = [
+  buildPaidRouteDay(75, 4011, 7),
+  {
+    ...RETAIL,
+    daysAgo: 70,
+    memberIndex: 2,
+    customerName: 'Bram Collision',
+    cars: [{ model: accord, panels: { l_quarter: { half: 2, quarter: 3 } } }],
+    status: 'invoiced',
+  },
+  buildPaidRouteDay(68, 4029, 9),
+  {
+    ...HAIL,
+    daysAgo: 61,
+    memberIndex: 1,
+    customerName: 'Nadia Petrov',
+    cars: [{ model: odyssey, panels: HAIL_PANELS, insurerName: 'High Plains Mutual' }],
+    status: 'invoiced',
+    sharePcts: [0, 50, 50],
+    hostCutPct: 20,
+    payments: [{ daysAgo: 38, method: 'insurer', reference: 'EFT 768841' }],
+  },
+  buildPaidRouteDay(54, 4066, 8),
   {
     ...AUCTION,
     daysAgo: 47,
@@ -105,6 +138,7 @@ export const WORKING_SHOP_JOBS = [
     ],
     status: 'invoiced',
     payments: [{ daysAgo: 13, method: 'cash' }],
+    payCorrection: { daysAgo: 0, memberIndex: 2, shareCents: 2500, reason: 'Pulled the tail lamp' },
   },
   {
     ...RETAIL,
@@ -144,6 +178,17 @@ export const WORKING_SHOP_JOBS = [
     supplement: { panels: { r_rail: { hailCount: 11, hailSize: 'nickel' } } },
   },
   { ...ROUTE, daysAgo: 1, memberIndex: 0, cars: listLotCars(4181, 2), status: 'approved' },
+  {
+    ...RETAIL,
+    daysAgo: 0,
+    memberIndex: 1,
+    customerName: 'Wendell Cho',
+    cars: [
+      { model: telluride, taxRatePct: 4.5, panels: { hood: { half: 2 }, lr_door: { quarter: 1 } } },
+    ],
+    status: 'invoiced',
+    payments: [{ daysAgo: 0, method: 'card' }],
+  },
   { ...ROUTE, daysAgo: 0, cars: listLotCars(4190, 3) },
   {
     workType: 'hail',

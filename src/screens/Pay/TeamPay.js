@@ -64,7 +64,7 @@ export function TeamPay() {
         header={
           <>
             <PeriodPicker period={period} today={today} onChange={setPeriod} />
-            <Card>
+            <Card role="group" aria-label="Totals">
               <PayRow title="All jobs" figures={total} />
               <PayRow title="The business keeps" figures={business} />
             </Card>

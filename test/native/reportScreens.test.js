@@ -1,0 +1,13 @@
+import { screen } from '@testing-library/react-native';
+import { fillFields, pressControl, renderApp } from './support/renderApp.js';
+
+test("the owner sets the host shop's default cut from Pay", async () => {
+  await renderApp();
+  await pressControl('Menu');
+  await pressControl('Pay');
+  await pressControl(/^Host shop/);
+  await pressControl('Set cut');
+  await fillFields({ 'Default cut': '20' });
+  await pressControl('Save');
+  expect(await screen.findByText('20%')).toBeOnTheScreen();
+});
