@@ -29,13 +29,13 @@ function writeEffect({ record, mergeState }, effect, updatedAt, stampedPaths) {
 
 /** Field by field, the later `updatedAt` wins. On a tie, the edit that arrives last wins. */
 export function mergeEdit(entry, effect, { updatedAt, create }) {
+  // Every other edit of a record was made after seeing its creation, so a creation needs no stamps.
+  if (create && !entry.record) return writeEffect(entry, effect, updatedAt, []);
   const time = Date.parse(updatedAt);
   const { stamps } = entry.mergeState;
   const patch = filterPatch(effect.patch, (path) => (stamps[path] ?? time) <= time);
   if (Object.keys(patch).length === 0) return entry;
-  // Every other edit of a record was made after seeing its creation, so a creation needs no stamps.
-  const stampedPaths = create && !entry.record ? [] : listPatchPaths(patch);
-  return writeEffect(entry, { ...effect, patch }, updatedAt, stampedPaths);
+  return writeEffect(entry, { ...effect, patch }, updatedAt, listPatchPaths(patch));
 }
 
 /** What a command or the server writes is applied whole, whatever the stamps say. */

@@ -8,6 +8,7 @@ import { settingsKind } from '../settings/settingsKind.js';
 import { vinDigestKind } from '../vinDigests/vinDigests.js';
 import { isInAudience, TEAM_AUDIENCE } from './audience.js';
 import { ChangeRefusedError } from './ChangeRefusedError.js';
+import { applyPatch } from './patch.js';
 
 const serverWrittenKind = { resident: true, getAudience: () => TEAM_AUDIENCE };
 
@@ -57,5 +58,5 @@ export function createNotFoundError(kind) {
 /** @param {(kind: string, id: string) => object | undefined} getRecord Reads resident records. */
 export function deriveFields(record, getRecord) {
   const derivedFields = RECORD_KINDS[record.kind].deriveFields?.(record, getRecord);
-  return derivedFields ? { ...record, ...derivedFields } : record;
+  return derivedFields ? applyPatch(record, derivedFields) : record;
 }

@@ -103,6 +103,18 @@ test('search matches any part in any case, and treats % as text', async () => {
   expect(body.items.map(({ customerName }) => customerName)).toEqual(['100% Auto']);
 });
 
+test('search ignores accents and punctuation, as on the phone', async () => {
+  await createEstimate({ customerName: 'Renée', plate: 'ABC-123' });
+  const { body } = await owner.request('GET', '/estimates?search=renee%20abc123');
+  expect(body.items).toMatchObject([{ customerName: 'Renée' }]);
+});
+
+test('filters and search follow an edit', async () => {
+  await technician.request('PATCH', path, { workType: 'hail', customerName: 'Renamed' });
+  const { body } = await owner.request('GET', '/estimates?workType=hail&search=renamed');
+  expect(body.items).toHaveLength(1);
+});
+
 test('the list pages newest first', async () => {
   await createEstimate({ customerName: 'Newer' });
   const { body: firstPage } = await owner.request('GET', '/estimates?limit=1');

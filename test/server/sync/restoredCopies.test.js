@@ -45,6 +45,12 @@ test('a position from before the restore gets a reset', async () => {
   expect(await restoreRecords()).toMatchObject({ reset: true, position: null, records: [] });
 });
 
+test('a change sent with a position from before the restore is not applied', async () => {
+  await beginNewSyncEpoch(server.db);
+  await client.sync([buildEdit(estimateId, { color: 'Sent too early' })]);
+  expect(getEstimate().color).toBe('Backed up');
+});
+
 test('an offered copy brings back an approval made after the backup', async () => {
   await client.sync([buildCommand('approveEstimate', buildApprovalPayload(getEstimate()))]);
   const copy = getEstimate();
