@@ -1,5 +1,5 @@
 import { readStoreContents } from './readStoreContents.js';
-import { CURSOR_KEY, INDEX_PREFIX, META_KEY, RECORD_PREFIX } from './storageKeys.js';
+import { CURSOR_KEY, getEntryKey, INDEX_PREFIX, META_KEY, RECORD_PREFIX } from './storageKeys.js';
 
 const MAX_KEYS_PER_REMOVAL = 500;
 
@@ -9,11 +9,33 @@ function removeKeys(storage, keys) {
   }
 }
 
-/** Empties a closed store. With `keepUnsynced`, only records without pending changes are removed. */
+function listLinkedKeys({ billings = {}, vehicles = [] } = {}) {
+  return [
+    ...Object.keys(billings).map((invoiceId) => getEntryKey('invoice', invoiceId)),
+    ...vehicles.map(({ estimateId }) => getEntryKey('estimate', estimateId)),
+  ];
+}
+
+/**
+ * An invoice and its estimates are kept together. Given back only one of them, a restored server
+ * could bill the car again.
+ */
+async function collectKeptKeys(storage) {
+  const { cache } = await readStoreContents(storage);
+  const keys = new Set(cache.listPendingKeys());
+  // Iterating a Set also visits the keys that are added meanwhile.
+  for (const key of keys) {
+    await cache.loadEntries([key]);
+    listLinkedKeys(cache.getLastKnownView(key)).forEach((linkedKey) => keys.add(linkedKey));
+  }
+  return keys;
+}
+
+/** Empties a closed store. With `keepUnsynced`, it removes only the records that no unsynced work needs. */
 export async function removeStoreContents(storage, { keepUnsynced }) {
   const keys = await storage.listKeys('');
-  const cache = keepUnsynced ? (await readStoreContents(storage)).cache : null;
-  const isRemovable = (key) => !cache || (key.startsWith(RECORD_PREFIX) && !cache.isPending(key));
+  const keptKeys = keepUnsynced ? await collectKeptKeys(storage) : null;
+  const isRemovable = (key) => !keptKeys || (key.startsWith(RECORD_PREFIX) && !keptKeys.has(key));
 
   // In this order, an interrupted removal leaves a store that the next first download repairs, and
   // that never continues its number series without its counters.
