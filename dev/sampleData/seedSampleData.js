@@ -9,7 +9,7 @@ import { SAMPLE_BUSINESS_DETAILS, SAMPLE_CUSTOMERS } from './sampleCustomers.js'
 import { LAPSED_SHOP_JOBS, WORKING_SHOP_JOBS } from './sampleJobs.js';
 
 /** Returns a sample phone for each member, the owner's first. */
-async function createTeam(app, shop) {
+export async function createSampleTeam(app, shop) {
   const { businessName, timeZone, subscriptionStatus } = shop;
   const password = SAMPLE_PASSWORD;
   const owner = await createOrganization(app, { ...shop.owner, password, businessName, timeZone });
@@ -35,19 +35,21 @@ async function addCustomers(ownerPhone) {
   }
 }
 
+export async function seedSampleData(app) {
+  const workingPhones = await createSampleTeam(app, WORKING_SHOP);
+  await workingPhones[0].editRecord('settings', SETTINGS_ID, SAMPLE_BUSINESS_DETAILS);
+  await addCustomers(workingPhones[0]);
+  for (const job of WORKING_SHOP_JOBS) await recordSampleJob(workingPhones, job);
+
+  const lapsedPhones = await createSampleTeam(app, LAPSED_SHOP);
+  for (const job of LAPSED_SHOP_JOBS) await recordSampleJob(lapsedPhones, job);
+}
+
 export async function seedSampleDataIfEmpty(app) {
   const organization = await app.db
     .selectFrom('organizations')
     .select('id')
     .limit(1)
     .executeTakeFirst();
-  if (organization) return;
-
-  const workingPhones = await createTeam(app, WORKING_SHOP);
-  await workingPhones[0].editRecord('settings', SETTINGS_ID, SAMPLE_BUSINESS_DETAILS);
-  await addCustomers(workingPhones[0]);
-  for (const job of WORKING_SHOP_JOBS) await recordSampleJob(workingPhones, job);
-
-  const lapsedPhones = await createTeam(app, LAPSED_SHOP);
-  for (const job of LAPSED_SHOP_JOBS) await recordSampleJob(lapsedPhones, job);
+  if (!organization) await seedSampleData(app);
 }
