@@ -11,13 +11,15 @@ const isIndependentPath = (path) => !path.includes('/') || path.startsWith('pane
  * still arrive, and only the edit's first result makes the server ignore it.
  */
 function dropSupersededEdits({ cache, lastSentSequence }, key, patch) {
+  const { edits } = cache.getEntry(key);
+  if (edits.length === 0) return edits;
   const commandSequences = cache.listCommands(key).map(({ sequence }) => sequence);
   const lastFixedSequence = Math.max(lastSentSequence, ...commandSequences);
   const overwrittenPaths = new Set(listPatchPaths(patch).filter(isIndependentPath));
   const isSuperseded = ({ sequence, effects }) =>
     sequence > lastFixedSequence &&
     listPatchPaths(effects[0].patch).every((path) => overwrittenPaths.has(path));
-  return cache.getEntry(key).edits.filter((edit) => !isSuperseded(edit));
+  return edits.filter((edit) => !isSuperseded(edit));
 }
 
 /** Applies an edit to a record that is in memory, and queues its write. Throws ChangeRefusedError. */
@@ -36,7 +38,7 @@ function saveEdit(localStore, { changeId, kind, id, patch, create }) {
     patch: JSON.parse(JSON.stringify(patch)),
   };
   const [effect] = resolveEdit({ actor, change, record });
-  if (!effect || listPatchPaths(effect.patch).length === 0) return;
+  if (!effect || (record && listPatchPaths(effect.patch).length === 0)) return;
 
   const wasPending = cache.isPending(key);
   cache.appendEdit(key, dropSupersededEdits(localStore, key, change.patch), {
