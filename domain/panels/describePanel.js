@@ -13,6 +13,11 @@ export function isPanelMarked({ dentCount, severity, needsPrice }) {
   return dentCount > 0 || severity !== 'none' || needsPrice;
 }
 
+/** Returns the severity to show, or `unpriced` while a missing price could still raise it. */
+export function getDisplayedSeverity({ severity, needsPrice }) {
+  return needsPrice && severity !== 'severe' ? 'unpriced' : severity;
+}
+
 /** Returns the panel's amount, or the words that stand in for it. */
 export function describePanelPrice(summary, formatAmount = formatCents) {
   if (summary.needsPrice) return 'Needs a price';
@@ -30,7 +35,8 @@ export function describePanel(panelLabel, summary, photoCount) {
   const damageParts = isPanelMarked(summary)
     ? [
         formatCount(summary.dentCount, 'dent'),
-        summary.severity !== 'none' && SEVERITY_LABELS[summary.severity].toLowerCase(),
+        summary.severity !== 'none' &&
+          SEVERITY_LABELS[getDisplayedSeverity(summary)]?.toLowerCase(),
         describePanelPrice(summary),
         summary.notRepairable && 'not PDR-repairable',
       ]

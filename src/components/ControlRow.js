@@ -1,6 +1,7 @@
 import { useContext } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { RowInsetContext } from './RowInsetContext.js';
+import { SplitRow } from './SplitRow.js';
 import { Text } from './Text.js';
 import { sizes, spacing } from './theme/tokens.js';
 import { useAnnouncement } from './useAnnouncement.js';
@@ -11,10 +12,11 @@ export function ControlRow({ ref, label, description, error, onLabelPress, child
   useAnnouncement(error);
 
   return (
-    <View
+    <SplitRow
+      trailing={children}
       ref={ref}
       collapsable={false}
-      style={[styles.row, inset > 0 && styles.inCard, { paddingHorizontal: inset }]}
+      style={[inset > 0 && styles.inCard, { paddingHorizontal: inset }]}
     >
       <Pressable accessible={false} tabIndex={-1} onPress={onLabelPress} style={styles.texts}>
         <Text variant="bodyStrong">{label}</Text>
@@ -29,18 +31,11 @@ export function ControlRow({ ref, label, description, error, onLabelPress, child
           </Text>
         )}
       </Pressable>
-      {children}
-    </View>
+    </SplitRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   inCard: { paddingVertical: spacing.sm },
-  texts: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    paddingRight: spacing.sm,
-  },
+  texts: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

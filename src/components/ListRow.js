@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useContext } from 'react';
 import { Pressable, View } from 'react-native';
 import { RowInsetContext } from './RowInsetContext.js';
+import { SplitRow } from './SplitRow.js';
 import { Text } from './Text.js';
 import { createThemedStyles } from './theme/createThemedStyles.js';
 import { useTheme } from './theme/useTheme.js';
@@ -30,7 +31,10 @@ export function ListRow({
     <>
       {Icon && <Icon color={destructive ? colors.danger : colors.action} size={sizes.icon} />}
       {leading}
-      <View style={styles.texts}>
+      <SplitRow
+        style={styles.body}
+        trailing={value == null ? trailing : <Text tabular>{value}</Text>}
+      >
         <Text variant="bodyStrong" color={destructive ? 'danger' : 'text'}>
           {title}
         </Text>
@@ -40,13 +44,7 @@ export function ListRow({
           </Text>
         )}
         {children}
-      </View>
-      {value != null && (
-        <Text tabular align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
-      {trailing}
+      </SplitRow>
       {chevron && <ChevronRight color={colors.outline} size={sizes.icon} />}
     </>
   );
@@ -80,8 +78,7 @@ const useStyles = createThemedStyles(({ colors, opacities, sizes, spacing }) => 
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1, gap: spacing.xxs },
-  value: { maxWidth: '60%' },
+  body: { flex: 1 },
   pressed: { backgroundColor: colors.pressed },
   disabled: { opacity: opacities.disabled },
 }));

@@ -1,7 +1,7 @@
 import { MAX_DENT_LENGTH_INCHES } from '@dentwright/domain/validation/limits.js';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CheckboxRow } from './CheckboxRow.js';
 import { IconButton } from './IconButton.js';
 import { createNumberCodec } from './parsing/numberCodec.js';
@@ -10,7 +10,8 @@ import { FieldFrame } from './FieldFrame.js';
 import { Row } from './Row.js';
 import { RowInsetContext } from './RowInsetContext.js';
 import { TextField } from './TextField.js';
-import { fonts, MAX_FONT_SCALE, spacing } from './theme/tokens.js';
+import { fonts, spacing } from './theme/tokens.js';
+import { useFontScale } from './theme/useFontScale.js';
 
 const MIN_FIELD_WIDTH = 76;
 const CHECKBOX_WIDTH = 112;
@@ -23,7 +24,7 @@ const lengthCodec = createNumberCodec({
 
 /** Edits `{lengthInches, crease}`. The buttons step by whole inches; a fraction can be typed. */
 export function MeasuredDentFields({ dent: { lengthInches, crease }, onChange }) {
-  const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const { error, ...inputProps } = useLiveInput({
     value: lengthInches,
     codec: lengthCodec,

@@ -29,8 +29,7 @@ export function MenuSheet({ items, onClose, onClosed, children, ...sheetProps })
         {items.filter(Boolean).map((item) => (
           <ListRow
             key={item.label}
-            label={item.label}
-            accessibilityHint={item.description}
+
             title={item.label}
             subtitle={item.description}
             icon={item.icon}

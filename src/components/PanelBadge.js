@@ -1,5 +1,5 @@
 import { COUNT_FONT_SIZE } from '@dentwright/domain/diagram/diagramLayout.js';
-import { isPanelMarked } from '@dentwright/domain/panels/describePanel.js';
+import { getDisplayedSeverity, isPanelMarked } from '@dentwright/domain/panels/describePanel.js';
 import Ban from 'lucide-react-native/icons/ban';
 import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
@@ -20,7 +20,8 @@ const MARK_STROKE_WIDTH = 2.75;
 export function PanelBadge({ summary, diameter = sizes.badge, showsPlus = false }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { fill, text } = colors.severity[summary.severity];
+  const severity = getDisplayedSeverity(summary);
+  const { fill, text } = colors.severity[severity];
   const isMarked = isPanelMarked(summary);
   const markIconProps = {
     color: colors.onInverse,
@@ -34,6 +35,7 @@ export function PanelBadge({ summary, diameter = sizes.badge, showsPlus = false 
       style={[
         styles.circle,
         isMarked && styles.marked,
+        severity === 'unpriced' && styles.unpriced,
         { width: diameter, height: diameter, backgroundColor: fill },
       ]}
     >
@@ -73,6 +75,7 @@ const useStyles = createThemedStyles(({ colors, fonts, radii, typography }) => (
     borderColor: colors.outline,
   },
   marked: { borderColor: colors.inverse },
+  unpriced: { borderStyle: 'dashed', borderWidth: sizes.borderThick, borderColor: colors.ink },
   // Wider than the circle, so that a long count overflows it instead of wrapping.
   count: {
     width: sizes.touchTarget,

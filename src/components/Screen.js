@@ -1,5 +1,6 @@
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Bar } from './Bar.js';
 import { ScrollArea } from './scrolling/ScrollArea.js';
 import { createThemedStyles } from './theme/createThemedStyles.js';
 import { TitleBar } from './TitleBar.js';
@@ -34,10 +35,10 @@ export function Screen({
       style={styles.screen}
     >
       <View style={[styles.bar, sideInsets, { paddingTop: insets.top }]}>
-        <View style={styles.column}>
+        <Bar style={styles.column}>
           {titleBarProps.title != null && <TitleBar {...titleBarProps} />}
           {headerContent && <View style={styles.headerContent}>{headerContent}</View>}
-        </View>
+        </Bar>
       </View>
 
       <View style={[styles.fill, sideInsets]}>
@@ -53,14 +54,14 @@ export function Screen({
 
       {toolbar && (
         <View style={[styles.toolbar, sideInsets]}>
-          <View style={[styles.column, styles.toolbarContent]}>{toolbar}</View>
+          <Bar style={[styles.column, styles.toolbarContent]}>{toolbar}</Bar>
         </View>
       )}
 
       <View
         style={[footerTone === 'bar' && styles.bar, sideInsets, { paddingBottom: insets.bottom }]}
       >
-        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        {footer && <Bar style={[styles.column, styles.footer]}>{footer}</Bar>}
       </View>
     </KeyboardAvoidingView>
   );

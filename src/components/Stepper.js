@@ -1,17 +1,19 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ControlRow } from './ControlRow.js';
 import { IconButton } from './IconButton.js';
 import { createNumberCodec } from './parsing/numberCodec.js';
 import { useLiveInput } from './parsing/useLiveInput.js';
+import { Row } from './Row.js';
 import { TextField } from './TextField.js';
-import { fonts, MAX_FONT_SCALE } from './theme/tokens.js';
+import { fonts } from './theme/tokens.js';
+import { useFontScale } from './theme/useFontScale.js';
 
 const INPUT_WIDTH = 60;
 
 export function Stepper({ label, value, onChange, min = 0, max = 999, hint, disabled = false }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { error, ...inputProps } = useLiveInput({
     value,
     onCommit: onChange,
@@ -22,30 +24,32 @@ export function Stepper({ label, value, onChange, min = 0, max = 999, hint, disa
 
   return (
     <ControlRow label={label} description={hint} error={error}>
-      <IconButton
-        icon={Minus}
-        variant="filled"
-        label={`Decrease ${label}`}
-        disabled={disabled || value <= min}
-        onPress={() => onChange(Math.max(min, value - 1))}
-      />
-      <TextField
-        label={label}
-        hideLabel
-        inputMode="numeric"
-        editable={!disabled}
-        selectTextOnFocus
-        style={{ width: INPUT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }}
-        inputStyle={styles.input}
-        {...inputProps}
-      />
-      <IconButton
-        icon={Plus}
-        variant="filled"
-        label={`Increase ${label}`}
-        disabled={disabled || value >= max}
-        onPress={() => onChange(Math.min(max, value + 1))}
-      />
+      <Row gap="xs">
+        <IconButton
+          icon={Minus}
+          variant="filled"
+          label={`Decrease ${label}`}
+          disabled={disabled || value <= min}
+          onPress={() => onChange(Math.max(min, value - 1))}
+        />
+        <TextField
+          label={label}
+          hideLabel
+          inputMode="numeric"
+          editable={!disabled}
+          selectTextOnFocus
+          style={{ width: INPUT_WIDTH * fontScale }}
+          inputStyle={styles.input}
+          {...inputProps}
+        />
+        <IconButton
+          icon={Plus}
+          variant="filled"
+          label={`Increase ${label}`}
+          disabled={disabled || value >= max}
+          onPress={() => onChange(Math.min(max, value + 1))}
+        />
+      </Row>
     </ControlRow>
   );
 }

@@ -4,7 +4,6 @@ import { Pressable, View } from 'react-native';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 import { createThemedStyles } from './theme/createThemedStyles.js';
-import { MAX_BAR_FONT_SCALE } from './theme/tokens.js';
 import { useTheme } from './theme/useTheme.js';
 
 /** `titleAction`, as `{label, onPress}`, makes the title a button that edits what it names. */
@@ -30,19 +29,12 @@ export function TitleBar({
           variant={largeTitle ? 'display' : 'title'}
           color="onBar"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {title}
         </Text>
         {typeof subtitle === 'string' ? (
           <View style={styles.subtitleRow}>
-            <Text
-              style={styles.subtitle}
-              variant="secondary"
-              color="onBarMuted"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
+            <Text style={styles.subtitle} variant="secondary" color="onBarMuted" numberOfLines={1}>
               {subtitle}
             </Text>
             {titleAction && <Pencil color={colors.actionOnBar} size={sizes.iconXs} />}

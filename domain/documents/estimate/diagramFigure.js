@@ -1,5 +1,6 @@
 import { LIGHT_DIAGRAM_COLORS } from '../../diagram/diagramColors.js';
 import { getDrawing } from '../../diagram/drawings.js';
+import { getDisplayedSeverity } from '../../panels/describePanel.js';
 import { html } from '../html.js';
 import { listPanelGroups, NEEDS_PRICE_LABEL, NOT_REPAIRABLE_LABEL } from './priceBreakdown.js';
 
@@ -10,6 +11,7 @@ const SEVERITY_COLORS = {
   light: { fill: '#147A45', text: PAPER },
   moderate: { fill: '#FFC533', text: INK },
   severe: { fill: '#C62828', text: PAPER },
+  unpriced: { fill: PAPER, text: INK },
 };
 const SEVERITY_LABELS = { light: 'Light', moderate: 'Moderate', severe: 'Severe' };
 const RI_LINE_KEY = /(^|:)ri(:|$)/;
@@ -50,7 +52,7 @@ function getCircleText({ dentCount, lines }) {
 }
 
 function renderCircle(group, { x, y }) {
-  const { fill, text } = SEVERITY_COLORS[group.severity];
+  const { fill, text } = SEVERITY_COLORS[getDisplayedSeverity(group)];
   const badges = BADGES.filter(({ flag }) => group[flag]).map(
     (badge) => html`<g transform="translate(${badge.x} -16)">${renderBadge(badge)}</g>`,
   );

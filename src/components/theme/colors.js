@@ -20,6 +20,7 @@ const damageSeverityColors = {
   light: { fill: '#147A45', text: '#FFFFFF' },
   moderate: { fill: '#FFC533', text: '#101828' },
   severe: { fill: '#C62828', text: '#FFFFFF' },
+  unpriced: { fill: '#FFFFFF', text: '#101828' },
 };
 
 export const lightColors = {

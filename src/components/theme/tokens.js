@@ -53,5 +53,4 @@ export const typography = {
 
 export const MAX_FONT_SCALE = 2;
 
-// A bar does not scroll, so its text grows less than the content's.
 export const MAX_BAR_FONT_SCALE = 1.4;

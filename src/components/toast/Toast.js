@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Pressable, View } from 'react-native';
+import { Bar } from '../Bar.js';
 import { Text } from '../Text.js';
 import { createThemedStyles } from '../theme/createThemedStyles.js';
 import { useTheme } from '../theme/useTheme.js';
@@ -19,7 +20,7 @@ export function Toast({ message: toast }) {
   }
 
   return (
-    <View role={isError ? 'alert' : 'status'} style={[styles.toast, isError && styles.error]}>
+    <Bar role={isError ? 'alert' : 'status'} style={[styles.toast, isError && styles.error]}>
       <View style={styles.content}>
         {isError && <CircleAlert color={colors.onBar} size={sizes.icon} />}
         <Text color="onBar" style={styles.message}>
@@ -37,7 +38,7 @@ export function Toast({ message: toast }) {
           </Text>
         </Pressable>
       )}
-    </View>
+    </Bar>
   );
 }
 

@@ -9,9 +9,11 @@ import { IconButton } from '../../components/IconButton.js';
 import { Money } from '../../components/Money.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
-import { MAX_BAR_FONT_SCALE } from '../../components/theme/tokens.js';
+import { sizes, spacing } from '../../components/theme/tokens.js';
+import { useIsTallWindow } from '../../components/useIsTallWindow.js';
 import { selectRunningTotal, selectUndoEntries } from '../../redux/damage/damageSelectors.js';
 import { undoDamage } from '../../redux/damage/damageThunks.js';
+import { selectIsLotWork } from '../../redux/estimates/estimateSelectors.js';
 import { NextCarActions } from '../NextCar/NextCarActions.js';
 import { useDamageDispatch } from '../shared/useDamageDispatch.js';
 
@@ -19,33 +21,46 @@ export function DiagramFooter({ estimateId, isReadOnly }) {
   const navigation = useNavigation();
   const dispatchDamage = useDamageDispatch();
   const canUndo = useSelector((state) => selectUndoEntries(state, estimateId).length > 0);
+  const isLotWork = useSelector((state) => selectIsLotWork(state, estimateId));
 
-  return (
-    <>
-      <Row wrap justify="flex-end">
-        <RunningTotal estimateId={estimateId} />
-        <Row>
-          {!isReadOnly && (
-            <IconButton
-              icon={Undo2}
-              label="Undo last change"
-              variant="onBarFilled"
-              disabled={!canUndo}
-              onPress={() => dispatchDamage(undoDamage({ estimateId }))}
-            />
-          )}
-          <Button
-            label="Review"
-            onPress={() => navigation.navigate('Summary', { estimateId }, { pop: true })}
-          />
+  const openSummary = () => navigation.navigate('Summary', { estimateId }, { pop: true });
+  const undoButton = !isReadOnly && (
+    <IconButton
+      icon={Undo2}
+      label="Undo last change"
+      variant="onBarFilled"
+      disabled={!canUndo}
+      onPress={() => dispatchDamage(undoDamage({ estimateId }))}
+      style={isLotWork && styles.compactUndo}
+    />
+  );
+
+  // Four buttons leave no room beside them, and a second full row would cover the rear bumper.
+  if (isLotWork) {
+    return (
+      <>
+        <RunningTotal estimateId={estimateId} isOneLine />
+        <Row wrap>
+          {undoButton}
+          <Button compact variant="onBar" label="Review" onPress={openSummary} />
+          <NextCarActions estimateId={estimateId} />
         </Row>
+      </>
+    );
+  }
+  return (
+    <Row wrap justify="flex-end">
+      <RunningTotal estimateId={estimateId} />
+      <Row>
+        {undoButton}
+        <Button label="Review" onPress={openSummary} />
       </Row>
-      <NextCarActions estimateId={estimateId} />
-    </>
+    </Row>
   );
 }
 
-function RunningTotal({ estimateId }) {
+function RunningTotal({ estimateId, isOneLine = false }) {
+  const isTallWindow = useIsTallWindow();
   const total = useSelector((state) => selectRunningTotal(state, estimateId), shallowEqual);
   const caption = describeTotal(total);
 
@@ -55,16 +70,15 @@ function RunningTotal({ estimateId }) {
       role="status"
       aria-live="polite"
       aria-label={`Total ${formatCents(total.totalCents)}, ${caption}`}
-      style={styles.total}
+      style={isOneLine ? styles.oneLineTotal : styles.total}
     >
-      <Text variant="caption" color="onBarMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <Text variant="caption" color="onBarMuted">
         {caption}
       </Text>
       <Money
         cents={total.totalCents}
-        variant="display"
+        variant={isOneLine && !isTallWindow ? 'title' : 'display'}
         color="onBar"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       />
     </View>
   );
@@ -76,4 +90,14 @@ function describeTotal({ panelCount, dentCount, unpricedCount }) {
   return `${formatCount(panelCount, 'panel')} · ${formatCount(dentCount, 'dent')}`;
 }
 
-const styles = StyleSheet.create({ total: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  total: { flexGrow: 1 },
+  oneLineTotal: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginVertical: -spacing.xs,
+  },
+  compactUndo: { width: sizes.touchTarget, height: sizes.touchTarget },
+});

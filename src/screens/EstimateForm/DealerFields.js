@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
-import { Row } from '../../components/Row.js';
+import { FieldRow } from '../../components/FieldRow.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { selectCustomer } from '../../redux/customers/customerSelectors.js';
 import { ReferenceField } from './ReferenceField.js';
@@ -31,11 +31,11 @@ export function DealerFields({ form }) {
   }
 
   // Once something is typed here, choosing another customer must not fold it away.
-  const fieldProps = { form, style: styles.field, onChangeText: () => setIsExpanded(true) };
+  const fieldProps = { form, onChangeText: () => setIsExpanded(true) };
   return (
     <>
       <SectionHeader title="Dealer details (optional)" />
-      <Row gap="md" align="flex-start">
+      <FieldRow>
         <ReferenceField
           {...fieldProps}
           name="stockNumber"
@@ -43,8 +43,8 @@ export function DealerFields({ form }) {
           label="Stock number"
         />
         <ReferenceField {...fieldProps} name="roNumber" nextName="poNumber" label="RO number" />
-      </Row>
-      <Row gap="md" align="flex-start">
+      </FieldRow>
+      <FieldRow>
         <ReferenceField
           {...fieldProps}
           name="poNumber"
@@ -53,9 +53,9 @@ export function DealerFields({ form }) {
           hint={needsPo ? 'Needed here or on the invoice' : undefined}
         />
         <ReferenceField {...fieldProps} name="odometer" label="Odometer" inputMode="numeric" />
-      </Row>
+      </FieldRow>
     </>
   );
 }
 
-const styles = StyleSheet.create({ expandButton: { alignSelf: 'flex-start' }, field: { flex: 1 } });
+const styles = StyleSheet.create({ expandButton: { alignSelf: 'flex-start' } });

@@ -2,10 +2,10 @@ import { BODY_STYLE_LABELS } from '@dentwright/domain/panels/panels.js';
 import { suggestMakes, suggestModels } from '@dentwright/domain/vin/vehicleSuggestions.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
+import { FieldRow } from '../../components/FieldRow.js';
 import { FormNumberField } from '../../components/form/FormNumberField.js';
 import { FormTextField } from '../../components/form/FormTextField.js';
-import { Row } from '../../components/Row.js';
 import { toOptions } from '../shared/toOptions.js';
 import { FormSegmentedField } from './FormSegmentedField.js';
 import { setFormValue } from './setFormValue.js';
@@ -35,14 +35,13 @@ export function VehicleFields({ form, fieldNames = VEHICLE_FIELD_NAMES }) {
   return (
     <>
       {(isShown('year') || isShown('make')) && (
-        <Row gap="md" align="flex-start">
+        <FieldRow>
           {isShown('year') && (
             <FormNumberField
               form={form}
               name="year"
               nextName={isShown('make') ? 'make' : 'model'}
               label="Year"
-              style={styles.year}
             />
           )}
           {isShown('make') && (
@@ -52,11 +51,10 @@ export function VehicleFields({ form, fieldNames = VEHICLE_FIELD_NAMES }) {
               nextName="model"
               label="Make"
               onFocus={() => setLastFocusedName('make')}
-              style={styles.make}
               {...NAME_INPUT_PROPS}
             />
           )}
-        </Row>
+        </FieldRow>
       )}
       {lastFocusedName === 'make' && (
         <SuggestionList
@@ -92,5 +90,3 @@ export function VehicleFields({ form, fieldNames = VEHICLE_FIELD_NAMES }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ year: { flex: 2 }, make: { flex: 3 } });

@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { Row } from '../../components/Row.js';
+import { SplitRow } from '../../components/SplitRow.js';
 import { Text } from '../../components/Text.js';
 
 /** A label and its formatted `amount`. With large text the amount moves to a line of its own. */
@@ -11,15 +10,15 @@ export function AmountRow({
   amountColor,
 }) {
   return (
-    <Row wrap gap="sm" justify="flex-end" accessible>
-      <Text variant={variant} style={styles.label}>
-        {label}
-      </Text>
-      <Text variant={amountVariant} color={amountColor} tabular>
-        {amount}
-      </Text>
-    </Row>
+    <SplitRow
+      accessible
+      trailing={
+        <Text variant={amountVariant} color={amountColor} tabular>
+          {amount}
+        </Text>
+      }
+    >
+      <Text variant={variant}>{label}</Text>
+    </SplitRow>
   );
 }
-
-const styles = StyleSheet.create({ label: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' } });

@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { FieldRow } from '../../components/FieldRow.js';
 import { FormNumberField } from '../../components/form/FormNumberField.js';
 import { FormTextField } from '../../components/form/FormTextField.js';
-import { Row } from '../../components/Row.js';
 
 export function PoNumberField({ isRequired, ...fieldProps }) {
   return (
@@ -19,18 +18,15 @@ export function PoNumberField({ isRequired, ...fieldProps }) {
 
 export function TermsFields({ form, isPoRequired }) {
   return (
-    <Row gap="md" align="flex-start">
-      <PoNumberField form={form} isRequired={isPoRequired} style={styles.poNumber} />
+    <FieldRow>
+      <PoNumberField form={form} isRequired={isPoRequired} />
       <FormNumberField
         form={form}
         name="termsDays"
         label="Days to pay"
         emptyValue={0}
         placeholder="On receipt"
-        style={styles.termsDays}
       />
-    </Row>
+    </FieldRow>
   );
 }
-
-const styles = StyleSheet.create({ poNumber: { flex: 3 }, termsDays: { flex: 2 } });

@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector, useStore } from 'react-redux';
+import { useStore } from 'react-redux';
 import { Button } from '../../components/Button.js';
-import { Row } from '../../components/Row.js';
-import { selectIsLotWork, selectNextCarFields } from '../../redux/estimates/estimateSelectors.js';
+import { spacing } from '../../components/theme/tokens.js';
+import { useFontScale } from '../../components/theme/useFontScale.js';
+import { selectNextCarFields } from '../../redux/estimates/estimateSelectors.js';
 import { useDraftActions } from '../shared/useDraftActions.js';
 import { useFinishLot } from './useFinishLot.js';
 
-/** Done and Next car, for the diagram's footer. It renders nothing on retail and hail work. */
+/** Done and Next car, for the diagram's footer on route and wholesale work. */
 export const NextCarActions = memo(function NextCarActions({ estimateId }) {
   const store = useStore();
   const navigation = useNavigation();
-  const isLotWork = useSelector((state) => selectIsLotWork(state, estimateId));
+  const hasRoomForIcon = useFontScale() === 1;
   const { deleteIfEmpty } = useDraftActions();
   const finishLot = useFinishLot();
 
@@ -26,27 +26,18 @@ export const NextCarActions = memo(function NextCarActions({ estimateId }) {
 
   const openScanner = (lotFields) => navigation.replace('NextCar', { lotFields });
 
-  if (!isLotWork) return null;
   return (
-    <Row>
+    <>
+      <Button compact variant="onBar" label="Done" onPress={() => leaveCar(finishLot)} />
       <Button
         compact
-        variant="onBar"
-        icon={Check}
-        label="Done"
-        onPress={() => leaveCar(finishLot)}
-        style={styles.button}
-      />
-      <Button
-        compact
-        variant="onBar"
-        icon={ScanBarcode}
+        icon={hasRoomForIcon && ScanBarcode}
         label="Next car"
         onPress={() => leaveCar(openScanner)}
-        style={styles.button}
+        style={styles.nextButton}
       />
-    </Row>
+    </>
   );
 });
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ nextButton: { flexGrow: 1, paddingHorizontal: spacing.xs } });

@@ -1,11 +1,14 @@
 import { ALUMINUM_MARKUP_KEY } from '@dentwright/domain/priceLists/standardMarkups.js';
-import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { ControlRow } from '../../components/ControlRow.js';
 import { LiveMoneyField } from '../../components/LiveMoneyField.js';
 import { SwitchRow } from '../../components/SwitchRow.js';
+import { useFontScale } from '../../components/theme/useFontScale.js';
+
+const AMOUNT_WIDTH = 136;
 
 export function ConditionCard({ panel: { entry, prices, isReadOnly, editFields } }) {
+  const fontScale = useFontScale();
   const aluminumMarkup = prices?.markups.find(({ key }) => key === ALUMINUM_MARKUP_KEY);
 
   return (
@@ -23,7 +26,7 @@ export function ConditionCard({ panel: { entry, prices, isReadOnly, editFields }
           hideLabel
           cents={entry.riCents}
           editable={!isReadOnly}
-          style={styles.amount}
+          style={{ width: AMOUNT_WIDTH * fontScale }}
           onCommit={(riCents) => editFields({ riCents })}
         />
       </ControlRow>
@@ -45,5 +48,3 @@ export function ConditionCard({ panel: { entry, prices, isReadOnly, editFields }
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ amount: { width: '48%' } });

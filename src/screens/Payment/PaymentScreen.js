@@ -1,14 +1,13 @@
 import { PAYMENT_METHOD_LABELS } from '@dentwright/domain/invoices/ledger.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
-import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button.js';
+import { FieldRow } from '../../components/FieldRow.js';
 import { FormChoiceField } from '../../components/form/FormChoiceField.js';
 import { FormDateField } from '../../components/form/FormDateField.js';
 import { FormMoneyField } from '../../components/form/FormMoneyField.js';
 import { FormTextField } from '../../components/form/FormTextField.js';
 import { submitForm } from '../../components/form/submitForm.js';
-import { Row } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
 import { showToast } from '../../components/toast/showToast.js';
 import { shareReceiptPdf } from '../../redux/documents/shareBillingPdfs.js';
@@ -70,7 +69,7 @@ export function PaymentScreen({ navigation, route }) {
         hint={describeOutcome(remainingCents)}
       />
       <FormChoiceField form={form} name="method" label="Paid by" options={METHOD_OPTIONS} />
-      <Row gap="md" align="flex-start">
+      <FieldRow>
         <FormTextField
           form={form}
           name="reference"
@@ -79,10 +78,9 @@ export function PaymentScreen({ navigation, route }) {
           placeholder="Check number"
           autoCapitalize="characters"
           autoCorrect={false}
-          style={styles.half}
         />
-        <FormDateField form={form} name="date" label="Date" style={styles.half} />
-      </Row>
+        <FormDateField form={form} name="date" label="Date" />
+      </FieldRow>
       {!hasNoChoice && (
         <CoveredInvoicesField
           form={form}
@@ -95,5 +93,3 @@ export function PaymentScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ half: { flex: 1 } });

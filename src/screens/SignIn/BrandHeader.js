@@ -1,15 +1,14 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column } from '../../components/Column.js';
 import { LogoMark } from '../../components/LogoMark.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { sizes, spacing } from '../../components/theme/tokens.js';
-
-// In a shorter window, a tall header would leave no room for the form above the keyboard.
-const TALL_WINDOW_HEIGHT = 780;
+import { useIsTallWindow } from '../../components/useIsTallWindow.js';
 
 export function BrandHeader() {
-  const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  // In a shorter window, a tall header would leave no room for the form above the keyboard.
+  const isTall = useIsTallWindow();
   return (
     <Row gap="lg" style={[styles.header, isTall && styles.tall]}>
       <LogoMark size={isTall ? sizes.thumbnail : sizes.row} />

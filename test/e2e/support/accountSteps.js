@@ -22,8 +22,13 @@ export async function openMenuEntry(page, label) {
   await expect(getButton(page, 'Back')).toBeVisible();
 }
 
-export function tapDialogButton(page, name) {
-  return getButton(page.getByRole('dialog'), name).tap();
+/** Also matches a menu row, whose name goes on with its description after `label`. */
+export function tapDialogButton(page, label) {
+  const dialog = page.getByRole('dialog');
+  const menuRow = dialog
+    .getByRole('button')
+    .filter({ has: page.getByText(label, { exact: true }) });
+  return getButton(dialog, label).or(menuRow).tap();
 }
 
 /** Taps `target`, and returns the page that it opens outside the app. */

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { tapDialogButton } from './accountSteps.js';
 import { skipGuide } from './diagramSteps.js';
 import { getButton, getTextbox, openEstimate } from './estimateSteps.js';
 
@@ -28,7 +29,7 @@ export async function openDraftSummary(page, text) {
 
 export async function selectSummaryAction(page, label) {
   await getButton(page, 'More actions').tap();
-  await getButton(getDialog(page), label).tap();
+  await tapDialogButton(page, label);
 }
 
 export async function markInvoiced(page) {

@@ -1,7 +1,6 @@
 import { Pressable } from 'react-native';
 import { Text } from '../../../components/Text.js';
 import { createThemedStyles } from '../../../components/theme/createThemedStyles.js';
-import { MAX_BAR_FONT_SCALE } from '../../../components/theme/tokens.js';
 import { useTheme } from '../../../components/theme/useTheme.js';
 
 /** Shows `icon` when given, and `label` otherwise. */
@@ -19,9 +18,7 @@ export function KeypadKey({ label, icon: Icon, isPrimary = false, onPress }) {
       {Icon ? (
         <Icon color={isPrimary ? colors.onAction : colors.text} size={sizes.icon} />
       ) : (
-        <Text variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {label}
-        </Text>
+        <Text variant="title">{label}</Text>
       )}
     </Pressable>
   );

@@ -9,7 +9,7 @@ import { IconButton } from '../../../components/IconButton.js';
 import { Column } from '../../../components/Column.js';
 import { Row } from '../../../components/Row.js';
 import { Text } from '../../../components/Text.js';
-import { MAX_BAR_FONT_SCALE, spacing } from '../../../components/theme/tokens.js';
+import { spacing } from '../../../components/theme/tokens.js';
 import { useAnnouncement } from '../../../components/useAnnouncement.js';
 import { selectEstimate, selectPanelSummary } from '../../../redux/damage/damageSelectors.js';
 import { panelDeselected } from '../../../redux/damage/damageSlice.js';
@@ -48,12 +48,10 @@ export function KeypadReadout({ estimateId, panelKey, panelLabel }) {
 function Figure({ caption, value, ...columnProps }) {
   return (
     <Column gap="none" {...columnProps}>
-      <Text variant="label" color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <Text variant="label" color="textMuted">
         {caption}
       </Text>
-      <Text variant="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-        {value}
-      </Text>
+      <Text variant="heading">{value}</Text>
     </Column>
   );
 }

@@ -3,7 +3,6 @@ import { Pressable, View } from 'react-native';
 import { Row } from '../../../components/Row.js';
 import { Text } from '../../../components/Text.js';
 import { createThemedStyles } from '../../../components/theme/createThemedStyles.js';
-import { MAX_BAR_FONT_SCALE } from '../../../components/theme/tokens.js';
 
 const COIN_DIAMETERS = { dime: 11, nickel: 14, quarter: 17, half: 21 };
 
@@ -36,11 +35,7 @@ export function SizePicker({ label, value, onChange }) {
                 ]}
               />
             </View>
-            <Text
-              variant="label"
-              color={isSelected ? 'onAction' : 'text'}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
+            <Text variant="label" color={isSelected ? 'onAction' : 'text'}>
               {DENT_SIZE_LABELS[size]}
             </Text>
           </Pressable>

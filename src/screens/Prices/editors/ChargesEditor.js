@@ -5,12 +5,11 @@ import { createRuleKey } from '@dentwright/domain/priceLists/ruleKeys.js';
 import Plus from 'lucide-react-native/icons/plus';
 import { useWatch } from 'react-hook-form';
 import { Card } from '../../../components/Card.js';
-import { Column } from '../../../components/Column.js';
+import { FieldRow } from '../../../components/FieldRow.js';
 import { FormMoneyField } from '../../../components/form/FormMoneyField.js';
 import { FormSwitchField } from '../../../components/form/FormSwitchField.js';
 import { FormTextField } from '../../../components/form/FormTextField.js';
 import { ListRow } from '../../../components/ListRow.js';
-import { Row } from '../../../components/Row.js';
 import { SectionHeader } from '../../../components/SectionHeader.js';
 import { FormDialog } from '../FormDialog.js';
 import { useItemEditor } from './useItemEditor.js';
@@ -28,19 +27,11 @@ function renderChargeFields(form) {
   return (
     <>
       <FormTextField form={form} name="name" label="Name" nextName="cents" />
-      <Row gap="md" align="flex-start">
-        <Column grow>
-          <FormMoneyField form={form} name="cents" label="Per panel" nextName="vehicleCapCents" />
-        </Column>
-        <Column grow>
-          <FormMoneyField
-            form={form}
-            name="vehicleCapCents"
-            label="Vehicle cap"
-            placeholder="None"
-          />
-        </Column>
-      </Row>
+      <FieldRow>
+        <FormMoneyField form={form} name="cents" label="Per panel" nextName="vehicleCapCents" />
+
+        <FormMoneyField form={form} name="vehicleCapCents" label="Vehicle cap" placeholder="None" />
+      </FieldRow>
       <FormSwitchField form={form} name="automatic" label="Add to every repaired panel" />
     </>
   );

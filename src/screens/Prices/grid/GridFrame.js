@@ -3,7 +3,8 @@ import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card.js';
 import { Text } from '../../../components/Text.js';
 import { createThemedStyles } from '../../../components/theme/createThemedStyles.js';
-import { MAX_FONT_SCALE, spacing } from '../../../components/theme/tokens.js';
+import { spacing } from '../../../components/theme/tokens.js';
+import { useFontScale } from '../../../components/theme/useFontScale.js';
 import { formatCellText } from './PriceCell.js';
 
 // In points, at the default text size.
@@ -38,7 +39,7 @@ function RowLabel({ row, style }) {
 export function GridFrame({ cornerLabel, columnLabels, rows, renderCell, renderCellMessage }) {
   const styles = useStyles();
   const dimensions = useWindowDimensions();
-  const fontScale = Math.min(dimensions.fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const digitCounts = rows
     .flatMap((row) => row.cells)
     .filter((cell) => Number.isInteger(cell.cents))
