@@ -3,6 +3,26 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// Chromium honors only the last --disable-features, so this list replaces Playwright's.
+const DISABLED_FEATURES = [
+  // Even when headless, each window preloads these pages, at about a second of CPU time.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  // These contact other hosts.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // These interfere with automation.
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'PaintHolding',
+];
+
 function findChromiumExecutable() {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
   const directories = process.env.PATH.split(path.delimiter);
@@ -19,6 +39,11 @@ function findChromiumExecutable() {
 export function getChromiumLaunchOptions(extraArguments = []) {
   return {
     executablePath: findChromiumExecutable(),
-    args: ['--disable-gpu', '--disable-quic', ...extraArguments],
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      ...extraArguments,
+    ],
   };
 }
