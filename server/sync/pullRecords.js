@@ -2,7 +2,11 @@ import { isOwner, TEAM_AUDIENCE } from '@dentwright/domain/sync/audience.js';
 import { DUPLICATE_VIN_WINDOW_MS } from '@dentwright/domain/vinDigests/vinDigests.js';
 import { sql } from 'kysely';
 import { executePrepared } from '../database/preparedStatements.js';
-import { buildReferenceTable, unionOverAudiences } from './recordQueries.js';
+import {
+  buildReferenceTable,
+  selectReferencedRecord,
+  unionOverAudiences,
+} from './recordQueries.js';
 
 // Every query here gives rows of `{kind, id, json}`, where null `json` means "drop this record".
 
@@ -18,9 +22,10 @@ function buildVisibilityCondition(member) {
 
 /** Selects the text of the record that the outer query's `reference` names, if `member` may see it. */
 function selectVisibleData(member) {
-  return sql`(
-    SELECT CASE WHEN ${buildVisibilityCondition(member)} THEN data END FROM records
-    WHERE org_id = ${member.orgId} AND kind = reference.kind AND id = reference.id)`;
+  return selectReferencedRecord(
+    member.orgId,
+    sql`CASE WHEN ${buildVisibilityCondition(member)} THEN data END`,
+  );
 }
 
 /** Selects candidates in `order` until the page is full by count or by bytes. */

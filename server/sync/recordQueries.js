@@ -34,15 +34,24 @@ export function buildReferenceTable(references) {
   return sql`json_to_recordset(${json}) AS reference (kind text, id text)`;
 }
 
+/**
+ * Selects `columns` of the record that the outer query's `reference` names. With `id =` and no
+ * statistics, PostgreSQL finds every index on org_id equally cheap, and may scan the organization for
+ * each lookup. Only the primary key gives the order that this query asks for.
+ */
+export function selectReferencedRecord(orgId, columns) {
+  return sql`(
+    SELECT ${columns} FROM records
+    WHERE org_id = ${orgId} AND kind = reference.kind AND id BETWEEN reference.id AND reference.id
+    ORDER BY id LIMIT 1)`;
+}
+
 /** @param {{kind: string, id: string}[]} references */
 export async function readRecordRows(db, orgId, references) {
   if (references.length === 0) return [];
-  // LIMIT keeps this a primary key lookup per reference even when the statistics are stale.
   const query = sql`
-    SELECT found.data, found.merge_state FROM ${buildReferenceTable(references)}, LATERAL (
-      SELECT data, merge_state FROM records
-      WHERE org_id = ${orgId} AND kind = reference.kind AND id = reference.id LIMIT 1
-    ) AS found`;
+    SELECT found.* FROM ${buildReferenceTable(references)},
+    LATERAL ${selectReferencedRecord(orgId, sql`data, merge_state`)} AS found`;
   return executePrepared(db, query);
 }
 
