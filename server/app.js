@@ -21,6 +21,7 @@ import { priceRoutes } from './prices/priceRoutes.js';
 import { createLedger } from './restore/createLedger.js';
 import { createRecordStore } from './sync/recordStore.js';
 import { syncRoutes } from './sync/syncRoutes.js';
+import { membershipStatusRoutes } from './team/membershipStatusRoutes.js';
 import { teamRoutes } from './team/teamRoutes.js';
 
 // Long enough to receive the largest photo over a slow connection.
@@ -53,6 +54,7 @@ export async function buildServer({ config, db, mailer, media, clock }) {
   app.register(accountRoutes);
   app.register(passwordRoutes);
   app.register(teamRoutes);
+  app.register(membershipStatusRoutes);
   app.register(deletionRoutes);
   app.register(deletionPageRoutes);
   app.register(exportRoutes);

@@ -1,5 +1,6 @@
 import { panelFieldSchemas } from '../estimates/collectionSchemas.js';
 import { estimateCreateSchema, estimateFieldSchemas } from '../estimates/estimateSchemas.js';
+import { findCollectionIssue } from '../estimates/findCollectionIssue.js';
 import { pickFields } from '../sync/pickFields.js';
 
 const INTERNAL_FIELDS = {
@@ -16,7 +17,12 @@ const INPUT_FIELDS = [
 const PANEL_INPUT_FIELDS = Object.keys(panelFieldSchemas).filter((name) => name !== 'note');
 const PRICED_COLLECTIONS = ['markups', 'charges', 'dents', 'riItems', 'lines'];
 
-export const approvalInputsSchema = estimateCreateSchema.omit(INTERNAL_FIELDS);
+export const approvalInputsSchema = estimateCreateSchema
+  .omit(INTERNAL_FIELDS)
+  .superRefine((inputs, context) => {
+    const issue = findCollectionIssue(inputs);
+    if (issue) context.addIssue({ code: 'custom', ...issue });
+  });
 
 function pickPanelInputs(panel) {
   // An override of 0 is a price, while any other 0 is the field's empty value.

@@ -1,19 +1,10 @@
 import { getPanelLabel } from '../panels/panels.js';
 import { ChangeRefusedError, createInvalidInputError } from '../sync/ChangeRefusedError.js';
-import { applyPatch, isCollectionName, listItems } from '../sync/patch.js';
+import { applyPatch, listItems } from '../sync/patch.js';
 import { MAX_COLLECTION_ITEMS, MAX_PHOTOS_PER_PANEL } from '../validation/limits.js';
 import { createYearSchema } from './estimateSchemas.js';
+import { findCollectionIssue } from './findCollectionIssue.js';
 import { canDeleteEstimate, canEditEstimate, createReadOnlyError } from './status.js';
-
-/** The fields without which a collection item has no meaning. */
-const REQUIRED_ITEM_FIELDS = {
-  markups: ['panelKey', 'markupKey'],
-  charges: ['panelKey', 'chargeKey'],
-  dents: ['panelKey', 'lengthInches'],
-  riItems: ['name'],
-  lines: ['description', 'cents'],
-  photos: ['takenAt'],
-};
 
 const PRICING_FIELDS = ['workType', 'priceListId', 'priceListVersionId'];
 
@@ -42,20 +33,16 @@ function assertValidYear(year, now) {
 }
 
 function assertValidCollections(patched, patch) {
-  for (const name of Object.keys(patch).filter(isCollectionName)) {
-    if (Object.keys(patched[name]).length > MAX_COLLECTION_ITEMS) {
-      throw createInvalidInputError({
-        [name]: `An estimate holds up to ${MAX_COLLECTION_ITEMS} of these`,
-      });
-    }
-    for (const itemId of Object.keys(patch[name])) {
-      const item = patched[name][itemId];
-      const missingField = REQUIRED_ITEM_FIELDS[name]?.find((field) => item[field] == null);
-      if (missingField && !item.removed) {
-        throw createInvalidInputError({ [`${name}.${itemId}.${missingField}`]: 'Required' });
-      }
-    }
-  }
+  const issue = findCollectionIssue(patched, patch);
+  if (issue) throw createInvalidInputError({ [issue.path.join('.')]: issue.message });
+}
+
+/** Each override adds a history event, which no other limit bounds. */
+function assertOverrideLimit({ history = {} }) {
+  const overrides = Object.values(history).filter(({ type }) => type === 'priceOverridden');
+  if (overrides.length < MAX_COLLECTION_ITEMS) return;
+  const message = `An estimate's prices can be overridden ${MAX_COLLECTION_ITEMS} times at most`;
+  throw new ChangeRefusedError('too_large', message);
 }
 
 function assertPhotoLimit(patched, photosPatch) {
@@ -98,6 +85,7 @@ function buildEditHistory({ actor, record, patched, patch, change }) {
     const isReasonChanged =
       overrideCents !== null && overrideReason !== (previous.overrideReason ?? '');
     if (!isPriceChanged && !isReasonChanged) continue;
+    assertOverrideLimit(patched);
     history[`${change.id}:${panelKey}`] = {
       ...event,
       type: 'priceOverridden',

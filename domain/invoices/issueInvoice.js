@@ -4,6 +4,7 @@ import { buildHistoryPatch } from '../estimates/history.js';
 import { createPayEntries } from '../pay/createPayEntries.js';
 import { ChangeRefusedError } from '../sync/ChangeRefusedError.js';
 import { listItems } from '../sync/patch.js';
+import { canSeeRecord } from '../sync/recordKinds.js';
 import { invoicePayloadSchema } from './invoicePayload.js';
 import { buildInvoiceVehicle, findBillingConflict } from './invoiceVehicle.js';
 import { getInvoiceBalance, sumField } from './ledger.js';
@@ -84,7 +85,10 @@ async function billEstimate(context, { invoiceId, number }, vehiclePayload) {
   return vehicle;
 }
 
-/** Lists the void invoices that `invoice` replaces: the named one, and those of its vehicles. */
+/**
+ * Lists the void invoices that `invoice` replaces: the named one, and those of its vehicles. Only
+ * the owner replaces one that spans authors, since its credit includes payment for colleagues' work.
+ */
 async function listReplacedInvoices(context, invoice, estimates) {
   const voidIds = estimates
     .flatMap((estimate) => listItems(estimate.billings))
@@ -92,7 +96,9 @@ async function listReplacedInvoices(context, invoice, estimates) {
     .map(({ id }) => id);
   const earlierInvoices = await context.findRecords('invoice', voidIds);
   const candidates = new Set(
-    earlierInvoices.filter((earlier) => haveSameCustomer(earlier, invoice)),
+    earlierInvoices.filter(
+      (earlier) => canSeeRecord(context.actor, earlier) && haveSameCustomer(earlier, invoice),
+    ),
   );
   if (invoice.reissueOfId)
     candidates.add(await context.getVisibleRecord('invoice', invoice.reissueOfId));

@@ -9,6 +9,10 @@ export function listItemsById(collection) {
   return listItems(collection).sort((left, right) => compareText(left.id, right.id));
 }
 
+export function isVehicleRiItem({ shared, panelKey }) {
+  return Boolean(shared) || !panelKey;
+}
+
 function countDents(damage) {
   const coinCount = DENT_SIZES.reduce((sum, size) => sum + damage[size], 0);
   // A hail count includes the panel's oversize dents.
@@ -46,7 +50,7 @@ export function collectDamage(estimate) {
     getDamage(panelKey).chargeKeys.push(chargeKey);
   }
   for (const item of listItemsById(estimate.riItems)) {
-    if (!item.shared) getDamage(item.panelKey).riItems.push(item);
+    if (!isVehicleRiItem(item)) getDamage(item.panelKey).riItems.push(item);
   }
 
   const damages = PANEL_KEYS.map((panelKey) => damageByPanelKey[panelKey]).filter(Boolean);

@@ -1,5 +1,5 @@
 import { formatCents } from '../money/formatMoney.js';
-import { listItemsById } from './collectDamage.js';
+import { isVehicleRiItem, listItemsById } from './collectDamage.js';
 import { compareText, createVehicleLine } from './lines.js';
 import { isChargeSelected } from './panelRules.js';
 import { priceRiItems } from './riItems.js';
@@ -41,10 +41,10 @@ function priceFreeLines(estimate) {
 
 /** Returns the lines that belong to no one panel, except the adjustment. */
 export function priceVehicle(estimate, pricedPanels, prices) {
-  const sharedRiItems = listItemsById(estimate.riItems).filter((item) => item.shared);
+  const vehicleRiItems = listItemsById(estimate.riItems).filter(isVehicleRiItem);
   return [
     ...pricePerCarRate(pricedPanels, prices),
-    ...priceRiItems(sharedRiItems, null),
+    ...priceRiItems(vehicleRiItems, null),
     ...(prices?.charges ?? []).flatMap((charge) => priceCharge(estimate, pricedPanels, charge)),
     ...priceFreeLines(estimate),
   ];

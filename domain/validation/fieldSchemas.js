@@ -8,14 +8,24 @@ import {
   MAX_TERMS_DAYS,
 } from './limits.js';
 
-// PostgreSQL cannot store NUL or an unpaired surrogate.
-const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
+// Date formatting and arithmetic assume that a year has four digits without a leading zero.
+const MIN_DATE = '1900-01-01';
+const MAX_DATE = '2999-12-31';
+
+const DATE_MESSAGE = 'Enter a valid date';
+const TIMESTAMP_MESSAGE = 'Enter a UTC time such as 2027-01-08T09:30:00Z';
+export const UNSTORABLE_TEXT_MESSAGE = 'Remove the unreadable character';
+
+/** PostgreSQL cannot store NUL or an unpaired surrogate. */
+export function isStorableText(text) {
+  return !/[\0\uD800-\uDFFF]/u.test(text);
+}
 
 export function createTextSchema(maxLength, typeMessage = 'Enter text') {
   return z
     .string(typeMessage)
     .max(maxLength, `Use ${maxLength.toLocaleString('en-US')} characters or fewer`)
-    .refine((text) => !UNSTORABLE_CHARACTER.test(text), 'Remove the unreadable character');
+    .refine(isStorableText, UNSTORABLE_TEXT_MESSAGE);
 }
 
 export function createRequiredNameSchema(message) {
@@ -39,8 +49,12 @@ export const idSchema = z.string().regex(/^[A-Za-z0-9][\w:.-]{0,119}$/, 'Not a v
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH);
 export const addressSchema = createTextSchema(MAX_ADDRESS_LENGTH);
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
-export const dateSchema = z.iso.date('Enter a valid date');
-export const timestampSchema = z.iso.datetime('Enter a UTC time such as 2027-01-08T09:30:00Z');
+export const dateSchema = z.iso
+  .date(DATE_MESSAGE)
+  .refine((date) => date >= MIN_DATE && date <= MAX_DATE, DATE_MESSAGE);
+export const timestampSchema = z.iso
+  .datetime(TIMESTAMP_MESSAGE)
+  .refine((timestamp) => timestamp >= MIN_DATE, TIMESTAMP_MESSAGE);
 export const percentSchema = createDecimalSchema(0, 100, 'Enter a percent from 0 to 100');
 
 export const centsSchema = createIntegerSchema(

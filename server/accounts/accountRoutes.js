@@ -33,7 +33,7 @@ export async function accountRoutes(app) {
     },
     async ({ body, ip }) => {
       const throttles = listPasswordThrottles({ email: body.email, ip });
-      const member = await throttleFailures(app, throttles, () => verifyCredentials(app.db, body));
+      const member = await throttleFailures(app, throttles, () => verifyCredentials(app, body));
       return signIn(app, member);
     },
   );

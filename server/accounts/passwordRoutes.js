@@ -39,7 +39,7 @@ export async function passwordRoutes(app) {
     },
     async ({ body: { email }, ip }, reply) => {
       await consumeAttempt(app, listCodeRequestThrottles({ purpose: 'reset', email, ip }));
-      const member = await getAccount(app.db, email);
+      const member = await getAccount(app, email);
       assertNotRemoved(member);
 
       // The code is stored after the send, so that a failed send leaves the previous code valid.

@@ -1,5 +1,6 @@
 import { createSession, SESSION_END_MESSAGES } from '../access/sessions.js';
 import { ApiError, createFieldError } from '../errors/ApiError.js';
+import { recoverOwnerAccount } from '../restore/lostOrganizations.js';
 import { listMembersByEmail } from './memberQueries.js';
 import { verifyPassword } from './passwords.js';
 import { loadUser } from './users.js';
@@ -11,8 +12,9 @@ export const createNoAccountError = () =>
   createFieldError(404, 'no_account', 'email', 'No account for this e-mail');
 
 /** Returns the active membership of `email`, or else the one it was last removed from. */
-export async function getAccount(db, email) {
-  const [member] = await listMembersByEmail(db, email);
+export async function getAccount(app, email) {
+  await recoverOwnerAccount(app, email);
+  const [member] = await listMembersByEmail(app.db, email);
   if (!member?.joinedAt) throw createNoAccountError();
   return member;
 }
@@ -23,8 +25,8 @@ export function assertNotRemoved(member) {
   }
 }
 
-export async function verifyCredentials(db, { email, password }) {
-  const member = await getAccount(db, email);
+export async function verifyCredentials(app, { email, password }) {
+  const member = await getAccount(app, email);
   if (member.passwordHash && !(await verifyPassword(member.passwordHash, password))) {
     throw createWrongPasswordError();
   }

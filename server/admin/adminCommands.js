@@ -25,7 +25,7 @@ async function runSubscriptionCommand(app, [email, status], { since }) {
 }
 
 async function runFinishRestoreCommand(app, positionals, options) {
-  const { replayedEntries, missingOrgIds } = await finishRestore(app, {
+  const { replayedEntries, recreatedOrgIds } = await finishRestore(app, {
     allowsIncompleteLedger: options['incomplete-ledger'],
   });
   const countsByType = new Map();
@@ -35,7 +35,10 @@ async function runFinishRestoreCommand(app, positionals, options) {
     'Ended all sessions, one-time codes and customer links, and began a new sync epoch.',
     `Ledger entries replayed: ${replayedEntries.length}`,
     ...[...countsByType].map(([type, count]) => `  ${type}: ${count}`),
-    ...missingOrgIds.map((orgId) => `Organization ${orgId} is not in this backup.`),
+    ...recreatedOrgIds.map(
+      (orgId) =>
+        `Organization ${orgId} was recreated from the ledger. Its owner must reset their password.`,
+    ),
   ];
 }
 

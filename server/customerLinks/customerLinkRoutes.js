@@ -58,7 +58,11 @@ export async function customerLinkRoutes(app) {
     },
     async (request, reply) => {
       const scope = await authorizeEstimate(request);
-      const link = await createCustomerLink(app, { ...scope, party: request.body.party });
+      const link = await createCustomerLink(app, {
+        ...scope,
+        senderId: request.member.memberId,
+        party: request.body.party,
+      });
       reply.code(201);
       return { ...serializeLink(link), url: getCustomerLinkUrl(app.config, link.token) };
     },

@@ -3,18 +3,16 @@ import { buildApprovalPayload } from '@dentwright/domain/approvals/approvals.js'
 import { CUSTOMER_LINK_ACTOR } from '@dentwright/domain/approvals/approveEstimate.js';
 import { canApproveByLink, canDeclineByLink } from '@dentwright/domain/approvals/customerLinks.js';
 import { buildHistoryPatch } from '@dentwright/domain/estimates/history.js';
+import { applyServerCommand } from '../sync/serverChanges.js';
 import { loadLinkedEstimate } from './linkedEstimate.js';
 
-function approveByLink(transaction, { estimate, terms }, { party, approverName, timestamp }) {
-  return transaction.applyChange(CUSTOMER_LINK_ACTOR, {
-    id: randomUUID(),
-    type: 'approveEstimate',
-    updatedAt: timestamp,
-    payload: buildApprovalPayload(estimate, { method: 'link', party, approverName, terms }),
-  });
+function approveByLink(transaction, { estimate, terms }, approver) {
+  const payload = buildApprovalPayload(estimate, { ...approver, method: 'link', terms });
+  return applyServerCommand(transaction, CUSTOMER_LINK_ACTOR, 'approveEstimate', payload);
 }
 
-function declineByLink(transaction, { estimate, version }, { party, approverName, timestamp }) {
+function declineByLink(transaction, { estimate, version }, { party, approverName }) {
+  const timestamp = new Date(transaction.now).toISOString();
   const context = { actor: CUSTOMER_LINK_ACTOR, changeId: randomUUID(), timestamp };
   const history = buildHistoryPatch(context, estimate, 'declined', {
     party,
@@ -37,13 +35,12 @@ export function recordDecision(app, link, { decision, versionHash, approverName 
     if (linked.versionHash !== versionHash) return { isOutdated: true };
 
     const { estimate, version } = linked;
-    const timestamp = new Date(app.clock.now()).toISOString();
-    const details = { party: link.party, approverName, timestamp };
+    const approver = { party: link.party, approverName };
     if (decision === 'approve' && canApproveByLink(estimate, version, link.party)) {
-      await approveByLink(transaction, linked, details);
+      await approveByLink(transaction, linked, approver);
     }
     if (decision === 'decline' && canDeclineByLink(estimate, version)) {
-      await declineByLink(transaction, linked, details);
+      await declineByLink(transaction, linked, approver);
     }
     return { isOutdated: false };
   });

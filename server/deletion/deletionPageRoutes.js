@@ -6,6 +6,7 @@ import { generateCode, redeemCode, storeCode, verifyCode } from '../codes/oneTim
 import { convertToApiError } from '../errors/convertToApiError.js';
 import { buildDeletionCodeMail } from '../mail/mailTemplates.js';
 import { sendErrorPage, sendPage } from '../pages/sendPage.js';
+import { recoverOwnerAccount } from '../restore/lostOrganizations.js';
 import { listCodeRequestThrottles } from '../throttles/throttleRules.js';
 import { consumeAttempt } from '../throttles/throttles.js';
 import {
@@ -51,6 +52,7 @@ export async function deletionPageRoutes(app) {
     },
     async ({ body: { email }, ip }, reply) => {
       await consumeAttempt(app, listCodeRequestThrottles({ purpose: 'deletion', email, ip }));
+      await recoverOwnerAccount(app, email);
       const [member] = await listMembersByEmail(app.db, email);
       if (!member) throw createNoAccountError();
 

@@ -54,10 +54,10 @@ export async function deletePendingDeletionRequest(db, userId) {
 
 /** Idempotent: a repeated request returns the first and keeps its date. */
 export function requestDeletion({ db, clock, ledger }, member) {
-  const { orgId, userId } = member;
+  const { orgId, userId, role } = member;
   return db.transaction().execute(async (trx) => {
     if (await insertDeletionRequest(trx, member, new Date(clock.now()))) {
-      await ledger.appendEntry(trx, { type: 'deletionRequested', orgId, userId });
+      await ledger.appendEntry(trx, { type: 'deletionRequested', orgId, userId, role });
     }
     return findPendingDeletionRequest(trx, userId);
   });

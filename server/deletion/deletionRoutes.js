@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { ApiError } from '../errors/ApiError.js';
 import { createListSchema, idParamsSchema, noContentSchema } from '../http/commonSchemas.js';
 import {
@@ -7,7 +6,6 @@ import {
   requestDeletion,
   withdrawDeletion,
 } from './deletionRequests.js';
-import { findDeletionCode } from './erasureMarkers.js';
 
 const config = { access: 'session' };
 
@@ -55,20 +53,5 @@ export async function deletionRoutes(app) {
       if (!isWithdrawn) throw new ApiError(404, 'not_found', 'This request is no longer open');
       return reply.code(204).send();
     },
-  );
-
-  app.get(
-    '/deletion-status',
-    {
-      config: { access: 'public' },
-      schema: {
-        summary: 'Tell a signed-out phone whether the data that it holds was deleted',
-        querystring: z.object({ orgId: z.guid(), userId: z.guid() }),
-        response: {
-          200: z.object({ code: z.enum(['account_deleted', 'organization_deleted']).nullable() }),
-        },
-      },
-    },
-    async ({ query }) => ({ code: await findDeletionCode(app.db, query) }),
   );
 }

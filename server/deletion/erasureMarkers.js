@@ -1,4 +1,3 @@
-import { findMemberByUserId } from '../accounts/memberQueries.js';
 import { hashToken } from '../security/tokens.js';
 
 /** Takes an `organizationErased` or `technicianErased` ledger event. Idempotent. */
@@ -11,7 +10,7 @@ export async function insertErasureMarkers(db, { type, orgId, userId }) {
     .execute();
 }
 
-async function hasErasureMarker(db, id) {
+export async function hasErasureMarker(db, id) {
   const marker = await db
     .selectFrom('erasureMarkers')
     .select('idHash')
@@ -20,12 +19,6 @@ async function hasErasureMarker(db, id) {
   return marker !== undefined;
 }
 
-/**
- * Returns `account_deleted`, `organization_deleted` or null. A missing member alone proves nothing:
- * a restored backup can lack one whose phone holds the only copy of their work.
- */
-export async function findDeletionCode(db, { orgId, userId }) {
-  if (await findMemberByUserId(db, userId)) return null;
-  if (await hasErasureMarker(db, userId)) return 'account_deleted';
-  return (await hasErasureMarker(db, orgId)) ? 'organization_deleted' : null;
+export async function deleteErasureMarker(db, id) {
+  await db.deleteFrom('erasureMarkers').where('idHash', '=', hashToken(id)).execute();
 }

@@ -1,3 +1,4 @@
+import { hasOrganization } from '../accounts/hasOrganization.js';
 import { findMemberByUserId, listMembersByEmail } from '../accounts/memberQueries.js';
 import { DAY_MS } from '../durations.js';
 import { buildDeletionDoneMail } from '../mail/mailTemplates.js';
@@ -7,18 +8,21 @@ import { eraseMembership } from './erasure.js';
 // After this long, an address that takes no mail is deleted without the confirmation.
 const CONFIRMATION_TIMEOUT_MS = 3 * DAY_MS;
 
-/** Returns the time of the erasure, or undefined if the request was withdrawn meanwhile. */
-function eraseRequester(app, { id, userId }) {
+/** Returns the updated request, or undefined if it was withdrawn meanwhile. */
+function eraseRequester(app, { id, orgId, userId }) {
   return app.db.transaction().execute(async (trx) => {
+    // A request replayed from the ledger has no address until its requester has an account again.
+    const email = (await findMemberByUserId(trx, userId))?.email;
     const claimedRequest = await trx
       .updateTable('deletionRequests')
-      .set({ erasedAt: new Date(app.clock.now()) })
+      .set({ erasedAt: new Date(app.clock.now()), email })
       .where('id', '=', id)
-      .returning('erasedAt')
+      .returningAll()
       .executeTakeFirst();
-    const member = claimedRequest && (await findMemberByUserId(trx, userId));
-    if (member) await eraseMembership(app, trx, member);
-    return claimedRequest?.erasedAt;
+    if (claimedRequest && (await hasOrganization(trx, orgId))) {
+      await eraseMembership(app, trx, claimedRequest);
+    }
+    return claimedRequest;
   });
 }
 
@@ -30,9 +34,9 @@ async function eraseInactiveMemberships(app, email) {
   }
 }
 
-async function sendConfirmation(app, deletionRequest, erasedAt) {
+async function sendConfirmation(app, { email, role, erasedAt }) {
   try {
-    await app.mailer.sendMail(buildDeletionDoneMail(deletionRequest));
+    await app.mailer.sendMail(buildDeletionDoneMail({ email, role }));
   } catch (error) {
     if (app.clock.now() - erasedAt.getTime() < CONFIRMATION_TIMEOUT_MS) throw error;
     app.log.warn({ err: error }, 'deletion finished without a confirmation mail');
@@ -40,13 +44,15 @@ async function sendConfirmation(app, deletionRequest, erasedAt) {
 }
 
 /** Each step is idempotent, so the next run resumes a request that failed part way. */
-async function executeDeletion(app, deletionRequest) {
+async function executeDeletion(app, dueRequest) {
+  const deletionRequest = dueRequest.erasedAt ? dueRequest : await eraseRequester(app, dueRequest);
+  if (!deletionRequest) return;
   const { id, orgId, role, email } = deletionRequest;
-  const erasedAt = deletionRequest.erasedAt ?? (await eraseRequester(app, deletionRequest));
-  if (!erasedAt) return;
   if (role === 'owner') await app.media.removeOrganization(orgId);
-  await eraseInactiveMemberships(app, email);
-  await sendConfirmation(app, deletionRequest, erasedAt);
+  if (email) {
+    await eraseInactiveMemberships(app, email);
+    await sendConfirmation(app, deletionRequest);
+  }
   await app.db
     .updateTable('deletionRequests')
     .set(FINISHED_REQUEST_VALUES)

@@ -4,6 +4,7 @@ import { findDefaultList } from '@dentwright/domain/priceLists/priceLists.js';
 import { hasDamage } from '@dentwright/domain/pricing/hasDamage.js';
 import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
 import { applyPatch } from '@dentwright/domain/sync/patch.js';
+import { canSeeRecord } from '@dentwright/domain/sync/recordKinds.js';
 import { createInvalidInputError } from '../errors/ApiError.js';
 
 function pickPresentFields(body, template) {
@@ -14,6 +15,13 @@ async function getPriceList(transaction, priceListId) {
   const priceList = await transaction.getRecord('priceList', priceListId);
   if (!priceList) throw createInvalidInputError({ priceListId: 'No such price list' });
   return priceList;
+}
+
+async function assertVisibleCustomer(transaction, member, customerId) {
+  const customer = await transaction.getRecord('customer', customerId);
+  if (!customer || !canSeeRecord(member, customer)) {
+    throw createInvalidInputError({ customerId: 'No such customer' });
+  }
 }
 
 async function readDefaults(transaction, { workType, customerId }) {
@@ -35,23 +43,27 @@ async function findListToPin(transaction, estimate, patched) {
   if (!patched.priceListId || isChanged('workType'))
     return (await readDefaults(transaction, patched)).priceList;
   const isFirstDamage = hasDamage(patched) && !hasDamage(estimate);
-  return isFirstDamage ? getPriceList(transaction, patched.priceListId) : undefined;
+  if (patched.priceListVersionId && !isFirstDamage) return undefined;
+  return getPriceList(transaction, patched.priceListId);
 }
 
 /** Converts a REST body to an edit's patch, adding the price version and tax that a phone would. */
-export async function buildEstimatePatch(transaction, estimate, body) {
+export async function buildEstimatePatch(transaction, member, estimate, body) {
   const patch = pickPresentFields(body, estimateFieldSchemas);
   for (const panel of body.panels ?? []) {
     patch.panels ??= {};
     patch.panels[panel.panelKey] = { ...EMPTY_PANEL, ...pickPresentFields(panel, EMPTY_PANEL) };
   }
+  if (patch.customerId && patch.customerId !== estimate?.customerId) {
+    await assertVisibleCustomer(transaction, member, patch.customerId);
+  }
   if (!estimate) patch.taxRatePct ??= (await readDefaults(transaction, patch)).taxRatePct;
 
-  if (patch.priceListVersionId) {
+  if (patch.priceListVersionId && patch.priceListVersionId !== estimate?.priceListVersionId) {
     const version = await transaction.getRecord('priceListVersion', patch.priceListVersionId);
     if (!version)
       throw createInvalidInputError({ priceListVersionId: 'No such price list version' });
-    patch.priceListId ??= version.priceListId;
+    patch.priceListId = version.priceListId;
   }
 
   const priceList = await findListToPin(transaction, estimate, applyPatch(estimate, patch));

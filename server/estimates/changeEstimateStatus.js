@@ -10,8 +10,9 @@ import { buildVoidAndReissuePayload } from '@dentwright/domain/invoices/voidPayl
 import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
 import { assertOwner } from '@dentwright/domain/sync/audience.js';
 import { canSeeRecord } from '@dentwright/domain/sync/recordKinds.js';
-import { ApiError } from '../errors/ApiError.js';
+import { createFieldError } from '../errors/ApiError.js';
 import { issueApiNumber } from '../sync/numberSeries.js';
+import { applyServerCommand } from '../sync/serverChanges.js';
 
 function markApproved({ runCommand }, estimate) {
   return runCommand('approveEstimate', buildApprovalPayload(estimate));
@@ -68,17 +69,15 @@ export async function changeEstimateStatus({ app, transaction, member }, estimat
   const runTransition = TRANSITIONS[estimate.status][status];
   if (!runTransition) {
     const message = `An estimate cannot go from ${estimate.status} to ${status}`;
-    throw new ApiError(409, 'invalid_status', message, { status: message });
+    throw createFieldError(409, 'invalid_status', 'status', message);
   }
-  const updatedAt = new Date(app.clock.now()).toISOString();
   const settings = await transaction.getRecord('settings', SETTINGS_ID);
   const context = {
     transaction,
     member,
     settings,
-    date: getBusinessDate(updatedAt, settings.timeZone),
-    runCommand: (type, payload) =>
-      transaction.applyChange(member, { id: randomUUID(), type, updatedAt, payload }),
+    date: getBusinessDate(transaction.now, settings.timeZone),
+    runCommand: (type, payload) => applyServerCommand(transaction, member, type, payload),
     issueInvoiceIdentity: async () => ({
       invoiceId: randomUUID(),
       number: await issueApiNumber(app, transaction, member.orgId),

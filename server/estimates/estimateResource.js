@@ -12,6 +12,7 @@ import { PANEL_KEYS } from '@dentwright/domain/panels/panels.js';
 import { priceEstimate } from '@dentwright/domain/pricing/priceEstimate.js';
 import { timestampSchema } from '@dentwright/domain/validation/fieldSchemas.js';
 import { z } from 'zod';
+import { formatPanelEntryId } from './panelEntryId.js';
 
 /** The value of each optional field while it is absent, and after a PUT that leaves it out. */
 export const EMPTY_ESTIMATE_FIELDS = {
@@ -113,7 +114,7 @@ export function toEstimateDetail(orgId, estimate, prices) {
   const panels = PANEL_KEYS.filter((panelKey) => estimate.panels?.[panelKey]).map((panelKey) => ({
     ...EMPTY_PANEL,
     ...estimate.panels[panelKey],
-    id: `${estimate.id}:${panelKey}`,
+    id: formatPanelEntryId(estimate.id, panelKey),
     estimateId: estimate.id,
     panelKey,
     subtotal: priced.panels[panelKey].subtotalCents,

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { canSeeRecord, createNotFoundError } from '@dentwright/domain/sync/recordKinds.js';
 import { issueApiNumber } from '../sync/numberSeries.js';
+import { applyServerEdit } from '../sync/serverChanges.js';
 import { buildEstimatePatch } from './buildEstimatePatch.js';
 import { changeEstimateStatus } from './changeEstimateStatus.js';
 
@@ -15,18 +15,14 @@ export function saveEstimate(app, member, { estimateId, body, canCreate = false 
     const estimate = await transaction.getRecord('estimate', estimateId);
     if (!isWritable(member, estimate, { body, canCreate })) throw createNotFoundError('estimate');
 
-    const patch = await buildEstimatePatch(transaction, estimate, body);
+    const patch = await buildEstimatePatch(transaction, member, estimate, body);
     if (!estimate) patch.number = await issueApiNumber(app, transaction, member.orgId);
     if (Object.keys(patch).length > 0) {
-      const latestTime = Math.max(app.clock.now(), estimate ? Date.parse(estimate.updatedAt) : 0);
-      await transaction.applyChange(member, {
-        id: randomUUID(),
-        type: 'edit',
+      await applyServerEdit(transaction, member, {
         kind: 'estimate',
-        recordId: estimateId,
-        updatedAt: body.updatedAt ?? new Date(latestTime).toISOString(),
-        create: !estimate,
+        id: estimateId,
         patch,
+        updatedAt: body.updatedAt,
       });
     }
     if (body.status) {

@@ -1,4 +1,5 @@
 import { formatCentsPlain } from '@dentwright/domain/money/formatMoney.js';
+import { formatCsv } from '@dentwright/domain/reports/exports/csv.js';
 import { listItems } from '@dentwright/domain/sync/patch.js';
 import { RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
 import Papa from 'papaparse';
@@ -44,7 +45,7 @@ async function* generateEstimateCsv(pages) {
       .filter((estimate) => !estimate.deletedAt)
       .map((estimate) => ({ ...estimate, total: formatCentsPlain(estimate.total) }));
     if (rows.length === 0) continue;
-    yield `\r\n${Papa.unparse(rows, { columns: CSV_COLUMNS, header: false, escapeFormulae: true })}`;
+    yield `\r\n${formatCsv(CSV_COLUMNS, rows, { header: false })}`;
   }
 }
 

@@ -26,6 +26,14 @@ async function disableCachingByDefault(request, reply) {
   reply.header('cache-control', 'no-store');
 }
 
+/** Many clients declare JSON on every request, so an empty body counts as no body. */
+function registerJsonParser(app) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null) : parseJson(request, text, done),
+  );
+}
+
 /** Validation, errors, security headers and compression for every route. */
 export const httpPlugin = fastifyPlugin(async (app) => {
   app.setValidatorCompiler(validatorCompiler);
@@ -36,6 +44,7 @@ export const httpPlugin = fastifyPlugin(async (app) => {
   await app.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(formbody);
+  registerJsonParser(app);
 
   app.addHook('onRequest', disableCachingByDefault);
   if (app.config.trustedProxies.length > 0) app.addHook('onRequest', requireHttps);

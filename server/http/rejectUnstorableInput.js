@@ -1,23 +1,32 @@
+import {
+  isStorableText,
+  UNSTORABLE_TEXT_MESSAGE,
+} from '@dentwright/domain/validation/fieldSchemas.js';
 import { createInvalidInputError } from '../errors/ApiError.js';
 
 const MAX_NESTING_DEPTH = 32;
 
-// PostgreSQL stores neither NUL nor a lone surrogate in text or jsonb.
-const isStorableText = (text) => !text.includes('\0') && text.isWellFormed();
+/** Returns the `{path, message}` of the first value or key that cannot be stored, or null. */
+function findUnstorableValue(value, depth) {
+  if (typeof value === 'string') {
+    return isStorableText(value) ? null : { path: [], message: UNSTORABLE_TEXT_MESSAGE };
+  }
+  if (value === null || typeof value !== 'object') return null;
+  if (depth > MAX_NESTING_DEPTH) {
+    return { path: [], message: `Nest at most ${MAX_NESTING_DEPTH} levels` };
+  }
+  // Object.keys would convert every index of a long array to a string.
+  for (const key of Array.isArray(value) ? value.keys() : Object.keys(value)) {
+    const problem = findUnstorableValue(key, depth) ?? findUnstorableValue(value[key], depth + 1);
+    if (problem) return { ...problem, path: [key, ...problem.path] };
+  }
+  return null;
+}
 
-function assertStorable(value, path) {
-  const rejectValue = (message) => {
-    throw createInvalidInputError({ [path.slice(1).join('.') || path[0]]: message });
-  };
-  if (typeof value === 'string' && !isStorableText(value)) {
-    rejectValue('Remove the characters that cannot be saved');
-  }
-  if (value === null || typeof value !== 'object' || ArrayBuffer.isView(value)) return;
-  if (path.length > MAX_NESTING_DEPTH) rejectValue(`Nest at most ${MAX_NESTING_DEPTH} levels`);
-  for (const [key, child] of Object.entries(value)) {
-    assertStorable(key, path);
-    assertStorable(child, [...path, key]);
-  }
+function assertStorable(input, inputName) {
+  const problem = findUnstorableValue(input, 1);
+  if (!problem) return;
+  throw createInvalidInputError({ [problem.path.join('.') || inputName]: problem.message });
 }
 
 /**
@@ -25,7 +34,7 @@ function assertStorable(value, path) {
  * `config.validatesBodyItems`, so that one invalid item does not fail the others.
  */
 export async function rejectUnstorableInput(request) {
-  assertStorable(request.params, ['params']);
-  assertStorable(request.query, ['querystring']);
-  if (!request.routeOptions.config.validatesBodyItems) assertStorable(request.body, ['body']);
+  assertStorable(request.params, 'params');
+  assertStorable(request.query, 'querystring');
+  if (!request.routeOptions.config.validatesBodyItems) assertStorable(request.body, 'body');
 }

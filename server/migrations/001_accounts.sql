@@ -4,6 +4,8 @@ CREATE TABLE organizations (
   id uuid PRIMARY KEY,
   name text NOT NULL,
   owner_id uuid NOT NULL,
+  -- True while an organization that a restore recreated has no row for its owner in members.
+  is_owner_missing boolean NOT NULL DEFAULT false,
   subscription_status text NOT NULL DEFAULT 'canceled'
     CHECK (subscription_status IN ('active', 'trialing', 'past_due', 'canceled')),
   past_due_since timestamptz,
@@ -12,6 +14,7 @@ CREATE TABLE organizations (
   created_at timestamptz NOT NULL DEFAULT now(),
   CHECK (subscription_status <> 'past_due' OR past_due_since IS NOT NULL)
 );
+CREATE INDEX organizations_without_owner ON organizations (created_at) WHERE is_owner_missing;
 
 -- A membership is the account: it holds the credentials, and a user id belongs to one organization.
 CREATE TABLE members (

@@ -1,7 +1,6 @@
 import { MAX_PHOTO_BYTES, MAX_PHOTO_MEGABYTES } from '@dentwright/domain/photos/photoLimits.js';
-import multipart from '@fastify/multipart';
-import { createFieldError, createInvalidInputError } from '../errors/ApiError.js';
 import { createListSchema, noContentSchema } from '../http/commonSchemas.js';
+import { registerMultipartBody } from '../http/multipartBody.js';
 import { listEstimatePhotos, readPhotoImage, removePhoto, savePhoto } from './photos.js';
 import {
   estimateQuerySchema,
@@ -9,29 +8,13 @@ import {
   photoParamsSchema,
   photoSchema,
   photoUploadSchema,
-} from './photoSchemas.js';
-
-const MULTIPART_LIMITS = { files: 1, fileSize: MAX_PHOTO_BYTES, fields: 10, fieldSize: 1024 };
-
-/** preValidation hook. Unlike the plugin's own, it reports a malformed form as a client error. */
-async function readMultipartBody(request) {
-  const entries = [];
-  try {
-    for await (const part of request.parts()) {
-      entries.push([part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value]);
-    }
-  } catch (error) {
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
-      const message = `This photo is over the limit of ${MAX_PHOTO_MEGABYTES} MB`;
-      throw createFieldError(413, 'too_large', 'file', message);
-    }
-    throw createInvalidInputError({ file: 'Send one photo in a complete multipart form' });
-  }
-  request.body = Object.fromEntries(entries);
-}
+} from './photoResource.js';
 
 export async function photoRoutes(app) {
-  await app.register(multipart, { limits: MULTIPART_LIMITS });
+  const readMultipartBody = await registerMultipartBody(app, {
+    maxFileBytes: MAX_PHOTO_BYTES,
+    tooLargeMessage: `This photo is over the limit of ${MAX_PHOTO_MEGABYTES} MB`,
+  });
 
   app.post(
     '/photos',

@@ -3,9 +3,10 @@ import { listHistory } from '@dentwright/domain/estimates/history.js';
 import { listPhotos } from '@dentwright/domain/photos/listPhotos.js';
 import { canSeeRecord, createNotFoundError } from '@dentwright/domain/sync/recordKinds.js';
 import { ApiError, createInvalidInputError } from '../errors/ApiError.js';
+import { applyServerEdit } from '../sync/serverChanges.js';
 import { convertPhoto } from './convertPhoto.js';
 import { isPhotoStored, storePhotoFile } from './photoFiles.js';
-import { formatPhoto } from './photoSchemas.js';
+import { toPhotoResource } from './photoResource.js';
 
 const createPhotoNotFoundError = () => new ApiError(404, 'not_found', 'This photo was not found');
 
@@ -32,15 +33,18 @@ async function findHandedOverItem({ records }, member, { estimateId, photoId }) 
   return listPhotos(estimate).find((item) => item.id === photoId && !item.uploadState);
 }
 
-function createPhotoEdit({ clock }, { estimateId, photoId }, itemPatch) {
-  return {
-    id: randomUUID(),
-    type: 'edit',
-    kind: 'estimate',
-    recordId: estimateId,
-    updatedAt: new Date(clock.now()).toISOString(),
-    patch: { photos: { [photoId]: itemPatch } },
-  };
+function editPhotoItem({ records }, member, { estimateId, photoId }, itemPatch) {
+  const edit = { kind: 'estimate', id: estimateId, patch: { photos: { [photoId]: itemPatch } } };
+  return records.transact(member.orgId, (transaction) =>
+    applyServerEdit(transaction, member, edit),
+  );
+}
+
+function markPhotoUploaded({ records }, { orgId, estimateId, photoId }) {
+  const patch = { photos: { [photoId]: { uploadState: 'uploaded' } } };
+  return records.transact(orgId, (transaction) =>
+    transaction.writePatch({ kind: 'estimate', id: estimateId, patch }),
+  );
 }
 
 function createPhotoItem({ clock }, { id, panelKey = null, subject = null, takenAt }) {
@@ -62,17 +66,12 @@ export async function savePhoto(app, member, upload) {
     (await findHandedOverItem(app, member, photo)) ?? (await findPhotoItem(app, member, photo));
   const item = existingItem ?? createPhotoItem(app, upload);
 
-  if (!(await isPhotoStored(app, photo))) {
-    await storePhotoFile(app, photo, await convertPhoto(upload.file));
-  }
-  if (item.uploadState !== 'uploaded') {
-    await app.records.transact(member.orgId, async (transaction) => {
-      if (!existingItem) await transaction.applyChange(member, createPhotoEdit(app, photo, item));
-      const patch = { photos: { [photoId]: { uploadState: 'uploaded' } } };
-      await transaction.writePatch({ kind: 'estimate', id: estimateId, patch });
-    });
-  }
-  return formatPhoto(photo, item, 'uploaded');
+  // In this order, an unreadable image adds no item, and a refused item leaves no file.
+  const buffersBySize = (await isPhotoStored(app, photo)) ? null : await convertPhoto(upload.file);
+  if (!existingItem) await editPhotoItem(app, member, photo, item);
+  if (buffersBySize) await storePhotoFile(app, photo, buffersBySize);
+  if (item.uploadState !== 'uploaded') await markPhotoUploaded(app, photo);
+  return toPhotoResource(photo, item, 'uploaded');
 }
 
 /** `uploadState` is read from the media store, so that a phone can tell what a restore has lost. */
@@ -81,7 +80,7 @@ export async function listEstimatePhotos(app, member, estimateId) {
   for (const item of await loadPhotoItems(app, member, estimateId)) {
     const photo = { orgId: member.orgId, estimateId, photoId: item.id };
     photos.push(
-      formatPhoto(photo, item, (await isPhotoStored(app, photo)) ? 'uploaded' : 'pending'),
+      toPhotoResource(photo, item, (await isPhotoStored(app, photo)) ? 'uploaded' : 'pending'),
     );
   }
   return photos;
@@ -96,7 +95,5 @@ export async function readPhotoImage(app, member, { estimateId, photoId, size })
 
 export async function removePhoto(app, member, photo) {
   if (!(await findPhotoItem(app, member, photo))) throw createPhotoNotFoundError();
-  await app.records.transact(member.orgId, (transaction) =>
-    transaction.applyChange(member, createPhotoEdit(app, photo, { removed: true })),
-  );
+  await editPhotoItem(app, member, photo, { removed: true });
 }

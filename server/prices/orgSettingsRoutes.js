@@ -1,9 +1,15 @@
-import { randomUUID } from 'node:crypto';
+import { WORK_TYPES } from '@dentwright/domain/estimates/workTypes.js';
 import { getMatrixSettings } from '@dentwright/domain/priceLists/matrixSettings.js';
+import {
+  getDefaultListField,
+  isListSelectableFor,
+} from '@dentwright/domain/priceLists/priceLists.js';
 import { markupPctSchema } from '@dentwright/domain/priceLists/pricesSchema.js';
 import { SETTINGS_ID, settingsFieldSchemas } from '@dentwright/domain/settings/settingsKind.js';
 import { centsSchema } from '@dentwright/domain/validation/fieldSchemas.js';
 import { z } from 'zod';
+import { createInvalidInputError } from '../errors/ApiError.js';
+import { applyServerEdit } from '../sync/serverChanges.js';
 import { loadBuiltInMatrices } from './priceListStore.js';
 import { saveMatrixSettings } from './savePriceVersions.js';
 
@@ -19,6 +25,17 @@ async function loadOrgSettings(transaction, orgId) {
   const [matrix] = await loadBuiltInMatrices(transaction);
   const settings = await transaction.getRecord('settings', SETTINGS_ID);
   return { ...settings, ...getMatrixSettings(matrix.prices), orgId };
+}
+
+async function assertSelectableDefaultLists(transaction, patch) {
+  for (const workType of WORK_TYPES) {
+    const field = getDefaultListField(workType);
+    if (!patch[field]) continue;
+    const priceList = await transaction.getRecord('priceList', patch[field]);
+    if (!priceList || !isListSelectableFor(priceList, workType)) {
+      throw createInvalidInputError({ [field]: `Not a price list that ${workType} work can use` });
+    }
+  }
 }
 
 export async function orgSettingsRoutes(app) {
@@ -43,15 +60,9 @@ export async function orgSettingsRoutes(app) {
     },
     ({ member, body: { orgId, aluminumPct, oversizeCents, ...patch } }) =>
       app.records.transact(member.orgId, async (transaction) => {
+        await assertSelectableDefaultLists(transaction, patch);
         await saveMatrixSettings(transaction, { aluminumPct, oversizeCents });
-        await transaction.applyChange(member, {
-          id: randomUUID(),
-          type: 'edit',
-          kind: 'settings',
-          recordId: SETTINGS_ID,
-          updatedAt: new Date(app.clock.now()).toISOString(),
-          patch,
-        });
+        await applyServerEdit(transaction, member, { kind: 'settings', id: SETTINGS_ID, patch });
         return loadOrgSettings(transaction, member.orgId);
       }),
   );

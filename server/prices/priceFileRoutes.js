@@ -7,12 +7,12 @@ import {
   PRICE_FILE_MIME_TYPES,
   PRICE_FILE_TOO_LARGE_MESSAGE,
 } from '@dentwright/domain/priceLists/sheets/priceFiles.js';
-import multipart from '@fastify/multipart';
 import Papa from 'papaparse';
 import writeExcelFile from 'write-excel-file/node';
 import { z } from 'zod';
-import { ApiError, createInvalidInputError } from '../errors/ApiError.js';
+import { ApiError } from '../errors/ApiError.js';
 import { idParamsSchema } from '../http/commonSchemas.js';
+import { registerMultipartBody, uploadedFileSchema } from '../http/multipartBody.js';
 import { importPriceFile } from './importPriceFile.js';
 import { loadPriceList } from './priceListStore.js';
 
@@ -31,37 +31,25 @@ const importResultSchema = z.object({
   ),
 });
 
-async function readUploadedFile(request) {
-  const missingFileError = createInvalidInputError({
-    file: 'Send a CSV or xlsx file as the multipart field "file"',
-  });
-  try {
-    const part = await request.file();
-    const bytes = await part?.toBuffer();
-    if (part?.fieldname === 'file') return bytes;
-  } catch (error) {
-    const isTooLarge = error.code === 'FST_REQ_FILE_TOO_LARGE';
-    if (isTooLarge) throw new ApiError(413, 'too_large', PRICE_FILE_TOO_LARGE_MESSAGE);
-  }
-  throw missingFileError;
-}
-
 export async function priceFileRoutes(app) {
-  await app.register(multipart, {
-    limits: { fileSize: MAX_PRICE_FILE_BYTES, files: 1, fields: 10 },
+  const readMultipartBody = await registerMultipartBody(app, {
+    maxFileBytes: MAX_PRICE_FILE_BYTES,
+    tooLargeMessage: PRICE_FILE_TOO_LARGE_MESSAGE,
   });
 
   app.post(
     '/price-lists/import',
     {
       config: { access: 'owner' },
+      preValidation: readMultipartBody,
       schema: {
-        summary: 'Read a hail matrix from the multipart field "file", saving nothing',
+        summary: 'Read a hail matrix from a CSV or xlsx file, saving nothing',
         consumes: ['multipart/form-data'],
+        body: z.object({ file: uploadedFileSchema }),
         response: { 200: importResultSchema },
       },
     },
-    async (request) => importPriceFile(await readUploadedFile(request)),
+    ({ body }) => importPriceFile(body.file),
   );
 
   app.get(

@@ -35,9 +35,8 @@ async function writeVersion(transaction, priceListId, prices) {
 
 export async function insertPriceList(
   transaction,
-  { name, prices, matrixWorkType = null, builtIn = false },
+  { id = randomUUID(), name, prices, matrixWorkType = null, builtIn = false },
 ) {
-  const id = randomUUID();
   const currentVersionId = await writeVersion(transaction, id, prices);
   const { listType } = prices;
   const patch = { name, listType, matrixWorkType, builtIn, archived: false, currentVersionId };

@@ -13,6 +13,9 @@ const CHUNK_BYTES = 1024;
 /** Some programs write an empty last row, 1,048,576, so the budget allows for two of those. */
 const MAX_ADDRESSED_CELLS = 2_200_000;
 
+const ERROR_TYPE_ATTRIBUTE = /\bt=["']e["']/g;
+const FORMULA_WITHOUT_RESULT = /<c (r="\w+")[^<>]*><f>([^<]*)<\/f>(?:<v ?\/>|<v><\/v>)?<\/c>/g;
+
 /** Counts the bytes as they inflate, because the sizes that an archive declares can be false. */
 function extractXmlFiles(archive) {
   const files = {};
@@ -41,10 +44,9 @@ function extractXmlFiles(archive) {
 }
 
 /** read-excel-file allocates every cell up to the farthest address, however few hold a value. */
-function countAddressedCells(xml) {
-  if (!xml.includes('sheetData')) return 0;
+function countAddressedCells(sheetXml) {
   const extent = { rowCount: 0, cellRowCount: 0, columnCount: 0 };
-  for (const [, address] of xml.matchAll(/(?<!xmlns:)\br\s*=\s*["']([^"']*)/g)) {
+  for (const [, address] of sheetXml.matchAll(/(?<!xmlns:)\br\s*=\s*["']([^"']*)/g)) {
     const [, letters, digits] = /^([A-Z]*)(\d+)$/.exec(address) ?? [];
     if (!digits) throw new Error(`Invalid row or cell address: ${address}`);
     const columnNumber = [...letters].reduce(
@@ -58,6 +60,16 @@ function countAddressedCells(xml) {
   return extent.rowCount + extent.cellRowCount * extent.columnCount;
 }
 
+/**
+ * read-excel-file reads an error (#REF!), or a formula saved without its result, as an empty cell,
+ * which means "no price". As text, each gets a warning with its row and column.
+ */
+function convertFailedCellsToText(sheetXml) {
+  return sheetXml
+    .replace(ERROR_TYPE_ATTRIBUTE, 't="str"')
+    .replace(FORMULA_WITHOUT_RESULT, '<c $1 t="str"><v>=$2</v></c>');
+}
+
 /** Formats a value as a spreadsheet displays it. Formula results round to the cent. */
 function formatCellValue(value) {
   if (typeof value === 'number') return String(Number(value.toFixed(2)));
@@ -69,11 +81,14 @@ function formatCellValue(value) {
 export async function readWorkbook(archive) {
   try {
     const files = extractXmlFiles(archive);
-    const addressedCells = Object.values(files).reduce(
-      (sum, file) => sum + countAddressedCells(file.toString()),
-      0,
-    );
-    if (addressedCells > MAX_ADDRESSED_CELLS) throw createSheetTooLargeError();
+    let addressedCellCount = 0;
+    for (const [name, file] of Object.entries(files)) {
+      if (!file.includes('sheetData')) continue;
+      const sheetXml = convertFailedCellsToText(file.toString());
+      addressedCellCount += countAddressedCells(sheetXml);
+      files[name] = Buffer.from(sheetXml);
+    }
+    if (addressedCellCount > MAX_ADDRESSED_CELLS) throw createSheetTooLargeError();
 
     // Repacking ensures that the reader sees only the bytes that were measured.
     const sheets = await readExcelFile(Buffer.from(zipSync(files, { level: 0 })));

@@ -2,7 +2,10 @@ import { endAllSessions } from '../access/sessions.js';
 import { deleteAllCodes } from '../codes/oneTimeCodes.js';
 import { revokeAllCustomerLinks } from '../customerLinks/customerLinkStore.js';
 import { beginNewSyncEpoch } from '../sync/syncEpoch.js';
+import { listOrganizationsWithoutOwner, recreateOrganization } from './lostOrganizations.js';
 import { filterUnappliedEntries, replayEntry } from './replayLedger.js';
+
+const isCreation = ({ type }) => type === 'organizationCreated';
 
 /** A ledger that lacks entries which the backup reflects is the wrong one, or an older copy. */
 async function assertLedgerIsComplete(db, appliedEntryCount) {
@@ -20,7 +23,7 @@ async function assertLedgerIsComplete(db, appliedEntryCount) {
 
 /**
  * Makes a database restored from a backup safe to serve. It can be run again if interrupted.
- * Returns the entries that it replayed, and the organizations created after the backup.
+ * Returns the entries that it replayed, and the ids of the organizations that it recreated.
  */
 export async function finishRestore(app, { allowsIncompleteLedger = false } = {}) {
   const entries = await app.ledger.readEntries();
@@ -29,24 +32,21 @@ export async function finishRestore(app, { allowsIncompleteLedger = false } = {}
     await assertLedgerIsComplete(app.db, entries.length - unappliedEntries.length);
   }
 
+  for (const entry of unappliedEntries.filter(isCreation)) await recreateOrganization(app, entry);
   await app.db.transaction().execute(async (trx) => {
     await endAllSessions(trx);
     await deleteAllCodes(trx);
     await revokeAllCustomerLinks(trx);
     await beginNewSyncEpoch(trx);
   });
-
-  const replayedEntries = [];
-  const missingOrgIds = new Set();
   for (const entry of unappliedEntries) {
-    if (await replayEntry(app, entry)) replayedEntries.push(entry);
-    else missingOrgIds.add(entry.orgId);
+    if (!isCreation(entry)) await replayEntry(app, entry);
   }
 
   // All entries are used here, because the media backup can be older than the database backup.
   for (const { orgId } of entries.filter(({ type }) => type === 'organizationErased')) {
     await app.media.removeOrganization(orgId);
-    missingOrgIds.delete(orgId);
   }
-  return { replayedEntries, missingOrgIds: [...missingOrgIds] };
+  const recreatedOrgIds = (await listOrganizationsWithoutOwner(app.db)).map(({ id }) => id);
+  return { replayedEntries: unappliedEntries, recreatedOrgIds };
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { findMemberByUserId } from '../accounts/memberQueries.js';
+import { hasOrganization } from '../accounts/hasOrganization.js';
+import { findActiveMember, findMemberByUserId, updateMember } from '../accounts/memberQueries.js';
 import { applySubscriptionEvent } from '../billing/subscriptions.js';
 import {
   deletePendingDeletionRequest,
@@ -7,8 +8,9 @@ import {
   insertDeletionRequest,
 } from '../deletion/deletionRequests.js';
 import { eraseOrganization, eraseTechnician } from '../deletion/erasure.js';
-import { insertErasureMarkers } from '../deletion/erasureMarkers.js';
+import { deleteErasureMarker, insertErasureMarkers } from '../deletion/erasureMarkers.js';
 import { removeMember } from '../team/removeMember.js';
+import { writeMemberRecord } from '../team/writeMemberRecord.js';
 import { markEntryApplied } from './createLedger.js';
 
 const ERASURE_TYPES = ['organizationErased', 'technicianErased'];
@@ -44,9 +46,20 @@ function invalidatePassword({ db }, { userId }) {
     .execute();
 }
 
-async function restoreDeletionRequest({ db }, { userId, recordedAtMs }) {
+/** A requester whom the backup lacks has no address, but their phones must still drop their copy. */
+async function restoreDeletionRequest({ db }, { orgId, userId, role, recordedAtMs }) {
+  const email = (await findMemberByUserId(db, userId))?.email;
+  await insertDeletionRequest(db, { orgId, userId, role, email }, new Date(recordedAtMs));
+}
+
+/** Undoes an earlier removal or erasure, which would make the member's phone drop its copy. */
+async function reinstateMember(transaction, { userId }) {
+  const { db } = transaction;
+  await deleteErasureMarker(db, userId);
   const member = await findMemberByUserId(db, userId);
-  if (member) await insertDeletionRequest(db, member, new Date(recordedAtMs));
+  if (!member?.joinedAt || (await findActiveMember(db, member.email))) return;
+  const values = { status: 'active', passwordHash: null };
+  await writeMemberRecord(transaction, await updateMember(db, member.id, values));
 }
 
 /** For each entry type, `(transaction, entry) => Promise`, which repeats the event. */
@@ -54,6 +67,7 @@ const REPLAYERS = {
   apiNumberIssued: createCounterReplayer('apiNumberCount'),
   deletionRequested: restoreDeletionRequest,
   deletionWithdrawn: ({ db }, { userId }) => deletePendingDeletionRequest(db, userId),
+  memberJoined: reinstateMember,
   memberRemoved: removeMember,
   organizationErased: createErasureReplayer(eraseOrganization),
   passwordChanged: invalidatePassword,
@@ -68,21 +82,14 @@ export async function filterUnappliedEntries(db, entries) {
   return entries.filter(({ id }) => !appliedIds.has(id));
 }
 
-/** Repeats the event of `entry`. Returns false if its organization is not in the database. */
+/** Repeats the event of `entry`, unless its organization is not in the database. */
 export function replayEntry({ db, records }, entry) {
   return db.transaction().execute(async (trx) => {
     await markEntryApplied(trx, entry);
     if (ERASURE_TYPES.includes(entry.type)) await insertErasureMarkers(trx, entry);
-    const organization = await trx
-      .selectFrom('organizations')
-      .select('id')
-      .where('id', '=', entry.orgId)
-      .executeTakeFirst();
-    if (!organization) return false;
-
+    if (!(await hasOrganization(trx, entry.orgId))) return;
     await records.transactWithin(trx, entry.orgId, (transaction) =>
       REPLAYERS[entry.type](transaction, entry),
     );
-    return true;
   });
 }

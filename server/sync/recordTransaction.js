@@ -64,7 +64,7 @@ function createRecordTransaction({ trx, orgId, appSecret, now, epoch, workingSet
 
   return {
     db: trx,
-    epoch,
+    now,
     getRecord,
     getRecords,
     listRecords: workingSet.listRecordsOfKind,

@@ -1,10 +1,9 @@
-import { computeHmac } from '../security/hmac.js';
+import { deriveId } from '../security/deriveId.js';
 
 /**
- * Returns the user id (a version 8 UUID) of a technician invited at `email`. A phone keeps its work
- * under that id, so it must come out the same if a restored backup has lost the invitation.
+ * A phone keeps its work under the user id, so the id must come out the same when a restored backup
+ * lacks the membership and it is created again.
  */
 export function deriveUserId({ appSecret }, { orgId, email }) {
-  const digest = computeHmac(appSecret, `user-id.${orgId}.${email}`);
-  return digest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*$/, '$1-$2-8$3-8$4-$5');
+  return deriveId(appSecret, `user-id.${orgId}.${email}`);
 }

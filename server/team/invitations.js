@@ -106,6 +106,8 @@ export async function acceptInvitation(app, { email, code, name, password, ip })
         joinedAt: new Date(app.clock.now()),
       });
       await writeMemberRecord(transaction, member);
+      const { orgId, userId } = member;
+      await app.ledger.appendEntry(transaction.db, { type: 'memberJoined', orgId, userId });
       return member;
     });
   } catch (error) {

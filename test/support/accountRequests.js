@@ -10,8 +10,8 @@ export function joinTeam(server, { email, code = server.mailbox.readCode(email) 
   return server.request('POST', '/auth/join', { body });
 }
 
-export async function getDeletionCode(server, { orgId, userId }) {
-  return (await server.request('GET', `/deletion-status?orgId=${orgId}&userId=${userId}`)).body
+export async function getMembershipEndCode(server, { orgId, userId }) {
+  return (await server.request('GET', `/membership-status?orgId=${orgId}&userId=${userId}`)).body
     .code;
 }
 

@@ -34,7 +34,7 @@ async function applyChanges(client, changes) {
   if (refusal) throw new Error(`Fixture change refused with ${refusal.code}: ${refusal.message}`);
 }
 
-async function createAuthorRecords(author) {
+export async function createAuthorRecords(author) {
   const client = createSyncClient(author);
   const createEstimate = async () =>
     client.getRecord('estimate', await client.createEstimate(PRICED_ESTIMATE_FIELDS));

@@ -2,7 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-function spawnScript(relativePath, args, env) {
+/** `relativePath` is relative to this file. */
+export function spawnScript(relativePath, args, env) {
   const scriptPath = fileURLToPath(new URL(relativePath, import.meta.url));
   const child = spawn(process.execPath, [scriptPath, ...args], { env: { ...process.env, ...env } });
   let output = '';

@@ -4,8 +4,8 @@ import Papa from 'papaparse';
 const FORMULA_PATTERN = /^(?!-\d+\.\d\d$)[=+\-@\t\r]/;
 
 /** Each of `rows` is an object keyed by the names in `columns`. */
-export function formatCsv(columns, rows) {
-  return Papa.unparse({ fields: columns, data: rows }, { escapeFormulae: FORMULA_PATTERN });
+export function formatCsv(columns, rows, { header = true } = {}) {
+  return Papa.unparse({ fields: columns, data: rows }, { header, escapeFormulae: FORMULA_PATTERN });
 }
 
 /** "2027-01-08" → "01/08/2027". */

@@ -6,10 +6,12 @@ import {
   revokeSession,
 } from '../../services/api/accountApi.js';
 import { closeLocalStore } from '../localStore/localStoreThunks.js';
-import { dropDeletedCopies, dropRemovedMemberCopies } from './localCopyThunks.js';
+import { dropEndedMemberships } from './localCopyThunks.js';
 import { signedOut } from './sessionSlice.js';
 import { checkSubscription } from './sessionThunks.js';
 import { applyUser, runTransition } from './sessionTransitions.js';
+
+const ENDED_MEMBERSHIP_CODES = ['member_removed', 'no_account'];
 
 /** `sendRequest(api, values)` resolves with `{token, user}`. The thunk rejects with its error. */
 function authenticate(sendRequest, values) {
@@ -29,11 +31,10 @@ export function signIn(credentials) {
     try {
       await dispatch(authenticate(createSession, credentials));
     } catch (error) {
-      // A cleanup that fails is repeated at the next attempt, and must not replace the refusal.
-      await Promise.allSettled([
-        error.code === 'member_removed' && dispatch(dropRemovedMemberCopies(credentials.email)),
-        error.code === 'no_account' && dispatch(dropDeletedCopies()),
-      ]);
+      if (ENDED_MEMBERSHIP_CODES.includes(error.code)) {
+        // A cleanup that fails is repeated at the next attempt, and must not replace the refusal.
+        await Promise.allSettled([dispatch(dropEndedMemberships())]);
+      }
       throw error;
     }
   };

@@ -5,8 +5,8 @@ const STORE_NAME = 'known-users';
 const getKeyPrefix = (config) => `${config.apiUrl} `;
 const getKey = (config, user) => `${getKeyPrefix(config)}${user.orgId} ${user.id}`;
 
-export function saveKnownUser({ storage, config }, { id, orgId, email }) {
-  const user = { id, orgId, email };
+export function saveKnownUser({ storage, config }, { id, orgId }) {
+  const user = { id, orgId };
   return storage.open(STORE_NAME).setItem(getKey(config, user), JSON.stringify(user));
 }
 

@@ -1,4 +1,4 @@
-import { fetchDeletionCode } from '../../services/api/accountApi.js';
+import { fetchMembershipEndCode } from '../../services/api/accountApi.js';
 import { dropLocalCopy } from '../localStore/localStoreThunks.js';
 import { listKnownUsers, removeKnownUser } from './knownUsers.js';
 import { selectUser } from './sessionSelectors.js';
@@ -17,23 +17,17 @@ export function dropEndedMembership(user, code) {
   };
 }
 
-export function dropRemovedMemberCopies(email) {
-  return async (dispatch, getState, services) => {
-    const users = (await listKnownUsers(services)).filter((user) => user.email === email);
-    for (const user of users) await dispatch(dropEndedMembership(user, 'member_removed'));
-  };
-}
-
 /**
- * Drops the copy of each signed-out user whose deletion the server confirms. An unknown account is
- * no such proof: after a restore from backup, this phone may hold the only copy of its work.
+ * Drops the copy of each signed-out user whose removal or deletion the server confirms. A refused
+ * sign-in is no such proof: it concerns one membership of the address, and after a restore from
+ * backup this phone may hold the only copy of another's work.
  */
-export function dropDeletedCopies() {
+export function dropEndedMemberships() {
   return async (dispatch, getState, services) => {
     const currentUserId = selectUser(getState())?.id;
     const users = (await listKnownUsers(services)).filter((user) => user.id !== currentUserId);
     for (const user of users) {
-      await dispatch(dropEndedMembership(user, await fetchDeletionCode(services.api, user)));
+      await dispatch(dropEndedMembership(user, await fetchMembershipEndCode(services.api, user)));
     }
   };
 }

@@ -1,4 +1,4 @@
-import { dropDeletedCopies } from './localCopyThunks.js';
+import { dropEndedMemberships } from './localCopyThunks.js';
 import { selectSessionStatus, selectUser } from './sessionSelectors.js';
 import {
   checkFinished,
@@ -29,7 +29,7 @@ async function openStoredSession(dispatch, getState, { keychain }) {
 export function restoreSession() {
   return async (dispatch, getState, { api }) => {
     await dispatch(runTransition(api.getToken(), openStoredSession));
-    await Promise.allSettled([dispatch(checkSubscription()), dispatch(dropDeletedCopies())]);
+    await Promise.allSettled([dispatch(checkSubscription()), dispatch(dropEndedMemberships())]);
   };
 }
 

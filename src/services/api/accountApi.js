@@ -74,9 +74,9 @@ export function withdrawDeletionRequest(api, requestId) {
   return api.request({ method: 'DELETE', path: `/deletion-requests/${requestId}` });
 }
 
-/** Resolves with `account_deleted`, `organization_deleted` or null. It needs no session. */
-export async function fetchDeletionCode(api, user) {
+/** Resolves with `member_removed`, `account_deleted`, `organization_deleted` or null. */
+export async function fetchMembershipEndCode(api, user) {
   const query = { orgId: user.orgId, userId: user.id };
-  const { code } = await api.request({ path: '/deletion-status', query, token: null });
+  const { code } = await api.request({ path: '/membership-status', query, token: null });
   return code;
 }

@@ -116,3 +116,14 @@ describe('moving back to draft', () => {
     await expect(reopenEstimate(OWNER)).rejects.toMatchObject({ code: 'approval_changed' });
   });
 });
+
+test('an approval whose inputs hold an incomplete item is refused by its field', async () => {
+  const payload = buildApprovalPayload({
+    ...getEstimate(),
+    markups: { deep: { panelKey: 'hood' } },
+  });
+
+  await expect(
+    organization.runCommand(TECHNICIAN, 'approveEstimate', payload),
+  ).rejects.toMatchObject({ fields: { 'inputs.markups.deep.markupKey': 'Required' } });
+});

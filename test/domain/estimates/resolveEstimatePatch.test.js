@@ -88,3 +88,10 @@ describe('an invoiced estimate', () => {
     expect(getEstimate().color).toBe('Red');
   });
 });
+
+test('overrides cannot grow the history without limit', () => {
+  const overrideHood = (overrideCents) => editEstimate({ panels: { hood: { overrideCents } } });
+  for (let cents = 1; cents <= 500; cents += 1) overrideHood(cents);
+
+  expect(() => overrideHood(501)).toThrow('500 times at most');
+});

@@ -136,3 +136,19 @@ test('credit cannot move to another customer', async () => {
   await recordPayment(12_000);
   await expect(transferCredit(otherId, 2000)).rejects.toMatchObject({ code: 'invalid_target' });
 });
+
+test("a technician's invoice takes no credit from a void invoice that spans authors", async () => {
+  const ownId = organization.createEstimate(TECHNICIAN, buildPricePatch(10_000));
+  const otherId = organization.createEstimate(OWNER, buildPricePatch(70_000));
+  const sharedId = await organization.issueInvoice(OWNER, [ownId, otherId]);
+  await organization.recordPayment(OWNER, { [sharedId]: 80_000 });
+  await organization.runCommand(OWNER, 'voidInvoice', {
+    invoiceId: sharedId,
+    date: TODAY,
+    reason: '',
+  });
+
+  const ownInvoiceId = await organization.issueInvoice(TECHNICIAN, [ownId]);
+
+  expect(listBalanceCents(sharedId, ownInvoiceId)).toEqual([-80_000, 10_000]);
+});

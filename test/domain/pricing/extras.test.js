@@ -181,3 +181,9 @@ test.each([
 ])('hasDamage of a hood with %j is %p', (hood, expected) => {
   expect(hasDamage(buildHoodPatch(hood))).toBe(expected);
 });
+
+test('an R&I item without a panel is billed to the vehicle', () => {
+  const riItems = { antenna: { name: 'Antenna', panelKey: null, flatCents: 2500 } };
+
+  expect(priceEstimate(buildEstimate({ riItems }), matrix).totalCents).toBe(2500);
+});

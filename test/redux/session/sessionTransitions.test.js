@@ -6,6 +6,7 @@ import {
   requestDataDeletion,
   withdrawDataDeletion,
 } from '../../../src/redux/session/profileThunks.js';
+import { joinTeam } from '../../support/accountRequests.js';
 import { startSessionPhone } from '../../support/sessionPhone.js';
 import { startTestServer } from '../../support/testServer.js';
 
@@ -56,6 +57,23 @@ describe('a removed member', () => {
     await phone.dispatch(signOut());
     expect(phone.readStoredText()).toContain('Uploaded customer');
     await expect(phone.signIn(technician)).rejects.toMatchObject({ code: 'member_removed' });
+    expect(phone.readStoredText()).not.toContain('Uploaded customer');
+  });
+
+  test('keeps the copy of a later membership that a restored server lacks', async () => {
+    const laterTeam = await server.createTeam();
+    await laterTeam.owner.request('POST', '/members', { email: technician.email });
+    const { user } = (await joinTeam(server, technician)).body;
+    await phone.dispatch(signOut());
+    await phone.signIn(technician);
+    await phone.createEstimate('Later customer');
+    await phone.sync();
+    await phone.dispatch(signOut());
+    await server.db.deleteFrom('members').where('userId', '=', user.id).execute();
+
+    await expect(phone.signIn(technician)).rejects.toMatchObject({ code: 'member_removed' });
+
+    expect(phone.readStoredText()).toContain('Later customer');
     expect(phone.readStoredText()).not.toContain('Uploaded customer');
   });
 });

@@ -63,7 +63,7 @@ export const ROUTE_TABLE = [
   ['POST /delete-account', expectForAll(200), (fixture) => ({ form: buildGuess(fixture) })],
   ['POST /delete-account/confirm', expectForAll(400), (fixture) => ({ form: buildGuess(fixture) })],
   [
-    'GET /deletion-status',
+    'GET /membership-status',
     expectForAll(200),
     ({ orgId, author }) => ({ query: { orgId, userId: author.userId } }),
   ],

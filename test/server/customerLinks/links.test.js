@@ -2,10 +2,12 @@ import {
   LINK_LIFETIME_DAYS,
   MAX_LINKS_PER_ESTIMATE,
 } from '@dentwright/domain/approvals/customerLinks.js';
+import { eraseMembership } from '../../../server/deletion/erasure.js';
 import { DAY_MS, MINUTE_MS } from '../../../server/durations.js';
 import { finishRestore } from '../../../server/restore/finishRestore.js';
 import { createTestJpeg } from '../../support/photoImages.js';
 import { postPhoto } from '../../support/photoRequests.js';
+import { buildCommand, createSyncClient } from '../../support/syncClient.js';
 import { startTestServer } from '../../support/testServer.js';
 import { createLinkFixture } from './linkFixture.js';
 
@@ -102,6 +104,47 @@ test.each([
 
   expect(await fixture.openPage()).toMatchObject(UNAVAILABLE_PAGE);
   expect(await page.submit('approve')).toMatchObject(UNAVAILABLE_PAGE);
+});
+
+describe("of a technician's estimate", () => {
+  let sender;
+  beforeEach(async () => {
+    const team = await server.createTeam({ technicianCount: 1 });
+    owner = team.owner;
+    [sender] = team.technicians;
+    fixture = await createLinkFixture(server, sender);
+  });
+
+  const removeSender = () => owner.request('DELETE', `/members/${sender.memberId}`);
+
+  function reassignToOwner() {
+    const payload = { estimateId: fixture.estimateId, authorId: owner.userId };
+    return createSyncClient(owner).sync([buildCommand('reassignEstimate', payload)]);
+  }
+
+  const eraseSender = () =>
+    server.db.transaction().execute((trx) => eraseMembership(server.app, trx, sender));
+
+  test.each([
+    ['its sender is removed', removeSender],
+    ['its sender is deleted', eraseSender],
+    ['the estimate is handed to someone else', reassignToOwner],
+  ])('ends when %s', async (description, endAccess) => {
+    expect((await fixture.openPage()).status).toBe(200);
+
+    await endAccess();
+
+    expect(await fixture.openPage()).toMatchObject(UNAVAILABLE_PAGE);
+    expect((await owner.request('GET', fixture.linksPath)).body.items).toEqual([]);
+  });
+
+  test("outlasts the technician's removal if the owner sent it", async () => {
+    const { url } = (await owner.request('POST', fixture.linksPath, {})).body;
+
+    await removeSender();
+
+    expect((await server.request('GET', new URL(url).pathname)).status).toBe(200);
+  });
 });
 
 test('cannot be revoked through another estimate', async () => {

@@ -4,7 +4,7 @@ import { DAY_MS } from '../../../server/durations.js';
 import { runJobs } from '../../../server/jobs/runJobs.js';
 import {
   buildWrongCode,
-  getDeletionCode,
+  getMembershipEndCode,
   joinTeam,
   postForm,
 } from '../../support/accountRequests.js';
@@ -137,7 +137,7 @@ describe("after a technician's deletion", () => {
   });
 
   test('their signed-out phone can learn of it', async () => {
-    expect(await getDeletionCode(server, team.author)).toBe('account_deleted');
+    expect(await getMembershipEndCode(server, team.author)).toBe('account_deleted');
   });
 
   test('their phone learns of it from the old token', async () => {
@@ -188,7 +188,7 @@ describe("after an owner's deletion", () => {
   });
 
   test("a technician's signed-out phone can learn of it", async () => {
-    expect(await getDeletionCode(server, team.author)).toBe('organization_deleted');
+    expect(await getMembershipEndCode(server, team.author)).toBe('organization_deleted');
   });
 
   test('another organization keeps its photos', async () => {

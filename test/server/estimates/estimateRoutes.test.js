@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { fetchPriceList } from '../../support/priceRequests.js';
 import { createSyncClient, ESTIMATE_FIELDS } from '../../support/syncClient.js';
 import { startTestServer } from '../../support/testServer.js';
 
@@ -65,6 +66,27 @@ test('an estimate takes the newest prices until its first damage, then keeps the
   expect((await putHood({ quarter: 4 })).body.subtotal).toBe(13_000);
 });
 
+test("a null priceListVersionId takes the list's newest prices", async () => {
+  await putHood({ quarter: 3 });
+  await setQuarterPrice(14_000);
+  const { body } = await technician.request('PATCH', path, { priceListVersionId: null });
+  expect(body.total).toBe(14_000);
+});
+
+test('another version brings its own list, whatever list is sent back with it', async () => {
+  const { id, currentVersionId } = await fetchPriceList(owner, 'Dealer per car');
+  const { body } = await technician.request('PUT', path, {
+    ...(await readEstimate()),
+    priceListVersionId: currentVersionId,
+  });
+  expect(body.priceListId).toBe(id);
+});
+
+test('a request without a body may declare JSON', async () => {
+  const headers = { 'content-type': 'application/json' };
+  expect((await technician.request('DELETE', path, undefined, headers)).status).toBe(204);
+});
+
 test('an edit with an earlier updatedAt loses', async () => {
   await technician.request('PATCH', path, { color: 'Later' });
   const { body } = await technician.request('PATCH', path, {
@@ -80,6 +102,9 @@ test.each([
   [{ vin: 'SHORT' }, 'vin'],
   [{ adjustmentPct: -100.01 }, 'adjustmentPct'],
   [{ customerName: 'x'.repeat(201) }, 'customerName'],
+  [{ lossDate: '0026-05-04' }, 'lossDate'],
+  [{ updatedAt: '0020-01-01T00:00:00Z' }, 'updatedAt'],
+  [{ customerId: 'unknown' }, 'customerId'],
   [{ priceListId: 'unknown' }, 'priceListId'],
   [{ priceListVersionId: 'unknown' }, 'priceListVersionId'],
 ])('invalid body %# is a 400 that names its field', async (fields, fieldName) => {

@@ -22,7 +22,9 @@ describe("a lapsed owner's export", () => {
     team = await createPopulatedTeam(server);
     await createPopulatedTeam(server);
     const client = createSyncClient(team.owner);
-    await client.sync(Array.from({ length: 250 }, () => buildCreation({ customerName: '=1+1' })));
+    await client.sync(
+      Array.from({ length: 250 }, () => buildCreation({ customerName: '=1+1\n+1' })),
+    );
     records = client.listRecords();
     await server.setSubscription(team.orgId, 'canceled');
 
@@ -64,8 +66,8 @@ describe("a lapsed owner's export", () => {
     expect(rows.find(({ id }) => id === team.draft.id).total).toBe('100.00');
   });
 
-  test('keeps a name that starts with = as text', () => {
-    expect(readCsvRows().map(({ customerName }) => customerName)).toContain("'=1+1");
+  test('keeps a name that starts with = as text, also over two lines', () => {
+    expect(readCsvRows().map(({ customerName }) => customerName)).toContain("'=1+1\n+1");
   });
 });
 

@@ -61,7 +61,7 @@ describe('a malformed body', () => {
 
   test.each([
     ['truncated JSON', '{"name":', 'bad_request'],
-    ['nothing', '', 'bad_request'],
+    ['nothing', '', 'invalid_input'],
     ['a __proto__ key', '{"__proto__":{}}', 'bad_request'],
     ['null', 'null', 'invalid_input'],
     ['deep nesting', '['.repeat(100_000) + ']'.repeat(100_000), 'invalid_input'],

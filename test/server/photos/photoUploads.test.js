@@ -188,3 +188,28 @@ describe('an upload is refused when', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'too_many_photos' } });
   });
 });
+
+test("a panel entry's id names the estimate and panel of a new photo", async () => {
+  const { body: panel } = await owner.request('PUT', `/estimates/${estimateId}/panels/roof`, {});
+
+  const { body } = await postPhoto(owner, { panelEntryId: panel.id, file: await createTestJpeg() });
+
+  expect(body).toMatchObject({ panelEntryId: panel.id, estimateId, panelKey: 'roof' });
+});
+
+test("a new photo past the panel's limit leaves no file", async () => {
+  const photoEntries = Array.from({ length: 10 }, (_, index) => [`photo-${index}`, PHOTO_ITEM]);
+  estimateId = await createSyncClient(owner).createEstimate({
+    photos: Object.fromEntries(photoEntries),
+  });
+  const originalFileNames = await listStoredFileNames();
+
+  const { body } = await postPhoto(owner, {
+    estimateId,
+    panelKey: 'hood',
+    file: await createTestJpeg(),
+  });
+
+  expect(body.code).toBe('too_many_photos');
+  expect(await listStoredFileNames()).toEqual(originalFileNames);
+});

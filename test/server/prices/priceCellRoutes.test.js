@@ -70,3 +70,8 @@ describe('/org-settings', () => {
     expect((await owner.request('GET', path)).body.total).toBe(10227);
   });
 });
+
+test('a default list that does not exist is refused by its field', async () => {
+  const { body } = await owner.request('PUT', '/org-settings', { retailPriceListId: 'unknown' });
+  expect(Object.keys(body.fields)).toEqual(['retailPriceListId']);
+});

@@ -137,3 +137,23 @@ test('a file under another field name is refused', async () => {
 test('a request that is not multipart is refused', async () => {
   expect((await owner.request('POST', '/price-lists/import', {})).status).toBe(400);
 });
+
+test.each([
+  ['an error', '<c r="D2" t="e"><f>Z9</f><v>#REF!</v></c>', '#REF!'],
+  ['#N/A', '<c r="D2" t="e"><v>#N/A</v></c>', '#N/A'],
+  ['a formula without its result', '<c r="D2"><f>C2*2</f><v></v></c>', '=C2*2'],
+])('a workbook cell that holds %s is named in a warning', async (description, cellXml, text) => {
+  const workbook = await writeExcelFile([HEADER, ['Hood', '1-5', 80, 1, 120, 140]]).toBuffer();
+  const files = unzipSync(workbook);
+  const sheetXml = Buffer.from(files[SHEET_PATH]).toString();
+  files[SHEET_PATH] = Buffer.from(sheetXml.replace(/<c r="D2".*?<\/c>/, cellXml));
+
+  const response = await importFile(Buffer.from(zipSync(files)));
+
+  expect(listPrices(response)).toEqual([8000, null, 12000, 14000]);
+  expect(response.body.warnings).toContainEqual({
+    row: 2,
+    column: 'D',
+    message: expect.stringContaining(`“${text}” was read as no price`),
+  });
+});

@@ -1,19 +1,16 @@
-import { randomUUID } from 'node:crypto';
-import { cp } from 'node:fs/promises';
 import { DAY_MS } from '../../../server/durations.js';
 import { runJobs } from '../../../server/jobs/runJobs.js';
 import { createLedger } from '../../../server/restore/createLedger.js';
 import { finishRestore } from '../../../server/restore/finishRestore.js';
-import { editRecord, issueNumber } from '../../../src/redux/records/recordThunks.js';
-import { getDeletionCode, joinTeam, logIn } from '../../support/accountRequests.js';
-import { createPopulatedTeam } from '../../support/populatedTeam.js';
+import { selectRecord } from '../../../src/redux/records/recordSelectors.js';
+import { getMembershipEndCode, joinTeam, logIn } from '../../support/accountRequests.js';
+import { createAuthorRecords, createPopulatedTeam } from '../../support/populatedTeam.js';
 import { searchDirectory, searchTables } from '../../support/searchStorage.js';
 import { runAdminProcess } from '../../support/serverProcess.js';
 import { createSyncClient, ESTIMATE_FIELDS } from '../../support/syncClient.js';
 import { createUniqueEmail } from '../../support/testAccounts.js';
-import { runMaintenanceSql } from '../../support/testDatabase.js';
-import { startTestPhone } from '../../support/testPhone.js';
 import { startTestServer } from '../../support/testServer.js';
+import { restoreBackup, resumePhone, takeBackup, writeEstimateOnPhone } from './restoreFixture.js';
 
 let server;
 beforeAll(async () => {
@@ -21,42 +18,10 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
+const ERASED_NAME = 'Erin Castellanos';
 const newcomer = { email: createUniqueEmail() };
-let owner, writer, removed, erased, rekeyed, leaving, erasedTeam, lapsedTeam, laterTeam;
-let writerWork, newcomerWork, issuedSeries, customerLink, adminResult;
-
-// Copying from a template gives what pg_dump and pg_restore give, without their client programs.
-async function takeBackup() {
-  const { name } = server.environment.database;
-  const { mediaDirectory } = server.config;
-  await runMaintenanceSql(`CREATE DATABASE ${name}_backup TEMPLATE ${name}`);
-  await cp(mediaDirectory, `${mediaDirectory}-backup`, { recursive: true });
-}
-
-async function restoreBackup() {
-  const { name } = server.environment.database;
-  const { mediaDirectory } = server.config;
-  await runMaintenanceSql(
-    `DROP DATABASE ${name} WITH (FORCE)`,
-    `ALTER DATABASE ${name}_backup RENAME TO ${name}`,
-  );
-  await cp(`${mediaDirectory}-backup`, mediaDirectory, { recursive: true });
-  adminResult = await runAdminProcess(['finish-restore'], server.environment.variables);
-}
-
-async function writeEstimateOnPhone({ token, user }) {
-  const phone = await startTestPhone({ apiUrl: server.url, token, user });
-  const id = randomUUID();
-  const patch = { ...ESTIMATE_FIELDS, number: await phone.dispatch(issueNumber('estimate')) };
-  await phone.dispatch(editRecord({ kind: 'estimate', id, patch, create: true }));
-  await phone.sync();
-  return { phone, findOnServer: () => server.app.records.find(user.orgId, 'estimate', id) };
-}
-
-async function resumePhone(phone, { token }) {
-  phone.services.api.setToken(token);
-  await phone.restart();
-}
+let owner, writer, removed, erased, rekeyed, leaving, rejoined, erasedTeam, lapsedTeam, laterTeam;
+let ownerWork, writerWork, newcomerWork, issuedSeries, customerLink, adminResult;
 
 const requestDeletion = async (account) =>
   (await account.request('POST', '/deletion-requests')).body;
@@ -65,9 +30,11 @@ const requestSeries = async (token) =>
 const getUser = async (account) => (await logIn(server, account)).body.user;
 
 beforeAll(async () => {
-  const team = await server.createTeam({ technicianCount: 5 });
+  const team = await server.createTeam({ technicianCount: 6 });
   owner = team.owner;
-  [writer, removed, erased, rekeyed, leaving] = team.technicians;
+  [writer, removed, erased, rekeyed, leaving, rejoined] = team.technicians;
+  await erased.request('PATCH', '/me', { name: ERASED_NAME });
+  await owner.request('DELETE', `/members/${rejoined.memberId}`);
   erasedTeam = await createPopulatedTeam(server);
   const estimateId = await createSyncClient(owner).createEstimate();
   customerLink = (await owner.request('POST', `/estimates/${estimateId}/links`, {})).body;
@@ -75,11 +42,13 @@ beforeAll(async () => {
   await requestDeletion(erasedTeam.owner);
   const ownerRequest = await requestDeletion(owner);
 
-  await server.restart(takeBackup);
+  await server.restart(() => takeBackup(server));
 
   await owner.request('DELETE', `/deletion-requests/${ownerRequest.id}`);
   await owner.request('DELETE', `/members/${removed.memberId}`);
   await owner.request('POST', '/members', newcomer);
+  await owner.request('POST', '/members', { email: rejoined.email });
+  await joinTeam(server, rejoined);
   await rekeyed.request('POST', '/auth/password', {
     currentPassword: rekeyed.password,
     newPassword: 'a newer password',
@@ -87,14 +56,19 @@ beforeAll(async () => {
   await server.setSubscription(lapsedTeam.orgId, 'canceled');
   laterTeam = await server.createTeam();
   issuedSeries = await requestSeries(owner.token);
-  writerWork = await writeEstimateOnPhone(writer);
-  newcomerWork = await writeEstimateOnPhone((await joinTeam(server, newcomer)).body);
+  writerWork = await writeEstimateOnPhone(server, writer);
+  newcomerWork = await writeEstimateOnPhone(server, (await joinTeam(server, newcomer)).body);
+  await createAuthorRecords(erased);
+  ownerWork = await writeEstimateOnPhone(server, owner);
   await requestDeletion(erased);
   server.clock.advance(8 * DAY_MS);
   await runJobs(server.app);
   await requestDeletion(leaving);
 
-  await server.restart(restoreBackup);
+  await server.restart(async () => {
+    await restoreBackup(server);
+    adminResult = await runAdminProcess(['finish-restore'], server.environment.variables);
+  });
 });
 
 test('finish-restore succeeds and names an organization that the backup lacks', () => {
@@ -131,6 +105,11 @@ test('a removed member stays removed', async () => {
   expect((await logIn(server, removed)).body.code).toBe('member_removed');
 });
 
+test('a member who was removed and rejoined after the backup keeps their copy', async () => {
+  expect(await getMembershipEndCode(server, rejoined)).toBeNull();
+  expect((await logIn(server, rejoined)).body.code).toBe('password_reset_required');
+});
+
 test('a replaced password does not return', async () => {
   expect((await logIn(server, rekeyed)).body.code).toBe('password_reset_required');
 });
@@ -139,14 +118,28 @@ test('a deleted technician stays deleted', async () => {
   expect(await searchTables(server.db, erased.email)).toEqual([]);
 });
 
+test("the owner's phone brings back a deleted technician's work, but not their name", async () => {
+  const getStoredName = () =>
+    selectRecord(ownerWork.phone.getState(), 'member', erased.userId).name;
+  expect(getStoredName()).toBe(ERASED_NAME);
+  const session = (await logIn(server, owner)).body;
+
+  await resumePhone(ownerWork.phone, session);
+
+  const { items } = (await server.request('GET', '/estimates', { token: session.token })).body;
+  expect(items.filter(({ authorId }) => authorId === erased.userId)).toHaveLength(4);
+  expect(await searchTables(server.db, ERASED_NAME)).toEqual([]);
+  expect(getStoredName()).toBe('Former technician');
+});
+
 test('a deleted organization stays deleted, photos included', async () => {
   expect(await searchTables(server.db, erasedTeam.orgId)).toEqual([]);
   expect(await searchDirectory(server.config.mediaDirectory, erasedTeam.orgId)).toEqual([]);
 });
 
 test('phones can tell a deleted account from one that the backup lacks', async () => {
-  expect(await getDeletionCode(server, erased)).toBe('account_deleted');
-  expect(await getDeletionCode(server, laterTeam.owner)).toBeNull();
+  expect(await getMembershipEndCode(server, erased)).toBe('account_deleted');
+  expect(await getMembershipEndCode(server, laterTeam.owner)).toBeNull();
 });
 
 test('a withdrawn deletion request stays withdrawn', async () => {
@@ -163,8 +156,8 @@ test('a subscription canceled after the backup stays canceled', async () => {
 
 test('a number series is not given twice', async () => {
   expect(issuedSeries).toBe('B');
-  // The two phones took C and D.
-  expect(await requestSeries((await logIn(server, owner)).body.token)).toBe('F');
+  // The three phones took C, D and F.
+  expect(await requestSeries((await logIn(server, owner)).body.token)).toBe('G');
 });
 
 test('a second run replays nothing', async () => {

@@ -3,7 +3,7 @@ import { DEFAULT_TIME_ZONE, SETTINGS_ID } from '@dentwright/domain/settings/sett
 import { seedPriceRecords } from '../prices/seedPriceRecords.js';
 
 /** Writes the records that let a new organization price an estimate with no setup. */
-export async function seedOrganizationRecords(transaction, { businessName, timeZone }) {
+export async function seedOrganizationRecords(transaction, { orgId, businessName, timeZone }) {
   await transaction.writePatch({
     kind: 'settings',
     id: SETTINGS_ID,
@@ -12,5 +12,5 @@ export async function seedOrganizationRecords(transaction, { businessName, timeZ
       timeZone: timeZone && isTimeZone(timeZone) ? timeZone : DEFAULT_TIME_ZONE,
     },
   });
-  await seedPriceRecords(transaction);
+  await seedPriceRecords(transaction, orgId);
 }
