@@ -5,8 +5,8 @@ import { ChangeClock } from './ChangeClock.js';
 import { LocalReadError } from './OrderedStorage.js';
 import { RecordPublisher } from './RecordPublisher.js';
 
-/** About 2,000 rows, which parse within a few frames. */
-const BACKGROUND_PAGE_COUNT = 64;
+/** This many rows parse within a few frames. */
+const BACKGROUND_ROW_COUNT = 2_000;
 
 /** The open local store of one user. Thunks reach it through the `localStores` extra argument. */
 export class LocalStore {
@@ -86,7 +86,8 @@ export class LocalStore {
       .runExclusive(async () => {
         for (const index of Object.values(this.indexes)) {
           if (index.isLoaded) continue;
-          while (!index.isLoaded && !this.isClosed) await index.loadPages(BACKGROUND_PAGE_COUNT);
+          const pageCount = Math.ceil(BACKGROUND_ROW_COUNT / index.rowsPerPage);
+          while (!index.isLoaded && !this.isClosed) await index.loadPages(pageCount);
           this.publisher.publishIndexes();
         }
       })

@@ -1,7 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import { INDEX_PREFIX } from './storageKeys.js';
 
-const ROWS_PER_PAGE = 32;
+// Fewer keys load faster, but only an estimate's row is small enough for a large page to stay
+// below the 2 MB that Android can read.
+const ESTIMATE_ROWS_PER_PAGE = 128;
+const DEFAULT_ROWS_PER_PAGE = 32;
 /** The newest rows are in this many pages. The last page alone may be nearly empty. */
 export const HEAD_PAGE_COUNT = 2;
 
@@ -10,6 +13,13 @@ export const getIndexRangeKey = (kind) => `${INDEX_PREFIX}${kind}`;
 export function compareNewestFirst(first, second) {
   if (first.createdAt !== second.createdAt) return first.createdAt > second.createdAt ? -1 : 1;
   return first.id > second.id ? -1 : 1;
+}
+
+/** Returns `rows` with `changedRows` (by id; null removes a row) applied, newest first. */
+function mergeRows(rows, changedRows) {
+  const mergedRows = rows.filter((row) => !changedRows.has(row.id));
+  changedRows.forEach((row) => row && mergedRows.push(row));
+  return mergedRows.sort(compareNewestFirst);
 }
 
 /**
@@ -26,7 +36,9 @@ export class PagedIndex {
   #pageNumbersById = new Map();
   /** Changed rows by id, with null for a removed row. */
   #unsavedRows = new Map();
-  #unsortedRows = new Map();
+  /** The loaded pages and the changed rows that `#sortedRows` does not reflect yet. */
+  #unlistedPages = [];
+  #unlistedRows = new Map();
   #sortedRows = Object.freeze([]);
 
   constructor({ storage, kind, range }) {
@@ -34,6 +46,7 @@ export class PagedIndex {
     this.#kind = kind;
     this.#range = range ?? { first: 0, last: -1 };
     this.#nextPageToLoad = this.#range.last;
+    this.rowsPerPage = kind === 'estimate' ? ESTIMATE_ROWS_PER_PAGE : DEFAULT_ROWS_PER_PAGE;
     this.isLoaded = !range;
   }
 
@@ -46,11 +59,11 @@ export class PagedIndex {
     pageNumbers.forEach((pageNumber, index) => {
       const rows = pages[index] ?? [];
       this.#pages.set(pageNumber, rows);
-      for (const row of rows) {
-        this.#pageNumbersById.set(row.id, pageNumber);
-        if (!this.#unsavedRows.has(row.id)) this.#unsortedRows.set(row.id, row);
-      }
+      rows.forEach((row) => this.#pageNumbersById.set(row.id, pageNumber));
+      this.#unlistedPages.push(rows);
     });
+    // These replace their stored versions, which may be in the pages just loaded.
+    this.#unsavedRows.forEach((row, id) => this.#unlistedRows.set(id, row));
     this.#nextPageToLoad -= length;
     this.isLoaded = this.#nextPageToLoad < this.#range.first;
   }
@@ -59,43 +72,56 @@ export class PagedIndex {
   setRow(id, row) {
     if (this.isLoaded && isEqual(this.#findRow(id), row)) return false;
     this.#unsavedRows.set(id, row);
-    this.#unsortedRows.set(id, row);
+    this.#unlistedRows.set(id, row);
     return true;
   }
 
   /** Returns all loaded rows, newest first. The array keeps its identity until a row changes. */
   listRows() {
-    if (this.#unsortedRows.size === 0) return this.#sortedRows;
-    const rows = this.#sortedRows.filter((row) => !this.#unsortedRows.has(row.id));
-    this.#unsortedRows.forEach((row) => row && rows.push(row));
-    this.#unsortedRows.clear();
+    if (this.#unlistedPages.length + this.#unlistedRows.size === 0) return this.#sortedRows;
+    const rows = mergeRows(this.#sortedRows.concat(...this.#unlistedPages), this.#unlistedRows);
+    this.#unlistedPages = [];
+    this.#unlistedRows.clear();
     // Immer does not traverse a frozen array, which would cost milliseconds for 10,000 rows.
-    this.#sortedRows = Object.freeze(rows.sort(compareNewestFirst));
+    this.#sortedRows = Object.freeze(rows);
     return this.#sortedRows;
   }
 
-  /** Queues the pages of all changed rows for writing. The index must be fully loaded. */
-  saveRows() {
+  /**
+   * Queues the pages of the changed rows for writing, and leaves those whose id passes `isDeferred`
+   * for a later call. The index must be fully loaded.
+   */
+  saveRows(isDeferred) {
     const previousRange = this.#range;
     const changedPages = new Map();
-    this.#unsavedRows.forEach((row, id) => {
-      const pageNumber = this.#pageNumbersById.get(id) ?? (row && this.#allocatePage(row));
-      if (pageNumber === null) return;
-      const rows = this.#getPage(pageNumber).filter((other) => other.id !== id);
-      if (row) {
-        rows.push(row);
-        this.#pageNumbersById.set(row.id, pageNumber);
-      } else {
-        this.#pageNumbersById.delete(id);
+    // A queued page must not be mutated, so each is copied before its first change.
+    const editPage = (pageNumber) => {
+      if (!changedPages.has(pageNumber)) {
+        changedPages.set(pageNumber, [...this.#getPage(pageNumber)]);
+        this.#pages.set(pageNumber, changedPages.get(pageNumber));
       }
-      this.#pages.set(pageNumber, rows);
-      changedPages.set(this.#getPageKey(pageNumber), rows.length > 0 ? rows : null);
-    });
-    this.#unsavedRows.clear();
+      return changedPages.get(pageNumber);
+    };
+
+    const newRows = [];
+    for (const [id, row] of this.#unsavedRows) {
+      if (isDeferred(id)) continue;
+      this.#unsavedRows.delete(id);
+      const pageNumber = this.#pageNumbersById.get(id);
+      if (pageNumber !== undefined) this.#replaceRow(editPage(pageNumber), id, row);
+      else if (row) newRows.push(row);
+    }
+    this.#insertRows(newRows, editPage);
+
     // The range goes first: a page that is in range but missing reads as empty.
     if (this.#range !== previousRange)
       this.#storage.write(getIndexRangeKey(this.#kind), this.#range);
-    this.#storage.writeMany([...changedPages]);
+    this.#storage.writeMany(
+      [...changedPages].map(([pageNumber, rows]) => [
+        this.#getPageKey(pageNumber),
+        rows.length > 0 ? rows.sort(compareNewestFirst) : null,
+      ]),
+    );
   }
 
   #getPageKey = (pageNumber) => `${getIndexRangeKey(this.#kind)}/${pageNumber}`;
@@ -109,13 +135,40 @@ export class PagedIndex {
     return this.#getPage(this.#pageNumbersById.get(id)).find((row) => row.id === id) ?? null;
   }
 
-  #allocatePage(row) {
+  #replaceRow(page, id, row) {
+    const index = page.findIndex((other) => other.id === id);
+    if (row) {
+      page[index] = row;
+      return;
+    }
+    page.splice(index, 1);
+    this.#pageNumbersById.delete(id);
+  }
+
+  /** Adds rows to both ends of the range from the inside outwards, which keeps the pages in order. */
+  #insertRows(rows, editPage) {
+    const { last } = this.#range;
+    const headRows = [...this.#getPage(last), ...this.#getPage(last - 1)];
+    const oldestHeadRow = headRows.sort(compareNewestFirst).pop();
+    const isRecent = (row) => oldestHeadRow && compareNewestFirst(row, oldestHeadRow) < 0;
+    const insertRow = (row, pageNumber) => {
+      editPage(pageNumber).push(row);
+      this.#pageNumbersById.set(row.id, pageNumber);
+    };
+
+    rows.sort(compareNewestFirst);
+    for (const row of rows.filter(isRecent).reverse()) {
+      insertRow(row, this.#allocatePage(this.#range.last, 1));
+    }
+    for (const row of rows.filter((other) => !isRecent(other))) {
+      insertRow(row, this.#allocatePage(this.#range.first, -1));
+    }
+  }
+
+  /** Returns the page at `edge` if it has room, or else extends the range by `step`. */
+  #allocatePage(edge, step) {
     const { first, last } = this.#range;
-    const isRecent = [last, last - 1].some((pageNumber) =>
-      this.#getPage(pageNumber).some((other) => other.createdAt < row.createdAt),
-    );
-    const [edge, step] = isRecent ? [last, 1] : [first, -1];
-    const pageNumber = this.#getPage(edge).length < ROWS_PER_PAGE ? edge : edge + step;
+    const pageNumber = this.#getPage(edge).length < this.rowsPerPage ? edge : edge + step;
     if (pageNumber < first || pageNumber > last) {
       this.#range = { first: Math.min(first, pageNumber), last: Math.max(last, pageNumber) };
     }

@@ -1,5 +1,10 @@
 import { listEffectKeys } from '../localStore/RecordCache.js';
-import { COMMAND_PREFIX, RECORD_PREFIX, REFUSAL_PREFIX } from '../localStore/storageKeys.js';
+import {
+  COMMAND_PREFIX,
+  getEntryKey,
+  RECORD_PREFIX,
+  REFUSAL_PREFIX,
+} from '../localStore/storageKeys.js';
 
 /** Call while `settledChanges` are still pending. */
 function buildEntry(cache, key, serverCopy, settledChanges) {
@@ -49,8 +54,14 @@ export function storeServerState(
   storage.writeMany(refusalPairs);
   storage.writeMany(entryPairs);
   storage.writeMany(commandKeys.map((key) => [key, null]));
-  Object.values(indexes).forEach((index) => index.saveRows());
-  const syncedKeys = journal.listKeys(RECORD_PREFIX).filter((key) => !cache.isPending(key));
+  // An open record is about to change again. It stays in the journal, from which a start rebuilds its
+  // row, so that further taps rewrite neither the journal nor an index page.
+  for (const [kind, index] of Object.entries(indexes)) {
+    index.saveRows((id) => publisher.isOpen(getEntryKey(kind, id)));
+  }
+  const syncedKeys = journal
+    .listKeys(RECORD_PREFIX)
+    .filter((key) => !cache.isPending(key) && !publisher.isOpen(key));
   journal.removeKeys([...commandKeys, ...syncedKeys]);
 
   publisher.publishRecords(keys);

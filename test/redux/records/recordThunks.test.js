@@ -105,7 +105,7 @@ describe('opening a large store', () => {
     storage.hooks.beforeRead = (keys) =>
       keys.includes('index/estimate/-2') && new Promise(() => {});
     await phone.dispatch(openLocalStore({ user: phone.user }));
-    expect(listIds(listEstimateRows(phone))).toEqual(listIds(ESTIMATES.slice(0, 64)));
+    expect(listIds(listEstimateRows(phone))).toEqual(listIds(ESTIMATES.slice(0, 256)));
     expect(selectIsIndexLoaded(phone.getState(), 'estimate')).toBe(false);
   });
 

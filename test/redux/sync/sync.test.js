@@ -51,6 +51,33 @@ test('an idle sync is one small request', async () => {
   expect(bodies[0].length).toBeLessThan(200);
 });
 
+describe('a synced edit of an open estimate', () => {
+  const editHood = (riCents) => editEstimate(phone, id, { panels: { hood: { riCents } } });
+
+  beforeEach(async () => {
+    await phone.dispatch(openRecord({ kind: 'estimate', id }));
+    await editHood(7_000);
+    await phone.sync();
+  });
+
+  test('is in its list row after a restart', async () => {
+    phone.setOnline(false);
+    await phone.restart();
+    expect(listEstimateRows(phone).find((row) => row.id === id).total).toBe(7_000);
+  });
+
+  test('lets the next edit and sync rewrite only the record and the cursor', async () => {
+    const [storedValues] = phone.services.storage.databases.values();
+    const previousValues = new Map(storedValues);
+    await editHood(9_000);
+    await phone.sync();
+    const changedEntries = [...storedValues].filter(
+      ([key, value]) => value !== previousValues.get(key),
+    );
+    expect(changedEntries.map(([key]) => key).sort()).toEqual(['cursor', `record/estimate/${id}`]);
+  });
+});
+
 test('offline edits of different fields both survive on both phones', async () => {
   await editEstimate(phone, id, { panels: { hood: { aluminum: true } } });
   await editEstimate(ownerPhone, id, { panels: { hood: { note: 'Crease' } } });
