@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ErrorBoundary } from './components/ErrorBoundary.js';
+import { ThemeProvider } from './components/theme/ThemeProvider.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
 import { restoreSession, watchSession } from './redux/session/sessionThunks.js';
 import { createAppStore } from './redux/store.js';
@@ -29,11 +30,13 @@ export function createApp(services) {
           <StatusBar barStyle="light-content" />
           <ServicesContext value={services}>
             <Provider store={store}>
-              <ErrorBoundary>
-                <RootNavigator />
-                <UpdateRequiredNotice />
-                <WriteFailureNotice />
-              </ErrorBoundary>
+              <ThemeProvider>
+                <ErrorBoundary>
+                  <RootNavigator />
+                  <UpdateRequiredNotice />
+                  <WriteFailureNotice />
+                </ErrorBoundary>
+              </ThemeProvider>
             </Provider>
           </ServicesContext>
         </SafeAreaProvider>

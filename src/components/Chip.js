@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text.js';
 import { createThemedStyles } from './theme/createThemedStyles.js';
@@ -11,7 +12,7 @@ const TEXT_COLORS = {
   danger: 'danger',
 };
 
-export function Chip({ label, tone = 'neutral' }) {
+export const Chip = memo(function Chip({ label, tone = 'neutral' }) {
   const styles = useStyles();
   return (
     <View style={styles.container}>
@@ -22,7 +23,7 @@ export function Chip({ label, tone = 'neutral' }) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   container: { alignItems: 'flex-start' },

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { createKeywordStyles, createStylesByName } from './theme/createStylesByName.js';
 import { spacing } from './theme/tokens.js';
 
 export function Row({ gap = 'sm', align = 'center', justify, wrap, grow, style, ...viewProps }) {
@@ -6,7 +7,9 @@ export function Row({ gap = 'sm', align = 'center', justify, wrap, grow, style, 
     <View
       style={[
         styles.row,
-        { gap: spacing[gap], alignItems: align, justifyContent: justify },
+        gapStyles[gap],
+        alignStyles[align],
+        justifyStyles[justify],
         wrap && styles.wrap,
         grow && styles.grow,
         style,
@@ -21,3 +24,12 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
   grow: { flex: 1 },
 });
+const gapStyles = createStylesByName('gap', spacing);
+const POSITIONS = ['flex-start', 'center', 'flex-end'];
+const alignStyles = createKeywordStyles('alignItems', [...POSITIONS, 'baseline', 'stretch']);
+const justifyStyles = createKeywordStyles('justifyContent', [
+  ...POSITIONS,
+  'space-around',
+  'space-between',
+  'space-evenly',
+]);

@@ -1,11 +1,16 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { TextInput, View } from 'react-native';
 import { IconButton } from './IconButton.js';
 import { createThemedStyles } from './theme/createThemedStyles.js';
 import { MAX_FONT_SCALE } from './theme/tokens.js';
 import { useTheme } from './theme/useTheme.js';
 import { useInputStyles } from './useInputStyles.js';
+
+// Otherwise each keystroke would render both drawings again.
+const SearchIcon = memo(Search);
+const ClearIcon = memo(X);
 
 /** `onBar` styles the field for the title bar. */
 export function SearchField({
@@ -24,7 +29,7 @@ export function SearchField({
 
   return (
     <View style={[inputStyles.box, inputStyles.withTrailing, onBar && styles.boxOnBar]}>
-      <Search color={colors[mutedColor]} size={sizes.icon} />
+      <SearchIcon color={colors[mutedColor]} size={sizes.icon} />
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -46,7 +51,7 @@ export function SearchField({
       />
       {value !== '' && (
         <IconButton
-          icon={X}
+          icon={ClearIcon}
           label="Clear search"
           color={mutedColor}
           onPress={() => onChangeText('')}

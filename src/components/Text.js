@@ -1,17 +1,19 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
+import { createKeywordStyles, createStylesByName } from './theme/createStylesByName.js';
+import { createThemedStyles } from './theme/createThemedStyles.js';
 import { MAX_FONT_SCALE, typography } from './theme/tokens.js';
-import { useTheme } from './theme/useTheme.js';
 
 /** `variant` is a key of `typography`; `color` is the name of a color role. */
 export function Text({ variant = 'body', color = 'text', align, tabular, style, ...textProps }) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles[variant],
         tabular && styles.tabular,
-        { color: colors[color], textAlign: align },
+        colorStyles[color],
+        alignStyles[align],
         style,
       ]}
       {...textProps}
@@ -20,3 +22,8 @@ export function Text({ variant = 'body', color = 'text', align, tabular, style, 
 }
 
 const styles = StyleSheet.create({ ...typography, tabular: { fontVariant: ['tabular-nums'] } });
+const alignStyles = createKeywordStyles('textAlign', ['left', 'center', 'right']);
+const useColorStyles = createThemedStyles(({ colors }) => {
+  const roles = Object.entries(colors).filter(([, value]) => typeof value === 'string');
+  return createStylesByName('color', Object.fromEntries(roles));
+});
