@@ -1,4 +1,5 @@
 import { damageReducer } from './damage/damageSlice.js';
+import { estimateListReducer } from './estimates/estimateListSlice.js';
 import { flagsReducer } from './flags/flagsSlice.js';
 import { photosReducer } from './photos/photosSlice.js';
 import { recordsReducer } from './records/recordsSlice.js';
@@ -7,6 +8,7 @@ import { syncReducer } from './sync/syncSlice.js';
 
 export const rootReducer = {
   damage: damageReducer,
+  estimateList: estimateListReducer,
   flags: flagsReducer,
   photos: photosReducer,
   records: recordsReducer,

@@ -2,6 +2,9 @@ import {
   buildEstimateSearchText,
   listSearchTerms,
 } from '@dentwright/domain/estimates/estimateSearch.js';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+export const ROWS_PER_BLOCK = 256;
 
 // Index rows are immutable, so each one's text is built once and reused by every keystroke.
 const searchTextsByRow = new WeakMap();
@@ -15,10 +18,12 @@ function getRowSearchText(row) {
   return searchText;
 }
 
-/** Builds the search text of `rows` ahead of the first keystroke. */
-export function warmSearchCache(rows) {
-  rows.forEach(getRowSearchText);
-}
+const getBlock = (rows, startIndex) => rows.slice(startIndex, startIndex + ROWS_PER_BLOCK);
+
+/** One substring search in this text rules out a whole block, many times faster than row by row. */
+export const getBlockSearchText = weakMapMemoize((rows, startIndex) =>
+  getBlock(rows, startIndex).map(getRowSearchText).join('|'),
+);
 
 const hasStatus = (row, status) => (status === 'declined' ? row.declined : row.status === status);
 
@@ -26,7 +31,10 @@ const hasStatus = (row, status) => (status === 'declined' ? row.declined : row.s
  * Returns the first `limit` index rows that are not deleted and pass every given filter.
  * Each word of `query` must occur in a searched field. `status` may also be 'declined'.
  */
-export function filterEstimateRows(rows, { authorId, status, workType, query = '', limit }) {
+export function filterEstimateRows(
+  rows,
+  { authorId, status, workType, query = '', limit = Infinity },
+) {
   const terms = listSearchTerms(query);
   const isMatch = (row) =>
     !row.deletedAt &&
@@ -36,9 +44,10 @@ export function filterEstimateRows(rows, { authorId, status, workType, query = '
     terms.every((term) => getRowSearchText(row).includes(term));
 
   const matches = [];
-  for (const row of rows) {
-    if (isMatch(row)) matches.push(row);
-    if (matches.length === limit) break;
+  for (let index = 0; index < rows.length && matches.length < limit; index += ROWS_PER_BLOCK) {
+    if (terms.every((term) => getBlockSearchText(rows, index).includes(term))) {
+      matches.push(...getBlock(rows, index).filter(isMatch));
+    }
   }
-  return matches;
+  return matches.slice(0, limit);
 }

@@ -1,17 +1,28 @@
 import Car from 'lucide-react-native/icons/car';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState.js';
 import { LoadingState } from '../../components/LoadingState.js';
+import {
+  selectHasTeamMatches,
+  selectIsListFiltered,
+} from '../../redux/estimates/estimateListSelectors.js';
+import { CLEARED_FILTERS, filtersChanged } from '../../redux/estimates/estimateListSlice.js';
 import { selectIsIndexLoaded } from '../../redux/records/recordSelectors.js';
 import { selectIsFirstDownloadRunning } from '../../redux/sync/syncSelectors.js';
 
 const selectIsLoading = (state) =>
   !selectIsIndexLoaded(state, 'estimate') || selectIsFirstDownloadRunning(state);
 
-export function EmptyEstimates({ isFiltered, hasTeamMatches, onClearFilters, onShowTeam }) {
+export function EmptyEstimates() {
+  const dispatch = useDispatch();
   const isLoading = useSelector(selectIsLoading);
-  const teamAction = hasTeamMatches && { actionLabel: "Show the team's", onAction: onShowTeam };
+  const isFiltered = useSelector(selectIsListFiltered);
+  const hasTeamMatches = useSelector(selectHasTeamMatches);
+  const teamAction = hasTeamMatches && {
+    actionLabel: "Show the team's",
+    onAction: () => dispatch(filtersChanged({ scope: 'team' })),
+  };
 
   if (isLoading) return <LoadingState label="Loading estimates" />;
   if (isFiltered) {
@@ -25,7 +36,7 @@ export function EmptyEstimates({ isFiltered, hasTeamMatches, onClearFilters, onS
             : 'Try part of a name, VIN, plate, stock, RO or PO number.'
         }
         actionLabel="Clear search and filters"
-        onAction={onClearFilters}
+        onAction={() => dispatch(filtersChanged(CLEARED_FILTERS))}
         {...teamAction}
       />
     );

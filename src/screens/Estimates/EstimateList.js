@@ -3,13 +3,13 @@ import { useCallback, useState } from 'react';
 import { FlatList } from 'react-native';
 import { useSelector } from 'react-redux';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
+import { ROWS_PER_SCREEN } from '../../redux/estimates/estimateListSlice.js';
 import { selectResidentRecords } from '../../redux/records/recordSelectors.js';
 import { EstimateMenu } from './EstimateMenu.js';
 import { EstimateRow } from './EstimateRow.js';
 import { useToday } from './useToday.js';
 
 // A keystroke in the search field can replace every mounted row, so few are kept mounted.
-const ROWS_PER_SCREEN = 7;
 const MOUNTED_SCREEN_COUNT = 5;
 
 // Rows hold no state, so keying by index lets new results update the mounted views in place.

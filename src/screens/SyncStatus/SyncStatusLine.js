@@ -1,24 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable } from 'react-native';
-import { shallowEqual, useSelector } from 'react-redux';
 import { Text } from '../../components/Text.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
 import { useTheme } from '../../components/theme/useTheme.js';
 import { selectSyncStatus } from '../../redux/sync/syncSelectors.js';
+import { useFocusedSelector } from '../shared/useFocusedSelector.js';
 import { describeStatusLine } from './describeSyncStatus.js';
 import { STATUS_ICONS } from './statusIcons.js';
 
 // As for all text in the title bar, which does not scroll.
 const MAX_FONT_SCALE = 1.4;
 
-const selectStatusLine = (state) => describeStatusLine(selectSyncStatus(state));
-
 /** The subtitle of the Estimates title bar. It opens the Sync screen. */
 export function SyncStatusLine() {
   const styles = useStyles();
   const { colors, sizes } = useTheme();
   const navigation = useNavigation();
-  const { icon, line } = useSelector(selectStatusLine, shallowEqual);
+  const { icon, line } = describeStatusLine(useFocusedSelector(selectSyncStatus));
   const Icon = STATUS_ICONS[icon];
   const isAlert = icon === 'alert';
   const color = isAlert ? 'onBar' : 'onBarMuted';

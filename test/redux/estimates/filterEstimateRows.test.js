@@ -1,5 +1,8 @@
 import fc from 'fast-check';
-import { filterEstimateRows } from '../../../src/redux/estimates/filterEstimateRows.js';
+import {
+  filterEstimateRows,
+  ROWS_PER_BLOCK,
+} from '../../../src/redux/estimates/filterEstimateRows.js';
 
 const HAIL_ROW = {
   id: 'hail',
@@ -44,6 +47,19 @@ test.each(['jose', 'obrien', 'o’brien', 'kxt4820', '64205', 'honda brien', '00
 
 test('a word does not match across two fields', () => {
   expect(listMatchingIds({ query: '123KXT' })).toEqual([]);
+});
+
+test('the words of a query must all be in one row', () => {
+  expect(listMatchingIds({ query: 'honda 412', authorId: 'ben' })).toEqual([]);
+});
+
+test('matches on both sides of a block boundary keep their order', () => {
+  const expectedIds = [0, ROWS_PER_BLOCK - 1, ROWS_PER_BLOCK, 3 * ROWS_PER_BLOCK];
+  const rows = Array.from({ length: 3 * ROWS_PER_BLOCK + 1 }, (_, id) => ({
+    id,
+    make: expectedIds.includes(id) ? 'Kia' : 'Ford',
+  }));
+  expect(filterEstimateRows(rows, { query: 'kia' }).map(({ id }) => id)).toEqual(expectedIds);
 });
 
 test('any part of a searched field matches in any case', () => {
