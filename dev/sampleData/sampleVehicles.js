@@ -16,7 +16,7 @@ export const MODELS = {
   odyssey: defineModel(2019, 'Honda', 'Odyssey', 'van', '5FNRL6H70KB'),
 };
 
-const COLORS = ['Blue', 'White', 'Black', 'Silver', 'Red', 'Grey'];
+const COLORS = ['Blue', 'White', 'Black', 'Silver', 'Red', 'Gray'];
 
 /** Returns the vehicle fields of an estimate. Each `serialNumber` gives another valid VIN. */
 export function buildSampleVehicle({ vinPrefix, ...model }, serialNumber) {

@@ -5,7 +5,7 @@ import { SAMPLE_PASSWORD } from '../sampleData/sampleAccounts.js';
 import { waitUntilIdle } from './uiSteps.js';
 
 const CONCURRENT_TOUR_COUNT = 3;
-const STEP_TIMEOUT_MS = 20_000;
+const STEP_TIMEOUT_MS = 40_000;
 
 const CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },

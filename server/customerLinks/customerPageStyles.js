@@ -4,11 +4,17 @@ import { PART_STYLES } from '@dentwright/domain/documents/parts/partStyles.js';
 export const CUSTOMER_PAGE_STYLES = `
 :where(.document) :is(h1, h2, p, ul, li, dl, dd, figure) { margin: 0; padding: 0; }
 ${PART_STYLES}
-main.page-column { padding: 0 0.75rem; }
+main.page-column { padding: 0 12px; }
 .document {
   --ink: var(--text); --accent: var(--action); --rule: var(--divider); --alert: var(--danger);
   display: flow-root; font-size: 1rem; line-height: 1.35; overflow-wrap: anywhere;
 }
+.business-name { font-size: 1.25rem; line-height: 1.3; }
+.identity h1 { font-size: 1.5rem; line-height: 1.1; }
+.pair { flex-wrap: wrap; row-gap: 0; }
+.pair dt { flex: 1 1 5rem; }
+.pair dd { margin-left: auto; }
+.totals .grand dd { font-size: min(1.6em, 44px); }
 .logo { border-radius: 0.25rem; background: #fff; }
 .identity { width: 15rem; }
 .overview { width: 16rem; }
@@ -38,9 +44,10 @@ th, td { padding-top: 0.5rem; padding-bottom: 0.5rem; }
   .lines thead th:nth-child(2) { position: absolute; clip-path: inset(50%); }
   .lines .panel-name { width: auto; }
   .lines .repair { grid-area: 2 / 1 / 3 / 3; margin-top: -0.375rem; padding: 0 0 0.5rem; }
-  .comparison tr { display: grid; grid-template-columns: repeat(3, 1fr); }
-  .comparison tr > :first-child { grid-column: 1 / -1; padding-bottom: 0; }
-  .comparison .amount { padding: 0 0 0.5rem; white-space: normal; }
+  .comparison tr { display: flex; flex-wrap: wrap; }
+  .comparison tr > :first-child { flex-basis: 100%; padding-bottom: 0; }
+  .comparison .amount { flex: 1 1 5rem; padding: 0 0 0.5rem; }
+  .comparison thead .amount { white-space: normal; }
 }
 @media print { .decision { display: none; } }
 `;

@@ -24,7 +24,7 @@ li + li { margin-top: 0.375rem; }
 strong { font-weight: 600; }
 a { color: var(--action); }
 :focus-visible { outline: 3px solid var(--action); outline-offset: 2px; }
-.page-column { max-width: 36rem; margin: 0 auto; padding: 0 1rem; }
+.page-column { max-width: 36rem; margin: 0 auto; padding: 0 16px; }
 .page-wide .page-column { max-width: 54rem; }
 .page-bar { background: var(--bar); color: var(--on-bar); font-size: 1.375rem; font-weight: 700; }
 .page-bar .page-column { display: flex; align-items: center; gap: 0.625rem; min-height: 3.75rem; }
@@ -32,7 +32,7 @@ main.page-column { padding-top: 1.5rem; }
 .page-footer { display: flex; flex-wrap: wrap; column-gap: 1.5rem; padding-bottom: 1.5rem; }
 .page-footer a { padding: 0.75rem 0; color: var(--muted); }
 .card {
-  margin: 1rem 0; padding: 1rem; border: 1px solid var(--divider); border-radius: 0.875rem;
+  margin: 1rem 0; padding: 16px; border: 1px solid var(--divider); border-radius: 0.875rem;
   background: var(--card);
 }
 .card > :last-child { margin-bottom: 0; }

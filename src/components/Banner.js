@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import { Button } from './Button.js';
+import { FirstLineIcon } from './FirstLineIcon.js';
 import { Text } from './Text.js';
 import { createThemedStyles } from './theme/createThemedStyles.js';
 import { useTheme } from './theme/useTheme.js';
@@ -36,7 +37,12 @@ export function Banner({
       style={[styles.banner, { backgroundColor: colors[backgroundColor] }, style]}
     >
       <View style={styles.content}>
-        <Icon color={colors[accentColor]} size={sizes.icon} />
+        <FirstLineIcon
+          icon={Icon}
+          textVariant={title ? 'bodyStrong' : 'secondary'}
+          color={colors[accentColor]}
+          size={sizes.icon}
+        />
         <View style={styles.texts}>
           {Boolean(title) && <Text variant="bodyStrong">{title}</Text>}
           {Boolean(message) && <Text variant="secondary">{message}</Text>}

@@ -48,5 +48,5 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     backgroundColor: colors.actionTint,
   },
   message: { width: '100%', maxWidth: sizes.maxDialogWidth },
-  action: { marginTop: spacing.md },
+  action: { minWidth: 3 * sizes.button, marginTop: spacing.md },
 }));

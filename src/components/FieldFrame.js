@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
+import { FirstLineIcon } from './FirstLineIcon.js';
 import { Text } from './Text.js';
 import { sizes, spacing } from './theme/tokens.js';
 import { useTheme } from './theme/useTheme.js';
@@ -25,7 +26,12 @@ export function FieldFrame({ ref, label, hideLabel, optional, error, hint, style
       {children}
       {Boolean(error) && (
         <View role="alert" style={styles.error}>
-          <CircleAlert color={colors.danger} size={sizes.iconSm} style={styles.errorIcon} />
+          <FirstLineIcon
+            icon={CircleAlert}
+            textVariant="label"
+            color={colors.danger}
+            size={sizes.iconSm}
+          />
           <Text variant="label" color="danger" style={styles.errorText}>
             {error}
           </Text>
@@ -43,6 +49,5 @@ export function FieldFrame({ ref, label, hideLabel, optional, error, hint, style
 const styles = StyleSheet.create({
   frame: { gap: spacing.xs },
   error: { flexDirection: 'row', gap: spacing.xs },
-  errorIcon: { marginTop: spacing.xxs },
   errorText: { flex: 1 },
 });

@@ -53,13 +53,17 @@ export function Screen({
       </View>
 
       {toolbar && (
-        <View style={[styles.toolbar, sideInsets]}>
+        <View style={[styles.toolbar, styles.divided, sideInsets]}>
           <Bar style={[styles.column, styles.toolbarContent]}>{toolbar}</Bar>
         </View>
       )}
 
       <View
-        style={[footerTone === 'bar' && styles.bar, sideInsets, { paddingBottom: insets.bottom }]}
+        style={[
+          footerTone === 'bar' ? styles.bar : footer && !toolbar && styles.divided,
+          sideInsets,
+          { paddingBottom: insets.bottom },
+        ]}
       >
         {footer && <Bar style={[styles.column, styles.footer]}>{footer}</Bar>}
       </View>
@@ -74,11 +78,8 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
   padded: { padding: spacing.md, gap: spacing.md },
   headerContent: { paddingHorizontal: spacing.md, paddingBottom: spacing.md, gap: spacing.sm },
-  toolbar: {
-    backgroundColor: colors.card,
-    borderTopWidth: sizes.hairline,
-    borderTopColor: colors.divider,
-  },
+  divided: { borderTopWidth: sizes.hairline, borderTopColor: colors.divider },
+  toolbar: { backgroundColor: colors.card },
   toolbarContent: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, gap: spacing.sm },
   footer: { padding: spacing.md, gap: spacing.sm },
 }));

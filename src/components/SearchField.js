@@ -1,10 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import { TextInput, View } from 'react-native';
 import { IconButton } from './IconButton.js';
 import { createThemedStyles } from './theme/createThemedStyles.js';
-import { MAX_FONT_SCALE } from './theme/tokens.js';
+import { MaxFontScaleContext } from './theme/MaxFontScaleContext.js';
 import { useTheme } from './theme/useTheme.js';
 import { useInputStyles } from './useInputStyles.js';
 
@@ -25,6 +25,7 @@ export function SearchField({
   const inputStyles = useInputStyles();
   const styles = useStyles();
   const { colors, sizes } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const mutedColor = onBar ? 'onBarMuted' : 'placeholder';
 
   return (
@@ -40,7 +41,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         style={[
           inputStyles.input,
           inputStyles.fullHeight,

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from './theme/tokens.js';
 import { useFontScale } from './theme/useFontScale.js';
 
-const MIN_TEXT_WIDTH = 104;
+export const MIN_TEXT_WIDTH = 104;
 
 /** Shows `trailing` beside `children`, or under them when it would leave their text too narrow. */
 export function SplitRow({ trailing, align = 'center', style, children, ...viewProps }) {

@@ -1,14 +1,21 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { createKeywordStyles, createStylesByName } from './theme/createStylesByName.js';
 import { createThemedStyles } from './theme/createThemedStyles.js';
-import { MAX_FONT_SCALE, typography } from './theme/tokens.js';
+import { typography } from './theme/tokens.js';
+
+// Above this, a six-figure total is wider than a small phone.
+const MAX_FONT_SIZE = 44;
 
 /** `variant` is a key of `typography`; `color` is the name of a color role. */
 export function Text({ variant = 'body', color = 'text', align, tabular, style, ...textProps }) {
   const colorStyles = useColorStyles();
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    MAX_FONT_SIZE / typography[variant].fontSize,
+  );
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         styles[variant],
         tabular && styles.tabular,

@@ -60,7 +60,7 @@ export function DiagramFooter({ estimateId, isReadOnly }) {
 }
 
 function RunningTotal({ estimateId, isOneLine = false }) {
-  const isTallWindow = useIsTallWindow();
+  const isLarge = useIsTallWindow() || !isOneLine;
   const total = useSelector((state) => selectRunningTotal(state, estimateId), shallowEqual);
   const caption = describeTotal(total);
 
@@ -77,7 +77,8 @@ function RunningTotal({ estimateId, isOneLine = false }) {
       </Text>
       <Money
         cents={total.totalCents}
-        variant={isOneLine && !isTallWindow ? 'title' : 'display'}
+        variant={isLarge ? 'display' : 'title'}
+        allowFontScaling={!isLarge}
         color="onBar"
       />
     </View>

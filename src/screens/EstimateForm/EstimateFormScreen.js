@@ -23,7 +23,7 @@ function ExistingEstimate({ estimateId }) {
 
   function renderState() {
     if (isLoading) return <LoadingState />;
-    if (error) return <ErrorState title="This estimate did not open" onRetry={retry} />;
+    if (error) return <ErrorState title="Could not open this estimate" onRetry={retry} />;
     if (!isAvailable) return <EmptyState title="This estimate is no longer here" />;
     return (
       <EmptyState

@@ -19,7 +19,7 @@ export function VehicleDetailFields({ form, estimateId }) {
         name="notes"
         label="Notes"
         optional
-        hint="Internal. Customers never see these."
+        hint="For your team. Never printed."
         multiline
       />
       <DealerFields form={form} />

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useSelector } from 'react-redux';
 import { MenuSheet } from '../../components/MenuSheet.js';
 import { selectActor } from '../../redux/records/recordSelectors.js';
@@ -28,14 +28,14 @@ export function EstimateMenu({ row, onClose }) {
       onPress: () => navigation.navigate('EstimateForm', { estimateId: row.id }),
     },
     row.status === 'draft' && {
-      label: row.declined ? 'Remove Declined flag' : 'Flag as declined',
+      label: row.declined ? 'Mark not declined' : 'Mark declined',
       description: row.declined ? undefined : 'Keeps it off invoices',
       icon: Ban,
       onPress: () => toggleDeclined(row),
     },
     canDeleteEstimate(row) && {
       label: 'Delete draft',
-      icon: Trash,
+      icon: Trash2,
       destructive: true,
       onPress: () => deleteWithUndo(row),
     },

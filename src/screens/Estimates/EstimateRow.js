@@ -5,8 +5,10 @@ import { CardListItem } from '../../components/CardListItem.js';
 import { Chip } from '../../components/Chip.js';
 import { Money } from '../../components/Money.js';
 import { Row } from '../../components/Row.js';
+import { MIN_TEXT_WIDTH } from '../../components/SplitRow.js';
 import { Text } from '../../components/Text.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
+import { useFontScale } from '../../components/theme/useFontScale.js';
 import { EstimateChips } from '../shared/EstimateChips.js';
 import { formatListTime } from './formatListTime.js';
 
@@ -18,7 +20,7 @@ function describeRow(row, showsCustomer) {
     formatVehicle(row),
     !showsCustomer && row.number,
     row.color,
-    row.stockNumber && `Stock ${row.stockNumber}`,
+    row.stockNumber && `Stock\u00a0${row.stockNumber}`,
   ].filter(Boolean);
   return { title, subtitle: details.join(' · ') };
 }
@@ -34,6 +36,7 @@ export const EstimateRow = memo(function EstimateRow({
   onShowMenu,
 }) {
   const styles = useStyles();
+  const titleStyle = [styles.title, { flexBasis: MIN_TEXT_WIDTH * useFontScale() }];
   const { title, subtitle } = describeRow(row, showsCustomer);
   return (
     <CardListItem isFirst={isFirst} isLast={isLast}>
@@ -45,8 +48,8 @@ export const EstimateRow = memo(function EstimateRow({
         onLongPress={() => onShowMenu(row)}
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       >
-        <Row align="flex-start">
-          <Text variant="heading" numberOfLines={2} style={styles.fill}>
+        <Row wrap align="flex-start">
+          <Text variant="heading" numberOfLines={2} style={titleStyle}>
             {title}
           </Text>
           <Money variant="heading" cents={row.total} style={row.declined && styles.declined} />
@@ -76,6 +79,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.xxs },
   pressed: { backgroundColor: colors.pressed },
   declined: { textDecorationLine: 'line-through' },
+  title: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
   chips: { marginTop: spacing.xs },
   author: { marginLeft: 'auto', flexShrink: 1 },

@@ -107,7 +107,7 @@ export function ComparePricesScreen({ navigation, route }) {
       {estimate && <Comparison estimate={estimate} />}
       {!estimate && isLoading && <LoadingState label="Opening the estimate" />}
       {!estimate && !isLoading && (
-        <ErrorState title="This estimate could not be opened" onRetry={retry} />
+        <ErrorState title="Could not open this estimate" onRetry={retry} />
       )}
     </Screen>
   );

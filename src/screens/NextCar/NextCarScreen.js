@@ -57,4 +57,4 @@ export function NextCarScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

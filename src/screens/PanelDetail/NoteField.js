@@ -19,7 +19,7 @@ export function NoteField({ panel: { estimate, panelKey, entry, isReadOnly } }) 
   return (
     <TextField
       label="Note"
-      hint="For your team only. It is never printed."
+      hint="For your team. Never printed."
       multiline
       value={invalidDraft?.note ?? entry.note}
       error={invalidDraft?.message}

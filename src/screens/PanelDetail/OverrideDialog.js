@@ -40,7 +40,7 @@ export function OverrideDialog({ visible, panel, onClose }) {
         form={form}
         name="overrideReason"
         label="Reason"
-        hint="Kept in the history. It is never printed."
+        hint="Kept in the history. Never printed."
       />
     </ConfirmDialog>
   );

@@ -15,7 +15,7 @@ export function UploadFailureBanner({ estimateId, photoId }) {
       tone="error"
       title="This photo did not upload"
       message={errorMessage}
-      actionLabel="Try again"
+      actionLabel="Retry"
       onAction={() => dispatch(retryPhotoUpload({ estimateId, photoId }))}
     />
   );

@@ -12,9 +12,9 @@ export function PricesUnavailableScreen({ title }) {
     <Screen title={title} onBack={navigation.goBack}>
       <EmptyState
         icon={CloudDownload}
-        title="These prices are not on this phone yet"
-        message="They download as soon as there is a connection."
-        actionLabel="Retry"
+        title="Not on this phone yet"
+        message="Your prices arrive with the first sync."
+        actionLabel="Sync now"
         onAction={() => dispatch(syncNow())}
       />
     </Screen>

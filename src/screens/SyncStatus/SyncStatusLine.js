@@ -8,9 +8,6 @@ import { useFocusedSelector } from '../shared/useFocusedSelector.js';
 import { describeStatusLine } from './describeSyncStatus.js';
 import { STATUS_ICONS } from './statusIcons.js';
 
-// As for all text in the title bar, which does not scroll.
-const MAX_FONT_SCALE = 1.4;
-
 /** The subtitle of the Estimates title bar. It opens the Sync screen. */
 export function SyncStatusLine() {
   const styles = useStyles();
@@ -33,7 +30,6 @@ export function SyncStatusLine() {
         variant={isAlert ? 'label' : 'secondary'}
         color={color}
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.text}
       >
         {line}

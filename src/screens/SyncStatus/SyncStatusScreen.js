@@ -43,7 +43,7 @@ export function SyncStatusScreen({ navigation }) {
           tone="error"
           title="Can't read saved work"
           message="Nothing was deleted, but lists may be incomplete. If this keeps happening, restart the phone."
-          actionLabel="Try again"
+          actionLabel="Retry"
           onAction={handleSyncNow}
         />
       )}

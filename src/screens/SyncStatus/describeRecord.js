@@ -7,12 +7,12 @@ const KIND_TITLES = {
   invoice: 'Invoice',
   invoiceExport: 'Accounting export',
   payEntry: 'Technician pay',
-  payPlan: 'Pay rate',
+  payPlan: 'Pay percent',
   paySplit: 'Pay split',
   priceList: 'Price list',
   priceListVersion: 'Prices',
   riCatalogItem: 'R&I item',
-  settings: 'Business settings',
+  settings: 'Business details',
 };
 
 const CHANGE_LABELS = {

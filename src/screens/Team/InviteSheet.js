@@ -42,7 +42,7 @@ export function InviteSheet({ visible, onClose, onInvited }) {
         form={form}
         name="email"
         label="E-mail"
-        hint="They get a code to join with, and choose their own password."
+        hint="They get a code to join with, and choose their own password"
         autoComplete="off"
         enterKeyHint="send"
         onSubmitEditing={submit}

@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Bar } from '../../../components/Bar.js';
 import { Button } from '../../../components/Button.js';
 import { PanelBadge } from '../../../components/PanelBadge.js';
 import { Row } from '../../../components/Row.js';
@@ -26,7 +27,7 @@ export function GuideCard({ step, progress, target, nextLabel, onNext, onSkip })
   const maxHeight = frame.height - insets.bottom - MARGIN - top;
 
   return (
-    <View style={[styles.card, { left, top, width, maxHeight }]}>
+    <Bar style={[styles.card, { left, top, width, maxHeight }]}>
       <View style={[styles.arrow, { left: target.x - left - ARROW_SIZE / 2 }]} />
       <ScrollView
         alwaysBounceVertical={false}
@@ -53,7 +54,7 @@ export function GuideCard({ step, progress, target, nextLabel, onNext, onSkip })
         {onSkip && <Button label="Skip" variant="plain" onPress={onSkip} />}
         <Button label={nextLabel} onPress={onNext} style={styles.next} />
       </Row>
-    </View>
+    </Bar>
   );
 }
 

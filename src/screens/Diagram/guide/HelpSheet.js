@@ -11,7 +11,7 @@ import { SEVERITY_LEGEND } from './severityLegend.js';
 const MARK_LEGEND = [
   { title: 'Not PDR-repairable', summary: { severity: 'severe', notRepairable: true } },
   {
-    title: 'Needs a price',
+    title: 'White: needs a price',
     message: 'The price list has none for this damage',
     summary: { severity: 'none', needsPrice: true },
   },

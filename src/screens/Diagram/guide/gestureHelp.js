@@ -1,17 +1,17 @@
 const COIN_TAP = {
   title: 'Tap to add a dent',
-  message: 'Pick a size below, then tap a panel’s circle once for each dent.',
+  message: "Pick a size below, then tap a panel's circle once for each dent.",
   hint: 'Adds one dent',
 };
 
 const INCH_TAP = {
   ...COIN_TAP,
-  message: 'Set the length below, then tap a panel’s circle once for each dent.',
+  message: "Set the length below, then tap a panel's circle once for each dent.",
 };
 
 const HAIL_TAP = {
   title: 'Tap to count hail',
-  message: 'Tap a panel’s circle and enter its dent count. Tap the next panel to move on.',
+  message: "Tap a panel's circle and enter its dent count. Tap the next panel to move on.",
   hint: 'Selects the panel for the count keypad',
 };
 

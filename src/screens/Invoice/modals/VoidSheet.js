@@ -24,7 +24,7 @@ export function VoidSheet({ invoice, ...sheetProps }) {
       title={`Void invoice ${invoice.number}?`}
       form={form}
       initialValues={INITIAL_VALUES}
-      saveLabel="Void it"
+      saveLabel="Void invoice"
       destructive
       onSave={({ reason }) => dispatch(voidInvoice({ invoiceId: invoice.id, reason }))}
       {...sheetProps}

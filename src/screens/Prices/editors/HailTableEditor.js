@@ -27,7 +27,7 @@ function renderBracketFields(form) {
         name="max"
         label="To"
         suffix="dents"
-        hint="Leave empty for no upper limit."
+        hint="Leave empty for no upper limit"
         selectTextOnFocus
       />
     </>

@@ -40,7 +40,7 @@ export function MarkupsEditor({ form, name }) {
           form={markupForm}
           name="name"
           label="Name"
-          hint="Printed on the estimate."
+          hint="Printed on the estimate"
           editable={!isAluminum}
           nextName="pct"
         />
@@ -76,7 +76,7 @@ export function MarkupsEditor({ form, name }) {
           name={`${name}.markupCapPct`}
           label="Cap"
           optional
-          hint="The most that markups can add to one panel."
+          hint="The most that markups can add to one panel"
           max={MAX_MARKUP_CAP_PCT}
         />
       </Card>

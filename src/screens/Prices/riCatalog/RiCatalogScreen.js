@@ -46,7 +46,7 @@ export function RiCatalogScreen({ navigation }) {
         <LiveMoneyField
           label="Labor rate"
           suffix="an hour"
-          hint="Items already on an estimate keep their price."
+          hint="Items already on an estimate keep their price"
           cents={rateCents}
           onCommit={(cents) => dispatch(setRiRate(cents)).catch(showErrorToast)}
         />

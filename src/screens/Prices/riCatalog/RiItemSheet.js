@@ -74,7 +74,7 @@ export function RiItemSheet({ visible, item, onClose }) {
           form={form}
           name="shared"
           label="Bill once per vehicle"
-          description="For a part that several panels share, such as the headliner."
+          description="For a part that several panels share, such as the headliner"
         />
       </Card>
       <FormChoiceField

@@ -62,7 +62,7 @@ export function SummaryMenu({ estimate, version, isEditable, actions, ...sheetPr
     isOwner &&
       !isDraft && { label: 'Move back to draft', icon: Undo2, onPress: () => openModal('reopen') },
     isDraft && {
-      label: estimate.declined ? 'Clear Declined' : 'Mark declined',
+      label: estimate.declined ? 'Mark not declined' : 'Mark declined',
       icon: Ban,
       onPress: () => toggleDeclined(estimate),
     },

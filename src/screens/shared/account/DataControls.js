@@ -1,6 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Card } from '../../../components/Card.js';
@@ -50,7 +50,7 @@ export function DataControls() {
         <ExternalLinkRow icon={ShieldCheck} title="Privacy policy" onPress={openPrivacyPolicy} />
         {!deletionRequest && (
           <ListRow
-            icon={Trash}
+            icon={Trash2}
             title="Request data deletion"
             destructive
             chevron={false}

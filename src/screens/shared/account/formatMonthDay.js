@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-/** "January 15" with a no-break space, in the phone's time zone. */
+/** "Jan 15" with a no-break space, in the phone's time zone. */
 export function formatMonthDay(isoTime) {
-  return format(new Date(isoTime), 'MMMM\u00A0d');
+  return format(new Date(isoTime), 'MMM\u00A0d');
 }
