@@ -33,6 +33,26 @@ const FORBIDDEN_IMPORTS = {
   'src/navigation': ['src/services/native'],
 };
 
+/** Built-ins that Node and Chromium have, so that no test would notice their absence on a phone. */
+const UNSUPPORTED_ON_HERMES = [
+  ...['toSorted', 'throwIfAborted', 'isSubsetOf', 'symmetricDifference'].map((property) => ({
+    property,
+  })),
+  ...Object.entries({
+    Array: ['fromAsync'],
+    Intl: [
+      'DisplayNames',
+      'ListFormat',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+  }).flatMap(([object, properties]) => properties.map((property) => ({ object, property }))),
+].map((restriction) => ({ ...restriction, message: 'Hermes may not provide it.' }));
+
 const restrictPackages = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
 module.exports = [
@@ -100,6 +120,10 @@ module.exports = [
       '@reduxjs/*',
       '@react-navigation/*',
     ),
+  },
+  {
+    files: ['domain/**', 'src/**'],
+    rules: { 'no-restricted-properties': ['error', ...UNSUPPORTED_ON_HERMES] },
   },
   { files: ['domain/**'], rules: restrictPackages('react*', 'fastify*', 'node:*') },
   { files: ['server/**', '**/*.cjs'], languageOptions: { globals: globals.node } },

@@ -3,6 +3,7 @@ import { LINE_HEIGHT_PX, PAGE_WIDTH_PX } from './pageMetrics.js';
 
 const FONT_FACES = Object.entries(BARLOW_WOFF2_BY_WEIGHT).map(
   ([weight, base64]) => `@font-face { font-family: Barlow; font-weight: ${weight};
+  font-display: swap;
     src: url(data:font/woff2;base64,${base64}) format('woff2'); }`,
 );
 

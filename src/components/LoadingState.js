@@ -6,8 +6,8 @@ import { useTheme } from './theme/useTheme.js';
 export function LoadingState({ label = 'Loading' }) {
   const { colors } = useTheme();
   return (
-    <View style={styles.container}>
-      <ActivityIndicator aria-label={label} size="large" color={colors.action} />
+    <View accessible role="progressbar" aria-label={label} style={styles.container}>
+      <ActivityIndicator aria-hidden size="large" color={colors.action} />
       <Text aria-hidden color="textMuted" align="center">
         {label}
       </Text>

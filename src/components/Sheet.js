@@ -12,6 +12,7 @@ import { Text } from './Text.js';
 import { createThemedStyles } from './theme/createThemedStyles.js';
 import { useTheme } from './theme/useTheme.js';
 import { ToastHost } from './toast/ToastHost.js';
+import { useLatestRef } from './useLatestRef.js';
 
 /**
  * A bottom sheet controlled by `visible`. `onClose` reports the user's request to close it;
@@ -23,6 +24,8 @@ export function Sheet({ visible, onClose, onClosed, ...contentProps }) {
   const sheetRef = useRef(null);
   const { phase, layer, finishClosing } = useModalLifecycle({ visible, onClosed });
   const retainedProps = useRetainedContent(visible, contentProps);
+  // The library's swipe gesture keeps the `onRequestClose` of its first render.
+  const onCloseRef = useLatestRef(onClose);
   const [contentHeight, setContentHeight] = useState(0);
   const [hasRoomAbove, setHasRoomAbove] = useState(true);
   // The library repositions a sheet only when the sheet's own size changes. Alternating one point
@@ -36,7 +39,7 @@ export function Sheet({ visible, onClose, onClosed, ...contentProps }) {
 
   // Returning false stops the library from closing the sheet itself: only `visible` does that.
   function handleCloseRequest() {
-    onClose();
+    onCloseRef.current();
     return false;
   }
 

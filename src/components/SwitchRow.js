@@ -11,7 +11,8 @@ export function SwitchRow({ label, description, value, onChange, disabled = fals
       onLabelPress={disabled ? undefined : () => onChange(!value)}
     >
       <Switch
-        aria-label={label}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={label}
         value={Boolean(value)}
         onValueChange={onChange}
         disabled={disabled}

@@ -67,6 +67,8 @@ export function TextField({
           aria-label={label}
           readOnly={!editable}
           multiline={multiline}
+          // An iOS number pad has no return key, and gets a button that closes it only with a hint.
+          enterKeyHint={multiline ? undefined : 'done'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.placeholder}
           cursorColor={colors.action}

@@ -1,4 +1,5 @@
 import { toSearchText } from '@dentwright/domain/search/searchText.js';
+import { compareNames } from '@dentwright/domain/text/compareText.js';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectRecord, selectResidentRecords } from '../records/recordSelectors.js';
 
@@ -9,7 +10,7 @@ export function selectCustomer(state, customerId) {
 /** Sorted by name, archived customers included. */
 export const selectCustomers = createSelector(
   [(state) => selectResidentRecords(state, 'customer')],
-  (customers) => [...customers].sort((first, second) => first.name.localeCompare(second.name)),
+  (customers) => [...customers].sort(compareNames),
 );
 
 export const selectActiveCustomers = createSelector([selectCustomers], (customers) =>

@@ -1,5 +1,6 @@
 import { HOST_PAYEE_NAME } from '@dentwright/domain/pay/describePay.js';
 import { HOST_PAYEE_ID } from '@dentwright/domain/pay/payKinds.js';
+import { compareNames } from '@dentwright/domain/text/compareText.js';
 import { createSelector } from '@reduxjs/toolkit';
 import { getEntryKey } from '../localStore/storageKeys.js';
 import { selectActor, selectIndexRows, selectResidentRecords } from '../records/recordSelectors.js';
@@ -29,7 +30,7 @@ export const selectPayees = createSelector(
         isActive: status === 'active',
         pct: pctsByUserId.get(id) ?? null,
       }))
-      .sort((first, second) => first.name.localeCompare(second.name));
+      .sort(compareNames);
     const host = {
       id: HOST_PAYEE_ID,
       name: HOST_PAYEE_NAME,

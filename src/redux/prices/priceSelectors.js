@@ -3,6 +3,7 @@ import { findBuiltInMatrix, findDefaultList } from '@dentwright/domain/priceList
 import { STARTER_RI_RATE_CENTS } from '@dentwright/domain/priceLists/starterRiCatalog.js';
 import { hasDamage } from '@dentwright/domain/pricing/hasDamage.js';
 import { priceEstimate } from '@dentwright/domain/pricing/priceEstimate.js';
+import { compareNames } from '@dentwright/domain/text/compareText.js';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { selectRecord, selectResidentRecords } from '../records/recordSelectors.js';
 import { selectSettings } from '../settings/settingsSelectors.js';
@@ -16,7 +17,6 @@ const createPricing = weakMapMemoize((workType, priceListId, priceListVersionId)
 const hasDamageMemoized = weakMapMemoize(hasDamage);
 const priceEstimateMemoized = weakMapMemoize(priceEstimate);
 
-const compareNames = (left, right) => left.name.localeCompare(right.name);
 const isDraft = (estimate) => estimate.status === 'draft';
 
 /** Every list, archived ones included: the built-in matrices first, then by name. */

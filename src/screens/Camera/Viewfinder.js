@@ -9,8 +9,8 @@ import { useCameraAccess } from '../shared/useCameraAccess.js';
 
 export function Viewfinder({ hasFailed, onRetry, ...cameraProps }) {
   const styles = useStyles();
-  const { camera, links } = useServices();
-  const { permission, isActive } = useCameraAccess();
+  const { camera } = useServices();
+  const { permission, isActive, openSettings } = useCameraAccess();
 
   if (permission === 'denied') {
     return (
@@ -19,7 +19,7 @@ export function Viewfinder({ hasFailed, onRetry, ...cameraProps }) {
         title="The camera is off"
         message={PERMISSION_DENIED_MESSAGE}
         actionLabel="Open Settings"
-        onAction={links.openSettings}
+        onAction={openSettings}
       />
     );
   }

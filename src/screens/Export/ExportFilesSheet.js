@@ -11,6 +11,7 @@ import { ListRow } from '../../components/ListRow.js';
 import { Sheet } from '../../components/Sheet.js';
 import { showToast } from '../../components/toast/showToast.js';
 import { markFilesExported, shareExportFile } from '../../redux/reports/exportThunks.js';
+import { useSheetSuspension } from '../shared/useSheetSuspension.js';
 import { withErrorToast } from '../shared/withErrorToast.js';
 import { describeItemCount, IMPORT_INSTRUCTIONS } from './exportTexts.js';
 
@@ -21,13 +22,16 @@ import { describeItemCount, IMPORT_INSTRUCTIONS } from './exportTexts.js';
 export function ExportFilesSheet({ format, files, onClose }) {
   const dispatch = useDispatch();
   const [offeredFiles, setOfferedFiles] = useState([]);
+  const { isSuspended, suspendFor, handleClosed } = useSheetSuspension();
   const sharedFiles = files.filter((file) => offeredFiles.includes(file));
   const nextFile = files.find((file) => !offeredFiles.includes(file));
 
-  const shareFile = withErrorToast(async (file) => {
+  const openShareSheet = withErrorToast(async (file) => {
     await dispatch(shareExportFile(file));
     setOfferedFiles([...sharedFiles, file]);
   });
+  // On iOS, react-native-share can dismiss the modal that presented its share sheet.
+  const shareFile = (file) => suspendFor(() => openShareSheet(file));
 
   const markSharedFiles = withErrorToast(async () => {
     await dispatch(markFilesExported({ format, files: sharedFiles }));
@@ -37,9 +41,10 @@ export function ExportFilesSheet({ format, files, onClose }) {
 
   return (
     <Sheet
-      visible={files.length > 0}
+      visible={files.length > 0 && !isSuspended}
       title={`${formatCount(files.length, 'file')} ready`}
       onClose={onClose}
+      onClosed={handleClosed}
       footer={
         <>
           {sharedFiles.length > 0 && (

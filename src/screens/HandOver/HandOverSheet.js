@@ -1,3 +1,4 @@
+import { compareNames } from '@dentwright/domain/text/compareText.js';
 import Users from 'lucide-react-native/icons/users';
 import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -15,7 +16,7 @@ export function HandOverSheet({ visible, estimateId, onClose }) {
   const authorId = useSelector((state) => selectRecord(state, 'estimate', estimateId)?.authorId);
   const members = useSelector((state) => selectResidentRecords(state, 'member'))
     .filter((member) => member.status === 'active')
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort(compareNames);
   const findMember = (memberId) => members.find((member) => member.id === memberId);
   const hasRecipient = members.some((member) => member.id !== authorId);
 

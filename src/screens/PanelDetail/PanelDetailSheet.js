@@ -15,9 +15,9 @@ import { MAX_BAR_FONT_SCALE } from '../../components/theme/tokens.js';
 import { showUndoToast } from '../../components/toast/showToast.js';
 import { clearPanel, undoDamage } from '../../redux/damage/damageThunks.js';
 import { useDamageDispatch } from '../shared/useDamageDispatch.js';
+import { useSheetSuspension } from '../shared/useSheetSuspension.js';
 import { PanelDetailFields } from './PanelDetailFields.js';
 import { usePanelEditor } from './usePanelEditor.js';
-import { useSheetSuspension } from './useSheetSuspension.js';
 
 /** Open while `panelKey` is set. The estimate must be held open, and every change saves at once. */
 export function PanelDetailSheet({ estimateId, panelKey, onClose }) {

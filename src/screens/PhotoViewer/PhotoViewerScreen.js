@@ -10,6 +10,7 @@ import { Row } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { showUndoToast } from '../../components/toast/showToast.js';
+import { useAnnouncement } from '../../components/useAnnouncement.js';
 import { selectPhotos, selectUploadState } from '../../redux/photos/photoSelectors.js';
 import { setPhotoRemoved } from '../../redux/photos/photoThunks.js';
 import { selectActor, selectRecord } from '../../redux/records/recordSelectors.js';
@@ -33,6 +34,8 @@ function PhotoPager({ estimateId, photos, initialPhotoId, onBack }) {
   const photoReference = { estimateId, photoId: photo.id };
   const uploadState = useSelector((state) => selectUploadState(state, photoReference));
   const canRemove = useSelector((state) => selectCanEditEstimate(state, estimateId));
+  const positionText = `${index + 1} of ${photos.length}`;
+  useAnnouncement(positionText);
 
   const moveBy = (step) => setRequestedIndex(index + step);
   const setRemoved = withErrorToast((removed) =>
@@ -67,8 +70,8 @@ function PhotoPager({ estimateId, photos, initialPhotoId, onBack }) {
               disabled={index === 0}
               onPress={() => moveBy(-1)}
             />
-            <Text variant="bodyStrong" color="onBar" tabular aria-live="polite">
-              {index + 1} of {photos.length}
+            <Text variant="bodyStrong" color="onBar" tabular>
+              {positionText}
             </Text>
             <IconButton
               icon={ChevronRight}

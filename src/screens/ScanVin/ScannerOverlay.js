@@ -4,17 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Text } from '../../components/Text.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
+import { useAnnouncement } from '../../components/useAnnouncement.js';
 
 const TARGET_ASPECT_RATIO = 2;
 
 /** Drawn over the camera. The target is centered, since the decoder reads the frame's center. */
 export function ScannerOverlay({ instruction, isTorchOn, onToggleTorch }) {
   const styles = useStyles();
+  useAnnouncement(instruction);
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <View style={[styles.margin, styles.aboveTarget]}>
         <View style={styles.instruction}>
-          <Text aria-live="polite" color="onBar" align="center">
+          <Text color="onBar" align="center">
             {instruction}
           </Text>
         </View>

@@ -1,3 +1,4 @@
+import { compareText } from '@dentwright/domain/text/compareText.js';
 import { useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { CardListItem } from '../../components/CardListItem.js';
@@ -17,7 +18,7 @@ function groupMembers(members, searchText) {
   const searchTerm = searchText.trim().toLowerCase();
   const matches = members
     .filter((member) => `${member.name} ${member.email}`.toLowerCase().includes(searchTerm))
-    .sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
+    .sort((first, second) => compareText(getSortKey(first), getSortKey(second)));
   return Object.entries(SECTION_TITLES)
     .map(([status, title]) => ({
       key: status,

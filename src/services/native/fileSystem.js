@@ -38,20 +38,29 @@ export async function prepareSharePath(fileName) {
   return sharePath;
 }
 
-export async function downloadToPath(absolutePath, { request, onProgress }) {
-  const partialPath = `${absolutePath}.partial`;
-  try {
-    const { statusCode, body } = await downloadFile({
+/** Resolves for every HTTP status, and rejects when no complete response arrives. */
+function requestFile(toFile, { request, onProgress }) {
+  return new Promise((resolve, reject) => {
+    const rejectAsNetworkError = () => reject(convertDownloadFailure());
+    downloadFile({
       fromUrl: request.url,
       headers: request.headers,
-      toFile: partialPath,
+      toFile,
       cacheable: false,
       connectionTimeout: DOWNLOAD_TIMEOUT_MS,
       readTimeout: DOWNLOAD_TIMEOUT_MS,
       progressInterval: PROGRESS_INTERVAL_MS,
       progress: onProgress && (({ bytesWritten }) => onProgress(bytesWritten)),
-    }).promise.catch(() => Promise.reject(convertDownloadFailure()));
-    // The library resolves for every HTTP status.
+      // When iOS could resume an interrupted download, the library calls only this and never settles.
+      resumable: rejectAsNetworkError,
+    }).promise.then(resolve, rejectAsNetworkError);
+  });
+}
+
+export async function downloadToPath(absolutePath, download) {
+  const partialPath = `${absolutePath}.partial`;
+  try {
+    const { statusCode, body } = await requestFile(partialPath, download);
     if (statusCode !== 200) throw convertDownloadFailure({ status: statusCode, bodyText: body });
     await replaceFile(partialPath, absolutePath);
   } finally {
