@@ -24,6 +24,7 @@ const createProject = (platform) => ({
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/native/support/mockSafeArea.js',
+    '<rootDir>/test/native/support/removeNodeGlobals.js',
   ],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],

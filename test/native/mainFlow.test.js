@@ -1,25 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import {
-  fillFields,
-  pressControl,
-  renderApp,
-  reportLayout,
-  TEST_OWNER,
-} from './support/renderApp.js';
-
-async function openNewDiagram() {
-  fireEvent.press((await screen.findAllByRole('button', { name: 'New estimate' }))[0]);
-  await pressControl('Retail', 'radio');
-  await fillFields({
-    'Customer name': 'Dana Whitfield',
-    Year: '2021',
-    Make: 'Honda',
-    Model: 'Accord',
-  });
-  await pressControl('Continue to diagram');
-  await screen.findByText('2021 Honda Accord', { includeHiddenElements: true });
-  reportLayout();
-}
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openNewDiagram } from './support/estimateSteps.js';
+import { fillFields, pressControl, renderApp, TEST_OWNER } from './support/renderApp.js';
 
 test('a user signs in, marks three dents and shares their PDF', async () => {
   const { share } = await renderApp({ isSignedIn: false });
@@ -46,4 +27,17 @@ test('a user holds a panel, takes a photo by torchlight and views it', async () 
   await pressControl('View last photo');
 
   expect(await screen.findByLabelText('Photo: Hood')).toBeOnTheScreen();
+});
+
+test('the camera starts once access is granted in Settings', async () => {
+  const { appState, camera } = await renderApp();
+  await openNewDiagram();
+  fireEvent(await screen.findByRole('button', { name: /^Hood,/ }), 'longPress');
+  camera.requestPermission.mockResolvedValueOnce(true).mockResolvedValueOnce(false);
+  await pressControl('Open camera');
+  await pressControl('Open Settings');
+
+  await act(async () => appState.emit('active'));
+
+  expect(await screen.findByRole('button', { name: 'Take photo', disabled: false })).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal, View } from 'react-native';
+import ActionSheet from 'react-native-actions-sheet';
 import { ConfirmDialog } from '../../../src/components/ConfirmDialog.js';
 import { ScreenLayer } from '../../../src/components/layers/ScreenLayer.js';
 import { MenuSheet } from '../../../src/components/MenuSheet.js';
@@ -111,4 +112,17 @@ test("Android's back button asks the sheet's owner to close it", async () => {
   act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
   expect(onClose).toHaveBeenCalledTimes(1);
   expect(await recordOpenTitles()).toEqual(['Sheet']);
+});
+
+test("a swipe, whose handler the library creates once, reaches the sheet's latest onClose", async () => {
+  const [initialOnClose, latestOnClose] = [jest.fn(), jest.fn()];
+  render(<Sheet visible title="Sheet" onClose={initialOnClose} />);
+  await recordOpenTitles();
+  const { onRequestClose } = screen.UNSAFE_getByType(ActionSheet).props;
+  screen.rerender(<Sheet visible title="Sheet" onClose={latestOnClose} />);
+
+  onRequestClose();
+
+  expect(initialOnClose).not.toHaveBeenCalled();
+  expect(latestOnClose).toHaveBeenCalledTimes(1);
 });

@@ -1,15 +1,10 @@
+import '../support/mockDeviceLibraries.js';
 import { act, render } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { Camera, useCameraDevice, useObjectOutput } from 'react-native-vision-camera';
 import { startFrameScanning } from '../../../src/services/barcodes/startFrameScanning.js';
 import { scanner } from '../../../src/services/native/scanner.js';
 
-jest.mock('react-native-vision-camera', () => ({
-  Camera: jest.fn(() => null),
-  isScannedCode: (object) => 'value' in object,
-  useCameraDevice: jest.fn(),
-  useObjectOutput: jest.fn(() => 'objectOutput'),
-}));
 jest.mock('../../../src/services/barcodes/startFrameScanning.js', () => ({
   startFrameScanning: jest.fn(() => jest.fn()),
 }));

@@ -9,9 +9,14 @@ function getBuffer(path) {
   return buffersByPath.get(path);
 }
 
+const listPaths = (rootPath) =>
+  [...buffersByPath.keys()].filter((path) => path === rootPath || path.startsWith(`${rootPath}/`));
+
 export const downloadFile = jest.fn();
 export const mkdir = jest.fn(async () => {});
-export const exists = async (path) => buffersByPath.has(path);
+export const exists = async (path) => listPaths(path).length > 0;
+export const readDir = async (directory) =>
+  listPaths(directory).map((path) => ({ name: path.split('/').pop(), mtime: new Date() }));
 export const readFile = async (path, encoding) => getBuffer(path).toString(encoding);
 export const read = async (path, length, position) =>
   getBuffer(path).toString('latin1', position, position + length);
@@ -21,8 +26,8 @@ export async function writeFile(path, text, encoding) {
 }
 
 export async function unlink(path) {
-  getBuffer(path);
-  buffersByPath.delete(path);
+  if (!(await exists(path))) throw new Error(`ENOENT: ${path}`);
+  listPaths(path).forEach((removedPath) => buffersByPath.delete(removedPath));
 }
 
 export async function moveFile(sourcePath, destinationPath) {

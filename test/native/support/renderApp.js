@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { createApp } from '../../../src/App.js';
 import { createRecordingBilling } from '../../support/createRecordingBilling.js';
@@ -22,10 +22,10 @@ function CameraView({ ref, onReady }) {
   return null;
 }
 
-function createDeviceDoubles() {
+function createDeviceDoubles(user) {
   const createSpy = (result) => jest.fn(async () => result);
   return {
-    billing: createRecordingBilling(owner.user),
+    billing: createRecordingBilling(user),
     links: { openUrl: createSpy(), openSettings: createSpy() },
     pdf: { createFile: jest.fn(async (options) => options) },
     share: {
@@ -42,15 +42,16 @@ function createDeviceDoubles() {
 }
 
 /** Renders the whole app on a fresh phone, and returns its services. Sync timers never fire. */
-export async function renderApp({ isSignedIn = true } = {}) {
+export async function renderApp({ isSignedIn = true, account = owner } = {}) {
+  const { token, user } = account;
   const services = createTestServices({
     apiUrl,
     axiosOptions: { adapter: 'fetch' },
-    ...createDeviceDoubles(),
+    ...createDeviceDoubles(user),
   });
-  if (isSignedIn) await services.keychain.setSession({ token: owner.token, user: owner.user });
+  if (isSignedIn) await services.keychain.setSession({ token, user });
   const App = createApp(services);
-  render(<App />);
+  await renderAsync(<App />);
   return services;
 }
 
