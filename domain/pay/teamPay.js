@@ -1,12 +1,19 @@
 import { addDaysToDate } from '../dates/businessDate.js';
-import { getInvoiceOnDate } from '../invoices/invoiceOnDate.js';
+import { ALL_TIME } from '../dates/periods.js';
+import { getInvoiceOnDate, hasActivityInPeriod } from '../invoices/invoiceOnDate.js';
+import { isInvoiceOpen } from '../invoices/invoiceState.js';
 import { buildPayStatement, sumPayFigures } from './payStatement.js';
 import { getPreTaxTotals } from './shareTotals.js';
 
 function sumInvoicesBeforeTax(invoiceRows, { startDate, endDate }) {
   const openingDate = addDaysToDate(startDate, -1);
+  // Most invoices were settled before the period, and add nothing to any figure.
+  const relevantRows = invoiceRows.filter(
+    (row) =>
+      isInvoiceOpen(row) || hasActivityInPeriod(row, { startDate, endDate: ALL_TIME.endDate }),
+  );
   return sumPayFigures(
-    invoiceRows.map((row) => {
+    relevantRows.map((row) => {
       const opening = getPreTaxTotals(getInvoiceOnDate(row, openingDate));
       const closing = getPreTaxTotals(getInvoiceOnDate(row, endDate));
       return {

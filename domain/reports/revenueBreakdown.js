@@ -1,5 +1,5 @@
 import { addDaysToDate } from '../dates/businessDate.js';
-import { getInvoiceOnDate } from '../invoices/invoiceOnDate.js';
+import { getInvoiceOnDate, hasActivityInPeriod } from '../invoices/invoiceOnDate.js';
 import { getInvoiceBalance } from '../invoices/ledger.js';
 import { allocateCents } from '../money/allocateCents.js';
 
@@ -43,9 +43,11 @@ function sumByField(changes, fieldName) {
  * Divides what was invoiced and collected in `period` by work type and by the estimates' author.
  * Each list holds `{key, invoicedCents, collectedCents}`, largest first.
  */
-export function buildRevenueBreakdown(invoiceRows, { startDate, endDate }) {
-  const openingDate = addDaysToDate(startDate, -1);
-  const changes = invoiceRows.flatMap((row) => listPortionChanges(row, openingDate, endDate));
+export function buildRevenueBreakdown(invoiceRows, period) {
+  const openingDate = addDaysToDate(period.startDate, -1);
+  const changes = invoiceRows
+    .filter((row) => hasActivityInPeriod(row, period))
+    .flatMap((row) => listPortionChanges(row, openingDate, period.endDate));
   return {
     byWorkType: sumByField(changes, 'workType'),
     byTechnician: sumByField(changes, 'authorId'),

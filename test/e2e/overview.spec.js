@@ -27,7 +27,7 @@ test("the overview follows its period, and leads from a debt to that customer's 
     page.getByRole('img', { name: 'Route: Invoiced $0.00, Collected $150.00' }),
   ).toBeVisible();
 
-  await getButton(page, 'Metro Ford 1 invoice · 15 days overdue $250.00').tap();
+  await getButton(page, 'Metro Ford 1 invoice 15 days overdue $250.00').tap();
   await expect(getInvoiceRows(page)).toHaveText([/15 days overdue/]);
 });
 

@@ -19,6 +19,7 @@ import { renderDocument } from '../renderDocument.js';
 
 const TITLE = 'Pay statement';
 const NOTICE_HEIGHT_PX = 44;
+const VEHICLES_PER_ROW = 15;
 const EXPLANATION =
   'Shares are of amounts before tax. A share is earned when the job is invoiced, and collected as the customer pays.';
 
@@ -49,22 +50,35 @@ function describeShare({ row, postings }, jobs) {
   return [share, ...adjustments].join('\n');
 }
 
+/** Returns a text for each table row, since one row cannot continue on the next page. */
+function listVehicleTexts(jobs) {
+  const texts = jobs.map(({ vehicleName, estimateNumber, cents }) =>
+    joinParts([estimateNumber, vehicleName, formatCents(cents)]),
+  );
+  return Array.from({ length: Math.ceil(texts.length / VEHICLES_PER_ROW) }, (_, index) =>
+    texts.slice(index * VEHICLES_PER_ROW, (index + 1) * VEHICLES_PER_ROW).join('\n'),
+  );
+}
+
 /** An invoice of several vehicles lists them on the statement of the period in which it was issued. */
 function listTableItems(line, jobs, period) {
   const { row } = line;
-  const listedJobs = jobs.length > 1 && isDateInPeriod(row.invoiceDate, period) ? jobs : [];
+  const listsVehicles = jobs.length > 1 && isDateInPeriod(row.invoiceDate, period);
+  const [firstVehicles, ...laterVehicles] = listsVehicles ? listVehicleTexts(jobs) : [];
   return [
     {
       date: formatDate(row.invoiceDate),
       invoiceNumber: row.invoiceNumber,
       job: describePayJobs(row),
-      detail: describeShare(line, jobs),
+      detail: joinParts([describeShare(line, jobs), firstVehicles], '\n'),
       earned: formatCents(line.earnedCents),
       collected: formatCents(line.collectedCents),
       outstanding: formatCents(line.outstandingCents),
     },
-    ...listedJobs.map(({ vehicleName, estimateNumber, cents }) => ({
-      job: joinParts([vehicleName, estimateNumber, formatCents(cents)]),
+    ...laterVehicles.map((detail) => ({
+      invoiceNumber: row.invoiceNumber,
+      job: 'Continued',
+      detail,
     })),
   ];
 }

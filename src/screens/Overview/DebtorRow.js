@@ -6,12 +6,15 @@ import { ListRow } from '../../components/ListRow.js';
 import { Money } from '../../components/Money.js';
 
 function describeDebts({ debts, overdueDayCount, creditCents }) {
-  const age = `${debts.length > 1 ? 'up to ' : ''}${formatCount(overdueDayCount, 'day')} overdue`;
-  return joinParts([
-    formatCount(debts.length, 'invoice'),
-    overdueDayCount > 0 ? age : 'not overdue',
-    creditCents > 0 && `${formatCents(creditCents)} credit`,
-  ]);
+  const age = `${debts.length > 1 ? 'Up to ' : ''}${formatCount(overdueDayCount, 'day')} overdue`;
+  return joinParts(
+    [
+      formatCount(debts.length, 'invoice'),
+      overdueDayCount > 0 ? age : 'Not overdue',
+      creditCents > 0 && `${formatCents(creditCents)} credit`,
+    ],
+    '\n',
+  );
 }
 
 export function DebtorRow({ debtor }) {

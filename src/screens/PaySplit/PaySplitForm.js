@@ -24,6 +24,7 @@ import { useDiscardGuard } from '../shared/useDiscardGuard.js';
 import { useEstimateVersion } from '../shared/useEstimateVersion.js';
 import { SplitPreview } from './SplitPreview.js';
 import { TechnicianFields } from './TechnicianFields.js';
+import { useJobDivision } from './useJobDivision.js';
 
 function InvoicedShares({ billings, hasUnbilledAmount }) {
   const navigation = useNavigation();
@@ -64,6 +65,7 @@ export function PaySplitForm({ estimateId, title }) {
   const billings = listActiveBillings(estimate);
   const unbilledCents = version.priced.totalCents - sumField(billings, 'cents');
   const isEditable = billings.length === 0 || unbilledCents > 0;
+  const division = useJobDivision({ form, cents: unbilledCents, defaultHostCutPct });
 
   async function saveSplit(values) {
     await dispatch(setPaySplit(estimate, values));
@@ -88,7 +90,7 @@ export function PaySplitForm({ estimateId, title }) {
       {billings.length > 0 && <InvoicedShares billings={billings} hasUnbilledAmount={isEditable} />}
       {isEditable && (
         <>
-          <TechnicianFields form={form} />
+          <TechnicianFields form={form} division={division} />
           <FormPercentField
             form={form}
             name="hostCutPct"
@@ -97,7 +99,7 @@ export function PaySplitForm({ estimateId, title }) {
             placeholder={String(defaultHostCutPct)}
             hint={`Off the top. Leave empty for your default of ${defaultHostCutPct}%.`}
           />
-          <SplitPreview form={form} cents={unbilledCents} defaultHostCutPct={defaultHostCutPct} />
+          {division && <SplitPreview division={division} />}
         </>
       )}
       {discardGuard.dialog}

@@ -1,9 +1,6 @@
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { HOST_PAYEE_NAME } from '@dentwright/domain/pay/describePay.js';
-import { divideJob } from '@dentwright/domain/pay/divideJob.js';
-import { paySplitFormSchema } from '@dentwright/domain/pay/payFormSchemas.js';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
@@ -14,19 +11,11 @@ import { selectPayeeLookup } from '../../redux/pay/paySelectors.js';
 import { describePayRate } from '../shared/pay/describePayRate.js';
 import { PayRateSheet } from '../shared/pay/PayRateSheet.js';
 
-/** Shows how the values in `form` would divide `cents`, while they are valid. */
-export function SplitPreview({ form, cents, defaultHostCutPct }) {
+/** `division` is from `useJobDivision`. */
+export function SplitPreview({ division }) {
   const getPayee = useSelector(selectPayeeLookup);
   const [editedPayeeId, setEditedPayeeId] = useState(null);
-  const { data: split } = paySplitFormSchema.safeParse(useWatch({ control: form.control }));
-  if (!split) return null;
-
-  const hostCutPct = split.hostCutPct ?? defaultHostCutPct;
-  const technicians = split.shares.map((share) => ({
-    ...share,
-    payPct: getPayee(share.userId).pct ?? 0,
-  }));
-  const { hostCents, shares, businessCents } = divideJob({ cents, hostCutPct, technicians });
+  const { cents, hostCutPct, hostCents, shares, businessCents } = division;
 
   function renderShare({ userId, partCents, cents: shareCents }) {
     const payee = getPayee(userId);

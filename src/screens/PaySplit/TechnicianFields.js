@@ -1,3 +1,4 @@
+import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { splitEvenly, sumSplitPct } from '@dentwright/domain/pay/divideJob.js';
 import { MAX_TECHNICIANS_PER_JOB } from '@dentwright/domain/pay/payKinds.js';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -14,7 +15,7 @@ import { selectPayeeLookup, selectPayees } from '../../redux/pay/paySelectors.js
 import { describePayRate } from '../shared/pay/describePayRate.js';
 
 /** Edits the `shares` of `form`. Adding or removing a technician splits the job evenly again. */
-export function TechnicianFields({ form }) {
+export function TechnicianFields({ form, division }) {
   const payees = useSelector(selectPayees);
   const getPayee = useSelector(selectPayeeLookup);
   const [isAdding, setIsAdding] = useState(false);
@@ -27,6 +28,15 @@ export function TechnicianFields({ form }) {
   const addTechnician = (userId) => replace(splitEvenly([...userIds, userId]));
   const removeTechnician = (userId) => replace(splitEvenly(userIds.filter((id) => id !== userId)));
 
+  // The keyboard covers the full preview on a small phone.
+  function describeShare(userId) {
+    const payee = getPayee(userId);
+    const share = division?.shares.find((candidate) => candidate.userId === userId);
+    return share && payee.pct !== null
+      ? `Earns ${formatCents(share.cents)}`
+      : describePayRate(payee);
+  }
+
   return (
     <>
       {fields.map(({ id, userId }, index) => (
@@ -35,6 +45,7 @@ export function TechnicianFields({ form }) {
           form={form}
           name={`shares.${index}.pct`}
           label={`${getPayee(userId).name}'s part`}
+          hint={describeShare(userId)}
           trailing={
             fields.length > 1 && (
               <IconButton
