@@ -1,5 +1,5 @@
 import { toSearchText } from '@dentwright/domain/search/searchText.js';
-import { compareNames } from '@dentwright/domain/text/compareText.js';
+import { compareNames } from '@dentwright/domain/text/collation.js';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectRecord, selectResidentRecords } from '../records/recordSelectors.js';
 

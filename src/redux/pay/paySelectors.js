@@ -1,6 +1,6 @@
 import { HOST_PAYEE_NAME } from '@dentwright/domain/pay/describePay.js';
 import { HOST_PAYEE_ID } from '@dentwright/domain/pay/payKinds.js';
-import { compareNames } from '@dentwright/domain/text/compareText.js';
+import { compareNames } from '@dentwright/domain/text/collation.js';
 import { createSelector } from '@reduxjs/toolkit';
 import { getEntryKey } from '../localStore/storageKeys.js';
 import { selectActor, selectIndexRows, selectResidentRecords } from '../records/recordSelectors.js';

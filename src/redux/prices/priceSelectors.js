@@ -3,7 +3,7 @@ import { findBuiltInMatrix, findDefaultList } from '@dentwright/domain/priceList
 import { STARTER_RI_RATE_CENTS } from '@dentwright/domain/priceLists/starterRiCatalog.js';
 import { hasDamage } from '@dentwright/domain/pricing/hasDamage.js';
 import { priceEstimate } from '@dentwright/domain/pricing/priceEstimate.js';
-import { compareNames } from '@dentwright/domain/text/compareText.js';
+import { compareNames } from '@dentwright/domain/text/collation.js';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { selectRecord, selectResidentRecords } from '../records/recordSelectors.js';
 import { selectSettings } from '../settings/settingsSelectors.js';

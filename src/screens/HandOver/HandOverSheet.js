@@ -1,4 +1,4 @@
-import { compareNames } from '@dentwright/domain/text/compareText.js';
+import { compareNames } from '@dentwright/domain/text/collation.js';
 import Users from 'lucide-react-native/icons/users';
 import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState.js';

@@ -1,4 +1,4 @@
-import { compareText } from '@dentwright/domain/text/compareText.js';
+import { compareAlphabetically } from '@dentwright/domain/text/collation.js';
 import { useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { CardListItem } from '../../components/CardListItem.js';
@@ -18,7 +18,7 @@ function groupMembers(members, searchText) {
   const searchTerm = searchText.trim().toLowerCase();
   const matches = members
     .filter((member) => `${member.name} ${member.email}`.toLowerCase().includes(searchTerm))
-    .sort((first, second) => compareText(getSortKey(first), getSortKey(second)));
+    .sort((first, second) => compareAlphabetically(getSortKey(first), getSortKey(second)));
   return Object.entries(SECTION_TITLES)
     .map(([status, title]) => ({
       key: status,
