@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useReducer, useRef, useState } from 'react';
 import { View } from 'react-native';
 import ActionSheet, { ScrollView as SheetScrollView } from 'react-native-actions-sheet';
+import { Bar } from './Bar.js';
 import { IconButton } from './IconButton.js';
 import { ModalLayer } from './layers/ModalLayer.js';
 import { useModalLifecycle } from './layers/useModalLifecycle.js';
@@ -82,7 +83,7 @@ function SheetContent({ title, subtitle, actions, footer, onClose, showsToasts, 
   const styles = useStyles();
   return (
     <>
-      <View style={styles.header}>
+      <Bar style={styles.header}>
         <View style={styles.titles}>
           <Text role="heading" variant="title" numberOfLines={2}>
             {title}
@@ -95,14 +96,14 @@ function SheetContent({ title, subtitle, actions, footer, onClose, showsToasts, 
         </View>
         {actions}
         <IconButton icon={X} label="Close" onPress={onClose} />
-      </View>
+      </Bar>
       <View style={styles.shrink}>
         <ScrollArea component={SheetScrollView} style={styles.shrink} contentStyle={styles.body}>
           {children}
         </ScrollArea>
         {showsToasts && <ToastHost />}
       </View>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <Bar style={styles.footer}>{footer}</Bar>}
     </>
   );
 }

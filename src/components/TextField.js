@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native';
 import { FieldFrame } from './FieldFrame.js';
 import { FieldScrollContext } from './scrolling/FieldScrollContext.js';
 import { Text } from './Text.js';
-import { MAX_FONT_SCALE } from './theme/tokens.js';
+import { MaxFontScaleContext } from './theme/MaxFontScaleContext.js';
 import { useTheme } from './theme/useTheme.js';
 import { useInputStyles } from './useInputStyles.js';
 
@@ -27,6 +27,7 @@ export function TextField({
 }) {
   const styles = useInputStyles();
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const fieldScroll = useContext(FieldScrollContext);
   const frameRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -69,7 +70,7 @@ export function TextField({
           multiline={multiline}
           // An iOS number pad has no return key, and gets a button that closes it only with a hint.
           enterKeyHint={multiline ? undefined : 'done'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={colors.placeholder}
           cursorColor={colors.action}
           onFocus={handleFocus}

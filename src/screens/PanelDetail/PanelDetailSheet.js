@@ -11,7 +11,6 @@ import { Button } from '../../components/Button.js';
 import { Row } from '../../components/Row.js';
 import { Sheet } from '../../components/Sheet.js';
 import { Text } from '../../components/Text.js';
-import { MAX_BAR_FONT_SCALE } from '../../components/theme/tokens.js';
 import { showUndoToast } from '../../components/toast/showToast.js';
 import { clearPanel, undoDamage } from '../../redux/damage/damageThunks.js';
 import { useDamageDispatch } from '../shared/useDamageDispatch.js';
@@ -54,7 +53,6 @@ export function PanelDetailSheet({ estimateId, panelKey, onClose }) {
         <Text
           variant={panel.summary.needsPrice || panel.summary.included ? 'label' : 'title'}
           tabular
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {describePanelPrice(panel.summary)}
         </Text>

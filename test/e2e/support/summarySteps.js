@@ -80,6 +80,9 @@ export async function approveOnLinkPage(page, name) {
 }
 
 export async function expectSummaryTotal(page, amount) {
-  const totalRow = page.getByText('Total', { exact: true }).filter({ visible: true }).locator('..');
+  const totalRow = page
+    .getByText('Total', { exact: true })
+    .filter({ visible: true })
+    .locator('../..');
   await expect(totalRow).toHaveText(`Total${amount}`);
 }
