@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { createKeywordStyles, createStylesByName } from './theme/createStylesByName.js';
 import { createThemedStyles } from './theme/createThemedStyles.js';
+import { MaxFontScaleContext } from './theme/MaxFontScaleContext.js';
 import { typography } from './theme/tokens.js';
 
 // Above this, a six-figure total is wider than a small phone.
