@@ -1,10 +1,14 @@
 import { ScrollView, View } from 'react-native';
+import { Bar } from './Bar.js';
 import { Button } from './Button.js';
 import { Overlay } from './Overlay.js';
 import { Text } from './Text.js';
 import { createThemedStyles } from './theme/createThemedStyles.js';
 
-/** For what cannot be undone: `message` names the consequence and `confirmLabel` the action. */
+/**
+ * For what cannot be undone: `message` names the consequence and `confirmLabel` the action.
+ * With `hasFields` the buttons scroll too, since the keyboard leaves no room for both.
+ */
 export function ConfirmDialog({
   visible,
   title,
@@ -12,39 +16,44 @@ export function ConfirmDialog({
   confirmLabel,
   onConfirm,
   secondaryLabel,
+  secondaryVariant = 'secondary',
   onSecondary,
   cancelLabel = 'Cancel',
   onCancel,
   onClosed,
   destructive = false,
+  hasFields = false,
   children,
 }) {
   const styles = useStyles();
+  const buttons = (
+    <Bar style={styles.buttons}>
+      <Button
+        label={confirmLabel}
+        variant={destructive ? 'danger' : 'primary'}
+        onPress={onConfirm}
+      />
+      {Boolean(secondaryLabel) && (
+        <Button label={secondaryLabel} variant={secondaryVariant} onPress={onSecondary} />
+      )}
+      <Button label={cancelLabel} variant="plain" onPress={onCancel} />
+    </Bar>
+  );
+
   return (
     <Overlay visible={visible} label={title} onClose={onCancel} onClosed={onClosed}>
       <View style={styles.dialog}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          {Boolean(message) && <Text color="textMuted">{message}</Text>}
-          {children}
-          <View style={styles.buttons}>
-            <Button
-              label={confirmLabel}
-              variant={destructive ? 'danger' : 'primary'}
-              onPress={onConfirm}
-            />
-            {Boolean(secondaryLabel) && (
-              <Button label={secondaryLabel} variant="secondary" onPress={onSecondary} />
-            )}
-            <Button label={cancelLabel} variant="plain" onPress={onCancel} />
+        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+          <View style={styles.content}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {Boolean(message) && <Text color="textMuted">{message}</Text>}
+            {children}
           </View>
+          {hasFields && buttons}
         </ScrollView>
+        {!hasFields && buttons}
       </View>
     </Overlay>
   );
@@ -62,5 +71,10 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     overflow: 'hidden',
   },
   content: { padding: spacing.xl, paddingBottom: spacing.md, gap: spacing.md },
-  buttons: { gap: spacing.sm, paddingTop: spacing.sm },
+  buttons: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
 }));

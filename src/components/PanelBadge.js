@@ -8,6 +8,7 @@ import { createThemedStyles } from './theme/createThemedStyles.js';
 import { sizes } from './theme/tokens.js';
 import { useTheme } from './theme/useTheme.js';
 
+const MIN_LONG_COUNT = 100;
 const MARK_DIAMETER = 19;
 const MARK_OFFSET = -7;
 const MARK_ICON_SIZE = 12;
@@ -40,7 +41,14 @@ export function PanelBadge({ summary, diameter = sizes.badge, showsPlus = false 
       ]}
     >
       {isMarked && (
-        <Text allowFontScaling={false} style={[styles.count, { color: text }]}>
+        <Text
+          allowFontScaling={false}
+          style={[
+            styles.count,
+            summary.dentCount >= MIN_LONG_COUNT && styles.longCount,
+            { color: text },
+          ]}
+        >
           {summary.dentCount}
         </Text>
       )}
@@ -83,6 +91,7 @@ const useStyles = createThemedStyles(({ colors, fonts, radii, typography }) => (
     fontFamily: fonts.bold,
     fontSize: COUNT_FONT_SIZE,
   },
+  longCount: { fontSize: typography.label.fontSize },
   mark: {
     position: 'absolute',
     top: MARK_OFFSET,

@@ -127,11 +127,11 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.lg,
+    paddingLeft: spacing.md,
     paddingRight: spacing.xs,
     paddingVertical: spacing.xs,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.xs },
   body: { padding: spacing.md, paddingTop: spacing.xs, gap: spacing.md },
   footer: {
     padding: spacing.md,

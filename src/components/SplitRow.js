@@ -5,8 +5,15 @@ import { useFontScale } from './theme/useFontScale.js';
 export const MIN_TEXT_WIDTH = 104;
 
 /** Shows `trailing` beside `children`, or under them when it would leave their text too narrow. */
-export function SplitRow({ trailing, align = 'center', style, children, ...viewProps }) {
-  const flexBasis = MIN_TEXT_WIDTH * useFontScale();
+export function SplitRow({
+  trailing,
+  minTextWidth = MIN_TEXT_WIDTH,
+  align = 'center',
+  style,
+  children,
+  ...viewProps
+}) {
+  const flexBasis = minTextWidth * useFontScale();
   return (
     <View style={[styles.row, { alignItems: align }, style]} {...viewProps}>
       <View style={[styles.texts, { flexBasis }]}>{children}</View>

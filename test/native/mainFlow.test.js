@@ -22,7 +22,7 @@ test('a user holds a panel, takes a photo by torchlight and views it', async () 
   await openNewDiagram();
   fireEvent(await screen.findByRole('button', { name: /^Hood,/ }), 'longPress');
   await pressControl('Open camera');
-  await pressControl('Turn torch on');
+  await pressControl('Turn flashlight on');
   await pressControl('Take photo');
   await pressControl('View last photo');
 

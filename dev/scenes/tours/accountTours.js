@@ -46,6 +46,12 @@ const SIGNED_OUT_SCENES = {
     tapButton('Create account'),
     waitForText('Subscription required'),
   ],
+  'account-deletion-received': [
+    tapButton('Request data deletion'),
+    waitForText('Delete the whole business?'),
+    closeModal(tapButton('Request deletion')),
+    waitForText('Request received'),
+  ],
 };
 
 const SETTINGS_SCENES = {

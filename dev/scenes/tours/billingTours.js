@@ -1,5 +1,5 @@
 import { WORKING_SHOP } from '../../sampleData/sampleAccounts.js';
-import { startApp } from '../systemSteps.js';
+import { goOffline, startApp } from '../systemSteps.js';
 import {
   closeModal,
   openFromList,
@@ -40,6 +40,15 @@ const INVOICE_SCENES = {
   'customer-detail': [tapRow('Lakeside Motors'), waitForText('Bill to')],
   'customer-statement': [tapButton('Statement'), waitForText('Share statement')],
   'customer-form': [tapButton('Back'), tapButton('Edit customer'), waitForText('Save customer')],
+  'invoice-voided': [
+    tapButton('Back'),
+    tapRow('Paid'),
+    goOffline(),
+    selectAction('Void invoice'),
+    waitForText('be undone'),
+    closeModal(tapButton('Void invoice')),
+    waitForText('Voided on'),
+  ],
 };
 
 const REPORT_SCENES = {

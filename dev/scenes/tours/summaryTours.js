@@ -3,6 +3,7 @@ import { WORKING_SHOP } from '../../sampleData/sampleAccounts.js';
 import { goOffline, startApp } from '../systemSteps.js';
 import {
   closeModal,
+  fillField,
   holdButton,
   openFromList,
   returnHome,
@@ -28,7 +29,11 @@ const RETAIL_SCENES = {
   'summary-menu': [closeModal(), tapButton('More actions'), waitForText('Add a line')],
   'summary-line': [tapButton('Add a line'), waitForText('Description')],
   'summary-tax': [closeModal(), selectAction('Sales tax'), waitForText('Tax rate')],
-  'summary-photos': [closeModal(), selectAction('Vehicle photos'), waitForText('Add photos')],
+  'summary-photos': [
+    closeModal(),
+    selectAction('Vehicle photos'),
+    ({ page }) => page.locator('img').nth(2).waitFor(),
+  ],
   'summary-photo-subject': [tapButton('Choose from library'), waitForText('What does the photo')],
   'summary-hand-over': [
     closeModal(),
@@ -77,6 +82,15 @@ const CLAIM_SCENES = {
     selectAction('Move back to draft'),
     waitForText('Void the invoice'),
   ],
+  'claim-repriced': [
+    closeModal(),
+    goOffline(),
+    tapButton(/^Discount or add-on/),
+    fillField('Percent', '10'),
+    closeModal(tapButton('Save')),
+    waitForText('less than invoiced'),
+  ],
+  'claim-reissue': [tapButton('Void and reissue'), waitForText('Reissue at the new price?')],
 };
 
 export const SUMMARY_TOURS = [

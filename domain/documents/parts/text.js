@@ -5,9 +5,11 @@ export function joinParts(parts, separator = ' · ') {
   return parts.filter(Boolean).join(separator);
 }
 
-/** Returns "VIN 1HG…" for a value, and null for an empty one. */
+/** Puts `label` before `value`, unless `value` starts with it, as "PO-5634" starts with "PO". */
 export function labelValue(label, value) {
-  return value ? `${label} ${value}` : null;
+  if (!value) return null;
+  const [leadingLetters] = /^[a-z]*/i.exec(value);
+  return leadingLetters.toLowerCase() === label.toLowerCase() ? value : `${label} ${value}`;
 }
 
 export function renderMultilineText(text) {

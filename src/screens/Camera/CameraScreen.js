@@ -63,7 +63,7 @@ export function CameraScreen({ navigation, route }) {
         device.hasTorch && (
           <IconButton
             icon={isTorchOn ? FlashlightOff : Flashlight}
-            label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
+            label={isTorchOn ? 'Turn flashlight off' : 'Turn flashlight on'}
             variant="onBar"
             onPress={() => setIsTorchOn(!isTorchOn)}
           />

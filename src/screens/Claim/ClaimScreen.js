@@ -3,13 +3,13 @@ import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
-import { Card } from '../../components/Card.js';
 import { FormDateField } from '../../components/form/FormDateField.js';
 import { FormMoneyField } from '../../components/form/FormMoneyField.js';
 import { FormTextField } from '../../components/form/FormTextField.js';
 import { submitForm } from '../../components/form/submitForm.js';
 import { useZodForm } from '../../components/form/useZodForm.js';
 import { Screen } from '../../components/Screen.js';
+import { SectionHeader } from '../../components/SectionHeader.js';
 import { selectRecord } from '../../redux/records/recordSelectors.js';
 import { editRecord } from '../../redux/records/recordThunks.js';
 import { OpenEstimate } from '../shared/OpenEstimate.js';
@@ -51,55 +51,52 @@ function ClaimForm({ estimateId }) {
         <Button label="Save" onPress={() => submitForm(form, saveClaim).catch(showErrorToast)} />
       }
     >
-      <Card padded>
-        <FormTextField
-          form={form}
-          name="insurerName"
-          nextName="claimNumber"
-          label="Insurer"
-          autoCapitalize="words"
-        />
-        <FormTextField
-          form={form}
-          name="claimNumber"
-          nextName="lossDate"
-          label="Claim number"
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-        <FormDateField form={form} name="lossDate" label="Date of loss" />
-      </Card>
-      <Card padded>
-        <FormMoneyField
-          form={form}
-          name="deductibleCents"
-          label="Deductible"
-          hint="The customer's share. It does not lower your total."
-        />
-        <FormMoneyField
-          form={form}
-          name="insurerEstimateCents"
-          label="Insurer's estimate"
-          hint="Their first figure, before the deductible"
-        />
-      </Card>
-      <Card padded>
-        <FormTextField
-          form={form}
-          name="adjusterName"
-          nextName="adjusterContact"
-          label="Adjuster"
-          autoCapitalize="words"
-        />
-        <FormTextField
-          form={form}
-          name="adjusterContact"
-          label="Adjuster's phone or e-mail"
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-      </Card>
+      <FormTextField
+        form={form}
+        name="insurerName"
+        nextName="claimNumber"
+        label="Insurer"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        form={form}
+        name="claimNumber"
+        nextName="lossDate"
+        label="Claim number"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormDateField form={form} name="lossDate" label="Date of loss" />
+      <SectionHeader title="Amounts" />
+      <FormMoneyField
+        form={form}
+        name="deductibleCents"
+        label="Deductible"
+        hint="The customer's share. It does not lower your total."
+      />
+      <FormMoneyField
+        form={form}
+        name="insurerEstimateCents"
+        label="Insurer's estimate"
+        hint="Their first figure, before the deductible"
+      />
+      <SectionHeader title="Contact" />
+      <FormTextField
+        form={form}
+        name="adjusterName"
+        nextName="adjusterContact"
+        label="Adjuster"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        form={form}
+        name="adjusterContact"
+        label="Adjuster's phone or e-mail"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+
       {dialog}
     </Screen>
   );

@@ -1,5 +1,7 @@
-import { SplitRow } from '../../components/SplitRow.js';
+import { MIN_TEXT_WIDTH, SplitRow } from '../../components/SplitRow.js';
 import { Text } from '../../components/Text.js';
+
+const CHARACTER_WIDTH = 11;
 
 /** A label and its formatted `amount`. With large text the amount moves to a line of its own. */
 export function AmountRow({
@@ -12,6 +14,7 @@ export function AmountRow({
   return (
     <SplitRow
       accessible
+      minTextWidth={Math.min(MIN_TEXT_WIDTH, label.length * CHARACTER_WIDTH)}
       trailing={
         <Text variant={amountVariant} color={amountColor} tabular>
           {amount}

@@ -8,13 +8,9 @@ import { Text } from '../../components/Text.js';
 import { AmountRow } from './AmountRow.js';
 import { LineRow } from './LineRow.js';
 
-const NON_BREAKING_SEPARATOR = '\u00a0·\u00a0';
-
 /** A line of 0 cents gives the reason in its label, such as "(included)". */
 function describeLine(line) {
-  return line.cents === 0
-    ? line.label
-    : `${line.label}${NON_BREAKING_SEPARATOR}${formatLineAmount(line)}`;
+  return line.cents === 0 ? line.label : `${line.label}\u00a0· ${formatLineAmount(line)}`;
 }
 
 /** `group` is an element of `listPanelGroups`. */
@@ -25,7 +21,7 @@ export function PanelRow({ group, onPress }) {
         variant="bodyStrong"
         label={group.label}
         amount={formatPanelAmount(group)}
-        amountColor={group.needsPrice ? 'danger' : 'text'}
+        amountColor={group.needsPrice ? 'warningText' : 'text'}
       />
       {group.lines.map((line) => (
         <Text key={line.key} variant="secondary" color="textMuted">

@@ -1,14 +1,12 @@
 import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
 import { memo } from 'react';
 import { Pressable } from 'react-native';
+import { AmountHeadline } from '../../components/AmountHeadline.js';
 import { CardListItem } from '../../components/CardListItem.js';
 import { Chip } from '../../components/Chip.js';
-import { Money } from '../../components/Money.js';
 import { Row } from '../../components/Row.js';
-import { MIN_TEXT_WIDTH } from '../../components/SplitRow.js';
 import { Text } from '../../components/Text.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
-import { useFontScale } from '../../components/theme/useFontScale.js';
 import { EstimateChips } from '../shared/EstimateChips.js';
 import { formatListTime } from './formatListTime.js';
 
@@ -36,7 +34,6 @@ export const EstimateRow = memo(function EstimateRow({
   onShowMenu,
 }) {
   const styles = useStyles();
-  const titleStyle = [styles.title, { flexBasis: MIN_TEXT_WIDTH * useFontScale() }];
   const { title, subtitle } = describeRow(row, showsCustomer);
   return (
     <CardListItem isFirst={isFirst} isLast={isLast}>
@@ -48,12 +45,7 @@ export const EstimateRow = memo(function EstimateRow({
         onLongPress={() => onShowMenu(row)}
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       >
-        <Row wrap align="flex-start">
-          <Text variant="heading" numberOfLines={2} style={titleStyle}>
-            {title}
-          </Text>
-          <Money variant="heading" cents={row.total} style={row.declined && styles.declined} />
-        </Row>
+        <AmountHeadline title={title} cents={row.total} isCanceled={row.declined} />
         <Row align="flex-start">
           <Text variant="secondary" color="textMuted" numberOfLines={2} style={styles.fill}>
             {subtitle}
@@ -78,8 +70,6 @@ export const EstimateRow = memo(function EstimateRow({
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.xxs },
   pressed: { backgroundColor: colors.pressed },
-  declined: { textDecorationLine: 'line-through' },
-  title: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
   chips: { marginTop: spacing.xs },
   author: { marginLeft: 'auto', flexShrink: 1 },

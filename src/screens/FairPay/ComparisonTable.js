@@ -2,8 +2,10 @@ import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { getPanelLabel } from '@dentwright/domain/panels/panels.js';
 import { View } from 'react-native';
 import { Card } from '../../components/Card.js';
+import { SplitRow } from '../../components/SplitRow.js';
 import { Text } from '../../components/Text.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
+import { useFontScale } from '../../components/theme/useFontScale.js';
 
 function formatSide({ cents, needsPrice, included }) {
   if (needsPrice) return 'No price';
@@ -14,55 +16,67 @@ function formatDifference(cents) {
   return cents ? `${cents > 0 ? '+' : ''}${formatCents(cents)}` : null;
 }
 
+// Fits "$12,345.00". Large text moves both amounts under the title.
+const AMOUNT_WIDTH = 92;
+
+function TableRow({ cells, children, ...rowProps }) {
+  const styles = useStyles();
+  const width = 2 * AMOUNT_WIDTH * useFontScale();
+  return (
+    <SplitRow
+      style={styles.row}
+      trailing={<View style={[styles.cells, { width }]}>{cells}</View>}
+      {...rowProps}
+    >
+      {children}
+    </SplitRow>
+  );
+}
+
 function ComparisonRow({ title, note, currentText, otherText, variant = 'body' }) {
   const styles = useStyles();
   const spokenLabel = `${title}: ${currentText} on this estimate, ${otherText} on the other list`;
+  const cells = [currentText, otherText].map((text, index) => (
+    <Text key={index} variant={variant} tabular align="right" style={styles.amount}>
+      {text}
+    </Text>
+  ));
+
   return (
-    <View accessible role="group" aria-label={spokenLabel} style={styles.row}>
-      <View style={styles.title}>
-        <Text variant="bodyStrong">{title}</Text>
-        {Boolean(note) && (
-          <Text variant="secondary" color="textMuted" tabular>
-            {note}
-          </Text>
-        )}
-      </View>
-      <View style={styles.amounts}>
-        <Text variant={variant} tabular align="right" style={styles.amount}>
-          {currentText}
+    <TableRow accessible role="group" aria-label={spokenLabel} cells={cells}>
+      <Text variant="bodyStrong">{title}</Text>
+      {Boolean(note) && (
+        <Text variant="secondary" color="textMuted" tabular>
+          {note}
         </Text>
-        <Text variant={variant} tabular align="right" style={styles.amount}>
-          {otherText}
-        </Text>
-      </View>
-    </View>
+      )}
+    </TableRow>
   );
 }
 
 export function ComparisonTable({ comparison, bodyStyle, otherListName }) {
   const styles = useStyles();
   const { rows, current, other } = comparison;
+  const headings = ['This estimate', otherListName].map((text, index) => (
+    <Text
+      key={index}
+      variant="caption"
+      color="textMuted"
+      align="right"
+      numberOfLines={2}
+      style={styles.heading}
+    >
+      {text}
+    </Text>
+  ));
+
   return (
     <Card>
-      <View style={styles.row}>
-        <Text variant="caption" color="textMuted" style={styles.title}>
+      <TableRow cells={headings}>
+        <Text variant="caption" color="textMuted">
           Panel
         </Text>
-        <View style={styles.amounts}>
-          <Text variant="caption" color="textMuted" align="right" style={styles.heading}>
-            This estimate
-          </Text>
-          <Text
-            variant="caption"
-            color="textMuted"
-            align="right"
-            numberOfLines={2}
-            style={styles.heading}
-          >
-            {otherListName}
-          </Text>
-        </View>
-      </View>
+      </TableRow>
       {rows.map((row) => (
         <ComparisonRow
           key={row.panelKey ?? 'vehicle'}
@@ -83,21 +97,15 @@ export function ComparisonTable({ comparison, bodyStyle, otherListName }) {
   );
 }
 
-// Fits "$12,345.00"; longer amounts and larger text move both amounts under the title.
-const AMOUNT_WIDTH = 88;
-
 const useStyles = createThemedStyles(({ spacing }) => ({
-  row: {
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  cells: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     columnGap: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
   },
-  title: { flexGrow: 1, flexBasis: AMOUNT_WIDTH },
-  amounts: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  amount: { minWidth: AMOUNT_WIDTH },
-  heading: { width: AMOUNT_WIDTH },
+  amount: { flexGrow: 1, minWidth: '45%' },
+  heading: { flex: 1 },
 }));

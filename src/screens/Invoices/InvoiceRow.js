@@ -5,7 +5,7 @@ import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { formatCount } from '@dentwright/domain/text/formatCount.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Money } from '../../components/Money.js';
+import { AmountHeadline } from '../../components/AmountHeadline.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
@@ -25,16 +25,11 @@ export const InvoiceRow = memo(function InvoiceRow({ row, today, showsCustomer }
 
   return (
     <LineRow onPress={() => navigation.navigate('Invoice', { invoiceId: row.id })}>
-      <Row align="flex-start">
-        <Text variant="heading" numberOfLines={2} style={styles.title}>
-          {showsCustomer ? row.customerName : `Invoice ${row.number}`}
-        </Text>
-        <Money
-          variant="heading"
-          cents={row.totalCents}
-          style={row.status === 'void' && styles.void}
-        />
-      </Row>
+      <AmountHeadline
+        title={showsCustomer ? row.customerName : `Invoice ${row.number}`}
+        cents={row.totalCents}
+        isCanceled={row.status === 'void'}
+      />
       <Text variant="secondary" color="textMuted" numberOfLines={2}>
         {details}
       </Text>
@@ -51,7 +46,5 @@ export const InvoiceRow = memo(function InvoiceRow({ row, today, showsCustomer }
 });
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  title: { flex: 1 },
-  void: { textDecorationLine: 'line-through' },
   state: { marginTop: spacing.sm },
 }));

@@ -2,7 +2,7 @@ import { canEditEstimate } from '@dentwright/domain/estimates/status.js';
 import { format } from 'date-fns/format';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { IconButton } from '../../components/IconButton.js';
@@ -55,7 +55,7 @@ function PhotoPager({ estimateId, photos, initialPhotoId, onBack }) {
       padded={false}
       actions={
         canRemove && (
-          <IconButton icon={Trash} label="Remove photo" variant="onBar" onPress={removePhoto} />
+          <IconButton icon={Trash2} label="Remove photo" variant="onBar" onPress={removePhoto} />
         )
       }
       footerTone="bar"

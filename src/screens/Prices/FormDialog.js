@@ -42,6 +42,8 @@ export function FormDialog({
       confirmLabel="Done"
       onConfirm={submit}
       secondaryLabel={onRemove ? 'Remove' : undefined}
+      secondaryVariant="dangerPlain"
+      hasFields
       onSecondary={removeAndClose}
       onCancel={onClose}
       onClosed={request.reset}

@@ -1,6 +1,7 @@
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { StyleSheet, View } from 'react-native';
+import { Bar } from '../../components/Bar.js';
 import { Button } from '../../components/Button.js';
 import { Text } from '../../components/Text.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
@@ -13,7 +14,7 @@ export function ScannerOverlay({ instruction, isTorchOn, onToggleTorch }) {
   const styles = useStyles();
   useAnnouncement(instruction);
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <Bar style={[StyleSheet.absoluteFill, styles.overlay]}>
       <View style={[styles.margin, styles.aboveTarget]}>
         <View style={styles.instruction}>
           <Text color="onBar" align="center">
@@ -25,13 +26,13 @@ export function ScannerOverlay({ instruction, isTorchOn, onToggleTorch }) {
       <View style={styles.margin}>
         <Button
           compact
-          label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
+          label={isTorchOn ? 'Turn flashlight off' : 'Turn flashlight on'}
           icon={isTorchOn ? FlashlightOff : Flashlight}
           variant={isTorchOn ? 'primary' : 'onBar'}
           onPress={onToggleTorch}
         />
       </View>
-    </View>
+    </Bar>
   );
 }
 
@@ -47,6 +48,8 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   },
   target: {
     width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
     aspectRatio: TARGET_ASPECT_RATIO,
     borderRadius: radii.xl,
     borderWidth: sizes.borderThick,

@@ -6,10 +6,12 @@ import Check from 'lucide-react-native/icons/check';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { Bar } from '../../components/Bar.js';
 import { Button } from '../../components/Button.js';
 import { Row } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
+import { spacing } from '../../components/theme/tokens.js';
 import { useAnnouncement } from '../../components/useAnnouncement.js';
 import { describeRequestError } from '../shared/describeRequestError.js';
 import { SignaturePad } from './SignaturePad.js';
@@ -52,30 +54,36 @@ export function SignStep({ version, businessName, signer, onSign, onBack, ...scr
       }
       {...screenProps}
     >
-      <ScrollView alwaysBounceVertical={false} style={styles.authorization}>
-        <Text variant="title">{describeAuthorization({ businessName, amountCents })}</Text>
-      </ScrollView>
-      <SignaturePad strokes={strokes} setStrokes={setStrokes} signerName={signer.approverName} />
-      <Row>
-        <Text
-          role={errorMessage ? 'alert' : undefined}
-          variant="label"
-          color={errorMessage ? 'danger' : 'textMuted'}
-          style={styles.instruction}
-        >
-          {errorMessage ?? 'Sign with your finger'}
-        </Text>
-        <Button
-          label="Clear"
-          icon={Eraser}
-          variant="plain"
-          compact
-          disabled={strokes.length === 0}
-          onPress={() => setStrokes([])}
-        />
-      </Row>
+      <Bar style={styles.content}>
+        <ScrollView alwaysBounceVertical={false} style={styles.authorization}>
+          <Text variant="title">{describeAuthorization({ businessName, amountCents })}</Text>
+        </ScrollView>
+        <SignaturePad strokes={strokes} setStrokes={setStrokes} signerName={signer.approverName} />
+        <Row>
+          <Text
+            role={errorMessage ? 'alert' : undefined}
+            variant="label"
+            color={errorMessage ? 'danger' : 'textMuted'}
+            style={styles.instruction}
+          >
+            {errorMessage ?? 'Sign with your finger'}
+          </Text>
+          <Button
+            label="Clear"
+            icon={Eraser}
+            variant="plain"
+            compact
+            disabled={strokes.length === 0}
+            onPress={() => setStrokes([])}
+          />
+        </Row>
+      </Bar>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ authorization: { flexGrow: 0 }, instruction: { flex: 1 } });
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: spacing.md },
+  authorization: { flexGrow: 0 },
+  instruction: { flex: 1 },
+});

@@ -1,11 +1,20 @@
+import { getTotalWithTaxCents } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
 import { joinParts, labelValue } from '@dentwright/domain/documents/parts/text.js';
+import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card.js';
 import { Row } from '../../components/Row.js';
+import { SplitRow } from '../../components/SplitRow.js';
 import { Text } from '../../components/Text.js';
+import { spacing } from '../../components/theme/tokens.js';
+import { selectPricedEstimate } from '../../redux/prices/priceSelectors.js';
 import { LineRow } from '../EstimateLines/LineRow.js';
 import { EstimateChips } from '../shared/EstimateChips.js';
 
+/** Repeats the total, which a long list of lines pushes off the first screen. */
 export function CustomerCard({ estimate }) {
+  const priced = useSelector((state) => selectPricedEstimate(state, estimate.id));
   const contact = joinParts([estimate.number, estimate.customerPhone]);
   const references = joinParts([
     labelValue('Stock', estimate.stockNumber),
@@ -19,10 +28,23 @@ export function CustomerCard({ estimate }) {
           <Text variant="bodyStrong">{estimate.customerName}</Text>
           <EstimateChips estimate={estimate} />
         </Row>
-        <Text variant="secondary" color="textMuted">
-          {joinParts([contact, references], '\n')}
-        </Text>
+        <SplitRow
+          align="flex-start"
+          style={styles.details}
+          trailing={
+            <Text
+              variant="label"
+              tabular
+            >{`Total ${formatCents(getTotalWithTaxCents(priced))}`}</Text>
+          }
+        >
+          <Text variant="secondary" color="textMuted">
+            {joinParts([contact, references], '\n')}
+          </Text>
+        </SplitRow>
       </LineRow>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ details: { marginTop: spacing.xs } });

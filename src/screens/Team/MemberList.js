@@ -64,7 +64,7 @@ export function MemberList({ members, onSelect, onRefresh }) {
         <Text variant="secondary" color="textMuted" align="center" style={styles.note}>
           {sections.length === 0
             ? 'No one matches that search.'
-            : 'Technicians use your prices and see only their own estimates. You see everyone’s.'}
+            : "Technicians use your prices and see only their own estimates. You see everyone's."}
         </Text>
       }
     />

@@ -2,11 +2,6 @@ import { readFile } from 'node:fs/promises';
 import { API_PATH } from '../../../dev/browser/paths.js';
 import { readPdf } from '../../support/readPdf.js';
 
-const SCREENSHOT_VIEWPORTS = [
-  { width: 360, height: 640 },
-  { width: 390, height: 844 },
-];
-
 // The app's own files and the PDF printer are on a real phone, so they need no network.
 const isOnDevice = (url) => !url.pathname.startsWith(`${API_PATH}/`);
 const serveFromTestProcess = async (route) => route.fulfill({ response: await route.fetch() });
@@ -16,15 +11,6 @@ function setVisibilityState(page, state) {
     Object.defineProperty(document, 'visibilityState', { value, configurable: true });
     document.dispatchEvent(new Event('visibilitychange'));
   }, state);
-}
-
-function waitForPaint(page) {
-  return page.evaluate(
-    () =>
-      new Promise((resolve) =>
-        requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 1000 })),
-      ),
-  );
 }
 
 /** What a user does to a phone, as opposed to a control in the app. */
@@ -85,20 +71,6 @@ export function createPhone(page) {
     async pickFiles(openPicker, files) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
       await chooser.setFiles(files);
-    },
-
-    /** Saves the current screen as `<pathPrefix>-<width>-<light|dark>.png`, at both phone sizes. */
-    async saveScreenshots(pathPrefix) {
-      const originalViewport = page.viewportSize();
-      for (const viewport of SCREENSHOT_VIEWPORTS) {
-        await page.setViewportSize(viewport);
-        for (const colorScheme of ['dark', 'light']) {
-          await page.emulateMedia({ colorScheme });
-          await waitForPaint(page);
-          await page.screenshot({ path: `${pathPrefix}-${viewport.width}-${colorScheme}.png` });
-        }
-      }
-      await page.setViewportSize(originalViewport);
     },
   };
 }

@@ -35,7 +35,7 @@ export function KeypadReadout({ estimateId, panelKey, panelLabel }) {
   return (
     <Row gap="xs" style={styles.readout}>
       <Figure caption={panelLabel} value={count} grow />
-      <Figure caption={bracket ? `Bracket ${bracket}` : 'Price'} value={price} align="flex-end" />
+      <Figure caption={bracket || 'Price'} value={price} align="flex-end" />
       <IconButton
         icon={ChevronDown}
         label="Hide keypad"
@@ -48,7 +48,7 @@ export function KeypadReadout({ estimateId, panelKey, panelLabel }) {
 function Figure({ caption, value, ...columnProps }) {
   return (
     <Column gap="none" {...columnProps}>
-      <Text variant="label" color="textMuted">
+      <Text variant="label" color="textMuted" numberOfLines={1}>
         {caption}
       </Text>
       <Text variant="heading">{value}</Text>
