@@ -1,12 +1,12 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { buildApprovalPayload } from '@dentwright/domain/approvals/approvals.js';
 import { getBusinessDate } from '@dentwright/domain/dates/businessDate.js';
+import { DAY_MS } from '@dentwright/domain/dates/durations.js';
 import { buildInvoicePayload } from '@dentwright/domain/invoices/invoicePayload.js';
 import { getInvoiceBalance } from '@dentwright/domain/invoices/ledger.js';
 import { getDefaultListField } from '@dentwright/domain/priceLists/priceLists.js';
 import { createRiItemPatch } from '@dentwright/domain/pricing/riItems.js';
 import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
-import { DAY_MS } from '../../server/durations.js';
 import { drawDentPhoto } from './drawDentPhoto.js';
 import { buildSampleVehicle } from './sampleVehicles.js';
 

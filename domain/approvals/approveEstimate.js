@@ -3,14 +3,12 @@ import { buildHistoryPatch } from '../estimates/history.js';
 import { canEditEstimate, createReadOnlyError } from '../estimates/status.js';
 import { priceEstimate } from '../pricing/priceEstimate.js';
 import { businessFieldSchemas } from '../settings/settingsKind.js';
+import { SERVER_ACTOR } from '../sync/audience.js';
 import { ChangeRefusedError } from '../sync/ChangeRefusedError.js';
 import { idSchema, nameSchema } from '../validation/fieldSchemas.js';
 import { MAX_SIGNATURE_PATH_LENGTH } from '../validation/limits.js';
 import { approvalInputsSchema } from './approvalInputs.js';
 import { getLatestApproval, isSamePrice } from './approvals.js';
-
-/** The server acts as this when a customer or adjuster approves through a link. */
-export const CUSTOMER_LINK_ACTOR = { userId: null, role: 'owner' };
 
 const signatureSchema = z.strictObject({
   path: z
@@ -45,7 +43,7 @@ export async function priceInputs(context, inputs) {
 }
 
 async function assertApprovable(context, estimate, { method, priced, isSupplement }) {
-  if (method === 'link' && context.actor.userId !== CUSTOMER_LINK_ACTOR.userId) {
+  if (method === 'link' && context.actor.userId !== SERVER_ACTOR.userId) {
     throw new ChangeRefusedError('forbidden', 'Only the person with the link can approve by link');
   }
   if (priced.unpricedCount > 0) {

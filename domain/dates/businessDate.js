@@ -1,4 +1,5 @@
-const DAY_MS = 86_400_000;
+import { DAY_MS } from './durations.js';
+
 const formattersByTimeZone = new Map();
 
 function getFormatter(timeZone) {

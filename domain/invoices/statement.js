@@ -1,3 +1,4 @@
+import { compareText } from '../text/compareText.js';
 import { describeLedgerEntry } from './describeLedgerEntry.js';
 import { listLedgerEntries, sumField } from './ledger.js';
 
@@ -28,10 +29,6 @@ export function listBalanceChanges(invoice) {
     invoiceId: invoice.id,
     invoiceNumber: invoice.number,
   }));
-}
-
-function compareText(first, second) {
-  return Number(first > second) - Number(first < second);
 }
 
 /**

@@ -1,6 +1,6 @@
 import { EMPTY_PANEL } from '../estimates/collectionSchemas.js';
-import { compareText } from '../pricing/lines.js';
 import { listItems } from '../sync/patch.js';
+import { compareText } from '../text/compareText.js';
 
 const DAMAGE_COLLECTION_NAMES = ['dents', 'markups', 'charges', 'riItems'];
 

@@ -2,7 +2,7 @@ import { EMPTY_PANEL } from '../estimates/collectionSchemas.js';
 import { DENT_SIZES, PANEL_KEYS } from '../panels/panels.js';
 import { ALUMINUM_MARKUP_KEY } from '../priceLists/standardMarkups.js';
 import { listItems } from '../sync/patch.js';
-import { compareText } from './lines.js';
+import { compareText } from '../text/compareText.js';
 
 /** Two devices can add the same items in different orders, and must list the same lines. */
 export function listItemsById(collection) {

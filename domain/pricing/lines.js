@@ -10,8 +10,3 @@ export function createPanelLine(panelKey, keySuffix, label, cents) {
 export function createVehicleLine(key, label, cents) {
   return { key, panelKey: null, label, cents };
 }
-
-/** Orders by code unit, since locale collation differs between a phone and the server. */
-export function compareText(left, right) {
-  return Number(left > right) - Number(left < right);
-}

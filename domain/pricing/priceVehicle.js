@@ -1,6 +1,7 @@
 import { formatCents } from '../money/formatMoney.js';
+import { compareText } from '../text/compareText.js';
 import { isVehicleRiItem, listItemsById } from './collectDamage.js';
-import { compareText, createVehicleLine } from './lines.js';
+import { createVehicleLine } from './lines.js';
 import { isChargeSelected } from './panelRules.js';
 import { priceRiItems } from './riItems.js';
 import { stackMarkups } from './stackMarkups.js';

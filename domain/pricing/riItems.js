@@ -1,6 +1,6 @@
 import { formatCents } from '../money/formatMoney.js';
 import { divideRoundingHalfUp } from '../money/roundHalfUp.js';
-import { compareText } from './lines.js';
+import { compareText } from '../text/compareText.js';
 
 /** Returns `flatCents` when set, else `hours × rateCents`. `hours` has at most two decimals. */
 export function getRiItemCents({ flatCents, hours, rateCents }) {

@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { DAY_MS } from '../dates/durations.js';
 
 export const SUBSCRIPTION_STATUSES = ['active', 'trialing', 'past_due', 'canceled'];
 export const PAST_DUE_GRACE_DAYS = 7;
@@ -6,7 +6,7 @@ export const PAST_DUE_GRACE_DAYS = 7;
 /** Returns the last instant (epoch ms) at which a `past_due` subscription works, else null. */
 export function getGraceEndMs({ subscriptionStatus, pastDueSince }) {
   if (subscriptionStatus !== 'past_due') return null;
-  return new Date(pastDueSince).getTime() + PAST_DUE_GRACE_DAYS * millisecondsInDay;
+  return new Date(pastDueSince).getTime() + PAST_DUE_GRACE_DAYS * DAY_MS;
 }
 
 export function isSubscriptionActive(subscription, nowMs) {

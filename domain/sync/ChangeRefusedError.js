@@ -9,6 +9,7 @@ export class ChangeRefusedError extends Error {
   }
 }
 
+/** `fields` maps each invalid field's dotted path to its message. */
 export function createInvalidInputError(fields) {
   const [[fieldPath, message]] = Object.entries(fields);
   return new ChangeRefusedError('invalid_input', `${fieldPath}: ${message}`, fields);

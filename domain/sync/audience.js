@@ -4,6 +4,9 @@ import { ChangeRefusedError } from './ChangeRefusedError.js';
 export const TEAM_AUDIENCE = 'team';
 export const OWNER_AUDIENCE = 'owner';
 
+/** Acts for someone with a customer link, and for the server's own corrections. */
+export const SERVER_ACTOR = { userId: null, role: 'owner' };
+
 export function isOwner(actor) {
   return actor.role === 'owner';
 }

@@ -1,9 +1,8 @@
 import { listActiveApprovals } from '../approvals/approvals.js';
 import { listActiveBillings } from '../invoices/billings.js';
 import { markInvoiceVoid, releaseEstimates } from '../invoices/voidInvoice.js';
+import { SERVER_ACTOR } from './audience.js';
 import { createCommandContext } from './commandContext.js';
-
-const SERVER_ACTOR = { userId: null, role: 'owner' };
 
 function deriveStatus(estimate) {
   if (listActiveBillings(estimate).length > 0) return 'invoiced';

@@ -1,8 +1,9 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { DAY_MS } from '../dates/durations.js';
 import { TEAM_AUDIENCE } from '../sync/audience.js';
 
-export const DUPLICATE_VIN_WINDOW_MS = 60 * 86_400_000;
+export const DUPLICATE_VIN_WINDOW_MS = 60 * DAY_MS;
 const HASH_BYTE_COUNT = 6;
 
 export function hashText(text) {

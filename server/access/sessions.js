@@ -1,6 +1,6 @@
+import { DAY_MS } from '@dentwright/domain/dates/durations.js';
 import { sql } from 'kysely';
 import { executePrepared } from '../database/preparedStatements.js';
-import { DAY_MS } from '../durations.js';
 import { ApiError } from '../errors/ApiError.js';
 import { createToken, hashToken } from '../security/tokens.js';
 

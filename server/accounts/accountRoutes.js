@@ -1,9 +1,15 @@
-import { loginSchema, registerSchema } from '@dentwright/domain/accounts/accountSchemas.js';
+import {
+  loginSchema,
+  profileSchema,
+  registerSchema,
+} from '@dentwright/domain/accounts/accountSchemas.js';
 import { deleteSession } from '../access/sessions.js';
 import { noContentSchema } from '../http/commonSchemas.js';
+import { writeMemberRecord } from '../team/writeMemberRecord.js';
 import { listPasswordThrottles, listRegistrationThrottles } from '../throttles/throttleRules.js';
 import { consumeAttempt, throttleFailures } from '../throttles/throttles.js';
 import { createOrganization } from './createOrganization.js';
+import { updateMember } from './memberQueries.js';
 import { signIn, verifyCredentials } from './signIn.js';
 import { loadUser, sessionSchema, userSchema } from './users.js';
 
@@ -57,5 +63,23 @@ export async function accountRoutes(app) {
       schema: { summary: 'Get the user and the subscription', response: { 200: userSchema } },
     },
     ({ member }) => loadUser(app, member),
+  );
+
+  app.patch(
+    '/me',
+    {
+      schema: {
+        summary: 'Change the name that the team sees',
+        body: profileSchema,
+        response: { 200: userSchema },
+      },
+    },
+    async ({ member, body: { name } }) => {
+      await app.records.transact(member.orgId, async (transaction) => {
+        const renamedMember = await updateMember(transaction.db, member.memberId, { name });
+        await writeMemberRecord(transaction, renamedMember);
+      });
+      return loadUser(app, { ...member, name });
+    },
   );
 }

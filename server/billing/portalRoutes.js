@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../durations.js';
+import { MINUTE_MS } from '@dentwright/domain/dates/durations.js';
 import { temporaryLinkSchema } from '../http/commonSchemas.js';
 import { createTemporaryLink } from '../security/signedReference.js';
 

@@ -1,7 +1,8 @@
 import { SUBSCRIPTION_STATUSES } from '@dentwright/domain/subscription/subscription.js';
+import { createInvalidInputError } from '@dentwright/domain/sync/ChangeRefusedError.js';
 import { nameSchema } from '@dentwright/domain/validation/fieldSchemas.js';
 import { z } from 'zod';
-import { ApiError, createInvalidInputError } from '../errors/ApiError.js';
+import { ApiError } from '../errors/ApiError.js';
 import { recordSubscriptionEvent } from './subscriptions.js';
 import { CLOCK_TOLERANCE_MS, SIGNATURE_HEADER, verifyWebhook } from './webhookSignature.js';
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../durations.js';
+import { MINUTE_MS } from '@dentwright/domain/dates/durations.js';
 import { computeHmac, verifyHmac } from '../security/hmac.js';
 
 export const SIGNATURE_HEADER = 'dentwright-signature';

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH } from '@dentwright/domain/accounts/accountSchemas.js';
+import { DAY_MS, MINUTE_MS } from '@dentwright/domain/dates/durations.js';
 import { sql } from 'kysely';
-import { DAY_MS, MINUTE_MS } from '../durations.js';
 import { createFieldError } from '../errors/ApiError.js';
 import { computeHmac } from '../security/hmac.js';
 import { listCodeThrottles } from '../throttles/throttleRules.js';

@@ -2,9 +2,9 @@ import {
   LINK_LIFETIME_DAYS,
   MAX_LINKS_PER_ESTIMATE,
 } from '@dentwright/domain/approvals/customerLinks.js';
+import { DAY_MS } from '@dentwright/domain/dates/durations.js';
 import { isSubscriptionActive } from '@dentwright/domain/subscription/subscription.js';
 import { sql } from 'kysely';
-import { DAY_MS } from '../durations.js';
 import { ApiError } from '../errors/ApiError.js';
 import { createToken, hashToken } from '../security/tokens.js';
 

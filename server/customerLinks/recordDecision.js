@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { buildApprovalPayload } from '@dentwright/domain/approvals/approvals.js';
-import { CUSTOMER_LINK_ACTOR } from '@dentwright/domain/approvals/approveEstimate.js';
 import { canApproveByLink, canDeclineByLink } from '@dentwright/domain/approvals/customerLinks.js';
 import { buildHistoryPatch } from '@dentwright/domain/estimates/history.js';
+import { SERVER_ACTOR } from '@dentwright/domain/sync/audience.js';
 import { applyServerCommand } from '../sync/serverChanges.js';
 import { loadLinkedEstimate } from './linkedEstimate.js';
 
 function approveByLink(transaction, { estimate, terms }, approver) {
   const payload = buildApprovalPayload(estimate, { ...approver, method: 'link', terms });
-  return applyServerCommand(transaction, CUSTOMER_LINK_ACTOR, 'approveEstimate', payload);
+  return applyServerCommand(transaction, SERVER_ACTOR, 'approveEstimate', payload);
 }
 
 function declineByLink(transaction, { estimate, version }, { party, approverName }) {
   const timestamp = new Date(transaction.now).toISOString();
-  const context = { actor: CUSTOMER_LINK_ACTOR, changeId: randomUUID(), timestamp };
+  const context = { actor: SERVER_ACTOR, changeId: randomUUID(), timestamp };
   const history = buildHistoryPatch(context, estimate, 'declined', {
     party,
     approverName,

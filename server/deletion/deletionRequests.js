@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DELETION_GRACE_DAYS } from '@dentwright/domain/accounts/deletion.js';
+import { DAY_MS } from '@dentwright/domain/dates/durations.js';
 import { z } from 'zod';
-import { DAY_MS } from '../durations.js';
 
 export const DELETION_GRACE_MS = DELETION_GRACE_DAYS * DAY_MS;
 

@@ -1,6 +1,6 @@
+import { DAY_MS } from '@dentwright/domain/dates/durations.js';
 import { hasOrganization } from '../accounts/hasOrganization.js';
 import { findMemberByUserId, listMembersByEmail } from '../accounts/memberQueries.js';
-import { DAY_MS } from '../durations.js';
 import { buildDeletionDoneMail } from '../mail/mailTemplates.js';
 import { DELETION_GRACE_MS, FINISHED_REQUEST_VALUES } from './deletionRequests.js';
 import { eraseMembership } from './erasure.js';

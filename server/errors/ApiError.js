@@ -14,9 +14,3 @@ export class ApiError extends Error {
 export function createFieldError(status, code, fieldName, message) {
   return new ApiError(status, code, message, { [fieldName]: message });
 }
-
-/** `fields` maps each invalid field's dotted path to its message. */
-export function createInvalidInputError(fields) {
-  const [fieldName, message] = Object.entries(fields)[0];
-  return new ApiError(400, 'invalid_input', `${fieldName}: ${message}`, fields);
-}

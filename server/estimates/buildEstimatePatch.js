@@ -3,9 +3,9 @@ import { estimateFieldSchemas } from '@dentwright/domain/estimates/estimateSchem
 import { findDefaultList } from '@dentwright/domain/priceLists/priceLists.js';
 import { hasDamage } from '@dentwright/domain/pricing/hasDamage.js';
 import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
+import { createInvalidInputError } from '@dentwright/domain/sync/ChangeRefusedError.js';
 import { applyPatch } from '@dentwright/domain/sync/patch.js';
 import { canSeeRecord } from '@dentwright/domain/sync/recordKinds.js';
-import { createInvalidInputError } from '../errors/ApiError.js';
 
 function pickPresentFields(body, template) {
   return Object.fromEntries(Object.entries(body).filter(([name]) => Object.hasOwn(template, name)));

@@ -5,7 +5,7 @@ import { createNotFoundError } from '@dentwright/domain/sync/recordKinds.js';
 import { idSchema, nameSchema } from '@dentwright/domain/validation/fieldSchemas.js';
 import { z } from 'zod';
 import { createListSchema, noContentSchema } from '../http/commonSchemas.js';
-import { createCursorSchema } from '../sync/cursor.js';
+import { createCursorSchema } from '../http/cursor.js';
 import {
   EMPTY_ESTIMATE_FIELDS,
   estimateDetailSchema,

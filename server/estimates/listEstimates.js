@@ -1,7 +1,7 @@
 import { listSearchTerms } from '@dentwright/domain/estimates/estimateSearch.js';
 import { isOwner } from '@dentwright/domain/sync/audience.js';
 import { sql } from 'kysely';
-import { encodeCursor } from '../sync/cursor.js';
+import { encodeCursor } from '../http/cursor.js';
 import { toEstimateResource } from './estimateResource.js';
 
 /** Returns one page of the estimates that `member` may see, newest first. */

@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
+import { MINUTE_MS } from '@dentwright/domain/dates/durations.js';
 import { makeZip } from 'client-zip';
 import { z } from 'zod';
 import { authenticateSessionId } from '../access/sessions.js';
-import { MINUTE_MS } from '../durations.js';
 import { ApiError } from '../errors/ApiError.js';
 import { temporaryLinkSchema } from '../http/commonSchemas.js';
 import { sendErrorPage } from '../pages/sendPage.js';

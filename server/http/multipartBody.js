@@ -1,6 +1,7 @@
+import { createInvalidInputError } from '@dentwright/domain/sync/ChangeRefusedError.js';
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
-import { createFieldError, createInvalidInputError } from '../errors/ApiError.js';
+import { createFieldError } from '../errors/ApiError.js';
 
 const FORM_LIMITS = { files: 1, fields: 10, fieldSize: 1024 };
 const INVALID_FORM_MESSAGE = 'Send one file in the field "file" of a complete multipart form';

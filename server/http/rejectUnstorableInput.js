@@ -1,32 +1,43 @@
+import { createInvalidInputError } from '@dentwright/domain/sync/ChangeRefusedError.js';
+import { formatCount } from '@dentwright/domain/text/formatCount.js';
 import {
   isStorableText,
   UNSTORABLE_TEXT_MESSAGE,
 } from '@dentwright/domain/validation/fieldSchemas.js';
-import { createInvalidInputError } from '../errors/ApiError.js';
 
 const MAX_NESTING_DEPTH = 32;
+// A schema reports every invalid value, so this bounds the time and memory that validation takes.
+// It leaves 300 values for each vehicle of the largest invoice.
+const MAX_VALUE_COUNT = 150_000;
 
-/** Returns the `{path, message}` of the first value or key that cannot be stored, or null. */
-function findUnstorableValue(value, depth) {
-  if (typeof value === 'string') {
-    return isStorableText(value) ? null : { path: [], message: UNSTORABLE_TEXT_MESSAGE };
-  }
-  if (value === null || typeof value !== 'object') return null;
-  if (depth > MAX_NESTING_DEPTH) {
-    return { path: [], message: `Nest at most ${MAX_NESTING_DEPTH} levels` };
-  }
-  // Object.keys would convert every index of a long array to a string.
-  for (const key of Array.isArray(value) ? value.keys() : Object.keys(value)) {
-    const problem = findUnstorableValue(key, depth) ?? findUnstorableValue(value[key], depth + 1);
-    if (problem) return { ...problem, path: [key, ...problem.path] };
-  }
-  return null;
-}
+/** Throws an invalid input error for text that PostgreSQL cannot store, or an oversized structure. */
+export function assertStorable(input, inputName) {
+  const path = [];
+  let valueCount = 0;
+  const createError = (message) =>
+    createInvalidInputError({ [path.join('.') || inputName]: message });
 
-function assertStorable(input, inputName) {
-  const problem = findUnstorableValue(input, 1);
-  if (!problem) return;
-  throw createInvalidInputError({ [problem.path.join('.') || inputName]: problem.message });
+  function checkValue(value) {
+    if (typeof value === 'string' && !isStorableText(value))
+      throw createError(UNSTORABLE_TEXT_MESSAGE);
+    if (value === null || typeof value !== 'object') return;
+    if (path.length >= MAX_NESTING_DEPTH)
+      throw createError(`Nest at most ${MAX_NESTING_DEPTH} levels`);
+
+    const keys = Object.keys(value);
+    valueCount += keys.length;
+    if (valueCount > MAX_VALUE_COUNT) {
+      throw createError(`Send ${formatCount(MAX_VALUE_COUNT, 'value')} at most`);
+    }
+    for (const key of keys) {
+      checkValue(key);
+      path.push(key);
+      checkValue(value[key]);
+      path.pop();
+    }
+  }
+
+  checkValue(input);
 }
 
 /**

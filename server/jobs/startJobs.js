@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../durations.js';
+import { MINUTE_MS } from '@dentwright/domain/dates/durations.js';
 import { runJobs } from './runJobs.js';
 
 const JOB_INTERVAL_MS = 10 * MINUTE_MS;

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../durations.js';
+import { DAY_MS } from '@dentwright/domain/dates/durations.js';
 
 // A file goes once two checks in a row find it unused, so an Undo made offline has this long to sync.
 export const PHOTO_CHECK_INTERVAL_MS = 14 * DAY_MS;

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { listHistory } from '@dentwright/domain/estimates/history.js';
 import { listPhotos } from '@dentwright/domain/photos/listPhotos.js';
+import { createInvalidInputError } from '@dentwright/domain/sync/ChangeRefusedError.js';
 import { canSeeRecord, createNotFoundError } from '@dentwright/domain/sync/recordKinds.js';
-import { ApiError, createInvalidInputError } from '../errors/ApiError.js';
+import { ApiError } from '../errors/ApiError.js';
 import { applyServerEdit } from '../sync/serverChanges.js';
 import { convertPhoto } from './convertPhoto.js';
 import { isPhotoStored, storePhotoFile } from './photoFiles.js';

@@ -6,9 +6,9 @@ import {
 } from '@dentwright/domain/priceLists/priceLists.js';
 import { markupPctSchema } from '@dentwright/domain/priceLists/pricesSchema.js';
 import { SETTINGS_ID, settingsFieldSchemas } from '@dentwright/domain/settings/settingsKind.js';
+import { createInvalidInputError } from '@dentwright/domain/sync/ChangeRefusedError.js';
 import { centsSchema } from '@dentwright/domain/validation/fieldSchemas.js';
 import { z } from 'zod';
-import { createInvalidInputError } from '../errors/ApiError.js';
 import { applyServerEdit } from '../sync/serverChanges.js';
 import { loadBuiltInMatrices } from './priceListStore.js';
 import { saveMatrixSettings } from './savePriceVersions.js';

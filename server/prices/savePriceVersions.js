@@ -3,7 +3,8 @@ import {
   applyMatrixSettings,
   getMatrixSettings,
 } from '@dentwright/domain/priceLists/matrixSettings.js';
-import { ApiError, createInvalidInputError } from '../errors/ApiError.js';
+import { createInvalidInputError } from '@dentwright/domain/sync/ChangeRefusedError.js';
+import { ApiError } from '../errors/ApiError.js';
 import { loadBuiltInMatrices, loadPriceList, replacePrices } from './priceListStore.js';
 
 function assertSameListType({ listType }, { prices }) {

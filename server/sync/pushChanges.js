@@ -3,6 +3,7 @@ import { changeSchema } from '@dentwright/domain/sync/changeSchema.js';
 import { parseInput } from '@dentwright/domain/sync/parseInput.js';
 import { sql } from 'kysely';
 import { executePrepared } from '../database/preparedStatements.js';
+import { assertStorable } from '../http/rejectUnstorableInput.js';
 import { mapCooperatively } from './mapCooperatively.js';
 
 /** Bounds how long one request holds its organization's lock. */
@@ -54,6 +55,7 @@ async function correctOutcomes(db, { orgId, userId }, rows) {
 
 async function applyOrRefuse(transaction, member, change) {
   try {
+    assertStorable(change.type === 'edit' ? change.patch : change.payload, 'input');
     const effects = await transaction.applyChange(member, parseInput(changeSchema, change));
     if (change.type === 'edit') return APPLIED_EDIT_OUTCOME;
     return { status: 'applied', touched: effects.map(({ kind, id }) => ({ kind, id })) };

@@ -1,7 +1,7 @@
 import { idSchema } from '@dentwright/domain/validation/fieldSchemas.js';
 import { MAX_SYNC_CHANGES, MAX_SYNC_REQUEST_BYTES } from '@dentwright/domain/validation/limits.js';
 import { z } from 'zod';
-import { createCursorSchema } from './cursor.js';
+import { createCursorSchema } from '../http/cursor.js';
 import { issueNumberSeries } from './numberSeries.js';
 import { synchronize } from './synchronize.js';
 

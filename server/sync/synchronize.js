@@ -1,6 +1,6 @@
 import { getRecordKey } from '@dentwright/domain/sync/recordKinds.js';
 import { ApiError } from '../errors/ApiError.js';
-import { encodeCursor } from './cursor.js';
+import { encodeCursor } from '../http/cursor.js';
 import { pullChangedRecords, pullDownloadPage, pullNamedRecords } from './pullRecords.js';
 import { pushChanges } from './pushChanges.js';
 import { readSyncState } from './recordQueries.js';

@@ -1,17 +1,11 @@
-import {
-  invitationSchema,
-  joinSchema,
-  profileSchema,
-} from '@dentwright/domain/accounts/accountSchemas.js';
-import { updateMember } from '../accounts/memberQueries.js';
+import { invitationSchema, joinSchema } from '@dentwright/domain/accounts/accountSchemas.js';
 import { signIn } from '../accounts/signIn.js';
-import { loadUser, sessionSchema, userSchema } from '../accounts/users.js';
+import { sessionSchema } from '../accounts/users.js';
 import { ApiError } from '../errors/ApiError.js';
 import { createListSchema, idParamsSchema, noContentSchema } from '../http/commonSchemas.js';
 import { acceptInvitation, assertNotInvited, sendInvitation } from './invitations.js';
 import { removeMember } from './removeMember.js';
 import { getTeamMember, listTeamMembers, teamMemberSchema } from './teamQueries.js';
-import { writeMemberRecord } from './writeMemberRecord.js';
 
 export async function teamRoutes(app) {
   app.get(
@@ -94,23 +88,5 @@ export async function teamRoutes(app) {
       },
     },
     async ({ body, ip }) => signIn(app, await acceptInvitation(app, { ...body, ip })),
-  );
-
-  app.patch(
-    '/me',
-    {
-      schema: {
-        summary: 'Change the name that the team sees',
-        body: profileSchema,
-        response: { 200: userSchema },
-      },
-    },
-    async ({ member, body: { name } }) => {
-      await app.records.transact(member.orgId, async (transaction) => {
-        const renamedMember = await updateMember(transaction.db, member.memberId, { name });
-        await writeMemberRecord(transaction, renamedMember);
-      });
-      return loadUser(app, { ...member, name });
-    },
   );
 }

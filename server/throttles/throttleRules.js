@@ -1,5 +1,5 @@
+import { HOUR_MS, MINUTE_MS } from '@dentwright/domain/dates/durations.js';
 import ipaddr from 'ipaddr.js';
-import { HOUR_MS, MINUTE_MS } from '../durations.js';
 
 // Limits by source are much higher than limits by account, because a crew shares one IP address.
 const GUESS_WINDOW_MS = 15 * MINUTE_MS;

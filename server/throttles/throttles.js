@@ -1,5 +1,5 @@
+import { MINUTE_MS } from '@dentwright/domain/dates/durations.js';
 import { sql } from 'kysely';
-import { MINUTE_MS } from '../durations.js';
 import { ApiError } from '../errors/ApiError.js';
 import { computeHmac } from '../security/hmac.js';
 

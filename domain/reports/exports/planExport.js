@@ -1,6 +1,6 @@
 import { isDateInPeriod } from '../../dates/periods.js';
 import { listLedgerEntries } from '../../invoices/ledger.js';
-import { compareText } from '../../pricing/lines.js';
+import { compareText } from '../../text/compareText.js';
 
 /**
  * One invoice, void or ledger entry to export. `key` is what an `invoiceExport` record remembers.

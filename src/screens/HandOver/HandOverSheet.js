@@ -53,7 +53,8 @@ export function HandOverSheet({ visible, estimateId, onClose }) {
     >
       {hasRecipient ? (
         <Text color="textMuted">
-          The estimate and its photos move to their phone. You still see it under Team.
+          The estimate and its photos move to their phone. You still see it under Team. Customer
+          links that its technician sent stop working.
         </Text>
       ) : (
         <EmptyState

@@ -1,5 +1,5 @@
 import { DELETION_GRACE_DAYS } from '@dentwright/domain/accounts/deletion.js';
-import { DAY_MS } from '../../../server/durations.js';
+import { DAY_MS } from '@dentwright/domain/dates/durations.js';
 import { runJobs } from '../../../server/jobs/runJobs.js';
 import { signOut } from '../../../src/redux/session/authThunks.js';
 import {

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../../../server/durations.js';
+import { HOUR_MS, MINUTE_MS } from '@dentwright/domain/dates/durations.js';
 import { buildWrongCode, countStatuses, logIn } from '../../support/accountRequests.js';
 import { searchTables } from '../../support/searchStorage.js';
 import { createUniqueEmail } from '../../support/testAccounts.js';

@@ -1,7 +1,7 @@
 import { createHmac, randomUUID } from 'node:crypto';
+import { DAY_MS, MINUTE_MS } from '@dentwright/domain/dates/durations.js';
 import Fastify from 'fastify';
 import { billingPortal } from '../../../dev/billing/billingPortal.js';
-import { DAY_MS, MINUTE_MS } from '../../../server/durations.js';
 import { logIn } from '../../support/accountRequests.js';
 import { startTestServer } from '../../support/testServer.js';
 

@@ -2,8 +2,8 @@ import {
   LINK_LIFETIME_DAYS,
   MAX_LINKS_PER_ESTIMATE,
 } from '@dentwright/domain/approvals/customerLinks.js';
+import { DAY_MS, MINUTE_MS } from '@dentwright/domain/dates/durations.js';
 import { eraseMembership } from '../../../server/deletion/erasure.js';
-import { DAY_MS, MINUTE_MS } from '../../../server/durations.js';
 import { finishRestore } from '../../../server/restore/finishRestore.js';
 import { createTestJpeg } from '../../support/photoImages.js';
 import { postPhoto } from '../../support/photoRequests.js';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@dentwright/domain/dates/durations.js';
 import { buildConfiguredServer } from '../../../server/buildConfiguredServer.js';
-import { DAY_MS } from '../../../server/durations.js';
 import { runJobs } from '../../../server/jobs/runJobs.js';
 import {
   buildWrongCode,

@@ -1,7 +1,7 @@
 import { mkdir, rm } from 'node:fs/promises';
+import { MINUTE_MS } from '@dentwright/domain/dates/durations.js';
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import { MINUTE_MS } from '../../../server/durations.js';
 import { logIn } from '../../support/accountRequests.js';
 import { createPopulatedTeam } from '../../support/populatedTeam.js';
 import { buildCreation, createSyncClient } from '../../support/syncClient.js';

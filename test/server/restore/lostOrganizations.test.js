@@ -1,5 +1,5 @@
+import { DAY_MS } from '@dentwright/domain/dates/durations.js';
 import { STARTER_RI_CATALOG } from '@dentwright/domain/priceLists/starterRiCatalog.js';
-import { DAY_MS } from '../../../server/durations.js';
 import { runJobs } from '../../../server/jobs/runJobs.js';
 import { finishRestore } from '../../../server/restore/finishRestore.js';
 import { getMembershipEndCode, joinTeam, logIn } from '../../support/accountRequests.js';

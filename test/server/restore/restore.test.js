@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../../server/durations.js';
+import { DAY_MS } from '@dentwright/domain/dates/durations.js';
 import { runJobs } from '../../../server/jobs/runJobs.js';
 import { createLedger } from '../../../server/restore/createLedger.js';
 import { finishRestore } from '../../../server/restore/finishRestore.js';

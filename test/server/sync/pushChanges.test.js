@@ -131,3 +131,12 @@ test('a position that the server did not issue is a 400', async () => {
   const { status, body } = await owner.request('POST', '/sync', { position: 'nonsense' });
   expect([status, Object.keys(body.fields)]).toEqual([400, ['position']]);
 });
+
+test('a change with too many values is refused by the limit, before any value is validated', async () => {
+  const { owner: sender } = await server.createTeam();
+  const lines = { ...Array(150_000).fill(0) };
+
+  const { results } = await createSyncClient(sender).sync([buildCreation({ lines })]);
+
+  expect(results[0].fields).toEqual({ lines: 'Send 150,000 values at most' });
+});

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../../server/durations.js';
+import { DAY_MS } from '@dentwright/domain/dates/durations.js';
 import { countStatuses, joinTeam, logIn } from '../../support/accountRequests.js';
 import { createSyncClient } from '../../support/syncClient.js';
 import { createUniqueEmail, TEST_PASSWORD } from '../../support/testAccounts.js';
