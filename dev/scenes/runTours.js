@@ -39,6 +39,9 @@ async function openPhone({ browser, stack: { server, appUrl } }, { email, contex
 
 async function runTour(environment, tour, visitScene) {
   const phone = await openPhone(environment, tour);
+  // Closing the page fails the current step at once, with the error as its reason.
+  phone.page.on('pageerror', (error) => phone.page.close({ reason: error.stack }));
+
   const failures = [];
   for (const [name, steps] of Object.entries(tour.scenes)) {
     try {
@@ -50,7 +53,8 @@ async function runTour(environment, tour, visitScene) {
       break;
     }
   }
-  await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
+  if (!phone.page.isClosed()) await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
+  await phone.context.unrouteAll({ behavior: 'ignoreErrors' });
   await phone.context.close();
   return failures;
 }
