@@ -21,6 +21,7 @@ const serverWrittenKind = { resident: true, getAudience: () => TEAM_AUDIENCE };
  *   `resolvePatch` throws ChangeRefusedError or returns the patch to apply.
  * - `createSchema`, if creation has required fields. Without it, the first edit creates the record.
  * - `listDependencies(record)` and `deriveFields(record, getRecord)`, if it has derived fields.
+ *   A dependency must be immutable, since the server caches it.
  * - `isRestorable: false`, if a phone's copy must not replace the server's after a restore.
  */
 export const RECORD_KINDS = {

@@ -1,19 +1,18 @@
-import { buildEstimateSearchText } from '@dentwright/domain/estimates/estimateSearch.js';
 import { isOwner, TEAM_AUDIENCE } from '@dentwright/domain/sync/audience.js';
-import { RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
 import { sql } from 'kysely';
 import { executePrepared } from '../database/preparedStatements.js';
 
-/** Prices and settings must reach a phone before the estimates that need them. */
-const RESIDENT_DOWNLOAD_ORDER = Number.MAX_SAFE_INTEGER;
+function toSyncState(row, orgId) {
+  if (!row) throw new Error(`Organization ${orgId} does not exist`);
+  return { epoch: row.syncEpoch, sequence: Number(row.syncSequence) };
+}
 
 async function selectSyncState(db, orgId, lockingClause) {
   const [row] = await executePrepared(
     db,
     sql`SELECT sync_epoch, sync_sequence FROM organizations WHERE id = ${orgId} ${lockingClause}`,
   );
-  if (!row) throw new Error(`Organization ${orgId} does not exist`);
-  return { epoch: row.syncEpoch, sequence: Number(row.syncSequence) };
+  return toSyncState(row, orgId);
 }
 
 export function readSyncState(db, orgId) {
@@ -46,13 +45,37 @@ export function selectReferencedRecord(orgId, columns) {
     ORDER BY id LIMIT 1)`;
 }
 
+/** Selects one JSON array of `{data, mergeState}`. */
+function selectRecordRows(orgId, references) {
+  return sql`
+    SELECT coalesce(json_agg(found), '[]') AS record_rows FROM ${buildReferenceTable(references)},
+    LATERAL ${selectReferencedRecord(orgId, sql`data, merge_state AS "mergeState"`)} AS found`;
+}
+
 /** @param {{kind: string, id: string}[]} references */
 export async function readRecordRows(db, orgId, references) {
   if (references.length === 0) return [];
+  const [{ recordRows }] = await executePrepared(db, selectRecordRows(orgId, references));
+  return recordRows;
+}
+
+/**
+ * Reads in one round trip the sync state, the records of `references`, and as `[id, outcome]` pairs
+ * the outcomes of those `changeIds` that `userId` has sent before.
+ */
+export async function readSnapshot(db, orgId, { references, userId, changeIds }) {
+  // LIMIT keeps this a primary key lookup per change even when the statistics are stale.
   const query = sql`
-    SELECT found.* FROM ${buildReferenceTable(references)},
-    LATERAL ${selectReferencedRecord(orgId, sql`data, merge_state`)} AS found`;
-  return executePrepared(db, query);
+    SELECT sync_epoch, sync_sequence, (${selectRecordRows(orgId, references)}), (
+      SELECT coalesce(json_agg(json_build_array(change.id, found.outcome)), '[]') AS outcomes
+      FROM json_array_elements_text(${JSON.stringify(changeIds)}) AS change (id), LATERAL (
+        SELECT outcome FROM applied_changes
+        WHERE org_id = ${orgId} AND user_id = ${userId} AND id = change.id LIMIT 1
+      ) AS found)
+    FROM organizations WHERE id = ${orgId}`;
+  const [row] = await executePrepared(db, query);
+  const syncState = toSyncState(row, orgId);
+  return { syncState, references, recordRows: row.recordRows, outcomes: row.outcomes };
 }
 
 export function readRecordRowsOfKind(db, orgId, kind) {
@@ -74,54 +97,4 @@ export function unionOverAudiences(member, buildQuery) {
     (audience) => sql`(${buildQuery(sql`audience = ${audience}`)})`,
   );
   return sql.join(queries, sql` UNION ALL `);
-}
-
-function buildListColumns(record) {
-  if (record.kind !== 'estimate' || record.deletedAt) return {};
-  const { status, workType } = record;
-  return { status, work_type: workType, search_text: buildEstimateSearchText(record) };
-}
-
-function toRecordRow({ record, mergeState, previousRecord }, sequence) {
-  const { getAudience, resident } = RECORD_KINDS[record.kind];
-  return {
-    kind: record.kind,
-    id: record.id,
-    audience: getAudience(record),
-    previous_audience: previousRecord && getAudience(previousRecord),
-    sequence,
-    download_order: resident ? RESIDENT_DOWNLOAD_ORDER : Date.parse(record.createdAt),
-    data: record,
-    merge_state: mergeState,
-    ...buildListColumns(record),
-  };
-}
-
-/** Writes `entries` with the sequences that follow `lastSequence`, in one round trip. */
-export async function writeRecordRows(trx, orgId, entries, lastSequence) {
-  const rows = entries.map((entry, index) => toRecordRow(entry, lastSequence + index + 1));
-  const query = sql`
-    WITH input AS (
-      SELECT * FROM json_to_recordset(${JSON.stringify(rows)}) AS (
-        kind text, id text, audience text, previous_audience text, sequence bigint,
-        download_order bigint, status text, work_type text, search_text text,
-        data json, merge_state json)
-    ), written AS (
-      INSERT INTO records (org_id, kind, id, audience, sequence, download_order, byte_count,
-        status, work_type, search_text, data, merge_state)
-      SELECT ${orgId}, kind, id, audience, sequence, download_order, octet_length(data::text),
-        status, work_type, search_text, data, merge_state
-      FROM input
-      ON CONFLICT (org_id, kind, id) DO UPDATE SET
-        audience = excluded.audience, sequence = excluded.sequence, byte_count = excluded.byte_count,
-        status = excluded.status, work_type = excluded.work_type, search_text = excluded.search_text,
-        data = excluded.data, merge_state = excluded.merge_state
-    ), revoked AS (
-      INSERT INTO record_revocations (org_id, audience, sequence, kind, id)
-      SELECT ${orgId}, previous_audience, sequence, kind, id
-      FROM input WHERE previous_audience <> audience
-    )
-    UPDATE organizations SET sync_sequence = ${lastSequence + rows.length}
-    WHERE id = ${orgId}`;
-  await executePrepared(trx, query);
 }

@@ -8,12 +8,11 @@ import {
 import { reconcileRestoredCopy } from '@dentwright/domain/sync/reconcileRestoredCopy.js';
 import { canSeeRecord, RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
 import { resolveCommand, resolveEdit } from '@dentwright/domain/sync/resolveChange.js';
-import { lockSyncState } from './recordQueries.js';
 import { getSealEpoch, hasValidSeal } from './recordSeal.js';
 import { updateVinDigests } from './updateVinDigests.js';
 import { createWorkingSet } from './workingSet.js';
 
-function createRecordTransaction({ trx, orgId, appSecret, now, epoch, workingSet }) {
+function createRecordTransaction({ db, orgId, appSecret, now, epoch, workingSet }) {
   const getRecords = (kind, ids) => workingSet.getRecords(ids.map((id) => ({ kind, id })));
 
   async function getRecord(kind, id) {
@@ -63,12 +62,13 @@ function createRecordTransaction({ trx, orgId, appSecret, now, epoch, workingSet
   }
 
   return {
-    db: trx,
+    db,
     now,
     getRecord,
     getRecords,
     listRecords: workingSet.listRecordsOfKind,
-    preloadRecords: workingSet.load,
+    getOutcome: workingSet.getOutcome,
+    addOutcome: workingSet.addOutcome,
     /** Returns the organization's `{epoch, sequence}`. Once committed, it includes these writes. */
     getSyncState: workingSet.getSyncState,
 
@@ -84,13 +84,15 @@ function createRecordTransaction({ trx, orgId, appSecret, now, epoch, workingSet
   };
 }
 
-/** Locks the organization within `trx`, runs `operation(transaction)` and writes what it changed. */
-export async function runRecordTransaction({ trx, orgId, appSecret, clock }, operation) {
-  const syncState = await lockSyncState(trx, orgId);
+/** Runs `operation(transaction)` from `snapshot`, and writes what it changed. */
+export async function runRecordTransaction(
+  { db, orgId, appSecret, clock, dependencyCache, snapshot },
+  operation,
+) {
   const now = clock.now();
-  const workingSet = createWorkingSet({ trx, orgId, appSecret, syncState });
-  const { epoch } = syncState;
-  const transaction = createRecordTransaction({ trx, orgId, appSecret, now, epoch, workingSet });
+  const workingSet = createWorkingSet({ db, orgId, appSecret, dependencyCache, snapshot });
+  const { epoch } = snapshot.syncState;
+  const transaction = createRecordTransaction({ db, orgId, appSecret, now, epoch, workingSet });
   const result = await operation(transaction);
   await updateVinDigests(transaction, workingSet.listChangedEntries(), now);
   await workingSet.flush();

@@ -1,22 +1,31 @@
 import { markAsRestored } from '@dentwright/domain/sync/merge.js';
+import { applyPatch } from '@dentwright/domain/sync/patch.js';
 import { deriveFields, getRecordKey, RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
 import { mapCooperatively } from './mapCooperatively.js';
-import { readRecordRows, readRecordRowsOfKind, writeRecordRows } from './recordQueries.js';
+import { readRecordRows, readRecordRowsOfKind } from './recordQueries.js';
 import { createSeal } from './recordSeal.js';
+import { writeBatch } from './writeBatch.js';
 
 const EMPTY_ENTRY = { record: undefined, mergeState: { stamps: {} } };
 
 /**
- * Holds the records that one locked transaction reads and changes, as `{record, mergeState}` entries,
- * so that a batch of changes costs one read and one write.
+ * Holds the records that one transaction reads and changes, as `{record, mergeState}` entries, and the
+ * outcomes of its changes, so that a batch costs one read and one write.
+ *
+ * @param {object} parameters.snapshot The result of `readSnapshot`, or only its `syncState`.
  */
-export function createWorkingSet({ trx, orgId, appSecret, syncState }) {
+export function createWorkingSet({ db, orgId, appSecret, dependencyCache, snapshot }) {
+  let { syncState } = snapshot;
   const { epoch } = syncState;
-  let { sequence } = syncState;
   const storedEntries = new Map();
   const changedEntries = new Map();
+  const outcomesById = new Map(snapshot.outcomes);
+  const newOutcomes = [];
+  addStoredRows(snapshot.recordRows ?? [], snapshot.references);
 
-  function addStoredRows(rows) {
+  /** Those of `references` that are not among `rows` do not exist. */
+  function addStoredRows(rows, references = []) {
+    for (const { kind, id } of references) storedEntries.set(getRecordKey(kind, id), EMPTY_ENTRY);
     for (const { data: record, mergeState } of rows) {
       const entry = { record, mergeState };
       const isFromBackup = mergeState.epoch !== epoch;
@@ -33,9 +42,7 @@ export function createWorkingSet({ trx, orgId, appSecret, syncState }) {
       const key = getRecordKey(reference.kind, reference.id);
       if (!storedEntries.has(key)) unloaded.set(key, reference);
     }
-    const rows = await readRecordRows(trx, orgId, [...unloaded.values()]);
-    for (const key of unloaded.keys()) storedEntries.set(key, EMPTY_ENTRY);
-    addStoredRows(rows);
+    addStoredRows(await readRecordRows(db, orgId, [...unloaded.values()]), unloaded.values());
   }
 
   /** The record must be loaded. */
@@ -57,7 +64,7 @@ export function createWorkingSet({ trx, orgId, appSecret, syncState }) {
   }
 
   async function listRecordsOfKind(kind) {
-    addStoredRows(await readRecordRowsOfKind(trx, orgId, kind));
+    addStoredRows(await readRecordRowsOfKind(db, orgId, kind));
     const entries = new Map([...storedEntries, ...changedEntries]).values();
     return [...entries].map(({ record }) => record).filter((record) => record?.kind === kind);
   }
@@ -69,35 +76,45 @@ export function createWorkingSet({ trx, orgId, appSecret, syncState }) {
     }));
   }
 
-  function finalizeEntry(entry) {
-    const record = deriveFields(entry.record, (kind, id) => getEntry(kind, id)?.record);
+  function addOutcome(userId, id, outcome) {
+    outcomesById.set(id, outcome);
+    newOutcomes.push({ userId, id, outcome });
+  }
+
+  function finalizeEntry(entry, getDependency) {
+    const record = deriveFields(entry.record, getDependency);
     return {
       ...entry,
-      record: { ...record, seal: createSeal({ appSecret, orgId, epoch }, record) },
+      record: applyPatch(record, { seal: createSeal({ appSecret, orgId, epoch }, record) }),
       mergeState: { ...entry.mergeState, epoch },
     };
   }
 
   /** Recomputes the derived fields of every changed record, seals it and writes it. */
   async function flush() {
-    const entries = listChangedEntries();
-    if (entries.length === 0) return;
-    await load(
-      entries.flatMap(({ record }) => RECORD_KINDS[record.kind].listDependencies?.(record) ?? []),
+    if (changedEntries.size === 0 && newOutcomes.length === 0) return;
+    const unsealedEntries = listChangedEntries();
+    const getDependency = await dependencyCache.loadDependencies(
+      { orgId, epoch },
+      unsealedEntries.flatMap(
+        ({ record }) => RECORD_KINDS[record.kind].listDependencies?.(record) ?? [],
+      ),
+      getRecords,
     );
-    await writeRecordRows(trx, orgId, await mapCooperatively(entries, finalizeEntry), sequence);
-    sequence += entries.length;
+    const entries = await mapCooperatively(unsealedEntries, (entry) =>
+      finalizeEntry(entry, getDependency),
+    );
+    syncState = await writeBatch(db, orgId, { entries, outcomes: newOutcomes, syncState });
   }
 
-  const getSyncState = () => ({ epoch, sequence });
-
   return {
-    load,
     getRecords,
     listRecordsOfKind,
     updateEntry,
     listChangedEntries,
     flush,
-    getSyncState,
+    addOutcome,
+    getOutcome: (changeId) => outcomesById.get(changeId),
+    getSyncState: () => syncState,
   };
 }
