@@ -28,9 +28,10 @@ async function loadOrgSettings(transaction, orgId) {
 }
 
 async function assertSelectableDefaultLists(transaction, patch) {
+  const settings = await transaction.getRecord('settings', SETTINGS_ID);
   for (const workType of WORK_TYPES) {
     const field = getDefaultListField(workType);
-    if (!patch[field]) continue;
+    if (!patch[field] || patch[field] === settings[field]) continue;
     const priceList = await transaction.getRecord('priceList', patch[field]);
     if (!priceList || !isListSelectableFor(priceList, workType)) {
       throw createInvalidInputError({ [field]: `Not a price list that ${workType} work can use` });
