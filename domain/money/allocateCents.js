@@ -12,6 +12,10 @@ function toIntegerWeights(weights) {
  */
 export function allocateCents(totalCents, weights) {
   if (totalCents < 0) return allocateCents(-totalCents, weights).map((share) => 0 - share);
+  // Reports allocate for every invoice, and nearly all of those are wholly paid or wholly unpaid.
+  if (totalCents === 0 || weights.filter((weight) => weight > 0).length === 1) {
+    return weights.map((weight) => (weight > 0 ? totalCents : 0));
+  }
 
   const integerWeights = toIntegerWeights(weights);
   const weightSum = integerWeights.reduce((sum, weight) => sum + weight, 0n);

@@ -6,55 +6,66 @@ import { voidsLayout } from './voidsLayout.js';
 import { xeroLayout } from './xeroLayout.js';
 
 const INVOICE_LAYOUTS = { quickbooks: quickBooksLayout, xero: xeroLayout };
-const INVOICES_PER_LOAD = 100;
+const ITEMS_PER_BATCH = 100;
+const CSV_NEWLINE = '\r\n';
 
-/** Fills each file up to the layout's limits, and keeps the rows of one item together. */
-function splitIntoFiles(items, { maxItemCount = Infinity, maxRowCount = Infinity }) {
+const createEmptyFile = () => ({ items: [], texts: [], rowCount: 0 });
+
+function isFull(file, addedRowCount, { maxItemCount = Infinity, maxRowCount = Infinity }) {
+  return file.items.length === maxItemCount || file.rowCount + addedRowCount > maxRowCount;
+}
+
+/**
+ * Fills each file up to the layout's limits, and keeps the rows of one item together. Rows become
+ * text batch by batch, so that no step holds all of them or blocks the screen for long.
+ */
+async function splitIntoFiles(items, layout, { loadRows, onProgress }) {
   const files = [];
-  for (const item of items) {
-    let file = files[files.length - 1];
-    if (
-      !file ||
-      file.items.length === maxItemCount ||
-      file.rows.length + item.rows.length > maxRowCount
-    ) {
-      file = { items: [], rows: [] };
-      files.push(file);
-    }
-    file.items.push(item);
-    file.rows.push(...item.rows);
+  let file = createEmptyFile();
+  function closeFile() {
+    if (file.items.length === 0) return;
+    files.push({ items: file.items, text: file.texts.join(CSV_NEWLINE) });
+    file = createEmptyFile();
   }
+
+  for (let offset = 0; offset < items.length; offset += ITEMS_PER_BATCH) {
+    const batch = items.slice(offset, offset + ITEMS_PER_BATCH);
+    for (const [index, rows] of (await loadRows(batch)).entries()) {
+      if (isFull(file, rows.length, layout)) closeFile();
+      file.texts.push(formatCsv(layout.columns, rows, { header: file.items.length === 0 }));
+      file.items.push(batch[index]);
+      file.rowCount += rows.length;
+    }
+    onProgress?.((offset + batch.length) / items.length);
+  }
+  closeFile();
   return files;
 }
 
-function buildFiles(content, layout, allItems) {
-  return splitIntoFiles(allItems, layout).map(({ items, rows }, index, files) => {
+/** `options.loadRows(items)` resolves with the CSV rows of each item. */
+async function buildFiles(content, layout, allItems, options) {
+  const files = await splitIntoFiles(allItems, layout, options);
+  return files.map(({ items, text }, index) => {
     const part = files.length > 1 ? `-${index + 1}-of-${files.length}` : '';
     return {
       content,
       fileName: `${layout.fileName}${part}-${items[0].date}-to-${items[items.length - 1].date}.csv`,
-      text: formatCsv(layout.columns, rows),
+      text,
       keys: items.map(({ key }) => key),
       totalCents: sumField(items, 'cents'),
     };
   });
 }
 
-/** Loads the invoices in batches, so that only their CSV rows stay in memory. */
-async function addInvoiceRows(items, layout, { settings, loadInvoices, onProgress }) {
-  const itemsWithRows = [];
-  for (let offset = 0; offset < items.length; offset += INVOICES_PER_LOAD) {
-    const batch = items.slice(offset, offset + INVOICES_PER_LOAD);
+function buildInvoiceFiles(content, layout, items, { settings, loadInvoices, onProgress }) {
+  async function loadRows(batch) {
     const invoices = await loadInvoices(batch.map(({ invoice }) => invoice.id));
     if (invoices.length !== batch.length) {
       throw new Error(`loadInvoices returned ${invoices.length} of ${batch.length} invoices`);
     }
-    batch.forEach((item, index) =>
-      itemsWithRows.push({ ...item, rows: layout.buildRows(invoices[index], settings) }),
-    );
-    onProgress?.(itemsWithRows.length / items.length);
+    return invoices.map((invoice) => layout.buildRows(invoice, settings));
   }
-  return itemsWithRows;
+  return buildFiles(content, layout, items, { loadRows, onProgress });
 }
 
 /**
@@ -66,13 +77,12 @@ async function addInvoiceRows(items, layout, { settings, loadInvoices, onProgres
  */
 export async function createExportFiles({ format, items, voidItems }, options) {
   if (format === 'payments') {
-    const itemsWithRows = items.map((item) => ({ ...item, rows: paymentsLayout.buildRows(item) }));
-    return buildFiles('payments', paymentsLayout, itemsWithRows);
+    const loadRows = (batch) => batch.map((item) => paymentsLayout.buildRows(item));
+    return buildFiles('payments', paymentsLayout, items, { loadRows });
   }
-  const layout = INVOICE_LAYOUTS[format];
-  const invoices = await addInvoiceRows(items, layout, options);
-  const voids = await addInvoiceRows(voidItems, voidsLayout, {
-    loadInvoices: options.loadInvoices,
-  });
-  return [...buildFiles('invoices', layout, invoices), ...buildFiles('voids', voidsLayout, voids)];
+  const { loadInvoices } = options;
+  return [
+    ...(await buildInvoiceFiles('invoices', INVOICE_LAYOUTS[format], items, options)),
+    ...(await buildInvoiceFiles('voids', voidsLayout, voidItems, { loadInvoices })),
+  ];
 }

@@ -18,11 +18,12 @@ function buildRows(invoice) {
     allowsNegativeLines: false,
     maxLineCount: MAX_ROW_COUNT - taxLines.length,
   });
+  const [issueDate, dueDate] = [invoice.issueDate, invoice.dueDate].map(formatCsvDate);
   return [...repairLines, ...taxLines].map(({ item = REPAIR_ITEM, description, cents }) => ({
     '*InvoiceNo': invoice.number,
     '*Customer': invoice.customer.name,
-    '*InvoiceDate': formatCsvDate(invoice.issueDate),
-    '*DueDate': formatCsvDate(invoice.dueDate),
+    '*InvoiceDate': issueDate,
+    '*DueDate': dueDate,
     Terms: formatTerms(invoice.termsDays),
     Memo: labelValue('PO', invoice.poNumber),
     'Item(Product/Service)': item,
