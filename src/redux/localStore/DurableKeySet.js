@@ -1,28 +1,31 @@
 const SHARD_COUNT = 16;
-const SHARD_KEYS = Array.from({ length: SHARD_COUNT }, (_, index) => `journal/${index}`);
 
 // Keys end in a UUID. Any other last character falls into shard 0.
 const getShardIndex = (key) => Number.parseInt(key.slice(-1), SHARD_COUNT) || 0;
 
 /**
- * The durable set of storage keys that hold unsynced work. A key is added before its value is
- * written and removed last, so the next start finds everything without listing all keys. The set is
- * sharded to keep one addition small after a week offline.
+ * A stored set of storage keys. A key is added before its value is written and removed last, so the
+ * next start finds every value without listing all keys. The set is sharded to keep one addition
+ * small after a week offline.
  */
-export class Journal {
+export class DurableKeySet {
   #storage;
+  #shardKeys;
   #shards;
 
-  static async load(storage) {
-    const shards = await storage.readMany(SHARD_KEYS);
-    return new Journal(
+  static async load(storage, prefix) {
+    const shardKeys = Array.from({ length: SHARD_COUNT }, (_, index) => prefix + index);
+    const shards = await storage.readMany(shardKeys);
+    return new DurableKeySet(
       storage,
+      shardKeys,
       shards.map((keys) => new Set(keys)),
     );
   }
 
-  constructor(storage, shards) {
+  constructor(storage, shardKeys, shards) {
     this.#storage = storage;
+    this.#shardKeys = shardKeys;
     this.#shards = shards;
   }
 
@@ -45,7 +48,7 @@ export class Journal {
       if (updateShard(this.#shards[index], key)) changedIndexes.add(index);
     }
     this.#storage.writeMany(
-      [...changedIndexes].map((index) => [SHARD_KEYS[index], [...this.#shards[index]]]),
+      [...changedIndexes].map((index) => [this.#shardKeys[index], [...this.#shards[index]]]),
     );
   }
 }

@@ -22,7 +22,7 @@ export class LocalStore {
 
   /** @param {object} parameters.contents The result of `readStoreContents`. */
   constructor({ name, actor, token, storage, series, contents, api, clock, dispatch }) {
-    const { cache, indexes, journal, cursor, counters } = contents;
+    const { cache, indexes, journal, areaKeys, cursor, counters } = contents;
     Object.assign(this, {
       name,
       actor,
@@ -31,6 +31,7 @@ export class LocalStore {
       cache,
       indexes,
       journal,
+      areaKeys,
       cursor,
       counters,
     });

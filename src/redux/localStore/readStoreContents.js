@@ -1,13 +1,15 @@
 import { RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
-import { Journal } from './Journal.js';
+import { DurableKeySet } from './DurableKeySet.js';
 import { getIndexRangeKey, HEAD_PAGE_COUNT, PagedIndex } from './PagedIndex.js';
 import { listEffectKeys, RecordCache } from './RecordCache.js';
 import {
+  AREA_KEYS_PREFIX,
   COMMAND_PREFIX,
   COUNTERS_KEY,
   CURSOR_KEY,
   FLAGS_KEY,
   getEntryKey,
+  JOURNAL_PREFIX,
   RECORD_PREFIX,
   REFUSAL_PREFIX,
 } from './storageKeys.js';
@@ -50,9 +52,10 @@ async function readJournaledValues(storage, journal, prefix) {
  * amount does not depend on the number of synced estimates.
  */
 export async function readStoreContents(storage) {
-  const [[cursor, counters, flags], journal, indexes] = await Promise.all([
+  const [[cursor, counters, flags], journal, areaKeys, indexes] = await Promise.all([
     storage.readMany([CURSOR_KEY, COUNTERS_KEY, FLAGS_KEY]),
-    Journal.load(storage),
+    DurableKeySet.load(storage, JOURNAL_PREFIX),
+    DurableKeySet.load(storage, AREA_KEYS_PREFIX),
     readIndexHeads(storage),
   ]);
   const commands = await readJournaledValues(storage, journal, COMMAND_PREFIX);
@@ -74,6 +77,7 @@ export async function readStoreContents(storage) {
     counters: counters ?? {},
     flags: flags ?? {},
     journal,
+    areaKeys,
     indexes,
     cache,
     refusals,

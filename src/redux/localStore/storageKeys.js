@@ -11,6 +11,10 @@ export const COMMAND_PREFIX = 'command/';
 export const REFUSAL_PREFIX = 'refusal/';
 export const INDEX_PREFIX = 'index/';
 export const AREA_PREFIX = 'area/';
+/** The DurableKeySet of unsynced work, and of records whose list row may not be stored yet. */
+export const JOURNAL_PREFIX = 'journal/';
+/** The DurableKeySet of everything under AREA_PREFIX. */
+export const AREA_KEYS_PREFIX = 'areaKeys/';
 
 /** One store for each server, organization and user, under a name that is a valid file name. */
 export function getStoreName(apiUrl, user) {

@@ -32,7 +32,7 @@ export class PhotoQueue {
     this.localStore = localStore;
     this.files = files;
     this.signal = this.#abortController.signal;
-    this.areas = openPhotoAreas(localStore.storage);
+    this.areas = openPhotoAreas(localStore);
     this.entries = new UploadEntries(localStore, this.areas);
     this.#dispatch = dispatch;
     this.#scheduler = createSyncScheduler({ clock, runSync: () => this.#run() });

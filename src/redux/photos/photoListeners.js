@@ -38,7 +38,7 @@ export function registerPhotoListeners(startListening) {
   listenTo([responseApplied], ({ payload }) => {
     if (isResetCursor(payload.cursor)) queue.handleServerRestored();
   });
-  // Not on opening, where listing the store's keys would delay the first rows.
+  // Not on opening, where reading a long queue would delay the first rows.
   listenTo([syncStarted], () => queue.loadEntries());
   listenTo([syncCompleted], () => queue.handleSyncCompleted());
   listenTo([syncFailed], () => queue.handleSyncFailed());

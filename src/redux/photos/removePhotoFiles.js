@@ -1,3 +1,5 @@
+import { DurableKeySet } from '../localStore/DurableKeySet.js';
+import { AREA_KEYS_PREFIX } from '../localStore/storageKeys.js';
 import { openPhotoAreas } from './photoAreas.js';
 import {
   getDownloadsDirectory,
@@ -56,6 +58,8 @@ export async function removeStorePhotoFiles({ files, localStores }, { storeName,
     return;
   }
   await files.remove(getDownloadsDirectory(storeName));
-  const queuedEntries = await openPhotoAreas(localStores.getStorage(storeName)).queued.readAll();
+  const storage = localStores.getStorage(storeName);
+  const areaKeys = await DurableKeySet.load(storage, AREA_KEYS_PREFIX);
+  const queuedEntries = await openPhotoAreas({ storage, areaKeys }).queued.readAll();
   await removeOriginalsExcept(files, storeName, Object.values(queuedEntries));
 }
