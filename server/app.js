@@ -14,6 +14,7 @@ import { exportRoutes } from './export/exportRoutes.js';
 import { httpPlugin } from './http/httpPlugin.js';
 import { createLoggerOptions } from './http/loggerOptions.js';
 import { openApiPlugin } from './http/openApiPlugin.js';
+import { RequestLogController } from './http/RequestLogController.js';
 import { healthRoutes } from './operations/healthRoutes.js';
 import { pageRoutes } from './pages/pageRoutes.js';
 import { photoRoutes } from './photos/photoRoutes.js';
@@ -33,6 +34,7 @@ export async function buildServer({ config, db, mailer, media, clock }) {
     https: config.tls,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     logger: createLoggerOptions(config),
+    logController: new RequestLogController(),
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendJsonError,
   });
