@@ -1,19 +1,14 @@
 import isEqual from 'fast-deep-equal';
-import { INDEX_PREFIX } from './storageKeys.js';
+import {
+  compareNewestFirst,
+  getIndexPageKey,
+  getIndexRangeKey,
+  getRowsPerPage,
+  rebuildIndexPages,
+} from './indexPages.js';
 
-// Fewer keys load faster, but only an estimate's row is small enough for a large page to stay
-// below the 2 MB that Android can read.
-const ESTIMATE_ROWS_PER_PAGE = 128;
-const DEFAULT_ROWS_PER_PAGE = 32;
 /** The newest rows are in this many pages. The last page alone may be nearly empty. */
 export const HEAD_PAGE_COUNT = 2;
-
-export const getIndexRangeKey = (kind) => `${INDEX_PREFIX}${kind}`;
-
-export function compareNewestFirst(first, second) {
-  if (first.createdAt !== second.createdAt) return first.createdAt > second.createdAt ? -1 : 1;
-  return first.id > second.id ? -1 : 1;
-}
 
 /** Returns `rows` with `changedRows` (by id; null removes a row) applied, newest first. */
 function mergeRows(rows, changedRows) {
@@ -46,13 +41,34 @@ export class PagedIndex {
     this.#kind = kind;
     this.#range = range ?? { first: 0, last: -1 };
     this.#nextPageToLoad = this.#range.last;
-    this.rowsPerPage = kind === 'estimate' ? ESTIMATE_ROWS_PER_PAGE : DEFAULT_ROWS_PER_PAGE;
+    this.rowsPerPage = getRowsPerPage(kind);
     this.isLoaded = !range;
   }
 
   /** Loads the next `pageCount` pages, newest first. Calls must not overlap. */
   async loadPages(pageCount) {
     if (this.isLoaded) return;
+    if (this.#range.isRebuilding) await this.#rebuildPages();
+    try {
+      await this.#readNextPages(pageCount);
+    } catch (error) {
+      // A retry can cure a failed read, but never a page that does not parse.
+      if (error.cause?.name !== 'SyntaxError') throw error;
+      await this.#rebuildPages();
+      await this.#readNextPages(pageCount);
+    }
+  }
+
+  async #rebuildPages() {
+    this.#range = await rebuildIndexPages(this.#storage, this.#kind);
+    this.#nextPageToLoad = this.#range.last;
+    this.#pages.clear();
+    this.#pageNumbersById.clear();
+    this.#unlistedPages = [];
+    this.#sortedRows = Object.freeze([]);
+  }
+
+  async #readNextPages(pageCount) {
     const length = Math.min(pageCount, this.#nextPageToLoad - this.#range.first + 1);
     const pageNumbers = Array.from({ length }, (_, offset) => this.#nextPageToLoad - offset);
     const pages = await this.#storage.readMany(pageNumbers.map(this.#getPageKey));
@@ -124,7 +140,7 @@ export class PagedIndex {
     );
   }
 
-  #getPageKey = (pageNumber) => `${getIndexRangeKey(this.#kind)}/${pageNumber}`;
+  #getPageKey = (pageNumber) => getIndexPageKey(this.#kind, pageNumber);
 
   #getPage(pageNumber) {
     return this.#pages.get(pageNumber) ?? [];

@@ -1,18 +1,12 @@
 import { RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
 import { indexesChanged, recordsChanged } from '../records/recordsSlice.js';
 import { pendingKeysChanged } from '../sync/syncSlice.js';
+import { buildIndexRow } from './indexPages.js';
 import { isResidentKey } from './RecordCache.js';
 import { parseEntryKey } from './storageKeys.js';
 
 /** A new or just closed record stays in Redux, so that the next screen opens it without a spinner. */
 const RECENT_RECORD_COUNT = 20;
-
-/** A resident kind has no list rows. Its index only tells the next start which records exist. */
-function buildIndexRow(record) {
-  return (
-    RECORD_KINDS[record.kind].toIndexRow?.(record) ?? { id: record.id, createdAt: record.createdAt }
-  );
-}
 
 /**
  * Copies views into Redux. Only resident, open and recent records go there, so the cost of an edit

@@ -1,6 +1,7 @@
 import { RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
 import { DurableKeySet } from './DurableKeySet.js';
-import { getIndexRangeKey, HEAD_PAGE_COUNT, PagedIndex } from './PagedIndex.js';
+import { getIndexRangeKey } from './indexPages.js';
+import { HEAD_PAGE_COUNT, PagedIndex } from './PagedIndex.js';
 import { listEffectKeys, RecordCache } from './RecordCache.js';
 import {
   AREA_KEYS_PREFIX,

@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { compareNewestFirst } from '../localStore/PagedIndex.js';
+import { compareNewestFirst } from '../localStore/indexPages.js';
 
 const NO_ROWS = Object.freeze([]);
 

@@ -1,11 +1,7 @@
 import fc from 'fast-check';
 import { OrderedStorage } from '../../../src/redux/localStore/OrderedStorage.js';
-import {
-  compareNewestFirst,
-  getIndexRangeKey,
-  HEAD_PAGE_COUNT,
-  PagedIndex,
-} from '../../../src/redux/localStore/PagedIndex.js';
+import { compareNewestFirst, getIndexRangeKey } from '../../../src/redux/localStore/indexPages.js';
+import { HEAD_PAGE_COUNT, PagedIndex } from '../../../src/redux/localStore/PagedIndex.js';
 import { createManualClock } from '../../support/manualClock.js';
 import { createMemoryStorage } from '../../support/memoryStorage.js';
 
