@@ -36,6 +36,7 @@ export function createPaymentFormSchema(today) {
   return z.object({
     invoiceIds: z.array(idSchema).min(1, 'Choose at least one invoice'),
     cents: paymentCentsSchema,
+    centsByInvoiceId: z.record(idSchema, paymentCentsSchema),
     method: recordPaymentCommand.payloadSchema.shape.method,
     reference: nameSchema.trim(),
     date: dateSchema.refine((date) => date <= today, 'Enter today or an earlier date'),

@@ -53,6 +53,22 @@ test('one check covers two invoices offline, and shows on the receipt and the st
   await expect.poll(fetchBalances).toEqual([0, 5000]);
 });
 
+test('one check pays the older invoice short and the newer in full', async ({
+  phone: { page },
+}) => {
+  await openInvoice(page, overdueInvoice.number);
+  await getButton(page, 'Record payment').tap();
+  await page.getByRole('checkbox', { name: recentInvoice.number }).tap();
+  await getRadio(page, 'Check').tap();
+
+  await getButton(page, "Set each invoice's amount").tap();
+  await getTextbox(page, `Amount for ${overdueInvoice.number}`).fill('220');
+  await getButton(page, 'Save payment').tap();
+
+  await expect(page.getByText('$420.00 recorded')).toBeVisible();
+  await expect.poll(fetchBalances).toEqual([8000, 0]);
+});
+
 test('an overpayment shows, and its credit moves to another invoice', async ({
   phone: { page },
 }) => {

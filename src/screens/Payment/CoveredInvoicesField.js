@@ -12,7 +12,7 @@ import { Money } from '../../components/Money.js';
 const PAGE_SIZE = 30;
 
 /** Picks which of `rows` one payment covers, and shows the part of it that each would receive. */
-export function CoveredInvoicesField({ form, rows, allocations, onChange }) {
+export function CoveredInvoicesField({ form, rows, allocations, onItemize, onChange }) {
   const {
     ref,
     value: selectedIds,
@@ -22,6 +22,7 @@ export function CoveredInvoicesField({ form, rows, allocations, onChange }) {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const shownRows = rows.filter(({ id }, index) => index < limit || selectedIds.includes(id));
   const centsById = new Map(allocations.map(({ invoiceId, cents }) => [invoiceId, cents]));
+  const canItemize = Boolean(onItemize) && selectedIds.length > 1;
 
   function selectInvoice(invoiceId, isSelected) {
     selectIds(
@@ -30,7 +31,12 @@ export function CoveredInvoicesField({ form, rows, allocations, onChange }) {
   }
 
   return (
-    <FieldFrame ref={ref} label="Invoices it covers" error={error} hint="The oldest is paid first.">
+    <FieldFrame
+      ref={ref}
+      label="Invoices it covers"
+      error={error}
+      hint={canItemize ? 'The oldest is paid first.' : undefined}
+    >
       <Card>
         {shownRows.map((row) => (
           <CheckboxRow
@@ -49,6 +55,9 @@ export function CoveredInvoicesField({ form, rows, allocations, onChange }) {
             label="Show more invoices"
             onPress={() => setLimit(limit + PAGE_SIZE)}
           />
+        )}
+        {canItemize && (
+          <Button compact variant="plain" label="Set each invoice's amount" onPress={onItemize} />
         )}
       </Card>
     </FieldFrame>

@@ -17,33 +17,26 @@ import { toOptions } from '../shared/toOptions.js';
 import { useDiscardGuard } from '../shared/useDiscardGuard.js';
 import { ClaimShareField } from './ClaimShareField.js';
 import { CoveredInvoicesField } from './CoveredInvoicesField.js';
+import { describeOutcome } from './describeOutcome.js';
+import { InvoiceAmountFields } from './InvoiceAmountFields.js';
 import { usePaymentForm } from './usePaymentForm.js';
 
 const METHOD_OPTIONS = toOptions(PAYMENT_METHOD_LABELS);
 
-function describeOutcome(remainingCents) {
-  if (remainingCents === null) return undefined;
-  if (remainingCents > 0) return `Leaves ${formatCents(remainingCents)} due`;
-  return remainingCents < 0
-    ? `${formatCents(-remainingCents)} more than is due. It stays as credit.`
-    : 'Pays in full';
-}
-
 /** Takes `{customerId, customerName}`, and optionally the `invoiceId` to start with. */
 export function PaymentScreen({ navigation, route }) {
   const dispatch = useDispatch();
-  const { form, rows, allocations, remainingCents, claimShares, suggestAmount } = usePaymentForm(
-    route.params,
-  );
+  const payment = usePaymentForm(route.params);
+  const { form, rows, allocations, totalCents, isItemized, remainingCents, claimShares } = payment;
   const discardGuard = useDiscardGuard(form.formState.isDirty);
   const { customerName, invoiceId } = route.params;
   const hasNoChoice = rows.length === 1 && rows[0].id === invoiceId;
 
-  async function savePayment({ cents, date, method, reference }) {
+  async function savePayment({ date, method, reference }) {
     const paymentId = await dispatch(recordPayment({ date, method, reference, allocations }));
     discardGuard.leaveScreen();
     showToast({
-      message: `${formatCents(cents)} recorded`,
+      message: `${formatCents(totalCents)} recorded`,
       actionLabel: 'Receipt',
       onAction: () => dispatch(shareReceiptPdf(paymentId)).catch(showErrorToast),
     });
@@ -62,12 +55,14 @@ export function PaymentScreen({ navigation, route }) {
       }
     >
       {claimShares && <ClaimShareField form={form} shares={claimShares} />}
-      <FormMoneyField
-        form={form}
-        name="cents"
-        label="Amount"
-        hint={describeOutcome(remainingCents)}
-      />
+      {!isItemized && (
+        <FormMoneyField
+          form={form}
+          name="cents"
+          label="Amount"
+          hint={describeOutcome(remainingCents)}
+        />
+      )}
       <FormChoiceField form={form} name="method" label="Paid by" options={METHOD_OPTIONS} />
       <FieldRow>
         <FormTextField
@@ -86,9 +81,11 @@ export function PaymentScreen({ navigation, route }) {
           form={form}
           rows={rows}
           allocations={allocations}
-          onChange={suggestAmount}
+          onItemize={isItemized ? undefined : payment.itemizeAmounts}
+          onChange={payment.handleSelectionChange}
         />
       )}
+      {isItemized && <InvoiceAmountFields {...payment} />}
       {discardGuard.dialog}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { createPaymentFormSchema } from '@dentwright/domain/invoices/invoiceFormSchemas.js';
 import { getOwedCents, isInvoiceOpen } from '@dentwright/domain/invoices/invoiceState.js';
+import { sumField } from '@dentwright/domain/invoices/ledger.js';
 import {
   allocatePayment,
   getOutstandingClaimShares,
@@ -37,31 +38,66 @@ export function usePaymentForm({ invoiceId, customerId, customerName }) {
     defaultValues: {
       invoiceIds: initialIds,
       cents: getSuggestedCents(initialIds),
+      centsByInvoiceId: {},
       method: null,
       reference: '',
       date: today,
     },
   });
-  const [invoiceIds, cents] = useWatch({ control: form.control, name: ['invoiceIds', 'cents'] });
+  const [invoiceIds, cents, centsByInvoiceId] = useWatch({
+    control: form.control,
+    name: ['invoiceIds', 'cents', 'centsByInvoiceId'],
+  });
 
   const onlyInvoiceId = invoiceIds.length === 1 ? invoiceIds[0] : null;
   useOpenRecord('invoice', onlyInvoiceId);
   const onlyInvoice = useSelector((state) => selectRecord(state, 'invoice', onlyInvoiceId));
 
-  /** The amount follows the selection until the user has entered another. */
-  function suggestAmount(nextInvoiceIds) {
-    if (cents !== null && cents !== getSuggestedCents(invoiceIds)) return;
-    form.setValue('cents', getSuggestedCents(nextInvoiceIds));
+  const isItemized = Object.keys(centsByInvoiceId).length > 0;
+  const allocations = isItemized
+    ? pickRows(invoiceIds).map(({ id }) => ({ invoiceId: id, cents: centsByInvoiceId[id] || 0 }))
+    : allocatePayment(cents || 0, pickRows(invoiceIds));
+  const totalCents = sumField(allocations, 'cents');
+
+  function setItemizedAmounts(ids, getCents) {
+    const entries = pickRows(ids).map((row) => [row.id, getCents(row) || null]);
+    form.setValue('centsByInvoiceId', Object.fromEntries(entries), { shouldDirty: true });
+  }
+
+  function suggestAmount(ids) {
+    form.setValue('cents', getSuggestedCents(ids));
     form.clearErrors('cents');
   }
 
-  const isAllocatable = cents > 0 && invoiceIds.length > 0;
+  /** Gives each invoice an amount field. The payment is then the sum of those. */
+  function itemizeAmounts() {
+    setItemizedAmounts(
+      invoiceIds,
+      ({ id }) => allocations.find((allocation) => allocation.invoiceId === id)?.cents,
+    );
+    suggestAmount(invoiceIds);
+  }
+
+  /** The amounts follow the selection, apart from those that the user has entered. */
+  function handleSelectionChange(nextIds) {
+    if (isItemized) {
+      setItemizedAmounts(
+        nextIds.length > 1 ? nextIds : [],
+        (row) => centsByInvoiceId[row.id] ?? getOwedCents(row),
+      );
+    }
+    if (cents === null || cents === getSuggestedCents(invoiceIds)) suggestAmount(nextIds);
+  }
+
   return {
     form,
     rows,
-    allocations: isAllocatable ? allocatePayment(cents, pickRows(invoiceIds)) : [],
-    remainingCents: isAllocatable ? sumOwedCents(invoiceIds) - cents : null,
+    allocations,
+    totalCents,
+    isItemized,
+    remainingCents: totalCents > 0 ? sumOwedCents(invoiceIds) - totalCents : null,
     claimShares: onlyInvoice ? getOutstandingClaimShares(onlyInvoice, customerRows) : null,
-    suggestAmount,
+    itemizeAmounts,
+    handleSelectionChange,
   };
 }
