@@ -17,3 +17,15 @@ export function filterByCustomer(rows, customer) {
   const customerKeys = [customer.customerId, getNameKey(customer)];
   return rows.filter((row) => customerKeys.includes(getCustomerKey(row)));
 }
+
+/**
+ * Returns a function that finds the saved customer of a `{customerId, customerName}`: by id, or by
+ * name for work that was written before they were saved.
+ */
+export function createSavedCustomerFinder(customers) {
+  const customersByKey = new Map(customers.map((customer) => [customer.id, customer]));
+  for (const customer of customers.filter(({ archived }) => !archived)) {
+    customersByKey.set(getCustomerKey({ customerName: customer.name }), customer);
+  }
+  return (reference) => customersByKey.get(getCustomerKey(reference));
+}

@@ -1,3 +1,4 @@
+import { findRemainderCents } from '../invoices/billings.js';
 import { priceEstimate } from '../pricing/priceEstimate.js';
 import { pickFields } from '../sync/pickFields.js';
 import { estimateCreateSchema, estimateEditSchema } from './estimateSchemas.js';
@@ -28,6 +29,12 @@ const INDEX_FIELDS = [
   'unpricedCount',
 ];
 
+function toIndexRow(estimate) {
+  const row = pickFields(estimate, INDEX_FIELDS);
+  const remainderCents = findRemainderCents(estimate);
+  return remainderCents === null ? row : { ...row, remainderCents };
+}
+
 function deriveTotal(estimate, getRecord) {
   const version = getRecord('priceListVersion', estimate.priceListVersionId);
   const { totalCents, unpricedCount } = priceEstimate(estimate, version?.prices);
@@ -37,7 +44,7 @@ function deriveTotal(estimate, getRecord) {
 export const estimateKind = {
   label: 'estimate',
   getAudience: (estimate) => estimate.authorId,
-  toIndexRow: (estimate) => pickFields(estimate, INDEX_FIELDS),
+  toIndexRow,
   createSchema: estimateCreateSchema,
   editSchema: estimateEditSchema,
   resolvePatch: resolveEstimatePatch,

@@ -1,18 +1,27 @@
 import { getLatestApproval } from '../approvals/approvals.js';
-import { getCustomerKey } from '../customers/customerKey.js';
+import { createSavedCustomerFinder, getCustomerKey } from '../customers/customerKey.js';
+import { subtractBillings } from './billings.js';
 import { sumField } from './ledger.js';
 
-/** `estimate` is a record or an index row. */
-export function isBillable({ status, declined, deletedAt }) {
-  return status !== 'invoiced' && !declined && !deletedAt;
+/** True for the index row of an invoiced estimate with an approved amount that is not billed yet. */
+export const hasRemainder = (row) => 'remainderCents' in row;
+
+/** `row` is an estimate's index row. */
+export function isBillable(row) {
+  return row.status === 'invoiced' ? hasRemainder(row) : !row.declined && !row.deletedAt;
 }
 
+/** Returns what an invoice would bill for a billable `row`, before tax. */
+export const getBillableCents = (row) => row.remainderCents ?? row.total;
+
 /** Lists `{key, customerId, customerName, estimateCount, cents}` in the order of `estimateRows`. */
-export function listBillableCustomers(estimateRows) {
+export function listBillableCustomers(estimateRows, savedCustomers) {
+  const findSavedCustomer = createSavedCustomerFinder(savedCustomers);
   const customersByKey = new Map();
   for (const row of estimateRows.filter(isBillable)) {
-    const key = getCustomerKey(row);
-    const { customerId, customerName } = row;
+    const { id: customerId = row.customerId, name: customerName = row.customerName } =
+      findSavedCustomer(row) ?? {};
+    const key = getCustomerKey({ customerId, customerName });
     const customer = customersByKey.get(key) ?? {
       key,
       customerId,
@@ -21,7 +30,7 @@ export function listBillableCustomers(estimateRows) {
       cents: 0,
     };
     customer.estimateCount += 1;
-    customer.cents += row.total;
+    customer.cents += getBillableCents(row);
     customersByKey.set(key, customer);
   }
   return [...customersByKey.values()];
@@ -33,9 +42,12 @@ export function listBillableCustomers(estimateRows) {
  */
 export function previewInvoiceTotal(items, currentPriceEstimateIds) {
   const billedPrices = items.map(({ estimate, priced }) =>
-    currentPriceEstimateIds.includes(estimate.id)
-      ? priced
-      : (getLatestApproval(estimate)?.priced ?? priced),
+    subtractBillings(
+      estimate,
+      currentPriceEstimateIds.includes(estimate.id)
+        ? priced
+        : (getLatestApproval(estimate)?.priced ?? priced),
+    ),
   );
   const taxCents = sumField(billedPrices, 'taxCents');
   return { totalCents: sumField(billedPrices, 'totalCents') + taxCents, taxCents };

@@ -18,6 +18,23 @@ export function getBilledCents(estimate) {
   return sumField(billings, 'cents') + sumField(billings, 'taxCents');
 }
 
+/** Returns the `{totalCents, taxCents}` of `priced` that the invoices in force do not bill. */
+export function subtractBillings(estimate, priced) {
+  const billings = listActiveBillings(estimate);
+  return {
+    totalCents: priced.totalCents - sumField(billings, 'cents'),
+    taxCents: priced.taxCents - sumField(billings, 'taxCents'),
+  };
+}
+
+/** Returns what a further invoice of an invoiced estimate would bill before tax, or null if none can. */
+export function findRemainderCents(estimate) {
+  const approval = estimate.status === 'invoiced' && getLatestApproval(estimate);
+  if (!approval) return null;
+  const { totalCents, taxCents } = subtractBillings(estimate, approval.priced);
+  return totalCents >= 0 && taxCents >= 0 && totalCents + taxCents > 0 ? totalCents : null;
+}
+
 /** Returns the approved amount, tax included, that no invoice bills. Negative means overbilled. */
 export function getUnbilledCents(estimate) {
   const approval = getLatestApproval(estimate);

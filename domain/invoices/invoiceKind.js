@@ -21,6 +21,15 @@ const INDEX_FIELDS = [
   'ledger',
 ];
 
+const VEHICLE_REFERENCE_FIELDS = [
+  'vin',
+  'plate',
+  'stockNumber',
+  'roNumber',
+  'poNumber',
+  'claimNumber',
+];
+
 /** Returns the two fields by which estimates and index rows name their customer. */
 export function getInvoiceCustomer({ customerId, customer }) {
   return { customerId, customerName: customer.name };
@@ -43,6 +52,13 @@ function listPortions({ vehicles }) {
   return [...portionsByKey.values()];
 }
 
+/** Joins the numbers by which a dealer's office or an insurer asks about a vehicle. */
+function joinVehicleReferences({ vehicles }) {
+  return vehicles
+    .flatMap((vehicle) => Object.values(pickFields(vehicle, VEHICLE_REFERENCE_FIELDS)))
+    .join('|');
+}
+
 /** The index row holds all that lists, statements and the overview need, so they load no details. */
 export const invoiceKind = {
   label: 'invoice',
@@ -51,6 +67,7 @@ export const invoiceKind = {
     ...pickFields(invoice, INDEX_FIELDS),
     customerName: invoice.customer.name,
     vehicleCount: invoice.vehicles.length,
+    vehicleReferences: joinVehicleReferences(invoice),
     portions: listPortions(invoice),
   }),
 };

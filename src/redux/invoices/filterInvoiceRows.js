@@ -2,9 +2,10 @@ import { getInvoiceState } from '@dentwright/domain/invoices/invoiceState.js';
 import { toSearchText } from '@dentwright/domain/search/searchText.js';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-const getRowSearchText = weakMapMemoize(({ number, customerName, poNumber, ledger = {} }) => {
+const getRowSearchText = weakMapMemoize((row) => {
+  const { number, customerName, poNumber, vehicleReferences, ledger = {} } = row;
   const references = Object.values(ledger).map((entry) => entry.reference);
-  return toSearchText([number, customerName, poNumber, ...references].join('|'));
+  return toSearchText([number, customerName, poNumber, vehicleReferences, ...references].join('|'));
 });
 
 /** `filter` is a key of INVOICE_FILTER_LABELS, or null for all. Open includes overdue. */
@@ -14,7 +15,7 @@ export function filterInvoiceRows(rows, filter, today) {
   return rows.filter((row) => states.includes(getInvoiceState(row, today)));
 }
 
-/** Each word of `query` must occur in the number, the customer, the PO or a payment's reference. */
+/** Each word of `query` must occur in the number, customer, PO, or a vehicle's or payment's reference. */
 export function searchInvoiceRows(rows, query) {
   const terms = query.split(/\s+/).map(toSearchText).filter(Boolean);
   if (terms.length === 0) return rows;

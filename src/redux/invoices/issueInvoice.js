@@ -1,7 +1,8 @@
+import { estimateKind } from '@dentwright/domain/estimates/estimateKind.js';
 import { isBillable } from '@dentwright/domain/invoices/billableEstimates.js';
 import { buildInvoicePayload } from '@dentwright/domain/invoices/invoicePayload.js';
 import { priceEstimate } from '@dentwright/domain/pricing/priceEstimate.js';
-import { selectCustomer } from '../customers/customerSelectors.js';
+import { selectSavedCustomer } from '../customers/selectSavedCustomer.js';
 import { selectLocalFlag, setLocalFlag } from '../flags/flagsSlice.js';
 import { selectPrices } from '../prices/priceSelectors.js';
 import { issueNumber, loadRecords, runCommand } from '../records/recordThunks.js';
@@ -21,10 +22,12 @@ export function issueInvoiceIdentity() {
 export function loadBillableEstimates(estimateIds) {
   return async (dispatch, getState) => {
     const estimates = await dispatch(loadRecords({ kind: 'estimate', ids: estimateIds }));
-    return estimates.filter(isBillable).map((estimate) => ({
-      estimate,
-      priced: priceEstimate(estimate, selectPrices(getState(), estimate.priceListVersionId)),
-    }));
+    return estimates
+      .filter((estimate) => isBillable(estimateKind.toIndexRow(estimate)))
+      .map((estimate) => ({
+        estimate,
+        priced: priceEstimate(estimate, selectPrices(getState(), estimate.priceListVersionId)),
+      }));
   };
 }
 
@@ -47,7 +50,7 @@ export function issueInvoice({ estimates, ...options }) {
     const payload = buildInvoicePayload({
       ...identity,
       issueDate: dispatch(getBusinessToday()),
-      customer: selectCustomer(getState(), estimates[0].customerId),
+      customer: selectSavedCustomer(getState(), estimates[0]),
       estimates,
       settings: selectDocumentSettings(getState()),
       ...options,

@@ -37,7 +37,7 @@ function EmptyInvoices({ hasInvoices, onClearFilters }) {
       <EmptyState
         icon={SearchX}
         title="No matching invoices"
-        message="Try part of a name, or an invoice, PO or check number."
+        message="Try part of a name or VIN, or an invoice, stock, RO, PO, claim or check number."
         actionLabel="Clear search and filter"
         onAction={onClearFilters}
       />
@@ -89,7 +89,7 @@ export function InvoicesScreen({ navigation, route: { params: customer } }) {
           <SearchField
             onBar
             label="Search invoices"
-            placeholder="Customer, number, PO or check"
+            placeholder="Customer, number, VIN or stock"
             value={query}
             onChangeText={setQuery}
           />

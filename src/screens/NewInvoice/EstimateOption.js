@@ -1,6 +1,7 @@
 import { joinParts } from '@dentwright/domain/documents/parts/text.js';
 import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
 import { STATUS_LABELS } from '@dentwright/domain/estimates/status.js';
+import { getBillableCents, hasRemainder } from '@dentwright/domain/invoices/billableEstimates.js';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { CheckboxRow } from '../../components/CheckboxRow.js';
@@ -23,11 +24,11 @@ export const EstimateOption = memo(function EstimateOption({ row, today, isSelec
       description={describeVehicleIds(row)}
       checked={isSelected}
       onChange={(checked) => onSelect([row], checked)}
-      trailing={<Money cents={row.total} />}
+      trailing={<Money cents={getBillableCents(row)} />}
     >
       <Text variant="caption" color="textMuted">
         {joinParts([
-          STATUS_LABELS[row.status],
+          hasRemainder(row) ? 'Approved, not yet billed in full' : STATUS_LABELS[row.status],
           formatListTime(row.createdAt, today),
           colleagueName,
         ])}

@@ -3,19 +3,25 @@ import { toSearchText } from '@dentwright/domain/search/searchText.js';
 import { formatCount } from '@dentwright/domain/text/formatCount.js';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { CardList } from '../../components/CardList.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Money } from '../../components/Money.js';
 import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
+import { selectCustomers } from '../../redux/customers/customerSelectors.js';
 import { selectEstimateRows } from '../../redux/estimates/estimateSelectors.js';
 import { useFocusedSelector } from '../shared/useFocusedSelector.js';
 
 /** The first step of a new invoice: the customers, saved or not, who have estimates to bill. */
 export function InvoiceCustomerScreen({ navigation }) {
   const estimateRows = useFocusedSelector(selectEstimateRows);
-  const customers = useMemo(() => listBillableCustomers(estimateRows), [estimateRows]);
+  const savedCustomers = useSelector(selectCustomers);
+  const customers = useMemo(
+    () => listBillableCustomers(estimateRows, savedCustomers),
+    [estimateRows, savedCustomers],
+  );
   const [query, setQuery] = useState('');
   const term = toSearchText(query);
 

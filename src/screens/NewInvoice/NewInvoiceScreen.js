@@ -1,5 +1,5 @@
+import { getBillableCents } from '@dentwright/domain/invoices/billableEstimates.js';
 import { createInvoiceFormSchema } from '@dentwright/domain/invoices/invoiceFormSchemas.js';
-import { sumField } from '@dentwright/domain/invoices/ledger.js';
 import { isInvoicePoRequired } from '@dentwright/domain/invoices/terms.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { formatCount } from '@dentwright/domain/text/formatCount.js';
@@ -16,7 +16,7 @@ import { SectionHeader } from '../../components/SectionHeader.js';
 import { Text } from '../../components/Text.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
 import { showToast } from '../../components/toast/showToast.js';
-import { selectCustomer } from '../../redux/customers/customerSelectors.js';
+import { selectSavedCustomer } from '../../redux/customers/selectSavedCustomer.js';
 import { issueInvoice } from '../../redux/invoices/issueInvoice.js';
 import { AmountRow } from '../EstimateLines/AmountRow.js';
 import { useToday } from '../Estimates/useToday.js';
@@ -46,10 +46,10 @@ export function NewInvoiceScreen({ navigation, route }) {
   const listRef = useRef(null);
   // Done on a diagram that was opened from here returns with other parameters.
   const [params] = useState(route.params);
-  const customer = useSelector((state) => selectCustomer(state, params.customerId));
+  const customer = useSelector((state) => selectSavedCustomer(state, params));
   const customerName = customer?.name ?? params.customerName;
   const { rows, selectedRows, declinedCount, isSelected, selectRows } = useEstimateSelection(
-    params,
+    { ...params, customerId: customer?.id ?? params.customerId },
     today,
   );
   const review = useInvoiceReview();
@@ -91,6 +91,7 @@ export function NewInvoiceScreen({ navigation, route }) {
     navigation.replace('Invoice', { invoiceId, isNew: true });
   }
 
+  const selectedCents = selectedRows.reduce((sum, row) => sum + getBillableCents(row), 0);
   const hasRows = rows.length > 0;
   const isAllSelected = selectedRows.length === rows.length;
   return (
@@ -106,7 +107,7 @@ export function NewInvoiceScreen({ navigation, route }) {
             variant="bodyStrong"
             amountVariant="title"
             label={`${formatCount(selectedRows.length, 'vehicle')}, before tax`}
-            amount={formatCents(sumField(selectedRows, 'total'))}
+            amount={formatCents(selectedCents)}
           />
         )
       }

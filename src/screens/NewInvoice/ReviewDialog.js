@@ -3,7 +3,7 @@ import { getTotalWithTaxCents } from '@dentwright/domain/documents/estimate/pric
 import { joinParts } from '@dentwright/domain/documents/parts/text.js';
 import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
 import { previewInvoiceTotal } from '@dentwright/domain/invoices/billableEstimates.js';
-import { getUnbilledCents } from '@dentwright/domain/invoices/billings.js';
+import { getBilledCents, getUnbilledCents } from '@dentwright/domain/invoices/billings.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { formatCount } from '@dentwright/domain/text/formatCount.js';
 import { useNavigation } from '@react-navigation/native';
@@ -67,7 +67,7 @@ export function ReviewDialog({ review, customerName, onIssue, onIssued }) {
       buildSupplementQuestion({
         supplementNumber: getPendingSupplementNumber(estimate, priced),
         approvedCents: getUnbilledCents(estimate),
-        currentCents: getTotalWithTaxCents(priced),
+        currentCents: getTotalWithTaxCents(priced) - getBilledCents(estimate),
         onChoose: (billsSupplement) => review.chooseAmount(estimate.id, billsSupplement),
       }),
     total: () => ({

@@ -2,6 +2,7 @@ import {
   filterInvoiceRows,
   searchInvoiceRows,
 } from '../../../src/redux/invoices/filterInvoiceRows.js';
+import { createMemoryInvoices } from '../../support/memoryInvoices.js';
 import { TODAY } from '../../support/memoryOrganization.js';
 
 const ROWS = [
@@ -35,4 +36,17 @@ test.each([
   ['a check number', '7788', 'A-1003'],
 ])('finds an invoice by %s', (description, query, expected) => {
   expect(listNumbers(searchInvoiceRows(ROWS, query))).toEqual([expected]);
+});
+
+test.each([
+  ["the end of a vehicle's VIN", '8b411196'],
+  ['a stock number', 'p0042'],
+])('finds an invoice by %s', async (description, query) => {
+  const invoices = createMemoryInvoices();
+  await invoices.addInvoice([{ cents: 8000 }]);
+  const invoiceId = await invoices.addInvoice([
+    { cents: 8000 },
+    { cents: 8000, vin: '5FNRL38488B411196', stockNumber: 'P-0042' },
+  ]);
+  expect(searchInvoiceRows(invoices.listInvoiceRows(), query)).toMatchObject([{ id: invoiceId }]);
 });

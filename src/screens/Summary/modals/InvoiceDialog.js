@@ -7,13 +7,13 @@ import { useSelector } from 'react-redux';
 import { ConfirmDialog } from '../../../components/ConfirmDialog.js';
 import { submitForm } from '../../../components/form/submitForm.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
-import { selectCustomer } from '../../../redux/customers/customerSelectors.js';
+import { selectSavedCustomer } from '../../../redux/customers/selectSavedCustomer.js';
 import { buildSupplementQuestion, FINALITY_MESSAGE } from '../../NewInvoice/invoiceQuestions.js';
 import { PoNumberField } from '../../NewInvoice/TermsFields.js';
 
 /** Confirms a one-car invoice. With an unapproved supplement, it asks which amount to bill. */
 export function InvoiceDialog({ visible, estimate, version, onConfirm, onClose }) {
-  const customer = useSelector((state) => selectCustomer(state, estimate.customerId));
+  const customer = useSelector((state) => selectSavedCustomer(state, estimate));
   const isPoRequired = isInvoicePoRequired(customer, [estimate]);
   const form = useZodForm(createInvoiceFormSchema({ isPoRequired }).pick({ poNumber: true }), {
     defaultValues: { poNumber: '' },
