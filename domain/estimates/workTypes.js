@@ -6,3 +6,6 @@ export const WORK_TYPE_LABELS = {
 };
 
 export const WORK_TYPES = Object.keys(WORK_TYPE_LABELS);
+
+/** Lot work is many cars in a row for one customer. */
+export const isLotWork = (workType) => workType === 'route' || workType === 'wholesale';

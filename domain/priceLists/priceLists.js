@@ -1,9 +1,18 @@
+import { formatCents } from '../money/formatMoney.js';
+
 export const LIST_TYPE_LABELS = {
   matrix: 'Size × count',
   hailByPanel: 'Hail by panel',
   byInch: 'By the inch',
   flat: 'Flat rate',
 };
+
+/** Returns a flat rate, such as "$80.00 per car", and for any other list its type. */
+export function describePrices({ listType, flatRate }) {
+  return listType === 'flat'
+    ? `${formatCents(flatRate.cents)} per ${flatRate.per}`
+    : LIST_TYPE_LABELS[listType];
+}
 
 /** Returns the name of the settings field that holds a work type's default list. */
 export function getDefaultListField(workType) {

@@ -1,19 +1,8 @@
 import { toSearchText } from '../search/searchText.js';
+import { COMMON_VEHICLES } from './commonVehicles.js';
 import { loadVinTable } from './loadVinTable.js';
 
 const MAX_SUGGESTION_COUNT = 8;
-
-// Offered before anything is typed. NHTSA's data has no sales figures to rank by.
-const BEST_SELLING_MAKES = [
-  'Toyota',
-  'Ford',
-  'Chevrolet',
-  'Honda',
-  'Nissan',
-  'Hyundai',
-  'Kia',
-  'Jeep',
-];
 
 function filterByPrefix(names, text) {
   if (names.includes(text.trim())) return [];
@@ -25,7 +14,7 @@ function filterByPrefix(names, text) {
 
 /** Lists the makes that start with `text`; none once `text` is exactly a make. */
 export function suggestMakes(text) {
-  const makes = new Set([...BEST_SELLING_MAKES, ...loadVinTable().makes]);
+  const makes = new Set([...Object.keys(COMMON_VEHICLES), ...loadVinTable().makes]);
   return filterByPrefix([...makes], text);
 }
 
@@ -36,5 +25,17 @@ export function suggestModels(make, text) {
   const modelNames = models
     .filter(([index, name]) => index === makeIndex && !name.includes('Chassis'))
     .map(([, name]) => name);
-  return filterByPrefix(modelNames, text);
+  const commonNames = Object.keys(COMMON_VEHICLES[makes[makeIndex]] ?? {});
+  return filterByPrefix([...new Set([...commonNames, ...modelNames])], text);
+}
+
+function findByName(valuesByName, text) {
+  return Object.entries(valuesByName).find(
+    ([name]) => toSearchText(name) === toSearchText(text),
+  )?.[1];
+}
+
+/** Returns the body style of a common model, and undefined for any other. */
+export function suggestBodyStyle(make, model) {
+  return findByName(findByName(COMMON_VEHICLES, make) ?? {}, model);
 }

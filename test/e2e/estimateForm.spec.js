@@ -120,3 +120,36 @@ test("a saved customer's page starts an estimate and then lists it", async ({ ph
   await expect(page.getByRole('heading', { name: 'Harbor Auto' })).toBeVisible();
   await expect(getEstimateRows(page)).toHaveText([/2022 Toyota Camry/]);
 });
+
+test('a dealer saved from the form keeps the per-car rate for the next estimate', async ({
+  phone: { page },
+}) => {
+  await getButton(page, 'New estimate').tap();
+  await fillEstimateForm(page, {
+    workType: 'Route',
+    customerName: 'Lakeside Motors',
+    vin: buildVin(VIN_PREFIXES.telluride2020),
+  });
+  await getButton(page, 'Use $80.00 per car').tap();
+  await page.getByRole('checkbox', { name: 'Save this customer' }).tap();
+  await continueToDiagram(page);
+  await skipGuide(page);
+
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'New estimate').tap();
+  await getTextbox(page, 'Customer name').fill('lake');
+  await getButton(page, 'Lakeside Motors').tap();
+
+  await expect(getButton(page, 'Price list: Dealer per car')).toBeVisible();
+});
+
+test('a common model sets the body style until one is chosen', async ({ phone: { page } }) => {
+  await getButton(page, 'New estimate').tap();
+  await fillEstimateForm(page, { make: 'Ford', model: 'F-150' });
+  await expect(getRadio(page, 'Pickup')).toBeChecked();
+
+  await getRadio(page, 'Van').tap();
+  await fillEstimateForm(page, { model: 'Explorer' });
+
+  await expect(getRadio(page, 'Van')).toBeChecked();
+});

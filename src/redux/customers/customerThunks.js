@@ -1,3 +1,4 @@
+import { selectDefaultPricing } from '../prices/priceSelectors.js';
 import { editRecord } from '../records/recordThunks.js';
 
 /** Resolves with the new customer's id. */
@@ -6,6 +7,23 @@ export function createCustomer(fields) {
     const id = ids.createId();
     await dispatch(editRecord({ kind: 'customer', id, patch: fields, create: true }));
     return id;
+  };
+}
+
+/**
+ * Saves the customer of an estimate, and resolves with the new id. A list that was picked in place
+ * of the work type's default becomes the customer's own.
+ */
+export function createCustomerFromEstimate({ customerName, customerPhone, workType, priceListId }) {
+  return (dispatch, getState) => {
+    const defaultListId = selectDefaultPricing(getState(), { workType }).priceListId;
+    return dispatch(
+      createCustomer({
+        name: customerName,
+        phone: customerPhone,
+        priceListId: priceListId === defaultListId ? null : priceListId,
+      }),
+    );
   };
 }
 

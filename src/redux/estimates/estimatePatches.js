@@ -1,6 +1,6 @@
 import { createClearPanelPatch } from '@dentwright/domain/panels/panelEntries.js';
 import { listPanelKeys } from '@dentwright/domain/panels/panels.js';
-import { isListSelectableFor } from '@dentwright/domain/priceLists/priceLists.js';
+import { isListMadeFor, isListSelectableFor } from '@dentwright/domain/priceLists/priceLists.js';
 import { hasDamage } from '@dentwright/domain/pricing/hasDamage.js';
 import { priceEstimate } from '@dentwright/domain/pricing/priceEstimate.js';
 import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
@@ -31,12 +31,22 @@ export function selectCreationPatch(state, fields) {
   };
 }
 
-function selectPricingPatch(state, estimate, fields) {
+/** A list that was picked in place of the default stays, if it also suits `workType`. */
+function selectRetainedListId(state, estimate, workType) {
+  const priceList = selectPriceList(state, estimate.priceListId);
+  if (!priceList || priceList.builtIn || !isListMadeFor(priceList, workType)) return null;
+  return priceList.id === selectDefaultPricing(state, estimate).priceListId ? null : priceList.id;
+}
+
+/** Returns the pricing that follows from the changed `fields`, or `{}` if the list stays. */
+export function selectPricingPatch(state, estimate, fields) {
   // Another customer alone never reprices damage that is already entered.
-  const needsNewPricing = 'workType' in fields || ('customerId' in fields && !hasDamage(estimate));
+  const needsNewPricing =
+    fields.priceListId || fields.workType || ('customerId' in fields && !hasDamage(estimate));
   if (!needsNewPricing) return {};
   const { workType, customerId } = { ...estimate, ...fields };
-  const pricing = selectDefaultPricing(state, { workType, customerId });
+  const priceListId = fields.priceListId ?? selectRetainedListId(state, estimate, workType);
+  const pricing = selectInitialPricing(state, { workType, customerId, priceListId });
   return pricing.priceListId === estimate.priceListId ? {} : pricing;
 }
 
@@ -70,8 +80,9 @@ export function selectUpdatePatch(state, estimate, fields) {
     (patch, panelKey) => applyPatch(patch, createRemovePanelPatch(estimate, panelKey)),
     {},
   );
+  const { priceListId, ...otherFields } = fields;
   return {
-    ...fields,
+    ...otherFields,
     ...selectPricingPatch(state, estimate, fields),
     ...selectTaxPatch(state, estimate, fields),
     ...removalPatch,
@@ -81,10 +92,11 @@ export function selectUpdatePatch(state, estimate, fields) {
 /** Describes how saving `fields` would remove or reprice damage. Null if it would do neither. */
 export function selectUpdateImpact(state, estimate, fields) {
   const removedPanelKeys = listRemovedPanelKeys(estimate, fields);
-  const isRepriced = 'workType' in fields && hasDamage(estimate);
+  const patch = selectUpdatePatch(state, estimate, fields);
+  const isRepriced = 'workType' in patch && hasDamage(estimate);
   if (removedPanelKeys.length === 0 && !isRepriced) return null;
 
-  const updated = applyPatch(estimate, selectUpdatePatch(state, estimate, fields));
+  const updated = applyPatch(estimate, patch);
   const prices = selectPrices(state, updated.priceListVersionId);
   const { totalCents, unpricedCount } = priceEstimate(updated, prices);
   return { removedPanelKeys, previousTotalCents: estimate.total, totalCents, unpricedCount };

@@ -1,3 +1,4 @@
+import { isLotWork } from '@dentwright/domain/estimates/workTypes.js';
 import {
   DUPLICATE_VIN_WINDOW_MS,
   findTeamVinTime,
@@ -6,7 +7,6 @@ import { selectEffectivePricing } from '../prices/priceSelectors.js';
 import { selectActor, selectIndexRows, selectRecord } from '../records/recordSelectors.js';
 
 const DEFAULT_WORK_TYPE = 'retail';
-const LOT_WORK_TYPES = ['route', 'wholesale'];
 
 /** Newest first, deleted estimates included. */
 export const selectEstimateRows = (state) => selectIndexRows(state, 'estimate');
@@ -37,9 +37,8 @@ export function selectDuplicateVin(state, { vin, estimateId, now }) {
   return createdAt ? { createdAt } : null;
 }
 
-/** Lot work is many cars in a row for one customer. */
 export function selectIsLotWork(state, estimateId) {
-  return LOT_WORK_TYPES.includes(selectRecord(state, 'estimate', estimateId)?.workType);
+  return isLotWork(selectRecord(state, 'estimate', estimateId)?.workType);
 }
 
 /** The only fields that carry over from one car to the next. */

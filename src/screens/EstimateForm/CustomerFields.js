@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
+import { CheckboxRow } from '../../components/CheckboxRow.js';
 import { FormTextField } from '../../components/form/FormTextField.js';
 import {
   findCustomerByName,
@@ -16,9 +17,9 @@ import { SuggestionList } from './SuggestionList.js';
 const MAX_SUGGESTION_COUNT = 6;
 
 export function CustomerFields({ form }) {
-  const [customerId, customerName] = useWatch({
+  const [customerId, customerName, savesCustomer] = useWatch({
     control: form.control,
-    name: ['customerId', 'customerName'],
+    name: ['customerId', 'customerName', 'savesCustomer'],
   });
   const customers = useSelector(selectActiveCustomers);
   const linkedCustomer = useSelector((state) => selectCustomer(state, customerId));
@@ -27,6 +28,7 @@ export function CustomerFields({ form }) {
 
   function linkCustomer(customer) {
     setFormValue(form, 'customerId', customer?.id ?? null);
+    if (customer) setFormValue(form, 'savesCustomer', false);
     const phone = form.getValues('customerPhone');
     const wasPhoneTyped = phone !== '' && phone !== linkedCustomer?.phone;
     if (!wasPhoneTyped) setFormValue(form, 'customerPhone', customer?.phone ?? '');
@@ -66,6 +68,13 @@ export function CustomerFields({ form }) {
         inputMode="tel"
         autoComplete="off"
       />
+      {!customerId && customerName.trim() !== '' && (
+        <CheckboxRow
+          label="Save this customer"
+          checked={savesCustomer}
+          onChange={(isChecked) => setFormValue(form, 'savesCustomer', isChecked)}
+        />
+      )}
     </>
   );
 }

@@ -4,7 +4,8 @@ import { useDispatch, useStore } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { ConfirmDialog } from '../../components/ConfirmDialog.js';
 import { Screen } from '../../components/Screen.js';
-import { selectUpdateImpact } from '../../redux/estimates/estimatePatches.js';
+import { createCustomerFromEstimate } from '../../redux/customers/customerThunks.js';
+import { selectPricingPatch, selectUpdateImpact } from '../../redux/estimates/estimatePatches.js';
 import { updateEstimate } from '../../redux/estimates/estimateThunks.js';
 import { pickChangedFields } from '../shared/pickChangedFields.js';
 import { describeUpdateImpact } from './describeUpdateImpact.js';
@@ -15,12 +16,24 @@ export function EditEstimateForm({ estimate }) {
   const dispatch = useDispatch();
   const store = useStore();
   const navigation = useNavigation();
-  const { form, initialValues, submit, discardDialog, leaveScreen } = useEstimateForm(estimate);
+  const { form, initialValues, submit, discardDialog, leaveScreen } = useEstimateForm({
+    ...estimate,
+    priceListId: null,
+  });
   const [confirmation, setConfirmation] = useState(null);
   const isConfirmedRef = useRef(false);
 
-  async function saveChanges(values) {
+  function selectListId(state, values) {
+    const patch = selectPricingPatch(state, estimate, pickChangedFields(values, initialValues));
+    return patch.priceListId ?? estimate.priceListId;
+  }
+
+  async function saveChanges({ savesCustomer, ...values }) {
     const fields = pickChangedFields(values, initialValues);
+    if (savesCustomer) {
+      const priceListId = selectListId(store.getState(), values);
+      fields.customerId = await dispatch(createCustomerFromEstimate({ ...values, priceListId }));
+    }
     await dispatch(updateEstimate({ estimateId: estimate.id, fields }));
     leaveScreen();
   }
@@ -44,7 +57,7 @@ export function EditEstimateForm({ estimate }) {
       onBack={navigation.goBack}
       footer={<Button label="Save changes" onPress={() => submit(confirmOrSave)} />}
     >
-      <EstimateFields form={form} estimateId={estimate.id} />
+      <EstimateFields form={form} estimateId={estimate.id} selectListId={selectListId} />
       <ConfirmDialog
         {...confirmation}
         visible={confirmation !== null}

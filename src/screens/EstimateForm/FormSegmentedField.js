@@ -2,8 +2,8 @@ import { FieldFrame } from '../../components/FieldFrame.js';
 import { useChoiceController } from '../../components/form/useChoiceController.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 
-export function FormSegmentedField({ form, name, label, options }) {
-  const { ref, error, value, onChange } = useChoiceController({ form, name });
+export function FormSegmentedField({ form, name, label, options, onSelect }) {
+  const { ref, error, value, onChange } = useChoiceController({ form, name, onChange: onSelect });
   return (
     <FieldFrame ref={ref} label={label} error={error}>
       <SegmentedControl fill label={label} options={options} value={value} onChange={onChange} />

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen.js';
 import { selectCustomer } from '../../redux/customers/customerSelectors.js';
+import { selectInitialPricing } from '../../redux/estimates/estimatePatches.js';
 import { selectLastWorkType } from '../../redux/estimates/estimateSelectors.js';
 import { EstimateFields } from './EstimateFields.js';
-import { InitialPriceListField } from './InitialPriceListField.js';
 import { useNewEstimateForm } from './useNewEstimateForm.js';
+
+const selectListId = (state, values) => selectInitialPricing(state, values).priceListId;
 
 export function NewEstimateForm({ customerId }) {
   const navigation = useNavigation();
@@ -21,8 +23,7 @@ export function NewEstimateForm({ customerId }) {
 
   return (
     <Screen title="New estimate" onBack={navigation.goBack} footer={continueButton}>
-      <EstimateFields form={form} />
-      <InitialPriceListField form={form} />
+      <EstimateFields form={form} selectListId={selectListId} />
       {discardDialog}
     </Screen>
   );

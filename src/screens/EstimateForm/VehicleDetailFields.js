@@ -10,7 +10,7 @@ export function VehicleDetailFields({ form, estimateId }) {
   return (
     <>
       <VinField form={form} estimateId={estimateId} />
-      <VehicleFields form={form} />
+      <VehicleFields form={form} isNew={!estimateId} />
       <FormTextField form={form} name="color" label="Color" optional autoCapitalize="words" />
       <ColorSwatches form={form} />
       <ReferenceField form={form} name="plate" label="Plate" optional />

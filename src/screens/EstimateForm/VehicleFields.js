@@ -1,5 +1,9 @@
 import { BODY_STYLE_LABELS } from '@dentwright/domain/panels/panels.js';
-import { suggestMakes, suggestModels } from '@dentwright/domain/vin/vehicleSuggestions.js';
+import {
+  suggestBodyStyle,
+  suggestMakes,
+  suggestModels,
+} from '@dentwright/domain/vin/vehicleSuggestions.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -17,9 +21,10 @@ const BODY_STYLE_OPTIONS = toOptions(BODY_STYLE_LABELS);
 const NAME_INPUT_PROPS = { autoCapitalize: 'words', autoComplete: 'off', autoCorrect: false };
 
 /** Shows those of the year, make, model and body style fields that are in `fieldNames`. */
-export function VehicleFields({ form, fieldNames = VEHICLE_FIELD_NAMES }) {
+export function VehicleFields({ form, fieldNames = VEHICLE_FIELD_NAMES, isNew = true }) {
   const [make, model] = useWatch({ control: form.control, name: ['make', 'model'] });
   const [lastFocusedName, setLastFocusedName] = useState(null);
+  const [isBodyStyleChosen, setIsBodyStyleChosen] = useState(!isNew);
   const isShown = (name) => fieldNames.includes(name);
 
   function selectMake(suggestedMake) {
@@ -27,8 +32,15 @@ export function VehicleFields({ form, fieldNames = VEHICLE_FIELD_NAMES }) {
     form.setFocus('model');
   }
 
+  function fillBodyStyle(modelText) {
+    const bodyStyle = suggestBodyStyle(make, modelText);
+    if (bodyStyle && isShown('bodyStyle') && !isBodyStyleChosen)
+      setFormValue(form, 'bodyStyle', bodyStyle);
+  }
+
   function selectModel(suggestedModel) {
     setFormValue(form, 'model', suggestedModel);
+    fillBodyStyle(suggestedModel);
     Keyboard.dismiss();
   }
 
@@ -69,6 +81,7 @@ export function VehicleFields({ form, fieldNames = VEHICLE_FIELD_NAMES }) {
           name="model"
           label="Model"
           onFocus={() => setLastFocusedName('model')}
+          onChangeText={fillBodyStyle}
           {...NAME_INPUT_PROPS}
         />
       )}
@@ -85,6 +98,7 @@ export function VehicleFields({ form, fieldNames = VEHICLE_FIELD_NAMES }) {
           name="bodyStyle"
           label="Body style"
           options={BODY_STYLE_OPTIONS}
+          onSelect={() => setIsBodyStyleChosen(true)}
         />
       )}
     </>

@@ -16,7 +16,7 @@ export function describeUpdateImpact(impact) {
   if (impact.removedPanelKeys.length === 0) {
     return {
       title: 'Reprice this estimate?',
-      message: `All marked damage stays, priced for the new work type. ${describeTotal(impact)}`,
+      message: `All marked damage stays. ${describeTotal(impact)}`,
       confirmLabel: 'Reprice and save',
     };
   }

@@ -31,10 +31,11 @@ export function createEstimateFormSchema(now) {
   return z.object({
     ...pickFields(estimateFieldSchemas, FIELD_NAMES),
     year: createYearSchema(now),
+    savesCustomer: z.boolean(),
   });
 }
 
 /** Gives every form field a value, from a whole or partial `estimate`. */
 export function toEstimateFormValues(estimate) {
-  return { ...EMPTY_VALUES, ...pickFields(estimate, FIELD_NAMES) };
+  return { ...EMPTY_VALUES, ...pickFields(estimate, FIELD_NAMES), savesCustomer: false };
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button.js';
+import { createCustomerFromEstimate } from '../../redux/customers/customerThunks.js';
 import { createEstimate } from '../../redux/estimates/estimateThunks.js';
 import { useEstimateForm } from './useEstimateForm.js';
 
@@ -10,8 +11,11 @@ export function useNewEstimateForm(presetFields) {
   const navigation = useNavigation();
   const { form, submit, discardDialog, allowLeaving } = useEstimateForm(presetFields);
 
-  async function createAndOpen(values) {
-    const estimateId = await dispatch(createEstimate(values));
+  async function createAndOpen({ savesCustomer, ...values }) {
+    const customerId = savesCustomer
+      ? await dispatch(createCustomerFromEstimate(values))
+      : values.customerId;
+    const estimateId = await dispatch(createEstimate({ ...values, customerId }));
     allowLeaving();
     navigation.replace('Diagram', { estimateId });
   }

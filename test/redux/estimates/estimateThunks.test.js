@@ -1,5 +1,6 @@
 import { STARTER_PRICES } from '@dentwright/domain/priceLists/starterPrices.js';
 import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
+import { createCustomerFromEstimate } from '../../../src/redux/customers/customerThunks.js';
 import { selectUpdateImpact } from '../../../src/redux/estimates/estimatePatches.js';
 import { selectNextCarFields } from '../../../src/redux/estimates/estimateSelectors.js';
 import {
@@ -96,6 +97,24 @@ describe('updateEstimate', () => {
     expect(updated).toMatchObject({ priceListId: 'retail', total: 12_000 });
   });
 
+  test('a picked list stays when it suits the new work type', async () => {
+    const draft = await createDraft({ priceListId: 'perCar', ...HOOD_DAMAGE });
+    expect(await updateDraft(draft, { workType: 'route' })).toMatchObject({
+      priceListId: 'perCar',
+      total: 8000,
+    });
+  });
+
+  test('a per-car rate does not follow an estimate into hail work', async () => {
+    const draft = await createDraft({ priceListId: 'perCar' });
+    expect((await updateDraft(draft, { workType: 'hail' })).priceListId).toBe('hail');
+  });
+
+  test('a new list reprices entered damage', async () => {
+    const updated = await updateDraft(await createDraft(HOOD_DAMAGE), { priceListId: 'perCar' });
+    expect(updated).toMatchObject({ priceListVersionId: 'perCar-v1', total: 8000 });
+  });
+
   test('a tax-exempt customer removes the tax', async () => {
     const updated = await updateDraft(await createDraft(), { customerId: 'dealer' });
     expect(updated.taxRatePct).toBe(0);
@@ -114,6 +133,14 @@ describe('selectUpdateImpact', () => {
     expect(selectUpdateImpact(phone.getState(), pickup, { bodyStyle: 'van' })).toBeNull();
   });
 
+  test('gives the totals before and after a new list', async () => {
+    const draft = await createDraft(HOOD_DAMAGE);
+    expect(selectUpdateImpact(phone.getState(), draft, { priceListId: 'perCar' })).toMatchObject({
+      previousTotalCents: 12_000,
+      totalCents: 8000,
+    });
+  });
+
   test('gives the totals before and after a new work type', async () => {
     const draft = await createDraft(HOOD_DAMAGE);
     expect(selectUpdateImpact(phone.getState(), draft, { workType: 'hail' })).toEqual({
@@ -122,6 +149,19 @@ describe('selectUpdateImpact', () => {
       totalCents: 0,
       unpricedCount: 1,
     });
+  });
+});
+
+test.each([
+  ['keeps a picked list as their own', 'perCar', 'perCar'],
+  ['does not keep the default list', 'retail', null],
+])('a customer saved from an estimate %s', async (_, priceListId, expected) => {
+  const customerId = await phone.dispatch(
+    createCustomerFromEstimate({ ...ESTIMATE_FIELDS, priceListId }),
+  );
+  expect(await phone.loadRecord('customer', customerId)).toMatchObject({
+    name: ESTIMATE_FIELDS.customerName,
+    priceListId: expected,
   });
 });
 
