@@ -4,7 +4,7 @@ import { collectDamage } from '../pricing/collectDamage.js';
 import { priceEstimate } from '../pricing/priceEstimate.js';
 import { getRiItemCents } from '../pricing/riItems.js';
 import { applyPatch, listItems } from '../sync/patch.js';
-import { priceUnderOtherList } from './compareLists.js';
+import { lacksHailSize, priceUnderOtherList } from './compareLists.js';
 import { HINT_RULES } from './hintRules.js';
 
 /** Proposes the first other list that prices the whole panel, and for more than it has now. */
@@ -32,7 +32,7 @@ function suggestPanelPrice({ estimate, damage, currentCents, alternatives }) {
   };
 }
 
-function suggestPanelPrices({ estimate, damages, pricedEstimate, otherLists }) {
+function suggestPanelPrices({ estimate, prices, damages, pricedEstimate, otherLists }) {
   if (pricedEstimate.unpricedCount === 0) return [];
   // A flat rate prices anything, so it is no guide to damage that is off another list's scale.
   const alternatives = otherLists
@@ -40,7 +40,9 @@ function suggestPanelPrices({ estimate, damages, pricedEstimate, otherLists }) {
     .map(({ name, prices }) => ({ name, panels: priceUnderOtherList(estimate, prices).panels }));
   return damages.flatMap((damage) => {
     const { needsPrice, subtotalCents } = pricedEstimate.panels[damage.panelKey];
-    return needsPrice
+    // The list has a price for it as soon as it has a size.
+    const needsSize = prices.listType === 'hailByPanel' && lacksHailSize(damage);
+    return needsPrice && !needsSize
       ? suggestPanelPrice({ estimate, damage, currentCents: subtotalCents, alternatives })
       : [];
   });
@@ -69,7 +71,7 @@ export function listFairPayHints({ estimate, prices, otherLists, riCatalog, riRa
     priceEstimate(applyPatch(estimate, patch), prices).totalCents - pricedEstimate.totalCents;
 
   return [
-    ...suggestPanelPrices({ estimate, damages, pricedEstimate, otherLists }),
+    ...suggestPanelPrices({ estimate, prices, damages, pricedEstimate, otherLists }),
     ...HINT_RULES.flatMap((rule) =>
       rule({ estimate, prices, dentedPanels, riCatalog, riRateCents }),
     ),

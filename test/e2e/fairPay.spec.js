@@ -1,7 +1,14 @@
 import { getButton, getRadio } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
-import { getRow, getVisibleText, openSeededSummary } from './support/priceSteps.js';
+import {
+  chooseOption,
+  getRow,
+  getVisibleText,
+  openSeededSummary,
+  submitDialog,
+} from './support/priceSteps.js';
 import { seedEstimate } from './support/seedEstimate.js';
+import { expectSummaryTotal } from './support/summarySteps.js';
 
 /** A technician, offline, reviews an SUV whose roof is 450.00 on the hail matrix. */
 async function openRoofSummary(openPhone, team) {
@@ -40,4 +47,32 @@ test('the same damage is priced under another list, panel by panel', async ({
   await expect(
     page.getByRole('group', { name: 'Roof: $450.00 on this estimate, $615.00' }),
   ).toBeVisible();
+});
+
+test('hail counted without a size is priced on a by-size list in one more touch', async ({
+  openPhone,
+  team,
+}) => {
+  const page = await openRoofSummary(openPhone, team);
+  await getButton(page, 'More actions').tap();
+  await getRow(page, 'Price list').tap();
+  await chooseOption(page, 'Standard hail');
+  await expect(page.getByText('Roof is not priced')).toHaveCount(0);
+
+  await getButton(page, 'Quarter').tap();
+
+  await expectSummaryTotal(page, '$625.00');
+});
+
+test('a price set on an unpriced panel can be undone', async ({ openPhone, team }) => {
+  await seedEstimate(team, { dents: { long: { panelKey: 'hood', lengthInches: 30 } } });
+  const { page } = await openPhone(team.owner);
+  await openSeededSummary(page);
+
+  await getButton(page, 'Set a price: Hood is not priced').tap();
+  await submitDialog(page, { 'Panel price': '900', Reason: 'Long dent' }, 'Save price');
+  await expectSummaryTotal(page, '$900.00');
+  await getButton(page, 'Undo').tap();
+
+  await expect(page.getByText('The total is incomplete')).toBeVisible();
 });

@@ -169,3 +169,20 @@ test('a draft deleted from its summary comes back with Undo', async ({ team, ope
 
   await expect(page.getByText('Dana Whitfield')).toBeVisible();
 });
+
+test('the invoice dialog closes when another phone invoices the estimate', async ({
+  team,
+  openPhone,
+}) => {
+  const estimateId = await seedApprovedEstimate(team);
+  const phone = await openPhone(team.owner);
+  await openEstimate(phone.page);
+  await getButton(phone.page, 'Mark invoiced').tap();
+  await expect(getButton(phone.page, 'Issue invoice')).toBeVisible();
+
+  await team.owner.request('PATCH', `/estimates/${estimateId}`, { status: 'invoiced' });
+  await phone.foreground();
+
+  await waitForModalsToClose(phone.page);
+  await expect(getButton(phone.page, 'Open invoice')).toBeVisible();
+});

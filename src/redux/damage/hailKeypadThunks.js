@@ -1,3 +1,4 @@
+import { lacksHailSize } from '@dentwright/domain/fairPay/compareLists.js';
 import { getPanelEntry } from '@dentwright/domain/panels/panelEntries.js';
 import { getNextPanelKey } from '@dentwright/domain/panels/walkOrder.js';
 import { ChangeRefusedError } from '@dentwright/domain/sync/ChangeRefusedError.js';
@@ -10,7 +11,7 @@ import {
   selectVisiblePanelKeys,
 } from './damageSelectors.js';
 import { dentToolChanged, hailCountTyped, panelSelected } from './damageSlice.js';
-import { editPanel } from './damageThunks.js';
+import { editDamage, editPanel } from './damageThunks.js';
 
 function getSelectedEntry(state) {
   const { estimateId, panelKey } = selectHailSelection(state);
@@ -72,5 +73,15 @@ export function pickHailSize(size) {
     if (hailCount === 0 || hailSize === size) return;
     const { estimateId, panelKey } = selectHailSelection(getState());
     await dispatch(editPanel({ estimateId, panelKey, fields: { hailSize: size } }));
+  };
+}
+
+/** Gives `hailSize` to every panel whose hail was counted without a size. */
+export function fillMissingHailSizes({ estimateId, hailSize }) {
+  return (dispatch, getState) => {
+    const entries = Object.entries(selectEstimate(getState(), estimateId).panels)
+      .filter(([, panel]) => lacksHailSize(panel))
+      .map(([panelKey]) => [panelKey, { hailSize }]);
+    return dispatch(editDamage({ estimateId, patch: { panels: Object.fromEntries(entries) } }));
   };
 }

@@ -7,7 +7,7 @@ import { selectRecord } from '../../redux/records/recordSelectors.js';
 import { usePriceListOptions } from './usePriceListOptions.js';
 import { useRepriceEstimate } from './useRepriceEstimate.js';
 
-export function EstimatePriceListRow({ estimateId, editable = true }) {
+export function EstimatePriceListRow({ estimateId, editable = true, onSwitched }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const workType = useSelector((state) => selectRecord(state, 'estimate', estimateId)?.workType);
   const currentList = useSelector((state) => selectEstimatePriceList(state, estimateId));
@@ -20,6 +20,7 @@ export function EstimatePriceListRow({ estimateId, editable = true }) {
       (option) => option.value === priceListId,
     ).priceList;
     repriceEstimate({ priceListId, priceListVersionId: currentVersionId }, `Priced with ${name}`);
+    onSwitched();
   }
 
   return (

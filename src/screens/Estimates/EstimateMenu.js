@@ -1,7 +1,6 @@
 import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
 import { canDeleteEstimate, canEditEstimate } from '@dentwright/domain/estimates/status.js';
 import { useNavigation } from '@react-navigation/native';
-import Ban from 'lucide-react-native/icons/ban';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -14,7 +13,7 @@ import { useDraftActions } from '../shared/useDraftActions.js';
 export function EstimateMenu({ row, onClose }) {
   const navigation = useNavigation();
   const actor = useSelector(selectActor);
-  const { deleteWithUndo, toggleDeclined } = useDraftActions();
+  const { deleteWithUndo, getDeclinedMenuItem } = useDraftActions();
 
   const listItems = () => [
     {
@@ -27,12 +26,7 @@ export function EstimateMenu({ row, onClose }) {
       icon: Pencil,
       onPress: () => navigation.navigate('EstimateForm', { estimateId: row.id }),
     },
-    row.status === 'draft' && {
-      label: row.declined ? 'Mark not declined' : 'Mark declined',
-      description: row.declined ? undefined : 'Keeps it off invoices',
-      icon: Ban,
-      onPress: () => toggleDeclined(row),
-    },
+    row.status === 'draft' && getDeclinedMenuItem(row),
     canDeleteEstimate(row) && {
       label: 'Delete draft',
       icon: Trash2,

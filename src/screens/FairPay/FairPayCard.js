@@ -1,38 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import Scale from 'lucide-react-native/icons/scale';
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { showUndoToast } from '../../components/toast/showToast.js';
-import { editDamage, undoDamage } from '../../redux/damage/damageThunks.js';
 import { selectFairPayHints } from '../../redux/prices/fairPaySelectors.js';
 import { selectPricedEstimate } from '../../redux/prices/priceSelectors.js';
 import { setHintDismissed } from '../../redux/prices/priceThunks.js';
-import { useServices } from '../../services/ServicesContext.js';
-import { PanelDetailSheet } from '../PanelDetail/PanelDetailSheet.js';
 import { useDamageDispatch } from '../shared/useDamageDispatch.js';
 import { FairPayHintRow } from './FairPayHintRow.js';
+import { useUndoableCharge } from './useUndoableCharge.js';
 
-export function FairPayCard({ estimateId, editable = true }) {
+export function FairPayCard({ estimateId, editable = true, onPricePanel }) {
   const dispatch = useDamageDispatch();
-  const { ids } = useServices();
-  const [detailPanelKey, setDetailPanelKey] = useState(null);
+  const addCharge = useUndoableCharge(estimateId);
   const navigation = useNavigation();
   const hints = useSelector((state) => selectFairPayHints(state, estimateId));
   const pricedEstimate = useSelector((state) => selectPricedEstimate(state, estimateId));
   if (!pricedEstimate?.lines.some((line) => line.panelKey)) return null;
-
-  function acceptHint({ patch, panelKey }) {
-    if (!patch) {
-      setDetailPanelKey(panelKey);
-      return;
-    }
-    const entryId = ids.createId();
-    dispatch(editDamage({ estimateId, patch, undoEntryId: entryId }));
-    showUndoToast('Added to the estimate', () => dispatch(undoDamage({ estimateId, entryId })));
-  }
 
   function dismissHint({ key: hintKey }) {
     const setDismissed = (dismissed) =>
@@ -50,7 +36,7 @@ export function FairPayCard({ estimateId, editable = true }) {
             <FairPayHintRow
               key={hint.key}
               hint={hint}
-              onAccept={() => acceptHint(hint)}
+              onAccept={() => (hint.patch ? addCharge(hint.patch) : onPricePanel(hint.panelKey))}
               onDismiss={() => dismissHint(hint)}
             />
           ))}
@@ -61,11 +47,6 @@ export function FairPayCard({ estimateId, editable = true }) {
           onPress={() => navigation.navigate('ComparePrices', { estimateId })}
         />
       </Card>
-      <PanelDetailSheet
-        estimateId={estimateId}
-        panelKey={detailPanelKey}
-        onClose={() => setDetailPanelKey(null)}
-      />
     </>
   );
 }

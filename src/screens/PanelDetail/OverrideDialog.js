@@ -7,8 +7,8 @@ import { submitForm } from '../../components/form/submitForm.js';
 import { useZodForm } from '../../components/form/useZodForm.js';
 
 /** A form rather than live fields, because each saved override is an event in the history. */
-export function OverrideDialog({ visible, panel, onClose }) {
-  const { overrideCents, overrideReason } = panel.entry;
+export function OverrideDialog({ visible, panelLabel, entry, onSave, onClose }) {
+  const { overrideCents, overrideReason } = entry;
   const form = useZodForm(overrideFormSchema, { defaultValues: { overrideCents, overrideReason } });
   const { reset } = form;
 
@@ -17,14 +17,14 @@ export function OverrideDialog({ visible, panel, onClose }) {
   }, [visible, reset, overrideCents, overrideReason]);
 
   function saveOverride(values) {
-    panel.editFields({ ...values, leftOut: false });
+    onSave({ ...values, leftOut: false });
     onClose();
   }
 
   return (
     <ConfirmDialog
       visible={visible}
-      title={`Price the ${panel.label.toLowerCase()}`}
+      title={`Price the ${panelLabel.toLowerCase()}`}
       message="Replaces the list price for its dents and markups. R&I adds on top."
       confirmLabel="Save price"
       onConfirm={() => submitForm(form, saveOverride)}

@@ -29,7 +29,9 @@ export function PanelDetailFields({ panel, revealsPhotos, onLeave }) {
       <NoteField panel={panel} />
       <OverrideDialog
         visible={isOverrideOpen}
-        panel={panel}
+        panelLabel={panel.label}
+        entry={panel.entry}
+        onSave={panel.editFields}
         onClose={() => setIsOverrideOpen(false)}
       />
     </>

@@ -1,3 +1,4 @@
+import { lacksHailSize } from '@dentwright/domain/fairPay/compareLists.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet } from 'react-native';
@@ -14,7 +15,7 @@ export function PriceNotice({ panel, onEditOverride }) {
   const { actions, ...bannerProps } = notice;
   return (
     <Banner {...bannerProps}>
-      {!panel.isReadOnly && (
+      {actions && !panel.isReadOnly && (
         <Row wrap style={styles.actions}>
           {actions.map(({ label, onPress }) => (
             <Button key={label} label={label} variant="secondary" compact onPress={onPress} />
@@ -25,7 +26,7 @@ export function PriceNotice({ panel, onEditOverride }) {
   );
 }
 
-function describeNotice({ entry, summary, lines, editFields }, onEditOverride) {
+function describeNotice({ entry, entryMode, summary, lines, editFields }, onEditOverride) {
   const priceAction = { label: 'Price it', onPress: onEditOverride };
 
   if (entry.overrideCents !== null) {
@@ -40,6 +41,13 @@ function describeNotice({ entry, summary, lines, editFields }, onEditOverride) {
           onPress: () => editFields({ overrideCents: null, overrideReason: '' }),
         },
       ],
+    };
+  }
+  if (summary.needsPrice && entryMode === 'hailCountWithSize' && lacksHailSize(entry)) {
+    return {
+      tone: 'warning',
+      title: 'Choose the majority size',
+      message: 'This list prices hail by size.',
     };
   }
   if (summary.needsPrice) {

@@ -4,6 +4,7 @@ import { describeUnpricedPanels } from '@dentwright/domain/documents/estimate/pr
 import Lock from 'lucide-react-native/icons/lock';
 import { Banner } from '../../components/Banner.js';
 import { SupplementCard } from '../EstimateLines/SupplementCard.js';
+import { HailSizeNotice } from '../EstimatePricing/HailSizeNotice.js';
 import { RepricingNotice } from './RepricingNotice.js';
 
 export function StatusNotices({ estimate, version, isEditable, actions }) {
@@ -19,8 +20,11 @@ export function StatusNotices({ estimate, version, isEditable, actions }) {
           message="This estimate is invoiced. Only the account owner can change it."
         />
       )}
-      {state === 'declined' && decline && (
-        <Banner title={declineText} message="It stays off invoices unless it is approved." />
+      {state === 'declined' && (
+        <Banner
+          title={declineText ?? 'Declined'}
+          message="It stays off invoices unless it is approved."
+        />
       )}
       {priced.unpricedCount > 0 && (
         <Banner
@@ -29,6 +33,7 @@ export function StatusNotices({ estimate, version, isEditable, actions }) {
           message={`${describeUnpricedPanels(priced, estimate.bodyStyle)}.`}
         />
       )}
+      {isEditable && <HailSizeNotice estimate={estimate} />}
       <RepricingNotice estimate={estimate} version={version} onReissue={actions.reissueInvoice} />
       {state === 'pending' && (
         <SupplementCard version={version} statusText={declineText ?? 'Waiting for approval'} />

@@ -53,7 +53,13 @@ export function SummaryBody({ estimate, version, isEditable, actions }) {
           <TotalsCard version={version} />
         </>
       )}
-      {showsFairPay && <FairPayCard estimateId={estimate.id} editable={isEditable} />}
+      {showsFairPay && (
+        <FairPayCard
+          estimateId={estimate.id}
+          editable={isEditable}
+          onPricePanel={(panelKey) => openModal('override', { panelKey })}
+        />
+      )}
       {canHaveClaim(estimate) && (
         <ClaimSection
           estimate={estimate}

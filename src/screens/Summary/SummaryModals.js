@@ -7,6 +7,7 @@ import { AdjustmentSheet } from './modals/AdjustmentSheet.js';
 import { ApproverSheet } from './modals/ApproverSheet.js';
 import { FreeLineSheet } from './modals/FreeLineSheet.js';
 import { InvoiceDialog } from './modals/InvoiceDialog.js';
+import { PanelPriceDialog } from './modals/PanelPriceDialog.js';
 import { ReissueDialog } from './modals/ReissueDialog.js';
 import { SummaryMenu } from './modals/SummaryMenu.js';
 import { TaxSheet } from './modals/TaxSheet.js';
@@ -30,8 +31,13 @@ export function SummaryModals({ modal, estimate, version, isEditable, actions })
       />
       <PanelDetailSheet
         estimateId={estimate.id}
-        panelKey={modal?.panelKey ?? null}
+        panelKey={modal?.name === 'panel' ? modal.panelKey : null}
         onClose={onClose}
+      />
+      <PanelPriceDialog
+        {...getModalProps('override')}
+        estimate={estimate}
+        panelKey={modal?.panelKey}
       />
       <AdjustmentSheet
         {...getModalProps('adjustment')}

@@ -3,7 +3,6 @@ import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
 import { canEditEstimate } from '@dentwright/domain/estimates/status.js';
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
@@ -14,6 +13,7 @@ import { SummaryBody } from './SummaryBody.js';
 import { SummaryFooter } from './SummaryFooter.js';
 import { SummaryModals } from './SummaryModals.js';
 import { useSummaryActions } from './useSummaryActions.js';
+import { useSummaryModal } from './useSummaryModal.js';
 
 export function SummaryScreen({ route }) {
   const { estimateId } = route.params;
@@ -28,7 +28,7 @@ function Summary({ estimateId }) {
   const navigation = useNavigation();
   const actor = useSelector(selectActor);
   const { estimate, version } = useEstimateVersion(estimateId);
-  const [modal, setModal] = useState(null);
+  const [modal, setModal] = useSummaryModal(estimate);
   const actions = useSummaryActions({ estimate, version, setModal });
   const sharedProps = { estimate, version, actions, isEditable: canEditEstimate(actor, estimate) };
 

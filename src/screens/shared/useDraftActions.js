@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban';
 import { useDispatch } from 'react-redux';
 import { showUndoToast } from '../../components/toast/showToast.js';
 import {
@@ -12,6 +13,10 @@ export function useDraftActions() {
   const dispatch = useDispatch();
   const undoDeletion = withErrorToast((estimateId) => dispatch(restoreDraft(estimateId)));
 
+  const setDeclined = withErrorToast((estimateId, declined) =>
+    dispatch(setEstimateDeclined({ estimateId, declined })),
+  );
+
   return {
     deleteWithUndo: withErrorToast(async ({ id, number }) => {
       await dispatch(deleteDraft(id));
@@ -23,8 +28,11 @@ export function useDraftActions() {
       if (wasDeleted) showUndoToast('Car with no damage removed', () => undoDeletion(estimateId));
     }),
 
-    toggleDeclined: withErrorToast(({ id, declined }) =>
-      dispatch(setEstimateDeclined({ estimateId: id, declined: !declined })),
-    ),
+    getDeclinedMenuItem: ({ id, declined }) => ({
+      label: declined ? 'Mark not declined' : 'Mark declined',
+      description: declined ? undefined : 'Keeps it off invoices',
+      icon: Ban,
+      onPress: () => setDeclined(id, !declined),
+    }),
   };
 }

@@ -23,7 +23,7 @@ function describeReissue({ estimate, priced, invoiceRows, isReopening }) {
   const hasPayments = rows.some((row) => getInvoiceBalance(row).paidCents > 0);
   const numbers = billings.map(({ number }) => number).join(' and ');
   const sentences = [
-    `${numbers} will stay on record as void.`,
+    `${billings.length > 1 ? 'Invoices' : 'Invoice'} ${numbers} will stay on record as void.`,
     isReopening
       ? 'This estimate will need a new approval.'
       : `A new invoice bills this vehicle at ${formatCents(getTotalWithTaxCents(priced))}.`,

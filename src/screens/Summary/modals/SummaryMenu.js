@@ -1,7 +1,6 @@
 import { canDeleteEstimate } from '@dentwright/domain/estimates/status.js';
 import { useNavigation } from '@react-navigation/native';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import Ban from 'lucide-react-native/icons/ban';
 import Camera from 'lucide-react-native/icons/camera';
 import Car from 'lucide-react-native/icons/car';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
@@ -29,7 +28,7 @@ export function SummaryMenu({ estimate, version, isEditable, actions, ...sheetPr
   const navigation = useNavigation();
   const isOwner = useSelector(selectIsOwner);
   const hasTeam = useSelector(selectHasTeam);
-  const { deleteWithUndo, toggleDeclined } = useDraftActions();
+  const { deleteWithUndo, getDeclinedMenuItem } = useDraftActions();
   const isDraft = estimate.status === 'draft';
   const isSigned = version.approvals.some((approval) => approval.signature);
 
@@ -61,11 +60,7 @@ export function SummaryMenu({ estimate, version, isEditable, actions, ...sheetPr
       hasTeam && { label: 'Hand over', icon: ArrowRightLeft, onPress: () => openModal('handOver') },
     isOwner &&
       !isDraft && { label: 'Move back to draft', icon: Undo2, onPress: () => openModal('reopen') },
-    isDraft && {
-      label: estimate.declined ? 'Mark not declined' : 'Mark declined',
-      icon: Ban,
-      onPress: () => toggleDeclined(estimate),
-    },
+    isDraft && getDeclinedMenuItem(estimate),
     canDeleteEstimate(estimate) && {
       label: 'Delete draft',
       icon: Trash2,
@@ -77,7 +72,11 @@ export function SummaryMenu({ estimate, version, isEditable, actions, ...sheetPr
   return (
     <MenuSheet title={`Estimate ${estimate.number}`} items={items} {...sheetProps}>
       <Card>
-        <EstimatePriceListRow estimateId={estimate.id} editable={isEditable} />
+        <EstimatePriceListRow
+          estimateId={estimate.id}
+          editable={isEditable}
+          onSwitched={actions.closeModal}
+        />
       </Card>
     </MenuSheet>
   );

@@ -1,0 +1,18 @@
+import { showUndoToast } from '../../components/toast/showToast.js';
+import { editDamage, undoDamage } from '../../redux/damage/damageThunks.js';
+import { useServices } from '../../services/ServicesContext.js';
+import { useDamageDispatch } from '../shared/useDamageDispatch.js';
+
+/** Returns a function that applies a damage patch which adds a charge, and offers its Undo. */
+export function useUndoableCharge(estimateId) {
+  const dispatchDamage = useDamageDispatch();
+  const { ids } = useServices();
+
+  return function addCharge(patch) {
+    const entryId = ids.createId();
+    dispatchDamage(editDamage({ estimateId, patch, undoEntryId: entryId }));
+    showUndoToast('Added to the estimate', () =>
+      dispatchDamage(undoDamage({ estimateId, entryId })),
+    );
+  };
+}
