@@ -184,5 +184,5 @@ test('the invoice dialog closes when another phone invoices the estimate', async
   await phone.foreground();
 
   await waitForModalsToClose(phone.page);
-  await expect(getButton(phone.page, 'Open invoice')).toBeVisible();
+  await expect(phone.page.getByRole('button', { name: /^Invoice .* Open/ })).toBeVisible();
 });

@@ -11,7 +11,7 @@ import {
   renderStatementDocument,
 } from '@dentwright/domain/documents/billing/statementDocument.js';
 import { findPayment } from '@dentwright/domain/invoices/payments.js';
-import { selectCustomer } from '../customers/customerSelectors.js';
+import { selectSavedCustomer } from '../customers/selectSavedCustomer.js';
 import { selectInvoiceRows } from '../invoices/invoiceSelectors.js';
 import { selectIsOwner, selectUser } from '../session/sessionSelectors.js';
 import { getBusinessToday } from '../settings/getBusinessToday.js';
@@ -19,7 +19,7 @@ import { selectDocumentSettings } from '../settings/settingsSelectors.js';
 import { sharePdf } from './sharePdf.js';
 
 function selectAddressee(state, { customerId, customerName }) {
-  return selectCustomer(state, customerId) ?? { name: customerName };
+  return selectSavedCustomer(state, { customerId, customerName }) ?? { name: customerName };
 }
 
 export function shareInvoicePdf(invoice) {

@@ -1,7 +1,7 @@
 import { listActiveBillings } from '@dentwright/domain/invoices/billings.js';
 import { buildVoidAndReissuePayload } from '@dentwright/domain/invoices/voidPayload.js';
 import { createNotFoundError } from '@dentwright/domain/sync/recordKinds.js';
-import { selectCustomer } from '../customers/customerSelectors.js';
+import { selectSavedCustomer } from '../customers/selectSavedCustomer.js';
 import { loadRecords, runCommand } from '../records/recordThunks.js';
 import { getBusinessToday } from '../settings/getBusinessToday.js';
 import { selectDocumentSettings } from '../settings/settingsSelectors.js';
@@ -32,7 +32,7 @@ export function voidAndReissueInvoice({ invoiceId, reissueOptions, ...options })
     const [invoice] = await dispatch(loadRequiredRecords('invoice', [invoiceId]));
     const estimateIds = invoice.vehicles.map(({ estimateId }) => estimateId);
     const estimates = await dispatch(loadRequiredRecords('estimate', estimateIds));
-    const customer = selectCustomer(getState(), invoice.customerId ?? estimates[0].customerId);
+    const customer = selectSavedCustomer(getState(), invoice.customerId ? invoice : estimates[0]);
     const payload = await buildVoidAndReissuePayload({
       ...options,
       invoice,

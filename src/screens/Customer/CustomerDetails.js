@@ -37,7 +37,9 @@ export function CustomerDetails({ customer }) {
       <ListRow
         icon={Receipt}
         title={describeBilling(customer)}
-        subtitle={priceList ? `Price list: ${priceList.name}` : 'Your usual prices'}
+        subtitle={
+          priceList && !priceList.archived ? `Price list: ${priceList.name}` : 'Your usual prices'
+        }
       />
     </Card>
   );

@@ -10,13 +10,15 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Store from 'lucide-react-native/icons/store';
 import { useSelector } from 'react-redux';
 import { MenuSheet } from '../../../components/MenuSheet.js';
-import { selectCustomer } from '../../../redux/customers/customerSelectors.js';
+import { selectSavedCustomer } from '../../../redux/customers/selectSavedCustomer.js';
 import { selectIsOwner } from '../../../redux/session/sessionSelectors.js';
 
 export function InvoiceMenu({ invoice, openModal, onRecordPayment, ...sheetProps }) {
   const navigation = useNavigation();
   const isOwner = useSelector(selectIsOwner);
-  const savedCustomer = useSelector((state) => selectCustomer(state, invoice.customerId));
+  const savedCustomer = useSelector((state) =>
+    selectSavedCustomer(state, getInvoiceCustomer(invoice)),
+  );
   const isOpen = isInvoiceOpen(invoice);
   const canVoid = isOwner && invoice.status !== 'void';
 

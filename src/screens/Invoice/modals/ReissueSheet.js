@@ -2,13 +2,14 @@ import {
   createInvoiceFormSchema,
   voidFormSchema,
 } from '@dentwright/domain/invoices/invoiceFormSchemas.js';
+import { getInvoiceCustomer } from '@dentwright/domain/invoices/invoiceKind.js';
 import { isInvoicePoRequired } from '@dentwright/domain/invoices/terms.js';
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { Text } from '../../../components/Text.js';
-import { selectCustomer } from '../../../redux/customers/customerSelectors.js';
+import { selectSavedCustomer } from '../../../redux/customers/selectSavedCustomer.js';
 import { voidAndReissueInvoice } from '../../../redux/invoices/voidThunks.js';
 import { TermsFields } from '../../NewInvoice/TermsFields.js';
 import { FormSheet } from '../../shared/FormSheet.js';
@@ -18,7 +19,7 @@ export function ReissueSheet({ invoice, ...sheetProps }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const reissueRef = useRef(null);
-  const customer = useSelector((state) => selectCustomer(state, invoice.customerId));
+  const customer = useSelector((state) => selectSavedCustomer(state, getInvoiceCustomer(invoice)));
   const isPoRequired = isInvoicePoRequired(customer, invoice.vehicles);
   const initialValues = { poNumber: invoice.poNumber, termsDays: invoice.termsDays, reason: '' };
   const form = useZodForm(createInvoiceFormSchema({ isPoRequired }).extend(voidFormSchema.shape), {

@@ -3,6 +3,7 @@ import { findAluminumIndex } from '@dentwright/domain/priceLists/matrixSettings.
 import { MAX_MARKUP_PCT } from '@dentwright/domain/priceLists/pricesSchema.js';
 import { useNavigation } from '@react-navigation/native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Tags from 'lucide-react-native/icons/tags';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
@@ -80,6 +81,12 @@ function PriceMatrixEditor({ matrices }) {
           onPress={() =>
             navigation.navigate('PriceList', { priceListId: matrix.id, section: 'inchRates' })
           }
+        />
+        <ListRow
+          icon={Tags}
+          title="Per car, by the inch or by panel"
+          subtitle="Other kinds of price list"
+          onPress={() => navigation.navigate('PriceLists')}
         />
       </Card>
 
