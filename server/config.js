@@ -6,26 +6,29 @@ import { isLoopbackUrl } from './security/isLoopbackUrl.js';
 
 const MIN_SECRET_LENGTH = 32;
 
-export class ConfigError extends Error {
+class ConfigError extends Error {
   constructor(problems) {
     super(['Invalid settings:', ...problems].join('\n  '));
     this.name = 'ConfigError';
   }
 }
 
-const requiredText = z.string('is required');
-const secret = requiredText.min(MIN_SECRET_LENGTH, `must have ${MIN_SECRET_LENGTH}+ characters`);
-const integer = z.coerce.number('must be a number').int('must be an integer');
+const requiredTextSchema = z.string('is required');
+const secretSchema = requiredTextSchema.min(
+  MIN_SECRET_LENGTH,
+  `must have ${MIN_SECRET_LENGTH}+ characters`,
+);
+const integerSchema = z.coerce.number('must be a number').int('must be an integer');
 
 const createUrlSchema = (protocol, example) =>
-  requiredText.pipe(z.url({ protocol, error: `must be a URL like ${example}`, abort: true }));
+  requiredTextSchema.pipe(z.url({ protocol, error: `must be a URL like ${example}`, abort: true }));
 
-const httpsUrl = createUrlSchema(/^https?$/, 'https://example.com').refine(
+const httpsUrlSchema = createUrlSchema(/^https?$/, 'https://example.com').refine(
   (url) => url.startsWith('https:') || isLoopbackUrl(url),
   'must use https',
 );
 
-const fileContents = z.string().transform((filePath, context) => {
+const fileContentsSchema = z.string().transform((filePath, context) => {
   try {
     return readFileSync(filePath, 'utf8');
   } catch (error) {
@@ -35,13 +38,13 @@ const fileContents = z.string().transform((filePath, context) => {
 });
 
 const environmentSchema = z.object({
-  DATABASE_URL: requiredText.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-  DATABASE_POOL_SIZE: integer.min(2, 'must be at least 2').default(10),
+  DATABASE_URL: requiredTextSchema.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_POOL_SIZE: integerSchema.min(2, 'must be at least 2').default(10),
   HOST: z.string().default('0.0.0.0'),
-  PORT: integer.min(0, 'must be 0 to 65535').max(65535, 'must be 0 to 65535').default(8443),
-  PUBLIC_URL: httpsUrl,
-  TLS_CERT_FILE: fileContents.optional(),
-  TLS_KEY_FILE: fileContents.optional(),
+  PORT: integerSchema.min(0, 'must be 0 to 65535').max(65535, 'must be 0 to 65535').default(8443),
+  PUBLIC_URL: httpsUrlSchema,
+  TLS_CERT_FILE: fileContentsSchema.optional(),
+  TLS_KEY_FILE: fileContentsSchema.optional(),
   TRUSTED_PROXIES: z
     .string()
     .transform((list) => list.split(',').map((address) => address.trim()))
@@ -51,17 +54,17 @@ const environmentSchema = z.object({
       ),
     )
     .default([]),
-  APP_SECRET: secret,
-  MEDIA_DIRECTORY: requiredText,
-  LEDGER_DIRECTORY: requiredText,
+  APP_SECRET: secretSchema,
+  MEDIA_DIRECTORY: requiredTextSchema,
+  LEDGER_DIRECTORY: requiredTextSchema,
   SMTP_URL: createUrlSchema(/^smtps?$/, 'smtp://user:password@mail.example.com:587').refine(
     // Nodemailer reads the query as options, which could turn TLS off.
     (url) => new URL(url).search === '',
     'must not have a query string',
   ),
-  MAIL_FROM: requiredText.includes('@', 'must contain an e-mail address'),
-  BILLING_PORTAL_URL: httpsUrl,
-  BILLING_SECRET: secret,
+  MAIL_FROM: requiredTextSchema.includes('@', 'must contain an e-mail address'),
+  BILLING_PORTAL_URL: httpsUrlSchema,
+  BILLING_SECRET: secretSchema,
   MINIMUM_APP_VERSION: z.string().regex(APP_VERSION_PATTERN, 'must be like 1.4.0').default('1.0.0'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

@@ -1,19 +1,14 @@
 import { z } from 'zod';
+import {
+  createRequiredNameSchema,
+  describeMaxLength,
+  nameSchema,
+} from '../validation/fieldSchemas.js';
 
 export const CODE_LENGTH = 8;
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
-const MAX_NAME_LENGTH = 200;
 const MAX_EMAIL_LENGTH = 254;
-
-const describeMaxLength = (maxLength) => `Use ${maxLength} characters or fewer`;
-
-const createNameSchema = (requiredMessage) =>
-  z
-    .string(requiredMessage)
-    .trim()
-    .min(1, requiredMessage)
-    .max(MAX_NAME_LENGTH, describeMaxLength(MAX_NAME_LENGTH));
 
 const createPasswordSchema = (minLength, message) =>
   z
@@ -21,12 +16,14 @@ const createPasswordSchema = (minLength, message) =>
     .min(minLength, message)
     .max(MAX_PASSWORD_LENGTH, describeMaxLength(MAX_PASSWORD_LENGTH));
 
-const nameSchema = createNameSchema('Enter your name');
+const memberNameSchema = createRequiredNameSchema('Enter your name');
 
 const newPasswordSchema = createPasswordSchema(
   MIN_PASSWORD_LENGTH,
   `Use at least ${MIN_PASSWORD_LENGTH} characters`,
 );
+
+export const roleSchema = z.enum(['owner', 'tech']);
 
 export const emailSchema = z
   .string('Enter an e-mail address')
@@ -49,11 +46,11 @@ export const loginSchema = z.object({
 });
 
 export const registerSchema = z.object({
-  name: nameSchema,
+  name: memberNameSchema,
   email: emailSchema,
   password: newPasswordSchema,
-  businessName: createNameSchema('Enter your business name'),
-  timeZone: z.string().max(MAX_NAME_LENGTH).optional(),
+  businessName: createRequiredNameSchema('Enter your business name'),
+  timeZone: nameSchema.optional(),
 });
 
 export const resetRequestSchema = z.object({ email: emailSchema });
@@ -69,16 +66,16 @@ export const changePasswordSchema = z.object({
   newPassword: newPasswordSchema,
 });
 
-export const profileSchema = z.object({ name: nameSchema });
+export const profileSchema = z.object({ name: memberNameSchema });
 
 export const invitationSchema = z.object({
   email: emailSchema,
-  name: z.string().trim().max(MAX_NAME_LENGTH, describeMaxLength(MAX_NAME_LENGTH)).optional(),
+  name: nameSchema.trim().optional(),
 });
 
 export const joinSchema = z.object({
   email: emailSchema,
   code: codeSchema,
-  name: nameSchema,
+  name: memberNameSchema,
   password: newPasswordSchema,
 });

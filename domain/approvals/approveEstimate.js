@@ -9,6 +9,7 @@ import { idSchema, nameSchema } from '../validation/fieldSchemas.js';
 import { MAX_SIGNATURE_PATH_LENGTH } from '../validation/limits.js';
 import { approvalInputsSchema } from './approvalInputs.js';
 import { getLatestApproval, isSamePrice } from './approvals.js';
+import { partySchema } from './approver.js';
 
 const signatureSchema = z.strictObject({
   path: z
@@ -24,7 +25,7 @@ export const approvalPayloadSchema = z
     estimateId: idSchema,
     previousApprovalId: idSchema.nullable(),
     inputs: approvalInputsSchema,
-    party: z.enum(['customer', 'insurer']),
+    party: partySchema,
     method: z.enum(['marked', 'signature', 'link']),
     approverName: nameSchema.optional(),
     signature: signatureSchema.optional(),

@@ -6,11 +6,13 @@ export const PARTY_OPTIONS = [
   { value: 'insurer', label: 'Insurer' },
 ];
 
+export const partySchema = z.enum(
+  PARTY_OPTIONS.map(({ value }) => value),
+  'Choose customer or insurer',
+);
+
 /** The person who signs, or who answers through a link. */
 export const approverSchema = z.object({
-  party: z.enum(
-    PARTY_OPTIONS.map(({ value }) => value),
-    'Choose customer or insurer',
-  ),
+  party: partySchema,
   approverName: createRequiredNameSchema('Enter your name'),
 });

@@ -3,18 +3,18 @@ export function getCustomerKey({ customerId, customerName }) {
   return customerId ?? `name:${customerName.trim().replace(/\s+/g, ' ').toLowerCase()}`;
 }
 
-const getNameKey = ({ customerName }) => getCustomerKey({ customerName });
+export const getCustomerNameKey = ({ customerName }) => getCustomerKey({ customerName });
 
 /** Two saved customers are compared by id. A one-off name matches any customer of that name. */
 export function isSameCustomer(first, second) {
   return first.customerId && second.customerId
     ? first.customerId === second.customerId
-    : getNameKey(first) === getNameKey(second);
+    : getCustomerNameKey(first) === getCustomerNameKey(second);
 }
 
 /** A saved customer's `rows` include those written under their name before they were saved. */
 export function filterByCustomer(rows, customer) {
-  const customerKeys = [customer.customerId, getNameKey(customer)];
+  const customerKeys = [customer.customerId, getCustomerNameKey(customer)];
   return rows.filter((row) => customerKeys.includes(getCustomerKey(row)));
 }
 

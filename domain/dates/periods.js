@@ -30,7 +30,7 @@ export const periodSchema = z
   });
 
 /** Weeks run from Monday to Sunday. */
-export function getWeekStartDate(date) {
+function getWeekStartDate(date) {
   const daysSinceMonday = (new Date(date).getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
   return addDaysToDate(date, -daysSinceMonday);
 }

@@ -15,13 +15,13 @@ import { MAX_DENT_COUNT, MAX_DENT_LENGTH_INCHES } from '../validation/limits.js'
 
 export const panelKeySchema = z.enum(PANEL_KEYS, 'Not a known panel');
 
-export const dentCountSchema = createIntegerSchema(
+const dentCountSchema = createIntegerSchema(
   0,
   MAX_DENT_COUNT,
   `Enter a count from 0 to ${MAX_DENT_COUNT}`,
 );
 
-export const dentLengthSchema = createDecimalSchema(
+const dentLengthSchema = createDecimalSchema(
   0.01,
   MAX_DENT_LENGTH_INCHES,
   `Enter a length above 0 and up to ${MAX_DENT_LENGTH_INCHES} inches`,

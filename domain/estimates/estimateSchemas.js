@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { MAX_PRICE_CENTS } from '../money/moneyLimits.js';
 import { BODY_STYLES } from '../panels/panels.js';
 import {
   centsSchema,
@@ -13,14 +12,14 @@ import {
   noteSchema,
   timestampSchema,
 } from '../validation/fieldSchemas.js';
-import { MIN_VEHICLE_YEAR } from '../validation/limits.js';
+import { MAX_PRICE_CENTS, MIN_VEHICLE_YEAR } from '../validation/limits.js';
 import { isWellFormedVin, normalizeVin } from '../vin/vin.js';
 import { collectionSchemas } from './collectionSchemas.js';
 import { WORK_TYPES } from './workTypes.js';
 
 export const documentNumberSchema = z.string().regex(/^[A-Z]{1,8}-\d{1,9}$/, 'Not a valid number');
 
-export const vinSchema = z
+const vinSchema = z
   .string('Enter the VIN as text')
   .overwrite(normalizeVin)
   .refine((vin) => vin === '' || isWellFormedVin(vin), 'A VIN is 17 characters with no I, O or Q');

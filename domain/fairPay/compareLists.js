@@ -1,3 +1,4 @@
+import { sumField } from '../money/sumField.js';
 import { PANEL_KEYS } from '../panels/panels.js';
 import { sumLineCents } from '../pricing/lines.js';
 import { priceEstimate } from '../pricing/priceEstimate.js';
@@ -47,6 +48,6 @@ export function compareLists({ estimate, currentPrices, otherPrices, assumedHail
       const differenceCents = isComparable ? sides.other.cents - sides.current.cents : null;
       return { panelKey, ...sides, differenceCents };
     });
-  const differenceCents = rows.reduce((sum, row) => sum + (row.differenceCents ?? 0), 0);
+  const differenceCents = sumField(rows, 'differenceCents');
   return { current, other, rows, differenceCents };
 }

@@ -1,9 +1,9 @@
-import { MAX_PRICE_CENTS } from '../money/moneyLimits.js';
 import { getPanelLabel } from '../panels/panels.js';
 import { collectDamage } from '../pricing/collectDamage.js';
 import { priceEstimate } from '../pricing/priceEstimate.js';
 import { getRiItemCents } from '../pricing/riItems.js';
 import { applyPatch, listItems } from '../sync/patch.js';
+import { MAX_PRICE_CENTS } from '../validation/limits.js';
 import { lacksHailSize, priceUnderOtherList } from './compareLists.js';
 import { HINT_RULES } from './hintRules.js';
 
@@ -49,7 +49,7 @@ function suggestPanelPrices({ estimate, prices, damages, pricedEstimate, otherLi
 }
 
 /** Unpriced panels come first, then the largest amounts. */
-function getUrgency(hint) {
+function getHintPriority(hint) {
   return hint.panelKey ? Number.MAX_SAFE_INTEGER : hint.cents;
 }
 
@@ -79,5 +79,5 @@ export function listFairPayHints({ estimate, prices, otherLists, riCatalog, riRa
     .filter((hint) => !dismissedKeys.includes(hint.key))
     .map((hint) => ({ ...hint, cents: hint.patch && getAddedCents(hint.patch) }))
     .filter((hint) => hint.cents === null || hint.cents > 0)
-    .sort((left, right) => getUrgency(right) - getUrgency(left));
+    .sort((first, second) => getHintPriority(second) - getHintPriority(first));
 }

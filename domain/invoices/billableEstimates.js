@@ -1,7 +1,7 @@
 import { getLatestApproval } from '../approvals/approvals.js';
 import { createSavedCustomerFinder, getCustomerKey } from '../customers/customerKey.js';
+import { sumField } from '../money/sumField.js';
 import { subtractBillings } from './billings.js';
-import { sumField } from './ledger.js';
 
 /** True for the index row of an invoiced estimate with an approved amount that is not billed yet. */
 export const hasRemainder = (row) => 'remainderCents' in row;

@@ -1,6 +1,6 @@
 import { getLatestApproval } from '../approvals/approvals.js';
+import { sumField } from '../money/sumField.js';
 import { listItems } from '../sync/patch.js';
-import { sumField } from './ledger.js';
 
 /**
  * Lists the invoices that bill an estimate and are not void, oldest first. Each is

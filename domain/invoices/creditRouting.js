@@ -1,4 +1,5 @@
-import { getInvoiceBalance, listLedgerEntries, sumField } from './ledger.js';
+import { sumField } from '../money/sumField.js';
+import { getInvoiceBalance, listLedgerEntries } from './ledger.js';
 import { moveCredit } from './ledgerWrites.js';
 
 /** Moves a payment that reached a void invoice late on to the invoice that replaced it. */

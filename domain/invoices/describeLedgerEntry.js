@@ -1,7 +1,7 @@
 import { PAYMENT_METHOD_LABELS } from './ledger.js';
 
 /** Returns text such as "Check 1042". */
-export function describePaymentMethod({ method, reference }) {
+function describePaymentMethod({ method, reference }) {
   return [PAYMENT_METHOD_LABELS[method], reference].filter(Boolean).join(' ');
 }
 

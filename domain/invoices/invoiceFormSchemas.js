@@ -13,7 +13,7 @@ import {
   writeOffBalanceCommand,
 } from './paymentCommands.js';
 
-export const PO_REQUIRED_MESSAGE = 'Enter the PO number';
+const PO_REQUIRED_MESSAGE = 'Enter the PO number';
 
 const reasonSchema = writeOffBalanceCommand.payloadSchema.shape.reason;
 

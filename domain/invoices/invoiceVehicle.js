@@ -1,7 +1,7 @@
+import { sumField } from '../money/sumField.js';
 import { ChangeRefusedError } from '../sync/ChangeRefusedError.js';
 import { listItems } from '../sync/patch.js';
 import { listActiveBillings } from './billings.js';
-import { sumField } from './ledger.js';
 
 export const ALREADY_INVOICED_LINE_KEY = 'alreadyInvoiced';
 

@@ -1,13 +1,14 @@
 import { approveEstimate, priceInputs } from '../approvals/approveEstimate.js';
 import { addDaysToDate } from '../dates/businessDate.js';
 import { buildHistoryPatch } from '../estimates/history.js';
+import { sumField } from '../money/sumField.js';
 import { createPayEntries } from '../pay/createPayEntries.js';
 import { ChangeRefusedError } from '../sync/ChangeRefusedError.js';
 import { listItems } from '../sync/patch.js';
 import { canSeeRecord } from '../sync/recordKinds.js';
 import { invoicePayloadSchema } from './invoicePayload.js';
 import { buildInvoiceVehicle, findBillingConflict } from './invoiceVehicle.js';
-import { getInvoiceBalance, sumField } from './ledger.js';
+import { getInvoiceBalance } from './ledger.js';
 import { haveSameCustomer, moveCredit } from './ledgerWrites.js';
 
 function getApproval(estimate, approvalId) {

@@ -10,10 +10,6 @@ export const PAYMENT_METHOD_LABELS = {
 
 export const PAYMENT_METHODS = Object.keys(PAYMENT_METHOD_LABELS);
 
-export function sumField(items, fieldName) {
-  return items.reduce((sum, item) => sum + item[fieldName], 0);
-}
-
 /**
  * Lists the ledger of an invoice or of its index row, in the order recorded. Each entry is
  * `{id, type, date, cents}`, and positive `cents` lower the balance:

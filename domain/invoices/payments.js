@@ -1,7 +1,8 @@
+import { sumField } from '../money/sumField.js';
 import { getOwedCents } from './invoiceState.js';
-import { getInvoiceBalance, getReversalId, listLedgerEntries, sumField } from './ledger.js';
+import { getInvoiceBalance, getReversalId, listLedgerEntries } from './ledger.js';
 
-export function isEntryReversed(invoice, entryId) {
+function isEntryReversed(invoice, entryId) {
   return Boolean(invoice.ledger?.[getReversalId(entryId)]);
 }
 

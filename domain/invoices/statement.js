@@ -1,9 +1,10 @@
+import { sumField } from '../money/sumField.js';
 import { compareText } from '../text/compareText.js';
 import { describeLedgerEntry } from './describeLedgerEntry.js';
-import { listLedgerEntries, sumField } from './ledger.js';
+import { listLedgerEntries } from './ledger.js';
 
 /** Lists what changed an invoice's balance. Positive `cents` raise what the customer owes. */
-export function listBalanceChanges(invoice) {
+function listBalanceChanges(invoice) {
   const { issueDate, voidDate, totalCents, poNumber } = invoice;
   const description = poNumber ? `Invoice · PO ${poNumber}` : 'Invoice';
   const changes = [

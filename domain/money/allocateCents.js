@@ -25,7 +25,9 @@ export function allocateCents(totalCents, weights) {
 
   const byLargestRemainder = products
     .map((product, index) => ({ index, remainder: product % weightSum }))
-    .sort((left, right) => Number(right.remainder - left.remainder) || left.index - right.index);
+    .sort(
+      (first, second) => Number(second.remainder - first.remainder) || first.index - second.index,
+    );
   for (const { index } of byLargestRemainder.slice(0, unallocatedCents)) shares[index] += 1;
   return shares;
 }

@@ -1,5 +1,5 @@
+import { MAX_PRICE_CENTS } from '../validation/limits.js';
 import { formatCents } from './formatMoney.js';
-import { MAX_PRICE_CENTS } from './moneyLimits.js';
 
 const AMOUNT_FORMATS = [
   /^(\d*)(?:[.,](\d{0,2}))?$/, // 120, 120.5, 120,50

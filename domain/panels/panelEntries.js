@@ -16,7 +16,8 @@ function listPanelItems(collection, panelKey) {
 /** Lists a panel's measured dents in the order in which they were added. */
 export function listMeasuredDents(estimate, panelKey) {
   return listPanelItems(estimate.dents, panelKey).sort(
-    (left, right) => compareText(left.addedAt, right.addedAt) || compareText(left.id, right.id),
+    (first, second) =>
+      compareText(first.addedAt, second.addedAt) || compareText(first.id, second.id),
   );
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { sumField } from '../invoices/ledger.js';
 import { formatCents } from '../money/formatMoney.js';
+import { sumField } from '../money/sumField.js';
 import { assertOwner } from '../sync/audience.js';
 import { ChangeRefusedError } from '../sync/ChangeRefusedError.js';
 import {

@@ -1,5 +1,5 @@
 import { formatVehicle } from '../estimates/formatVehicle.js';
-import { sumField } from '../invoices/ledger.js';
+import { sumField } from '../money/sumField.js';
 import { SETTINGS_ID } from '../settings/settingsKind.js';
 import { divideJob } from './divideJob.js';
 import { getPayEntryId, HOST_PAYEE_ID } from './payKinds.js';

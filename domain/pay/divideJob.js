@@ -1,4 +1,5 @@
 import { allocateCents } from '../money/allocateCents.js';
+import { sumField } from '../money/sumField.js';
 
 const WHOLE_BASIS_POINTS = 10_000;
 
@@ -42,6 +43,6 @@ export function divideJob({ cents, hostCutPct, technicians }) {
     partCents: partsCents[index],
     cents: splitOffPercent(partsCents[index], payPct)[0],
   }));
-  const businessCents = shares.reduce((rest, share) => rest - share.cents, remainingCents);
+  const businessCents = remainingCents - sumField(shares, 'cents');
   return { hostCents, shares, businessCents };
 }

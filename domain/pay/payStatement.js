@@ -1,4 +1,4 @@
-import { sumField } from '../invoices/ledger.js';
+import { sumField } from '../money/sumField.js';
 
 /** Lists the postings of a pay entry or of its index row, in the order recorded. */
 export function listPostings(payEntry) {

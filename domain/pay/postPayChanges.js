@@ -1,4 +1,4 @@
-import { sumField } from '../invoices/ledger.js';
+import { sumField } from '../money/sumField.js';
 import { listItems } from '../sync/patch.js';
 import { getPayEntryId } from './payKinds.js';
 import { allocateShareTotals } from './shareTotals.js';

@@ -3,7 +3,7 @@ import { listItems } from '../sync/patch.js';
 import { VEHICLE_SUBJECT_LABELS, VEHICLE_SUBJECTS } from './vehicleSubjects.js';
 
 /** A photo's target is a panel, or else a subject on the vehicle as a whole. */
-export function getPhotoCaption({ panelKey, subject }, bodyStyle) {
+function getPhotoCaption({ panelKey, subject }, bodyStyle) {
   if (panelKey) return getPanelLabel(panelKey, bodyStyle);
   return VEHICLE_SUBJECTS.includes(subject) ? VEHICLE_SUBJECT_LABELS[subject] : 'Vehicle';
 }
@@ -14,11 +14,11 @@ function getTargetIndex({ panelKey, subject }) {
     : VEHICLE_SUBJECTS.indexOf(subject);
 }
 
-function comparePhotos(left, right) {
+function comparePhotos(first, second) {
   return (
-    getTargetIndex(left) - getTargetIndex(right) ||
-    Date.parse(left.takenAt) - Date.parse(right.takenAt) ||
-    (left.id < right.id ? -1 : 1)
+    getTargetIndex(first) - getTargetIndex(second) ||
+    Date.parse(first.takenAt) - Date.parse(second.takenAt) ||
+    (first.id < second.id ? -1 : 1)
   );
 }
 

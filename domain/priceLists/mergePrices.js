@@ -1,4 +1,4 @@
-import isDeepEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal';
 
 const IDENTITY_FIELDS = ['key', 'min', 'max', 'maxInches', 'mode', 'per'];
 
@@ -13,11 +13,10 @@ function getStructure(value) {
  * changed one value, or one side restructured a table that both changed, `local` wins.
  */
 export function mergePrices({ base, local, remote }) {
-  if (isDeepEqual(local, base)) return remote;
+  if (isEqual(local, base)) return remote;
   const structure = getStructure(base);
   const isMergeable =
-    structure !== null &&
-    [local, remote].every((side) => isDeepEqual(getStructure(side), structure));
+    structure !== null && [local, remote].every((side) => isEqual(getStructure(side), structure));
   if (!isMergeable) return local;
 
   const mergeAt = (key) => mergePrices({ base: base[key], local: local[key], remote: remote[key] });

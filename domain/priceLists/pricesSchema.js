@@ -81,7 +81,7 @@ const inchRatesSchema = z.object({
 
 export const countBracketSchema = z.object({ min: countSchema, max: countSchema.nullable() });
 
-export const hailTableSchema = z
+const hailTableSchema = z
   .array(
     countBracketSchema.extend(Object.fromEntries(DENT_SIZES.map((size) => [size, cellSchema]))),
   )

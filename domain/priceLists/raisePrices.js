@@ -1,7 +1,7 @@
-import { MAX_PRICE_CENTS } from '../money/moneyLimits.js';
 import { addPercentToCents } from '../money/percent.js';
 import { divideRoundingHalfUp } from '../money/roundHalfUp.js';
 import { DENT_SIZES } from '../panels/panels.js';
+import { MAX_PRICE_CENTS } from '../validation/limits.js';
 
 function mapValues(object, transform) {
   return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, transform(value)]));

@@ -6,7 +6,7 @@ import { compareText } from '../text/compareText.js';
 
 /** Two devices can add the same items in different orders, and must list the same lines. */
 export function listItemsById(collection) {
-  return listItems(collection).sort((left, right) => compareText(left.id, right.id));
+  return listItems(collection).sort((first, second) => compareText(first.id, second.id));
 }
 
 export function isVehicleRiItem({ shared, panelKey }) {

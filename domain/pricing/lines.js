@@ -1,6 +1,7 @@
-/** Sums the priced lines; a line whose `cents` is null adds nothing. */
+import { sumField } from '../money/sumField.js';
+
 export function sumLineCents(lines) {
-  return lines.reduce((sum, line) => sum + (line.cents ?? 0), 0);
+  return sumField(lines, 'cents');
 }
 
 export function createPanelLine(panelKey, keySuffix, label, cents) {

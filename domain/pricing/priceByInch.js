@@ -2,7 +2,7 @@ import { getPercentOfCents } from '../money/percent.js';
 import { createPanelLine } from './lines.js';
 
 /** Returns the full price of one measured dent, or null when the rates do not cover it. */
-export function findInchCents(inchRates, { lengthInches, crease }) {
+function findInchCents(inchRates, { lengthInches, crease }) {
   const bracket = inchRates?.brackets.find(({ maxInches }) => lengthInches <= maxInches);
   return (crease ? bracket?.creaseCents : bracket?.dentCents) ?? null;
 }
@@ -20,7 +20,7 @@ function getAdditionalDentCents(additionalDent, fullCents) {
 export function priceByInch(panelKey, dentGroups, inchRates) {
   return dentGroups
     .map((group) => ({ ...group, fullCents: findInchCents(inchRates, group) }))
-    .sort((left, right) => (right.fullCents ?? -1) - (left.fullCents ?? -1))
+    .sort((first, second) => (second.fullCents ?? -1) - (first.fullCents ?? -1))
     .map(({ keySuffix, label, count, fullCents }, index) => {
       if (fullCents === null) return createPanelLine(panelKey, keySuffix, label, null);
 

@@ -36,7 +36,7 @@ function priceCharge(estimate, pricedPanels, charge) {
 
 function priceFreeLines(estimate) {
   return listItemsById(estimate.lines)
-    .sort((left, right) => compareText(left.addedAt, right.addedAt))
+    .sort((first, second) => compareText(first.addedAt, second.addedAt))
     .map((line) => createVehicleLine(`line:${line.id}`, line.description, line.cents ?? 0));
 }
 

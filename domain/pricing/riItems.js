@@ -38,7 +38,7 @@ function describeRiItem({ name, flatCents, hours, rateCents }) {
 
 export function priceRiItems(items, panelKey) {
   return [...items]
-    .sort((left, right) => compareText(left.name, right.name))
+    .sort((first, second) => compareText(first.name, second.name))
     .map((item) => ({
       key: `ri:${item.id}`,
       panelKey,

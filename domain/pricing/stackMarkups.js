@@ -23,7 +23,7 @@ function getCombinedCents(baseCents, markups, stacking) {
 export function stackMarkups(baseCents, markupKeys, { markups, stacking, markupCapPct }) {
   const selectedMarkups = markups
     .filter((markup) => markupKeys.includes(markup.key))
-    .sort((left, right) => right.pct - left.pct);
+    .sort((first, second) => second.pct - first.pct);
   const capPct = markupCapPct ?? MAX_MARKUP_CAP_PCT;
   const capCents = getPercentOfCents(baseCents, capPct);
 

@@ -1,6 +1,7 @@
-import { getCustomerKey } from '../customers/customerKey.js';
+import { getCustomerNameKey } from '../customers/customerKey.js';
 import { countDaysBetween } from '../dates/businessDate.js';
-import { getInvoiceBalance, sumField } from '../invoices/ledger.js';
+import { getInvoiceBalance } from '../invoices/ledger.js';
+import { sumField } from '../money/sumField.js';
 
 const AGE_RANGES = [
   { label: 'Not overdue', maxOverdueDayCount: 0 },
@@ -10,16 +11,16 @@ const AGE_RANGES = [
   { label: 'Over 90 days overdue', maxOverdueDayCount: Infinity },
 ];
 
-const getNameKey = ({ customerName }) => getCustomerKey({ customerName });
-
 /** Invoices that were written under a customer's name before it was saved count as that customer's. */
 function groupByCustomer(invoiceRows) {
   const savedRows = invoiceRows.filter(({ customerId }) => customerId);
-  const customerIdsByNameKey = new Map(savedRows.map((row) => [getNameKey(row), row.customerId]));
+  const customerIdsByNameKey = new Map(
+    savedRows.map((row) => [getCustomerNameKey(row), row.customerId]),
+  );
   const groupsByKey = new Map();
   for (const row of invoiceRows) {
-    const customerId = row.customerId ?? customerIdsByNameKey.get(getNameKey(row)) ?? null;
-    const key = customerId ?? getNameKey(row);
+    const customerId = row.customerId ?? customerIdsByNameKey.get(getCustomerNameKey(row)) ?? null;
+    const key = customerId ?? getCustomerNameKey(row);
     if (!groupsByKey.has(key))
       groupsByKey.set(key, { key, customerId, customerName: row.customerName, rows: [] });
     groupsByKey.get(key).rows.push(row);

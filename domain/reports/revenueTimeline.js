@@ -1,6 +1,6 @@
 import { addDaysToDate, countDaysBetween } from '../dates/businessDate.js';
 import { DAYS_PER_WEEK, getPeriod, isDateInPeriod } from '../dates/periods.js';
-import { sumField } from '../invoices/ledger.js';
+import { sumField } from '../money/sumField.js';
 
 // A phone's chart has room for about 27 pairs of columns.
 const MAX_DAY_COUNT_BY_WEEK = 26 * DAYS_PER_WEEK;

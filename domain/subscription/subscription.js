@@ -1,7 +1,7 @@
 import { DAY_MS } from '../dates/durations.js';
 
 export const SUBSCRIPTION_STATUSES = ['active', 'trialing', 'past_due', 'canceled'];
-export const PAST_DUE_GRACE_DAYS = 7;
+const PAST_DUE_GRACE_DAYS = 7;
 
 /** Returns the last instant (epoch ms) at which a `past_due` subscription works, else null. */
 export function getGraceEndMs({ subscriptionStatus, pastDueSince }) {

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { MAX_PRICE_CENTS } from '../money/moneyLimits.js';
 import {
   MAX_ADDRESS_LENGTH,
   MAX_LABOR_HOURS,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
+  MAX_PRICE_CENTS,
   MAX_TERMS_DAYS,
 } from './limits.js';
 
@@ -21,10 +21,14 @@ export function isStorableText(text) {
   return !/[\0\uD800-\uDFFF]/u.test(text);
 }
 
+export function describeMaxLength(maxLength) {
+  return `Use ${maxLength.toLocaleString('en-US')} characters or fewer`;
+}
+
 export function createTextSchema(maxLength, typeMessage = 'Enter text') {
   return z
     .string(typeMessage)
-    .max(maxLength, `Use ${maxLength.toLocaleString('en-US')} characters or fewer`)
+    .max(maxLength, describeMaxLength(maxLength))
     .refine(isStorableText, UNSTORABLE_TEXT_MESSAGE);
 }
 

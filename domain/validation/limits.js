@@ -2,6 +2,8 @@ export const MAX_NAME_LENGTH = 200;
 export const MAX_ADDRESS_LENGTH = 500;
 export const MAX_TERMS_LENGTH = 2_000;
 export const MAX_NOTE_LENGTH = 10_000;
+/** The largest amount that a user may enter: 1,000,000.00. */
+export const MAX_PRICE_CENTS = 100_000_000;
 export const MAX_DENT_COUNT = 999;
 export const MAX_DENT_LENGTH_INCHES = 120;
 export const MAX_LABOR_HOURS = 100;

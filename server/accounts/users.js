@@ -1,3 +1,4 @@
+import { roleSchema } from '@dentwright/domain/accounts/accountSchemas.js';
 import {
   getGraceEndMs,
   isSubscriptionActive,
@@ -9,7 +10,7 @@ import { deletionRequestSchema, findPendingDeletionRequest } from '../deletion/d
 export const userSchema = z.object({
   id: z.guid(),
   orgId: z.guid(),
-  role: z.enum(['owner', 'tech']),
+  role: roleSchema,
   name: z.string(),
   email: z.string(),
   businessName: z.string(),

@@ -1,4 +1,4 @@
-import { approverSchema } from '@dentwright/domain/approvals/approver.js';
+import { partySchema } from '@dentwright/domain/approvals/approver.js';
 import { createNotFoundError } from '@dentwright/domain/sync/recordKinds.js';
 import { idSchema } from '@dentwright/domain/validation/fieldSchemas.js';
 import { z } from 'zod';
@@ -11,7 +11,6 @@ import {
 } from './customerLinkStore.js';
 
 const estimateParamsSchema = z.object({ id: idSchema });
-const partySchema = approverSchema.shape.party;
 const linkSchema = z.object({
   id: z.guid(),
   party: partySchema,

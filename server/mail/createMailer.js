@@ -3,7 +3,7 @@ import { ApiError } from '../errors/ApiError.js';
 
 const SMTP_TIMEOUT_MS = 10_000;
 
-export class MailError extends ApiError {
+class MailError extends ApiError {
   constructor(cause) {
     super(502, 'mail_failed', "We couldn't send the e-mail. Check the address and try again.");
     this.cause = cause;

@@ -29,7 +29,7 @@ function rejectAsUnreadable() {
   );
 }
 
-const fitWithin = (edgePixels) => ({
+const getResizeOptions = (edgePixels) => ({
   width: edgePixels,
   height: edgePixels,
   fit: 'inside',
@@ -54,13 +54,13 @@ export async function convertPhoto(upload) {
   return conversionSemaphore.runExclusive(async () => {
     // Some phones write JPEGs that decode correctly but with warnings.
     const full = await sharp(upload, { autoOrient: true, failOn: 'error' })
-      .resize(fitWithin(STORED_PHOTO_EDGE_PIXELS))
+      .resize(getResizeOptions(STORED_PHOTO_EDGE_PIXELS))
       .flatten({ background: 'white' })
       .jpeg(JPEG_OPTIONS)
       .toBuffer()
       .catch(rejectAsUnreadable);
     const thumbnail = await sharp(full)
-      .resize(fitWithin(THUMBNAIL_EDGE_PIXELS))
+      .resize(getResizeOptions(THUMBNAIL_EDGE_PIXELS))
       .jpeg(JPEG_OPTIONS)
       .toBuffer();
     return { full, thumbnail };

@@ -10,10 +10,10 @@ import { insertPriceList, loadPriceList } from './priceListStore.js';
 /** Phones keep every list in memory. */
 const MAX_PRICE_LISTS = 500;
 
-function assertNameIsFree(name, otherRecords) {
-  const namesake = otherRecords.find((record) => record.name.toLowerCase() === name.toLowerCase());
-  if (!namesake) return;
-  const message = `${namesake.archived ? 'An archived' : 'Another'} list already has this name`;
+function assertUniqueName(name, otherRecords) {
+  const duplicate = otherRecords.find((record) => record.name.toLowerCase() === name.toLowerCase());
+  if (!duplicate) return;
+  const message = `${duplicate.archived ? 'An archived' : 'Another'} list already has this name`;
   throw createFieldError(409, 'name_taken', 'name', message);
 }
 
@@ -26,7 +26,7 @@ export async function createPriceList(transaction, { name, prices, matrixWorkTyp
       `A business can have ${MAX_PRICE_LISTS} price lists at most`,
     );
   }
-  assertNameIsFree(name, records);
+  assertUniqueName(name, records);
   return insertPriceList(transaction, {
     name,
     prices,
@@ -58,7 +58,7 @@ export async function updatePriceList(transaction, id, patch) {
   const otherRecords = (await transaction.listRecords('priceList')).filter(
     (record) => record.id !== id,
   );
-  if (patch.name) assertNameIsFree(patch.name, otherRecords);
+  if (patch.name) assertUniqueName(patch.name, otherRecords);
   if (patch.archived) await resetDefaultsToMatrix(transaction, id, otherRecords);
   await transaction.writePatch({ kind: 'priceList', id, patch });
   return { ...priceList, ...patch };

@@ -29,7 +29,7 @@ const saveItemsSchema = z
   });
 
 export async function priceListRoutes(app) {
-  const transact = (request, work) => app.records.transact(request.member.orgId, work);
+  const transact = (request, operation) => app.records.transact(request.member.orgId, operation);
 
   app.get(
     '/price-lists',

@@ -39,7 +39,7 @@ export async function createLedger({ directory, clock }) {
       for (const fileName of fileNames.sort()) {
         entriesByFile.push(parseEntries(await readFile(path.join(directory, fileName), 'utf8')));
       }
-      return entriesByFile.flat().sort((a, b) => a.recordedAtMs - b.recordedAtMs);
+      return entriesByFile.flat().sort((first, second) => first.recordedAtMs - second.recordedAtMs);
     },
   };
 }

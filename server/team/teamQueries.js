@@ -1,3 +1,4 @@
+import { roleSchema } from '@dentwright/domain/accounts/accountSchemas.js';
 import { z } from 'zod';
 import { ApiError } from '../errors/ApiError.js';
 
@@ -5,7 +6,7 @@ export const teamMemberSchema = z.object({
   id: z.guid(),
   orgId: z.guid(),
   userId: z.guid(),
-  role: z.enum(['owner', 'tech']),
+  role: roleSchema,
   name: z.string(),
   email: z.string(),
   status: z.enum(['invited', 'active', 'removed']),

@@ -1,10 +1,7 @@
 import assert from 'node:assert/strict';
 import { listActiveBillings } from '@dentwright/domain/invoices/billings.js';
-import {
-  getInvoiceBalance,
-  listLedgerEntries,
-  sumField,
-} from '@dentwright/domain/invoices/ledger.js';
+import { getInvoiceBalance, listLedgerEntries } from '@dentwright/domain/invoices/ledger.js';
+import { sumField } from '@dentwright/domain/money/sumField.js';
 
 /** The simulation bills no supplements, so a car is on one issued invoice at most. */
 function checkBilledOnce(estimate, invoices) {

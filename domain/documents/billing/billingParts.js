@@ -1,6 +1,7 @@
+import { joinParts, labelValue } from '../../text/textParts.js';
 import { html } from '../html.js';
 import { countTextLines } from '../pageMetrics.js';
-import { joinParts, labelValue, renderMultilineText } from '../parts/text.js';
+import { renderMultilineText } from '../parts/multilineText.js';
 
 const CELL_PADDING_PX = 12;
 

@@ -1,5 +1,5 @@
 import { ALREADY_INVOICED_LINE_KEY } from '../../invoices/invoiceVehicle.js';
-import { sumField } from '../../invoices/ledger.js';
+import { sumField } from '../../money/sumField.js';
 import { PANEL_KEYS } from '../../panels/panels.js';
 import { ADJUSTMENT_LINE_KEY } from '../../pricing/priceAdjustment.js';
 import { formatCount } from '../../text/formatCount.js';

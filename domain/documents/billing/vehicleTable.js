@@ -2,7 +2,7 @@ import { formatVehicle } from '../../estimates/formatVehicle.js';
 import { formatCents } from '../../money/formatMoney.js';
 import { getPanelLabel } from '../../panels/panels.js';
 import { formatCount } from '../../text/formatCount.js';
-import { joinParts, labelValue } from '../parts/text.js';
+import { joinParts, labelValue } from '../../text/textParts.js';
 import { buildColumnStyles, buildTextTable } from './billingParts.js';
 
 const MAX_NAMED_PANELS = 3;

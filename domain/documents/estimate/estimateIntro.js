@@ -3,7 +3,7 @@ import { getBusinessDate } from '../../dates/businessDate.js';
 import { formatDate } from '../../dates/formatDate.js';
 import { formatVehicle } from '../../estimates/formatVehicle.js';
 import { BODY_STYLE_LABELS } from '../../panels/panels.js';
-import { joinParts, labelValue } from '../parts/text.js';
+import { joinParts, labelValue } from '../../text/textParts.js';
 
 const STATE_LABELS = {
   draft: 'Awaiting approval',

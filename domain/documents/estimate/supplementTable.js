@@ -1,8 +1,8 @@
 import { compareLines } from '../../approvals/comparePrices.js';
 import { getPanelLabel } from '../../panels/panels.js';
+import { joinParts } from '../../text/textParts.js';
 import { html } from '../html.js';
 import { countTextLines } from '../pageMetrics.js';
-import { joinParts } from '../parts/text.js';
 import {
   buildTotals,
   formatDifference,

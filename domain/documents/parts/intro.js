@@ -1,6 +1,7 @@
+import { joinParts, labelValue } from '../../text/textParts.js';
 import { html } from '../html.js';
 import { countTextLines, LINE_HEIGHT_PX } from '../pageMetrics.js';
-import { joinParts, labelValue, renderMultilineText } from './text.js';
+import { renderMultilineText } from './multilineText.js';
 
 /**
  * The top of a document: the letterhead, then a column for each party.

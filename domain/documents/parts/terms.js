@@ -1,5 +1,5 @@
 import { html } from '../html.js';
-import { renderMultilineText } from './text.js';
+import { renderMultilineText } from './multilineText.js';
 
 export function renderTerms(terms) {
   if (!terms) return null;

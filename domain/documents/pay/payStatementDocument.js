@@ -8,12 +8,12 @@ import {
   listAdjustments,
   PROVISIONAL_MESSAGE,
 } from '../../pay/describePay.js';
+import { joinParts } from '../../text/textParts.js';
 import { buildColumnStyles, buildTextTable } from '../billing/billingParts.js';
 import { BILLING_STYLES } from '../billing/billingStyles.js';
 import { html } from '../html.js';
 import { measureIntroHeightPx, renderIntro } from '../parts/intro.js';
 import { renderPagedTable } from '../parts/pagedTable.js';
-import { joinParts } from '../parts/text.js';
 import { measureTotalsHeightPx, renderTotals } from '../parts/totals.js';
 import { renderDocument } from '../renderDocument.js';
 

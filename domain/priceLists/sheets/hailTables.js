@@ -13,7 +13,8 @@ export function buildHailTables(cells) {
     if (!table.some(({ min }) => min === cell.min)) table.push(createUnpricedBracket(cell));
     table.find(({ min }) => min === cell.min)[cell.size] = cell.priceCents;
   }
-  for (const table of Object.values(hailTables)) table.sort((left, right) => left.min - right.min);
+  for (const table of Object.values(hailTables))
+    table.sort((first, second) => first.min - second.min);
   return hailTables;
 }
 

@@ -94,7 +94,7 @@ function listMissingSizeWarnings(cells) {
 }
 
 function sortAndLimitWarnings(warnings) {
-  const sortedWarnings = [...warnings].sort((left, right) => left.row - right.row);
+  const sortedWarnings = [...warnings].sort((first, second) => first.row - second.row);
   if (warnings.length <= MAX_WARNINGS) return sortedWarnings;
   const { row } = sortedWarnings[MAX_WARNINGS];
   const summary = `${warnings.length - MAX_WARNINGS} more problems follow, from row ${row} on.`;

@@ -43,7 +43,7 @@ function fillMergedHeadings(columns, { innerField, mergedField }) {
   }
 }
 
-function holdsMostly(column, bodyRows, parseValue) {
+function isMostlyParsable(column, bodyRows, parseValue) {
   const texts = bodyRows.map((row) => row.cells[column.index]).filter(Boolean);
   return texts.length > 0 && texts.filter(parseValue).length * 2 >= texts.length;
 }
@@ -53,10 +53,14 @@ function findBracketColumns(labelColumns, bodyRows) {
   const findByRole = (role) => labelColumns.find((column) => column.role === role);
   if (findByRole('min') && findByRole('max')) return [findByRole('min'), findByRole('max')];
 
-  const rangeColumn = labelColumns.find((column) => holdsMostly(column, bodyRows, matchBracket));
+  const rangeColumn = labelColumns.find((column) =>
+    isMostlyParsable(column, bodyRows, matchBracket),
+  );
   if (rangeColumn) return [rangeColumn];
 
-  const countColumns = labelColumns.filter((column) => holdsMostly(column, bodyRows, parseCount));
+  const countColumns = labelColumns.filter((column) =>
+    isMostlyParsable(column, bodyRows, parseCount),
+  );
   if (countColumns.length === 2) return countColumns;
   return findByRole('bracket') ? [findByRole('bracket')] : [];
 }
@@ -76,7 +80,7 @@ export function readLayout(block) {
   const labelColumns = columns.filter((column) => !isPriceColumn(column));
   const findLabelColumn = (role, parseValue) =>
     labelColumns.find((column) => column.role === role) ??
-    labelColumns.find((column) => holdsMostly(column, block.bodyRows, parseValue));
+    labelColumns.find((column) => isMostlyParsable(column, block.bodyRows, parseValue));
   const isInHeader = (field) => priceColumns.some((column) => column[field]);
 
   const panelColumn = findLabelColumn('panel', parsePanelGroups);

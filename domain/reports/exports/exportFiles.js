@@ -1,4 +1,4 @@
-import { sumField } from '../../invoices/ledger.js';
+import { sumField } from '../../money/sumField.js';
 import { formatCsv } from './csv.js';
 import { paymentsLayout } from './paymentsLayout.js';
 import { quickBooksLayout } from './quickBooksLayout.js';

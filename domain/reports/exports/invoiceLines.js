@@ -1,9 +1,9 @@
-import { joinParts, labelValue } from '../../documents/parts/text.js';
 import { formatVehicle } from '../../estimates/formatVehicle.js';
 import { ALREADY_INVOICED_LINE_KEY } from '../../invoices/invoiceVehicle.js';
 import { allocateCents } from '../../money/allocateCents.js';
 import { getPanelLabel } from '../../panels/panels.js';
 import { formatCount } from '../../text/formatCount.js';
+import { joinParts, labelValue } from '../../text/textParts.js';
 
 const isSupplement = ({ lines }) => lines.some(({ key }) => key === ALREADY_INVOICED_LINE_KEY);
 

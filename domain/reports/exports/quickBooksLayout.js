@@ -1,6 +1,6 @@
-import { labelValue } from '../../documents/parts/text.js';
 import { formatTerms } from '../../invoices/terms.js';
 import { formatCentsPlain } from '../../money/formatMoney.js';
+import { labelValue } from '../../text/textParts.js';
 import { formatCsvDate } from './csv.js';
 import { listInvoiceLines } from './invoiceLines.js';
 

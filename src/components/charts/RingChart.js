@@ -1,4 +1,4 @@
-import { sumField } from '@dentwright/domain/invoices/ledger.js';
+import { sumField } from '@dentwright/domain/money/sumField.js';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Text } from '../Text.js';

@@ -1,6 +1,6 @@
 import { getTotalWithTaxCents } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
-import { joinParts, labelValue } from '@dentwright/domain/documents/parts/text.js';
 import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
+import { joinParts, labelValue } from '@dentwright/domain/text/textParts.js';
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Text } from '../../components/Text.js';

@@ -7,9 +7,9 @@ import {
   getSupplementCents,
   listSupplementLines,
 } from '@dentwright/domain/documents/estimate/supplementTable.js';
-import { joinParts } from '@dentwright/domain/documents/parts/text.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { getPanelLabel } from '@dentwright/domain/panels/panels.js';
+import { joinParts } from '@dentwright/domain/text/textParts.js';
 import { Card } from '../../components/Card.js';
 import { Column } from '../../components/Column.js';
 import { Divider } from '../../components/Divider.js';

@@ -1,7 +1,7 @@
 import { formatPeriod } from '@dentwright/domain/dates/formatPeriod.js';
-import { joinParts } from '@dentwright/domain/documents/parts/text.js';
-import { sumField } from '@dentwright/domain/invoices/ledger.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { sumField } from '@dentwright/domain/money/sumField.js';
+import { joinParts } from '@dentwright/domain/text/textParts.js';
 import { Card } from '../../components/Card.js';
 import { Column } from '../../components/Column.js';
 import { SwitchRow } from '../../components/SwitchRow.js';

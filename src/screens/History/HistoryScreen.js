@@ -1,9 +1,9 @@
 import { formatTimestamp } from '@dentwright/domain/dates/formatDate.js';
-import { joinParts } from '@dentwright/domain/documents/parts/text.js';
 import { describeHistoryEvent } from '@dentwright/domain/estimates/describeHistoryEvent.js';
 import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
 import { listHistory } from '@dentwright/domain/estimates/history.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { joinParts } from '@dentwright/domain/text/textParts.js';
 import { useNavigation } from '@react-navigation/native';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Ban from 'lucide-react-native/icons/ban';

@@ -1,8 +1,8 @@
 import { formatDate } from '@dentwright/domain/dates/formatDate.js';
-import { joinParts, labelValue } from '@dentwright/domain/documents/parts/text.js';
 import { buildBalanceRows, isInvoiceOpen } from '@dentwright/domain/invoices/invoiceState.js';
 import { formatTerms } from '@dentwright/domain/invoices/terms.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { joinParts, labelValue } from '@dentwright/domain/text/textParts.js';
 import { Card } from '../../components/Card.js';
 import { Column } from '../../components/Column.js';
 import { Row } from '../../components/Row.js';

@@ -1,8 +1,8 @@
 import { formatDate } from '@dentwright/domain/dates/formatDate.js';
-import { joinParts } from '@dentwright/domain/documents/parts/text.js';
 import { describeLedgerEntry } from '@dentwright/domain/invoices/describeLedgerEntry.js';
 import { listLedgerEntries } from '@dentwright/domain/invoices/ledger.js';
 import { canReverseEntry } from '@dentwright/domain/invoices/payments.js';
+import { joinParts } from '@dentwright/domain/text/textParts.js';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';

@@ -1,7 +1,7 @@
 import { formatDate } from '@dentwright/domain/dates/formatDate.js';
-import { joinParts } from '@dentwright/domain/documents/parts/text.js';
 import { isBillable } from '@dentwright/domain/invoices/billableEstimates.js';
 import { getInvoiceCustomer } from '@dentwright/domain/invoices/invoiceKind.js';
+import { joinParts } from '@dentwright/domain/text/textParts.js';
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import { useDispatch, useSelector } from 'react-redux';

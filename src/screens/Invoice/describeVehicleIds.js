@@ -1,4 +1,4 @@
-import { joinParts, labelValue } from '@dentwright/domain/documents/parts/text.js';
+import { joinParts, labelValue } from '@dentwright/domain/text/textParts.js';
 
 // Dealers and parts counters identify a car by the last eight characters of its VIN.
 const SHORT_VIN_LENGTH = 8;

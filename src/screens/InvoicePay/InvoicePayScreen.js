@@ -1,7 +1,7 @@
 import { formatDate } from '@dentwright/domain/dates/formatDate.js';
 import { formatShortDate } from '@dentwright/domain/dates/formatPeriod.js';
-import { sumField } from '@dentwright/domain/invoices/ledger.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { sumField } from '@dentwright/domain/money/sumField.js';
 import { describePayJobs, describePosting } from '@dentwright/domain/pay/describePay.js';
 import { listPostings } from '@dentwright/domain/pay/payStatement.js';
 import { useNavigation } from '@react-navigation/native';

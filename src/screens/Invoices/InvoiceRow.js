@@ -1,8 +1,8 @@
 import { formatDate } from '@dentwright/domain/dates/formatDate.js';
-import { joinParts, labelValue } from '@dentwright/domain/documents/parts/text.js';
 import { getInvoiceBalance } from '@dentwright/domain/invoices/ledger.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { formatCount } from '@dentwright/domain/text/formatCount.js';
+import { joinParts, labelValue } from '@dentwright/domain/text/textParts.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { AmountHeadline } from '../../components/AmountHeadline.js';

@@ -1,7 +1,7 @@
-import { joinParts } from '@dentwright/domain/documents/parts/text.js';
 import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
 import { STATUS_LABELS } from '@dentwright/domain/estimates/status.js';
 import { getBillableCents, hasRemainder } from '@dentwright/domain/invoices/billableEstimates.js';
+import { joinParts } from '@dentwright/domain/text/textParts.js';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { CheckboxRow } from '../../components/CheckboxRow.js';

@@ -1,6 +1,6 @@
-import { joinParts } from '@dentwright/domain/documents/parts/text.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { formatCount } from '@dentwright/domain/text/formatCount.js';
+import { joinParts } from '@dentwright/domain/text/textParts.js';
 import { useNavigation } from '@react-navigation/native';
 import { ListRow } from '../../components/ListRow.js';
 import { Money } from '../../components/Money.js';

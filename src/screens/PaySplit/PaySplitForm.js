@@ -1,9 +1,9 @@
-import { joinParts } from '@dentwright/domain/documents/parts/text.js';
 import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
 import { listActiveBillings } from '@dentwright/domain/invoices/billings.js';
-import { sumField } from '@dentwright/domain/invoices/ledger.js';
+import { sumField } from '@dentwright/domain/money/sumField.js';
 import { splitEvenly } from '@dentwright/domain/pay/divideJob.js';
 import { paySplitFormSchema } from '@dentwright/domain/pay/payFormSchemas.js';
+import { joinParts } from '@dentwright/domain/text/textParts.js';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';

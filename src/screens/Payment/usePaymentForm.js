@@ -1,10 +1,10 @@
 import { createPaymentFormSchema } from '@dentwright/domain/invoices/invoiceFormSchemas.js';
 import { getOwedCents, isInvoiceOpen } from '@dentwright/domain/invoices/invoiceState.js';
-import { sumField } from '@dentwright/domain/invoices/ledger.js';
 import {
   allocatePayment,
   getOutstandingClaimShares,
 } from '@dentwright/domain/invoices/payments.js';
+import { sumField } from '@dentwright/domain/money/sumField.js';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';

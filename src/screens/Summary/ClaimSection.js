@@ -1,6 +1,6 @@
 import { getTotalWithTaxCents } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
-import { joinParts, labelValue } from '@dentwright/domain/documents/parts/text.js';
 import { listPhotos } from '@dentwright/domain/photos/listPhotos.js';
+import { joinParts, labelValue } from '@dentwright/domain/text/textParts.js';
 import Camera from 'lucide-react-native/icons/camera';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { Card } from '../../components/Card.js';

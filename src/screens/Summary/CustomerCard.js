@@ -1,6 +1,6 @@
 import { getTotalWithTaxCents } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
-import { joinParts, labelValue } from '@dentwright/domain/documents/parts/text.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { joinParts, labelValue } from '@dentwright/domain/text/textParts.js';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card.js';

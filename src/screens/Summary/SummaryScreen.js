@@ -1,6 +1,6 @@
-import { joinParts } from '@dentwright/domain/documents/parts/text.js';
 import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
 import { canEditEstimate } from '@dentwright/domain/estimates/status.js';
+import { joinParts } from '@dentwright/domain/text/textParts.js';
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useSelector } from 'react-redux';

@@ -1,5 +1,5 @@
 import { buildReopenPayload } from '@dentwright/domain/approvals/approvals.js';
-import { sumField } from '@dentwright/domain/invoices/ledger.js';
+import { sumField } from '@dentwright/domain/money/sumField.js';
 import { canSeeRecord } from '@dentwright/domain/sync/recordKinds.js';
 import {
   buildPricePatch,

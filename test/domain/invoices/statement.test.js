@@ -1,6 +1,6 @@
 import { sumInvoiceBalances } from '@dentwright/domain/invoices/invoiceState.js';
-import { sumField } from '@dentwright/domain/invoices/ledger.js';
 import { buildStatement, listStatementTotals } from '@dentwright/domain/invoices/statement.js';
+import { sumField } from '@dentwright/domain/money/sumField.js';
 import { createMemoryInvoices } from '../../support/memoryInvoices.js';
 import { OWNER, TODAY } from '../../support/memoryOrganization.js';
 

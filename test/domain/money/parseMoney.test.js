@@ -1,6 +1,6 @@
 import { formatCents, formatCentsPlain } from '@dentwright/domain/money/formatMoney.js';
-import { MAX_PRICE_CENTS } from '@dentwright/domain/money/moneyLimits.js';
 import { parseMoney } from '@dentwright/domain/money/parseMoney.js';
+import { MAX_PRICE_CENTS } from '@dentwright/domain/validation/limits.js';
 import fc from 'fast-check';
 
 test.each([

@@ -1,4 +1,4 @@
-import { sumField } from '@dentwright/domain/invoices/ledger.js';
+import { sumField } from '@dentwright/domain/money/sumField.js';
 import { divideJob } from '@dentwright/domain/pay/divideJob.js';
 import { getPayEntryId, HOST_PAYEE_ID } from '@dentwright/domain/pay/payKinds.js';
 import { listItems } from '@dentwright/domain/sync/patch.js';

@@ -1,4 +1,3 @@
-import { MAX_PRICE_CENTS } from '@dentwright/domain/money/moneyLimits.js';
 import { DENT_SIZES, PANEL_KEYS } from '@dentwright/domain/panels/panels.js';
 import { MATRIX_SIZES } from '@dentwright/domain/priceLists/matrixBrackets.js';
 import { applyMatrixSettings } from '@dentwright/domain/priceLists/matrixSettings.js';
@@ -6,6 +5,7 @@ import { STACKING_MODES } from '@dentwright/domain/priceLists/pricesSchema.js';
 import { STARTER_PRICES } from '@dentwright/domain/priceLists/starterPrices.js';
 import { priceEstimate } from '@dentwright/domain/pricing/priceEstimate.js';
 import { stackMarkups } from '@dentwright/domain/pricing/stackMarkups.js';
+import { MAX_PRICE_CENTS } from '@dentwright/domain/validation/limits.js';
 import fc from 'fast-check';
 
 const WHOLE = 10000n;

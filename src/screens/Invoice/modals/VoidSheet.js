@@ -1,7 +1,7 @@
-import { joinParts } from '@dentwright/domain/documents/parts/text.js';
 import { voidFormSchema } from '@dentwright/domain/invoices/invoiceFormSchemas.js';
 import { getInvoiceBalance } from '@dentwright/domain/invoices/ledger.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { joinParts } from '@dentwright/domain/text/textParts.js';
 import { useDispatch } from 'react-redux';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { Text } from '../../../components/Text.js';

@@ -1,9 +1,9 @@
 import { getTotalWithTaxCents } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
-import { joinParts } from '@dentwright/domain/documents/parts/text.js';
 import { listActiveBillings } from '@dentwright/domain/invoices/billings.js';
 import { getInvoiceBalance } from '@dentwright/domain/invoices/ledger.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { formatCount } from '@dentwright/domain/text/formatCount.js';
+import { joinParts } from '@dentwright/domain/text/textParts.js';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { ConfirmDialog } from '../../../components/ConfirmDialog.js';

@@ -1,5 +1,3 @@
-import { html } from '../html.js';
-
 /** Joins the parts that have a value: `joinParts(['Blue', null, 'SUV'])` gives "Blue · SUV". */
 export function joinParts(parts, separator = ' · ') {
   return parts.filter(Boolean).join(separator);
@@ -10,8 +8,4 @@ export function labelValue(label, value) {
   if (!value) return null;
   const [leadingLetters] = /^[a-z]*/i.exec(value);
   return leadingLetters.toLowerCase() === label.toLowerCase() ? value : `${label} ${value}`;
-}
-
-export function renderMultilineText(text) {
-  return text.split('\n').map((line, index) => html`${index > 0 && html`<br />`}${line}`);
 }
