@@ -71,6 +71,7 @@ export function issueNumber(kind) {
     const issuedCount = localStore.counters[kind] ?? 0;
     localStore.counters = { ...localStore.counters, [kind]: issuedCount + 1 };
     await localStore.storage.write(COUNTERS_KEY, localStore.counters);
+    localStore.assertOpen();
     return `${localStore.series}-${FIRST_NUMBER + issuedCount}`;
   };
 }

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { FormEmailField } from '../../components/form/FormEmailField.js';
-import { FormPercentField } from '../../components/form/FormPercentField.js';
 import { FormSelectField } from '../../components/form/FormSelectField.js';
+import { FormTaxRateField } from '../../components/form/FormTaxRateField.js';
 import { FormTextField } from '../../components/form/FormTextField.js';
 import { submitForm } from '../../components/form/submitForm.js';
 import { useZodForm } from '../../components/form/useZodForm.js';
@@ -18,8 +18,6 @@ import { useDiscardGuard } from '../shared/useDiscardGuard.js';
 import { businessFormSchema, getFormValues } from './businessForm.js';
 import { LogoField } from './LogoField.js';
 import { listTimeZoneOptions } from './timeZoneOptions.js';
-
-const TAX_RATE_DECIMALS = 3;
 
 export function BusinessDetailsForm({ settings, onBack }) {
   const dispatch = useDispatch();
@@ -100,13 +98,11 @@ export function BusinessDetailsForm({ settings, onBack }) {
       />
 
       <SectionHeader title="Tax and dates" />
-      <FormPercentField
+      <FormTaxRateField
         form={form}
-        name="taxRatePct"
         label="Sales tax rate"
         optional
-        decimals={TAX_RATE_DECIMALS}
-        emptyValue={0}
+
         placeholder="No sales tax"
         hint="For new estimates. You can change it on each one."
       />

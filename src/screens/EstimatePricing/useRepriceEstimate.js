@@ -2,17 +2,19 @@ import { useDispatch, useSelector } from 'react-redux';
 import { showUndoToast } from '../../components/toast/showToast.js';
 import { setEstimatePricing } from '../../redux/prices/priceThunks.js';
 import { selectRecord } from '../../redux/records/recordSelectors.js';
+import { withErrorToast } from '../shared/withErrorToast.js';
 
 /** No picker offers an old version, so Undo is the only way back to the previous prices. */
 export function useRepriceEstimate(estimateId) {
   const dispatch = useDispatch();
   const estimate = useSelector((state) => selectRecord(state, 'estimate', estimateId));
 
-  return function repriceEstimate(pricing, message) {
+  const setPricing = withErrorToast((pricing) => dispatch(setEstimatePricing(estimateId, pricing)));
+
+  return async function repriceEstimate(pricing, message) {
     const { priceListId = null, priceListVersionId = null } = estimate;
-    dispatch(setEstimatePricing(estimateId, pricing));
-    showUndoToast(message, () =>
-      dispatch(setEstimatePricing(estimateId, { priceListId, priceListVersionId })),
-    );
+    if (await setPricing(pricing)) {
+      showUndoToast(message, () => setPricing({ priceListId, priceListVersionId }));
+    }
   };
 }

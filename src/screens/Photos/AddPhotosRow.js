@@ -9,6 +9,7 @@ import { Row } from '../../components/Row.js';
 import { ScrollIntoView } from '../../components/scrolling/ScrollIntoView.js';
 import { spacing } from '../../components/theme/tokens.js';
 import { useServices } from '../../services/ServicesContext.js';
+import { withErrorToast } from '../shared/withErrorToast.js';
 import { PERMISSION_DENIED_MESSAGE } from './usePhotoSources.js';
 
 /** `sources` is the result of `usePhotoSources`. */
@@ -45,7 +46,7 @@ export function AddPhotosRow({
               <IconButton
                 icon={Camera}
                 label="Open camera"
-                onPress={handleCameraPress}
+                onPress={withErrorToast(handleCameraPress)}
                 {...buttonProps}
               />
             </Row>

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../services/ServicesContext.js';
+import { showErrorToast } from './showErrorToast.js';
 
 /**
  * Asks for the camera. `permission` is `pending`, `granted` or `denied`, and `isActive` is true
@@ -15,7 +16,8 @@ export function useCameraAccess() {
 
   useEffect(() => {
     async function requestPermission() {
-      setPermission((await camera.requestPermission()) ? 'granted' : 'denied');
+      const isGranted = await camera.requestPermission().catch(showErrorToast);
+      setPermission(isGranted ? 'granted' : 'denied');
     }
 
     requestPermission();

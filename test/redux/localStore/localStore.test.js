@@ -70,6 +70,16 @@ describe('a failed write', () => {
     expect(shownNumbers).toEqual([]);
   });
 
+  test('refuses a number whose count is saved only after sign-out', async () => {
+    const issuing = phone.dispatch(issueNumber('estimate'));
+    await phone.close();
+
+    storage.hooks.beforeWrite = null;
+    phone.services.clock.advance(5_000);
+
+    await expect(issuing).rejects.toMatchObject({ code: 'signed_out' });
+  });
+
   test('loses nothing across a sign-out and sign-in', async () => {
     editEstimate(phone, 'estimate-0', { color: 'Red' });
     await phone.close();

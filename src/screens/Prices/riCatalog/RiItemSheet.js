@@ -13,6 +13,7 @@ import { useZodForm } from '../../../components/form/useZodForm.js';
 import { showUndoToast } from '../../../components/toast/showToast.js';
 import { createRiCatalogItem, updateRiCatalogItem } from '../../../redux/prices/priceThunks.js';
 import { FormSheet } from '../../shared/FormSheet.js';
+import { showErrorToast } from '../../shared/showErrorToast.js';
 
 const PANEL_OPTIONS = PANEL_KEYS.map((value) => ({ value, label: getPanelLabel(value) }));
 const BASIS_OPTIONS = [
@@ -50,7 +51,8 @@ export function RiItemSheet({ visible, item, onClose }) {
   }
 
   function removeItem() {
-    const setRemoved = (removed) => dispatch(updateRiCatalogItem(item.id, { removed }));
+    const setRemoved = (removed) =>
+      dispatch(updateRiCatalogItem(item.id, { removed })).catch(showErrorToast);
     setRemoved(true);
     onClose();
     showUndoToast(`${item.name} removed`, () => setRemoved(false));

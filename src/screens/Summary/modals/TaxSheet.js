@@ -1,12 +1,11 @@
 import { estimateFieldSchemas } from '@dentwright/domain/estimates/estimateSchemas.js';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
-import { FormPercentField } from '../../../components/form/FormPercentField.js';
+import { FormTaxRateField } from '../../../components/form/FormTaxRateField.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { editRecord } from '../../../redux/records/recordThunks.js';
 import { FormSheet } from '../../shared/FormSheet.js';
 
-const TAX_RATE_DECIMALS = 4;
 const taxFormSchema = z.object({ taxRatePct: estimateFieldSchemas.taxRatePct });
 
 export function TaxSheet({ estimate, ...sheetProps }) {
@@ -24,14 +23,7 @@ export function TaxSheet({ estimate, ...sheetProps }) {
       onSave={saveRate}
       {...sheetProps}
     >
-      <FormPercentField
-        form={form}
-        name="taxRatePct"
-        label="Tax rate"
-        hint="Leave empty for no tax"
-        decimals={TAX_RATE_DECIMALS}
-        emptyValue={0}
-      />
+      <FormTaxRateField form={form} label="Tax rate" hint="Leave empty for no tax" />
     </FormSheet>
   );
 }

@@ -1,0 +1,33 @@
+import { renderHook } from '@testing-library/react-native';
+import { startOfDay } from 'date-fns/startOfDay';
+import { Provider } from 'react-redux';
+import { useToday } from '../../../src/screens/Estimates/useToday.js';
+import { useBusinessToday } from '../../../src/screens/shared/useBusinessToday.js';
+import { ServicesContext } from '../../../src/services/ServicesContext.js';
+import { createManualClock } from '../../support/manualClock.js';
+import { startOfflineTestPhone } from '../../support/testPhone.js';
+
+const SERVER_TIME_MS = Date.parse('2027-01-08T18:00:00Z');
+const YEAR_MS = 365 * 86_400_000;
+
+test.each([
+  ['useBusinessToday', useBusinessToday, '2027-01-08'],
+  ['useToday', useToday, startOfDay(SERVER_TIME_MS).getTime()],
+])(
+  "%s gives the server's day on a phone whose clock is a year behind",
+  async (name, useDay, expected) => {
+    const clock = createManualClock(() => SERVER_TIME_MS);
+    const { services, store } = await startOfflineTestPhone({ clock });
+    clock.setSkew(-YEAR_MS);
+
+    const { result } = renderHook(useDay, {
+      wrapper: ({ children }) => (
+        <ServicesContext value={services}>
+          <Provider store={store}>{children}</Provider>
+        </ServicesContext>
+      ),
+    });
+
+    expect(result.current).toBe(expected);
+  },
+);
