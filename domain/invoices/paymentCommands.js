@@ -10,6 +10,7 @@ import {
   nameSchema,
 } from '../validation/fieldSchemas.js';
 import { forwardCreditToReissue, recallMovedCredit } from './creditRouting.js';
+import { getCreditCents, getOwedCents } from './invoiceState.js';
 import { getInvoiceBalance, getReversalId, listLedgerEntries, PAYMENT_METHODS } from './ledger.js';
 import { haveSameCustomer, moveCredit, postLedgerEntry } from './ledgerWrites.js';
 
@@ -95,7 +96,7 @@ async function writeOffBalance(context, { invoiceId, ...writeOff }) {
   const invoice = await context.getVisibleRecord('invoice', invoiceId);
   assertOwner(context.actor, 'write off a balance');
   if (invoice.ledger?.[context.changeId]) return;
-  const owedCents = Math.max(0, getInvoiceBalance(invoice).balanceCents);
+  const owedCents = getOwedCents(invoice);
   if (writeOff.cents > owedCents) {
     const message = `Invoice ${invoice.number} has ${formatCents(owedCents)} left to write off`;
     throw new ChangeRefusedError('exceeds_balance', message);
@@ -123,7 +124,7 @@ async function transferCredit(context, transfer) {
       "Credit can only move to another of the same customer's open invoices",
     );
   }
-  const creditCents = Math.max(0, -getInvoiceBalance(source).balanceCents);
+  const creditCents = getCreditCents(source);
   if (transfer.cents > creditCents) {
     const message = `Invoice ${source.number} has ${formatCents(creditCents)} of credit`;
     throw new ChangeRefusedError('exceeds_credit', message);

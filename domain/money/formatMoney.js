@@ -25,3 +25,8 @@ export function formatCentsPlain(cents) {
   const { dollars, fraction } = splitCents(cents);
   return `${cents < 0 ? '-' : ''}${dollars}.${fraction}`;
 }
+
+/** 500 → "+$5.00"; -500 → "−$5.00". */
+export function formatDifference(cents) {
+  return `${cents > 0 ? '+' : ''}${formatCents(cents)}`;
+}

@@ -3,20 +3,17 @@ import { Money } from './Money.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
 
-const CONTENT_WIDTH_PCT = 90;
-
 // The rest is for the gaps. Equal shares line the columns up from one row to the next.
 const COLUMNS_WIDTH_PCT = 90;
 
 /** Labelled amounts side by side, each `{label, cents}`. They wrap rather than cut an amount. */
 export function Figures({ figures, variant = 'heading' }) {
   const figureStyle = { flexGrow: 1, minWidth: `${COLUMNS_WIDTH_PCT / figures.length}%` };
-  // Equal widths align the figures of adjacent rows. The remainder is for the gaps.
-  const minWidth = `${CONTENT_WIDTH_PCT / figures.length}%`;
+
   return (
     <Row wrap align="flex-start">
       {figures.map(({ label, cents }) => (
-        <View key={label} accessible style={[figureStyle, { minWidth }]}>
+        <View key={label} accessible style={figureStyle}>
           <Text variant="caption" color="textMuted">
             {label}
           </Text>

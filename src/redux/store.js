@@ -1,12 +1,12 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { LocalStoreRegistry } from './localStore/LocalStoreRegistry.js';
-import { listenerRegistrations } from './rootListeners.js';
+import { registerPhotoListeners } from './photos/photoListeners.js';
 import { rootReducer } from './rootReducer.js';
 
 export function createAppStore(services) {
   const extraArgument = { ...services, localStores: new LocalStoreRegistry(services) };
   const listeners = createListenerMiddleware({ extra: extraArgument });
-  listenerRegistrations.forEach((registerListeners) => registerListeners(listeners.startListening));
+  registerPhotoListeners(listeners.startListening);
 
   return configureStore({
     reducer: rootReducer,

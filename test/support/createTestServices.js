@@ -18,7 +18,7 @@ function createEventSource() {
   };
 }
 
-export function createMemoryKeychain() {
+function createMemoryKeychain() {
   let serializedSession = 'null';
   return {
     getSession: async () => JSON.parse(serializedSession),

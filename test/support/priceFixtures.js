@@ -63,8 +63,6 @@ export const HAIL_CLAIM_DAMAGE = {
   ]),
 };
 
-export const RETAIL_DOOR_TOTAL_CENTS = 67500;
-
 /** An estimate patch, for the starter matrix or the starter by-the-inch list. */
 export const RETAIL_DOOR_DAMAGE = {
   panels: { lf_door: { aluminum: true, riCents: 5000 } },

@@ -8,7 +8,7 @@ import { OWNER } from './memoryOrganization.js';
 
 // Each `organization` here is from `createMemoryOrganization`.
 
-export const XERO_SETTINGS = { xeroAccountCode: '400', xeroTaxType: 'Tax on Sales' };
+const XERO_SETTINGS = { xeroAccountCode: '400', xeroTaxType: 'Tax on Sales' };
 
 export function listIndexRows(organization, kind) {
   return organization.listRecords(kind).map(RECORD_KINDS[kind].toIndexRow).reverse();

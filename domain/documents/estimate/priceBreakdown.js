@@ -13,11 +13,6 @@ export function formatLineAmount({ cents }) {
   return cents === null ? NEEDS_PRICE_LABEL : formatCents(cents);
 }
 
-/** 500 → "+$5.00"; -500 → "−$5.00". */
-export function formatDifference(cents) {
-  return `${cents > 0 ? '+' : ''}${formatCents(cents)}`;
-}
-
 export function formatPanelAmount({ subtotalCents, needsPrice, included, leftOut }) {
   if (subtotalCents === 0 && needsPrice) return NEEDS_PRICE_LABEL;
   if (subtotalCents === 0 && included) return 'Included';

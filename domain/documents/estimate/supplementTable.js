@@ -1,14 +1,10 @@
 import { compareLines } from '../../approvals/comparePrices.js';
+import { formatDifference } from '../../money/formatMoney.js';
 import { getPanelLabel } from '../../panels/panels.js';
 import { joinParts } from '../../text/textParts.js';
 import { html } from '../html.js';
 import { countTextLines } from '../pageMetrics.js';
-import {
-  buildTotals,
-  formatDifference,
-  formatLineAmount,
-  getTotalWithTaxCents,
-} from './priceBreakdown.js';
+import { buildTotals, formatLineAmount, getTotalWithTaxCents } from './priceBreakdown.js';
 
 const COLUMNS = [
   { label: 'Repair' },

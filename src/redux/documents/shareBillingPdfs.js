@@ -11,6 +11,7 @@ import {
   renderStatementDocument,
 } from '@dentwright/domain/documents/billing/statementDocument.js';
 import { findPayment } from '@dentwright/domain/invoices/payments.js';
+import { ChangeRefusedError } from '@dentwright/domain/sync/ChangeRefusedError.js';
 import { selectSavedCustomer } from '../customers/selectSavedCustomer.js';
 import { selectInvoiceRows } from '../invoices/invoiceSelectors.js';
 import { selectIsOwner, selectUser } from '../session/sessionSelectors.js';
@@ -23,7 +24,7 @@ function selectAddressee(state, { customerId, customerName }) {
 }
 
 export function shareInvoicePdf(invoice) {
-  return (dispatch, getState) => {
+  return async (dispatch, getState) => {
     const replacedNumbers = selectInvoiceRows(getState())
       .filter((row) => row.reissuedAsId === invoice.id)
       .map(({ number }) => number);
@@ -37,8 +38,10 @@ export function shareInvoicePdf(invoice) {
 }
 
 export function shareReceiptPdf(paymentId) {
-  return (dispatch, getState) => {
+  return async (dispatch, getState) => {
     const payment = findPayment(selectInvoiceRows(getState()), paymentId);
+    // A payment disappears when the server refuses it.
+    if (!payment) throw new ChangeRefusedError('not_found', 'This payment is no longer on record');
     const html = renderReceiptDocument({
       payment,
       customer: selectAddressee(getState(), payment.allocations[0].invoice),
@@ -50,7 +53,7 @@ export function shareReceiptPdf(paymentId) {
 }
 
 export function shareStatementPdf({ statement, customerId, customerName }) {
-  return (dispatch, getState) => {
+  return async (dispatch, getState) => {
     const customer = selectAddressee(getState(), { customerId, customerName });
     const html = renderStatementDocument({
       statement,

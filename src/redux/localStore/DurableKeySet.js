@@ -1,7 +1,8 @@
-const SHARD_COUNT = 16;
+const HEX_RADIX = 16;
+const SHARD_COUNT = HEX_RADIX;
 
 // Keys end in a UUID. Any other last character falls into shard 0.
-const getShardIndex = (key) => Number.parseInt(key.slice(-1), SHARD_COUNT) || 0;
+const getShardIndex = (key) => Number.parseInt(key.slice(-1), HEX_RADIX) || 0;
 
 /**
  * A stored set of storage keys. A key is added before its value is written and removed last, so the

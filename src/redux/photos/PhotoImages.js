@@ -1,5 +1,5 @@
 import { Semaphore } from 'async-mutex';
-import { describePhotoDownload } from '../../services/api/photosApi.js';
+import { describePhotoDownload } from '../../services/api/photoApi.js';
 import { getDownloadPath, getOriginalPath } from './photoPaths.js';
 
 const MAX_CONCURRENT_DOWNLOADS = 4;

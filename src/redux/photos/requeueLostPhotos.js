@@ -1,4 +1,4 @@
-import { fetchStoredPhotoIds } from '../../services/api/photosApi.js';
+import { fetchStoredPhotoIds } from '../../services/api/photoApi.js';
 import { getOriginalPath } from './photoPaths.js';
 
 /** Queues again each photo that this phone uploaded and still holds, but the server has lost. */

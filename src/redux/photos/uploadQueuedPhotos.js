@@ -1,4 +1,4 @@
-import { uploadPhoto } from '../../services/api/photosApi.js';
+import { uploadPhoto } from '../../services/api/photoApi.js';
 import { getOriginalPath } from './photoPaths.js';
 
 export const FAILURES_UNTIL_FAILED = 3;

@@ -3,7 +3,7 @@ import { getEntryKey, parseEntryKey } from '../localStore/storageKeys.js';
 import { summarizeRecord } from './summarizeRecord.js';
 
 /** Pay entries only follow an invoice, so the user does not count them as work of their own. */
-export const selectPendingRecords = createSelector([(state) => state.sync.pendingKeys], (keys) =>
+const selectPendingRecords = createSelector([(state) => state.sync.pendingKeys], (keys) =>
   keys.map(parseEntryKey).filter(({ kind }) => kind !== 'payEntry'),
 );
 

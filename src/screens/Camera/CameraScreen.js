@@ -13,10 +13,11 @@ import { selectPhotos, selectRemainingPhotoCount } from '../../redux/photos/phot
 import { addPhoto } from '../../redux/photos/photoThunks.js';
 import { selectRecord } from '../../redux/records/recordSelectors.js';
 import { useServices } from '../../services/ServicesContext.js';
+import { PERMISSION_DENIED_MESSAGE } from '../Photos/usePhotoSources.js';
+import { Viewfinder } from '../shared/camera/Viewfinder.js';
 import { withErrorToast } from '../shared/withErrorToast.js';
 import { ShutterBar } from './ShutterBar.js';
 import { SubjectSelector } from './SubjectSelector.js';
-import { Viewfinder } from './Viewfinder.js';
 
 /**
  * Takes photos of the panel `panelKey` or, without one, of each vehicle subject in turn. The screen
@@ -25,7 +26,7 @@ import { Viewfinder } from './Viewfinder.js';
 export function CameraScreen({ navigation, route }) {
   const { estimateId, panelKey } = route.params;
   const dispatch = useDispatch();
-  const { haptics } = useServices();
+  const { camera, haptics } = useServices();
   const cameraRef = useRef(null);
   const [device, setDevice] = useState({ status: 'starting' });
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -92,11 +93,18 @@ export function CameraScreen({ navigation, route }) {
       }
     >
       <Viewfinder
-        ref={cameraRef}
-        isTorchOn={isTorchOn}
+        renderCamera={(viewProps) => (
+          <camera.CameraView
+            {...viewProps}
+            ref={cameraRef}
+            isTorchOn={isTorchOn}
+            onReady={({ hasTorch }) => setDevice({ status: 'ready', hasTorch })}
+            onError={() => setDevice({ status: 'failed' })}
+          />
+        )}
+        deniedMessage={PERMISSION_DENIED_MESSAGE}
         hasFailed={device.status === 'failed'}
-        onReady={({ hasTorch }) => setDevice({ status: 'ready', hasTorch })}
-        onError={() => setDevice({ status: 'failed' })}
+        failureMessage="Close other apps that use it and try again. The photos you took are saved."
         onRetry={() => setDevice({ status: 'starting' })}
       />
     </Screen>

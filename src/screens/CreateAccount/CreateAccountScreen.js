@@ -1,13 +1,14 @@
 import { registerSchema } from '@dentwright/domain/accounts/accountSchemas.js';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button.js';
-import { FormEmailField } from '../../components/form/FormEmailField.js';
 import { FormTextField } from '../../components/form/FormTextField.js';
 import { Screen } from '../../components/Screen.js';
 import { createAccount } from '../../redux/session/authThunks.js';
+import { FullNameField } from '../shared/account/FullNameField.js';
 import { getDeviceTimeZone } from '../shared/account/getDeviceTimeZone.js';
 import { NewPasswordField } from '../shared/account/NewPasswordField.js';
 import { usePrivacyPolicy } from '../shared/account/usePrivacyPolicy.js';
+import { UsernameField } from '../shared/account/UsernameField.js';
 import { DiscardChangesGuard } from '../shared/DiscardChangesGuard.js';
 import { SubmitFooter } from '../shared/SubmitFooter.js';
 import { useServerForm } from '../shared/useServerForm.js';
@@ -28,21 +29,8 @@ export function CreateAccountScreen({ navigation, route }) {
       onBack={navigation.goBack}
       footer={<SubmitFooter label="Create account" request={request} onSubmit={submit} />}
     >
-      <FormTextField
-        form={form}
-        name="name"
-        label="Your name"
-        autoComplete="name"
-        autoCapitalize="words"
-        nextName="email"
-      />
-      <FormEmailField
-        form={form}
-        name="email"
-        label="E-mail"
-        autoComplete="username"
-        nextName="password"
-      />
+      <FullNameField form={form} nextName="email" />
+      <UsernameField form={form} nextName="password" />
       <NewPasswordField form={form} name="password" label="Password" nextName="businessName" />
       <FormTextField
         form={form}

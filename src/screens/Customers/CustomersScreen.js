@@ -2,16 +2,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
-import { CardListItem } from '../../components/CardListItem.js';
+import { CardList } from '../../components/CardList.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
-import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
 import { searchCustomers, selectCustomers } from '../../redux/customers/customerSelectors.js';
 import { describeBilling } from '../Customer/describeCustomer.js';
 
@@ -40,7 +38,6 @@ function EmptyCustomers({ isSearching }) {
 }
 
 export function CustomersScreen({ navigation }) {
-  const styles = useStyles();
   const allCustomers = useSelector(selectCustomers);
   const [query, setQuery] = useState('');
   const [isArchiveSelected, setIsArchiveSelected] = useState(false);
@@ -70,18 +67,16 @@ export function CustomersScreen({ navigation }) {
         />
       }
     >
-      <FlatList
+      <CardList
         data={customers}
-        renderItem={({ item: customer, index }) => (
-          <CardListItem isFirst={index === 0} isLast={index === customers.length - 1}>
-            <ListRow
-              title={customer.name}
-              subtitle={describeBilling(customer)}
-              onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
-            />
-          </CardListItem>
+        renderRow={(customer) => (
+          <ListRow
+            title={customer.name}
+            subtitle={describeBilling(customer)}
+            onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
+          />
         )}
-        ListHeaderComponent={
+        header={
           hasArchived && (
             <SegmentedControl
               label="Which customers"
@@ -91,17 +86,9 @@ export function CustomersScreen({ navigation }) {
             />
           )
         }
-        ListHeaderComponentStyle={styles.header}
+
         ListEmptyComponent={<EmptyCustomers isSearching={query.trim() !== ''} />}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
       />
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  content: { flexGrow: 1, padding: spacing.md },
-  header: { marginBottom: spacing.md },
-}));

@@ -1,13 +1,10 @@
-import {
-  formatDifference,
-  getTotalWithTaxCents,
-} from '@dentwright/domain/documents/estimate/priceBreakdown.js';
+import { getTotalWithTaxCents } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
 import {
   describeLineChange,
   getSupplementCents,
   listSupplementLines,
 } from '@dentwright/domain/documents/estimate/supplementTable.js';
-import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { formatCents, formatDifference } from '@dentwright/domain/money/formatMoney.js';
 import { getPanelLabel } from '@dentwright/domain/panels/panels.js';
 import { joinParts } from '@dentwright/domain/text/textParts.js';
 import { Card } from '../../components/Card.js';

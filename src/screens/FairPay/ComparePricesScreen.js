@@ -6,9 +6,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { ErrorState } from '../../components/ErrorState.js';
 import { FieldFrame } from '../../components/FieldFrame.js';
-import { LoadingState } from '../../components/LoadingState.js';
 import { Screen } from '../../components/Screen.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { SelectField } from '../../components/SelectField.js';
@@ -18,10 +16,11 @@ import {
   selectEstimatePrices,
 } from '../../redux/prices/priceSelectors.js';
 import { selectRecord } from '../../redux/records/recordSelectors.js';
-import { useOpenRecord } from '../../redux/records/useOpenRecord.js';
+import { OpenEstimate } from '../shared/OpenEstimate.js';
 import { toOptions } from '../shared/toOptions.js';
 import { ComparisonTable } from './ComparisonTable.js';
 
+const TITLE = 'Compare prices';
 const SIZE_OPTIONS = toOptions(DENT_SIZE_LABELS);
 
 function describeOutcome({ rows, differenceCents }, listName) {
@@ -40,9 +39,10 @@ function describeOutcome({ rows, differenceCents }, listName) {
   };
 }
 
-function Comparison({ estimate }) {
-  const currentPrices = useSelector((state) => selectEstimatePrices(state, estimate.id));
-  const otherLists = useSelector((state) => selectComparableLists(state, estimate.id));
+function Comparison({ estimateId }) {
+  const estimate = useSelector((state) => selectRecord(state, 'estimate', estimateId));
+  const currentPrices = useSelector((state) => selectEstimatePrices(state, estimateId));
+  const otherLists = useSelector((state) => selectComparableLists(state, estimateId));
   const [otherListId, setOtherListId] = useState(null);
   const [assumedHailSize, setAssumedHailSize] = useState('nickel');
 
@@ -94,21 +94,17 @@ function Comparison({ estimate }) {
 
 export function ComparePricesScreen({ navigation, route }) {
   const { estimateId } = route.params;
-  const { isLoading, retry } = useOpenRecord('estimate', estimateId);
-  const estimate = useSelector((state) => selectRecord(state, 'estimate', estimateId));
   const currentList = useSelector((state) => selectEstimatePriceList(state, estimateId));
 
   return (
-    <Screen
-      title="Compare prices"
-      subtitle={currentList && `Priced with ${currentList.name}`}
-      onBack={navigation.goBack}
-    >
-      {estimate && <Comparison estimate={estimate} />}
-      {!estimate && isLoading && <LoadingState label="Opening the estimate" />}
-      {!estimate && !isLoading && (
-        <ErrorState title="Could not open this estimate" onRetry={retry} />
-      )}
-    </Screen>
+    <OpenEstimate estimateId={estimateId} title={TITLE}>
+      <Screen
+        title={TITLE}
+        subtitle={currentList && `Priced with ${currentList.name}`}
+        onBack={navigation.goBack}
+      >
+        <Comparison estimateId={estimateId} />
+      </Screen>
+    </OpenEstimate>
   );
 }

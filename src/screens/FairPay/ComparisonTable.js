@@ -1,4 +1,4 @@
-import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { formatCents, formatDifference } from '@dentwright/domain/money/formatMoney.js';
 import { getPanelLabel } from '@dentwright/domain/panels/panels.js';
 import { View } from 'react-native';
 import { Card } from '../../components/Card.js';
@@ -10,10 +10,6 @@ import { useFontScale } from '../../components/theme/useFontScale.js';
 function formatSide({ cents, needsPrice, included }) {
   if (needsPrice) return 'No price';
   return included && cents === 0 ? 'Included' : formatCents(cents);
-}
-
-function formatDifference(cents) {
-  return cents ? `${cents > 0 ? '+' : ''}${formatCents(cents)}` : null;
 }
 
 // Fits "$12,345.00". Large text moves both amounts under the title.
@@ -81,7 +77,7 @@ export function ComparisonTable({ comparison, bodyStyle, otherListName }) {
         <ComparisonRow
           key={row.panelKey ?? 'vehicle'}
           title={row.panelKey ? getPanelLabel(row.panelKey, bodyStyle) : 'Whole vehicle'}
-          note={formatDifference(row.differenceCents)}
+          note={row.differenceCents ? formatDifference(row.differenceCents) : null}
           currentText={formatSide(row.current)}
           otherText={formatSide(row.other)}
         />

@@ -1,13 +1,13 @@
 import { joinSchema } from '@dentwright/domain/accounts/accountSchemas.js';
 import { useDispatch } from 'react-redux';
-import { FormEmailField } from '../../components/form/FormEmailField.js';
-import { FormTextField } from '../../components/form/FormTextField.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { joinTeam } from '../../redux/session/authThunks.js';
 import { CodeField } from '../shared/account/CodeField.js';
+import { FullNameField } from '../shared/account/FullNameField.js';
 import { NewPasswordField } from '../shared/account/NewPasswordField.js';
 import { useBackToFirstScreen } from '../shared/account/useBackToFirstScreen.js';
+import { UsernameField } from '../shared/account/UsernameField.js';
 import { DiscardChangesGuard } from '../shared/DiscardChangesGuard.js';
 import { SubmitFooter } from '../shared/SubmitFooter.js';
 import { useServerForm } from '../shared/useServerForm.js';
@@ -32,22 +32,9 @@ export function JoinTeamScreen({ route }) {
       <Text color="textMuted">
         Enter the code from your invitation. No code? Ask your account owner to invite you.
       </Text>
-      <FormEmailField
-        form={form}
-        name="email"
-        label="E-mail"
-        autoComplete="username"
-        nextName="code"
-      />
+      <UsernameField form={form} nextName="code" />
       <CodeField form={form} nextName="name" />
-      <FormTextField
-        form={form}
-        name="name"
-        label="Your name"
-        autoComplete="name"
-        autoCapitalize="words"
-        nextName="password"
-      />
+      <FullNameField form={form} nextName="password" />
       <NewPasswordField
         form={form}
         name="password"

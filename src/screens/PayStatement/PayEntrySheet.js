@@ -1,6 +1,5 @@
 import { formatDate } from '@dentwright/domain/dates/formatDate.js';
-import { formatDifference } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
-import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { formatCents, formatDifference } from '@dentwright/domain/money/formatMoney.js';
 import { describePosting } from '@dentwright/domain/pay/describePay.js';
 import { listPostings } from '@dentwright/domain/pay/payStatement.js';
 import { useNavigation } from '@react-navigation/native';

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card.js';
 import { selectPhotos } from '../../redux/photos/photoSelectors.js';
 import { AddPhotosRow } from './AddPhotosRow.js';
-import { PhotoStrip } from './PhotoStrip.js';
+import { PhotoGrid } from './PhotoGrid.js';
 import { usePhotoSources } from './usePhotoSources.js';
 
 /** `onLeave(action)` must run `action` once the sheet that holds this card has left the screen. */
@@ -29,7 +29,7 @@ export function PanelPhotos({ estimateId, panelKey, readOnly, onLeave }) {
         onOpenLibrary={() => sources.pickPhotos(target)}
       />
       {photos.length > 0 && (
-        <PhotoStrip
+        <PhotoGrid
           estimateId={estimateId}
           photos={photos}
           onOpen={(photoId) => openScreen('PhotoViewer', { ...target, photoId })}

@@ -10,7 +10,7 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { MenuSheet } from '../../components/MenuSheet.js';
 import { selectPhotos } from '../../redux/photos/photoSelectors.js';
 import { AddPhotosRow } from './AddPhotosRow.js';
-import { PhotoStrip } from './PhotoStrip.js';
+import { PhotoGrid } from './PhotoGrid.js';
 import { usePhotoSources } from './usePhotoSources.js';
 
 /** Adds photos of the whole vehicle, and shows them with the panels' photos in the PDF's order. */
@@ -35,10 +35,10 @@ export function VehiclePhotos({ estimateId, readOnly }) {
           />
         )}
         {photos.length > 0 && (
-          <PhotoStrip
+          <PhotoGrid
             estimateId={estimateId}
             photos={photos}
-            showCaptions
+            showsCaptions
             onOpen={(photoId) => navigation.navigate('PhotoViewer', { estimateId, photoId })}
           />
         )}

@@ -3,7 +3,6 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useDispatch } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
-import { FormEmailField } from '../../components/form/FormEmailField.js';
 import { Screen } from '../../components/Screen.js';
 import { showToast } from '../../components/toast/showToast.js';
 import { resetPassword } from '../../redux/session/authThunks.js';
@@ -12,6 +11,7 @@ import { useServices } from '../../services/ServicesContext.js';
 import { CodeField } from '../shared/account/CodeField.js';
 import { NewPasswordField } from '../shared/account/NewPasswordField.js';
 import { useBackToFirstScreen } from '../shared/account/useBackToFirstScreen.js';
+import { UsernameField } from '../shared/account/UsernameField.js';
 import { runWithRetryToast } from '../shared/runWithRetryToast.js';
 import { SubmitFooter } from '../shared/SubmitFooter.js';
 import { useServerForm } from '../shared/useServerForm.js';
@@ -48,13 +48,7 @@ export function ConfirmResetScreen({ route }) {
           message="If the code doesn't arrive in a minute, look in your spam folder."
         />
       )}
-      <FormEmailField
-        form={form}
-        name="email"
-        label="E-mail"
-        autoComplete="username"
-        nextName="code"
-      />
+      <UsernameField form={form} nextName="code" />
       <CodeField form={form} nextName="password" />
       <NewPasswordField
         form={form}

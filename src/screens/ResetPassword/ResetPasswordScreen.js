@@ -1,10 +1,10 @@
 import { resetRequestSchema } from '@dentwright/domain/accounts/accountSchemas.js';
 import { Button } from '../../components/Button.js';
-import { FormEmailField } from '../../components/form/FormEmailField.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { requestResetCode } from '../../services/api/accountApi.js';
 import { useServices } from '../../services/ServicesContext.js';
+import { UsernameField } from '../shared/account/UsernameField.js';
 import { SubmitFooter } from '../shared/SubmitFooter.js';
 import { useServerForm } from '../shared/useServerForm.js';
 
@@ -28,14 +28,7 @@ export function ResetPasswordScreen({ navigation, route }) {
       <Text color="textMuted">
         We'll e-mail you a code. Enter it on the next screen and choose a new password.
       </Text>
-      <FormEmailField
-        form={form}
-        name="email"
-        label="E-mail"
-        autoComplete="username"
-        enterKeyHint="send"
-        onSubmitEditing={submit}
-      />
+      <UsernameField form={form} enterKeyHint="send" onSubmitEditing={submit} />
       <Button
         label="I already have a code"
         variant="plain"

@@ -1,12 +1,12 @@
 import { profileSchema } from '@dentwright/domain/accounts/accountSchemas.js';
 import { useDispatch, useSelector } from 'react-redux';
-import { FormTextField } from '../../components/form/FormTextField.js';
 import { Screen } from '../../components/Screen.js';
 import { TextField } from '../../components/TextField.js';
 import { showToast } from '../../components/toast/showToast.js';
 import { saveProfile } from '../../redux/session/profileThunks.js';
 import { selectUser } from '../../redux/session/sessionSelectors.js';
 import { syncNow } from '../../redux/sync/syncThunks.js';
+import { FullNameField } from '../shared/account/FullNameField.js';
 import { SubmitFooter } from '../shared/SubmitFooter.js';
 import { useDiscardGuard } from '../shared/useDiscardGuard.js';
 import { useServerForm } from '../shared/useServerForm.js';
@@ -35,15 +35,7 @@ export function ProfileScreen({ navigation }) {
       onBack={navigation.goBack}
       footer={<SubmitFooter label="Save" request={request} onSubmit={submit} />}
     >
-      <FormTextField
-        form={form}
-        name="name"
-        label="Your name"
-        autoComplete="name"
-        autoCapitalize="words"
-        enterKeyHint="done"
-        onSubmitEditing={submit}
-      />
+      <FullNameField form={form} enterKeyHint="done" onSubmitEditing={submit} />
       <TextField
         label="E-mail"
         value={user.email}

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { Column } from '../../components/Column.js';
-import { FormEmailField } from '../../components/form/FormEmailField.js';
 import { FormPasswordField } from '../../components/form/FormPasswordField.js';
 import { Row } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
@@ -11,6 +10,7 @@ import { Text } from '../../components/Text.js';
 import { spacing } from '../../components/theme/tokens.js';
 import { signIn } from '../../redux/session/authThunks.js';
 import { selectSignOut } from '../../redux/session/sessionSelectors.js';
+import { UsernameField } from '../shared/account/UsernameField.js';
 import { SubmitFooter } from '../shared/SubmitFooter.js';
 import { useServerForm } from '../shared/useServerForm.js';
 import { BrandHeader } from './BrandHeader.js';
@@ -35,13 +35,7 @@ export function SignInScreen({ navigation }) {
     >
       <Column style={styles.fields}>
         {signOut && <SignOutBanner signOut={signOut} />}
-        <FormEmailField
-          form={form}
-          name="email"
-          label="E-mail"
-          autoComplete="username"
-          nextName="password"
-        />
+        <UsernameField form={form} nextName="password" />
         <Column gap="none">
           <FormPasswordField
             form={form}

@@ -5,7 +5,7 @@ import { formatMonthDay } from '../shared/account/formatMonthDay.js';
 import { useBillingPortal } from '../shared/account/useBillingPortal.js';
 
 /** Warns the owner during the grace period of a missed payment, and renders nothing otherwise. */
-export function PastDueBanner({ style }) {
+export function PastDueBanner() {
   const { graceEndsAt } = useSelector(selectUser);
   const isOwner = useSelector(selectIsOwner);
   const openBillingPortal = useBillingPortal();
@@ -18,7 +18,6 @@ export function PastDueBanner({ style }) {
       message={`Pay before ${formatMonthDay(graceEndsAt)} so that you and your team stay signed in.`}
       actionLabel="Manage billing"
       onAction={openBillingPortal}
-      style={style}
     />
   );
 }

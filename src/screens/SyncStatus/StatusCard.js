@@ -1,16 +1,15 @@
 import { formatTimestamp } from '@dentwright/domain/dates/formatDate.js';
 import { formatCount } from '@dentwright/domain/text/formatCount.js';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
-import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
 import { useTheme } from '../../components/theme/useTheme.js';
 import { describeSyncProgress, getDownloadFraction } from './describeSyncStatus.js';
 import { STATUS_ICONS } from './statusIcons.js';
 
 export function StatusCard({ status }) {
-  const styles = useStyles();
   const { colors, sizes } = useTheme();
   const { icon, title, explanation } = describeSyncProgress(status);
   const { download, lastSyncAt } = status;
@@ -43,4 +42,4 @@ export function StatusCard({ status }) {
   );
 }
 
-const useStyles = createThemedStyles(() => ({ title: { flex: 1 } }));
+const styles = StyleSheet.create({ title: { flex: 1 } });

@@ -87,6 +87,17 @@ describe('sharing a PDF', () => {
     });
   });
 
+  test('converts two documents one after the other', async () => {
+    const createdFiles = await Promise.all(
+      ['one', 'two'].map((html) => pdf.createFile({ html, fileName: `${html}.pdf` })),
+    );
+
+    expect(createdFiles.map(({ path }) => buffersByPath.get(path).toString())).toEqual([
+      'one',
+      'two',
+    ]);
+  });
+
   test('replaces an earlier file of the same name', async () => {
     await pdf.createFile({ html: 'first', fileName });
     const { path } = await pdf.createFile({ html: 'second', fileName });

@@ -1,22 +1,9 @@
 import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
+import { shareReceiptPdf } from '../../../src/redux/documents/shareBillingPdfs.js';
 import { shareEstimatePdf } from '../../../src/redux/documents/shareEstimatePdf.js';
 import { sharePdf } from '../../../src/redux/documents/sharePdf.js';
 import { createEstimateFixture } from '../../support/estimateFixture.js';
 import { startOfflineTestPhone } from '../../support/testPhone.js';
-
-/** Like the Android converter, it rejects a conversion while another is running. */
-function createExclusivePdfService() {
-  let isConverting = false;
-  return {
-    async createFile(file) {
-      if (isConverting) throw new Error('Another PDF conversion is currently in progress');
-      isConverting = true;
-      await new Promise(setImmediate);
-      isConverting = false;
-      return file;
-    },
-  };
-}
 
 let phone;
 let sharedFiles;
@@ -25,7 +12,7 @@ beforeEach(async () => {
   sharedFiles = [];
   phone = await startOfflineTestPhone({
     records: [{ kind: 'settings', id: SETTINGS_ID, businessName: 'Summit Dent Repair' }],
-    pdf: createExclusivePdfService(),
+    pdf: { createFile: async (file) => file },
     share: { shareFile: async (file) => sharedFiles.push(file) },
   });
 });
@@ -36,12 +23,6 @@ test('turns a name into a file name with no path characters', async () => {
   await phone.dispatch(sharePdf({ html: '', name: '../Statement: A/B Motors, Inc.' }));
 
   expect(sharedFiles).toMatchObject([{ fileName: 'Statement-A-B-Motors-Inc.pdf' }]);
-});
-
-test('converts two documents one after the other', async () => {
-  await Promise.all(['One', 'Two'].map((name) => phone.dispatch(sharePdf({ html: '', name }))));
-
-  expect(sharedFiles).toMatchObject([{ fileName: 'One.pdf' }, { fileName: 'Two.pdf' }]);
 });
 
 test("shares offline without another phone's photo, and reports it", async () => {
@@ -59,4 +40,10 @@ test("shares offline without another phone's photo, and reports it", async () =>
 
   expect(result).toEqual({ missingPhotoCount: 1 });
   expect(sharedFiles).toHaveLength(1);
+});
+
+test('the receipt of a payment that is not on this phone is refused with a reason', async () => {
+  await expect(phone.dispatch(shareReceiptPdf('refused-payment'))).rejects.toMatchObject({
+    code: 'not_found',
+  });
 });

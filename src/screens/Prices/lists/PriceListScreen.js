@@ -8,13 +8,13 @@ import { Screen } from '../../../components/Screen.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { Text } from '../../../components/Text.js';
 import { selectListWithPrices } from '../../../redux/prices/priceSelectors.js';
+import { NotDownloadedScreen } from '../../shared/records/NotDownloadedScreen.js';
 import { BasePricesEditor } from '../editors/BasePricesEditor.js';
 import { ChargesEditor } from '../editors/ChargesEditor.js';
 import { InchRatesEditor } from '../editors/InchRatesEditor.js';
 import { MarkupsEditor } from '../editors/MarkupsEditor.js';
 import { PriceEditorFooter } from '../editors/PriceEditorFooter.js';
 import { usePriceEditor } from '../editors/usePriceEditor.js';
-import { PricesUnavailableScreen } from '../PricesUnavailableScreen.js';
 import { PriceListMenu } from './PriceListMenu.js';
 
 const PRICES_FIELD = 'lists.0';
@@ -76,6 +76,6 @@ function PriceListEditor({ priceList, initialSection = 'prices' }) {
 export function PriceListScreen({ route }) {
   const { priceListId, section } = route.params;
   const priceList = useSelector((state) => selectListWithPrices(state, priceListId));
-  if (!priceList) return <PricesUnavailableScreen title="Price list" />;
+  if (!priceList) return <NotDownloadedScreen title="Price list" subject="prices" />;
   return <PriceListEditor key={priceListId} priceList={priceList} initialSection={section} />;
 }

@@ -12,7 +12,7 @@ import { ListRow } from '../../../components/ListRow.js';
 import { Screen } from '../../../components/Screen.js';
 import { SectionHeader } from '../../../components/SectionHeader.js';
 import { selectPriceLists } from '../../../redux/prices/priceSelectors.js';
-import { PricesUnavailableScreen } from '../PricesUnavailableScreen.js';
+import { NotDownloadedScreen } from '../../shared/records/NotDownloadedScreen.js';
 import { DefaultListRow } from './DefaultListRow.js';
 import { NewPriceListDialog } from './NewPriceListDialog.js';
 
@@ -41,7 +41,7 @@ function PriceListSection({ title, priceLists }) {
 export function PriceListsScreen({ navigation }) {
   const priceLists = useSelector(selectPriceLists);
   const [isCreating, setIsCreating] = useState(false);
-  if (priceLists.length === 0) return <PricesUnavailableScreen title={TITLE} />;
+  if (priceLists.length === 0) return <NotDownloadedScreen title={TITLE} subject="prices" />;
 
   return (
     <Screen

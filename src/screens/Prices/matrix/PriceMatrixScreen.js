@@ -20,12 +20,12 @@ import {
   selectDefaultPricing,
   selectPriceList,
 } from '../../../redux/prices/priceSelectors.js';
+import { NotDownloadedScreen } from '../../shared/records/NotDownloadedScreen.js';
 import { toOptions } from '../../shared/toOptions.js';
 import { MatrixGrid } from '../editors/MatrixGrid.js';
 import { PriceEditorFooter } from '../editors/PriceEditorFooter.js';
 import { RaisePricesDialog } from '../editors/RaisePricesDialog.js';
 import { usePriceEditor } from '../editors/usePriceEditor.js';
-import { PricesUnavailableScreen } from '../PricesUnavailableScreen.js';
 
 const TITLE = 'Price matrix';
 const WORK_TYPE_OPTIONS = toOptions(WORK_TYPE_LABELS);
@@ -117,6 +117,6 @@ export function PriceMatrixScreen() {
   return matrices ? (
     <PriceMatrixEditor matrices={matrices} />
   ) : (
-    <PricesUnavailableScreen title={TITLE} />
+    <NotDownloadedScreen title={TITLE} subject="prices" />
   );
 }

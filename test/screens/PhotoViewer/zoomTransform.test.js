@@ -3,7 +3,7 @@ import {
   panBy,
   UNZOOMED,
   zoomBy,
-} from '../../src/screens/PhotoViewer/zoomTransform.js';
+} from '../../../src/screens/PhotoViewer/zoomTransform.js';
 
 const FRAME = { width: 400, height: 600 };
 

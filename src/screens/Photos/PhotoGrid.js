@@ -11,7 +11,7 @@ import { UPLOAD_STATE_DISPLAY } from './uploadStateDisplay.js';
 
 const TILE_WIDTH = '33.33%';
 
-function PhotoTile({ estimateId, photo, position, showCaption, onPress }) {
+function PhotoTile({ estimateId, photo, position, showsCaption, onPress }) {
   const styles = useStyles();
   const { colors, sizes } = useTheme();
   const uploadState = useSelector((state) =>
@@ -27,7 +27,7 @@ function PhotoTile({ estimateId, photo, position, showCaption, onPress }) {
       style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
     >
       <PhotoThumbnail estimateId={estimateId} photoId={photo.id} />
-      {showCaption && (
+      {showsCaption && (
         <Text variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {photo.caption}
         </Text>
@@ -43,17 +43,17 @@ function PhotoTile({ estimateId, photo, position, showCaption, onPress }) {
 }
 
 /** It wraps rather than scrolls, so that no pending or failed photo is out of sight. */
-export function PhotoStrip({ estimateId, photos, showCaptions = false, onOpen }) {
+export function PhotoGrid({ estimateId, photos, showsCaptions = false, onOpen }) {
   const styles = useStyles();
   return (
-    <View style={styles.strip}>
+    <View style={styles.grid}>
       {photos.map((photo, index) => (
         <PhotoTile
           key={photo.id}
           estimateId={estimateId}
           photo={photo}
           position={index + 1}
-          showCaption={showCaptions}
+          showsCaption={showsCaptions}
           onPress={() => onOpen(photo.id)}
         />
       ))}
@@ -62,7 +62,7 @@ export function PhotoStrip({ estimateId, photos, showCaptions = false, onOpen })
 }
 
 const useStyles = createThemedStyles(({ opacities, spacing }) => ({
-  strip: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.sm },
   tile: { width: TILE_WIDTH, padding: spacing.xs, gap: spacing.xxs },
   pressed: { opacity: opacities.pressed },
 }));
