@@ -3,8 +3,8 @@ import {
   describeApprovalTitle,
   describeApprover,
 } from '../approvals/describeApproval.js';
-import { getTotalWithTaxCents } from '../documents/estimate/priceBreakdown.js';
 import { getPanelLabel } from '../panels/panels.js';
+import { getTotalWithTaxCents } from '../pricing/totalWithTax.js';
 
 function describeApproval({ approvalId }, estimate) {
   const approval = estimate.approvals[approvalId];

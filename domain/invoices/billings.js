@@ -1,5 +1,6 @@
 import { getLatestApproval } from '../approvals/approvals.js';
 import { sumField } from '../money/sumField.js';
+import { getTotalWithTaxCents } from '../pricing/totalWithTax.js';
 import { listItems } from '../sync/patch.js';
 
 /**
@@ -39,5 +40,5 @@ export function findRemainderCents(estimate) {
 export function getUnbilledCents(estimate) {
   const approval = getLatestApproval(estimate);
   if (!approval) return 0;
-  return approval.priced.totalCents + approval.priced.taxCents - getBilledCents(estimate);
+  return getTotalWithTaxCents(approval.priced) - getBilledCents(estimate);
 }

@@ -14,10 +14,10 @@ import {
   listDocumentPhotos,
   renderEstimateBody,
 } from '@dentwright/domain/documents/estimate/estimateDocument.js';
-import { getTotalWithTaxCents } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
 import { html } from '@dentwright/domain/documents/html.js';
 import { renderPhotoSection } from '@dentwright/domain/documents/parts/photoPages.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { getTotalWithTaxCents } from '@dentwright/domain/pricing/totalWithTax.js';
 import { renderField } from '../pages/renderField.js';
 import { CUSTOMER_PAGE_STYLES } from './customerPageStyles.js';
 

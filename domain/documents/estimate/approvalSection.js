@@ -5,8 +5,8 @@ import {
 } from '../../approvals/describeApproval.js';
 import { formatTimestamp } from '../../dates/formatDate.js';
 import { formatCents } from '../../money/formatMoney.js';
+import { getTotalWithTaxCents } from '../../pricing/totalWithTax.js';
 import { html } from '../html.js';
-import { getTotalWithTaxCents } from './priceBreakdown.js';
 
 function renderSignature({ path, width, height }) {
   return html`<svg

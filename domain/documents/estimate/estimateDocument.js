@@ -2,6 +2,7 @@ import { listChangedPanelKeys } from '../../approvals/comparePrices.js';
 import { getVersionTerms } from '../../approvals/estimateVersion.js';
 import { formatVehicle } from '../../estimates/formatVehicle.js';
 import { listPhotos } from '../../photos/listPhotos.js';
+import { getTotalWithTaxCents } from '../../pricing/totalWithTax.js';
 import { html } from '../html.js';
 import { countTextLines, LINE_HEIGHT_PX } from '../pageMetrics.js';
 import { renderClaimFigures } from '../parts/claimFigures.js';
@@ -15,7 +16,7 @@ import { renderApprovals, renderSignatureLines } from './approvalSection.js';
 import { renderDiagramFigure } from './diagramFigure.js';
 import { buildEstimateIntro } from './estimateIntro.js';
 import { buildLineTable } from './lineTable.js';
-import { buildTotals, describeUnpricedPanels, getTotalWithTaxCents } from './priceBreakdown.js';
+import { buildTotals, describeUnpricedPanels } from './priceBreakdown.js';
 import { buildSupplementTable, buildSupplementTotals } from './supplementTable.js';
 
 const NOTICE_WIDTH_PX = 690;

@@ -1,13 +1,10 @@
 import { formatCents } from '../../money/formatMoney.js';
 import { getPanelLabel, PANEL_KEYS } from '../../panels/panels.js';
 import { ADJUSTMENT_LINE_KEY } from '../../pricing/priceAdjustment.js';
+import { getTotalWithTaxCents } from '../../pricing/totalWithTax.js';
 
 export const NEEDS_PRICE_LABEL = 'Needs a price';
 export const NOT_REPAIRABLE_LABEL = 'Not PDR-repairable';
-
-export function getTotalWithTaxCents(priced) {
-  return priced.totalCents + priced.taxCents;
-}
 
 export function formatLineAmount({ cents }) {
   return cents === null ? NEEDS_PRICE_LABEL : formatCents(cents);

@@ -1,10 +1,11 @@
 import { compareLines } from '../../approvals/comparePrices.js';
 import { formatDifference } from '../../money/formatMoney.js';
 import { getPanelLabel } from '../../panels/panels.js';
+import { getTotalWithTaxCents } from '../../pricing/totalWithTax.js';
 import { joinParts } from '../../text/textParts.js';
 import { html } from '../html.js';
 import { countTextLines } from '../pageMetrics.js';
-import { buildTotals, formatLineAmount, getTotalWithTaxCents } from './priceBreakdown.js';
+import { buildTotals, formatLineAmount } from './priceBreakdown.js';
 
 const COLUMNS = [
   { label: 'Repair' },

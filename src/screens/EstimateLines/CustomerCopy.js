@@ -1,5 +1,5 @@
-import { getTotalWithTaxCents } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
 import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
+import { getTotalWithTaxCents } from '@dentwright/domain/pricing/totalWithTax.js';
 import { joinParts, labelValue } from '@dentwright/domain/text/textParts.js';
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';

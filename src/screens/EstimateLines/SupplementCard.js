@@ -1,4 +1,3 @@
-import { getTotalWithTaxCents } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
 import {
   describeLineChange,
   getSupplementCents,
@@ -6,6 +5,7 @@ import {
 } from '@dentwright/domain/documents/estimate/supplementTable.js';
 import { formatCents, formatDifference } from '@dentwright/domain/money/formatMoney.js';
 import { getPanelLabel } from '@dentwright/domain/panels/panels.js';
+import { getTotalWithTaxCents } from '@dentwright/domain/pricing/totalWithTax.js';
 import { joinParts } from '@dentwright/domain/text/textParts.js';
 import { Card } from '../../components/Card.js';
 import { Column } from '../../components/Column.js';

@@ -1,9 +1,9 @@
 import { getPendingSupplementNumber } from '@dentwright/domain/approvals/approvals.js';
-import { getTotalWithTaxCents } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
 import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
 import { previewInvoiceTotal } from '@dentwright/domain/invoices/billableEstimates.js';
 import { getBilledCents, getUnbilledCents } from '@dentwright/domain/invoices/billings.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { getTotalWithTaxCents } from '@dentwright/domain/pricing/totalWithTax.js';
 import { formatCount } from '@dentwright/domain/text/formatCount.js';
 import { joinParts } from '@dentwright/domain/text/textParts.js';
 import { useNavigation } from '@react-navigation/native';

@@ -1,6 +1,6 @@
 import { describeAuthorization } from '@dentwright/domain/approvals/describeApproval.js';
-import { getTotalWithTaxCents } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { getTotalWithTaxCents } from '@dentwright/domain/pricing/totalWithTax.js';
 import { usePreventRemove } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Eraser from 'lucide-react-native/icons/eraser';

@@ -1,5 +1,5 @@
-import { getTotalWithTaxCents } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
 import { listPhotos } from '@dentwright/domain/photos/listPhotos.js';
+import { getTotalWithTaxCents } from '@dentwright/domain/pricing/totalWithTax.js';
 import { joinParts, labelValue } from '@dentwright/domain/text/textParts.js';
 import Camera from 'lucide-react-native/icons/camera';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';

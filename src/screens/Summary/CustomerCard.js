@@ -1,5 +1,5 @@
-import { getTotalWithTaxCents } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { getTotalWithTaxCents } from '@dentwright/domain/pricing/totalWithTax.js';
 import { joinParts, labelValue } from '@dentwright/domain/text/textParts.js';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';

@@ -1,6 +1,6 @@
-import { getTotalWithTaxCents } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
 import { getBilledCents } from '@dentwright/domain/invoices/billings.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { getTotalWithTaxCents } from '@dentwright/domain/pricing/totalWithTax.js';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { selectIsOwner } from '../../redux/session/sessionSelectors.js';

@@ -1,8 +1,8 @@
-import { getTotalWithTaxCents } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
 import { getUnbilledCents } from '@dentwright/domain/invoices/billings.js';
 import { createInvoiceFormSchema } from '@dentwright/domain/invoices/invoiceFormSchemas.js';
 import { isInvoicePoRequired } from '@dentwright/domain/invoices/terms.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { getTotalWithTaxCents } from '@dentwright/domain/pricing/totalWithTax.js';
 import { useSelector } from 'react-redux';
 import { ConfirmDialog } from '../../../components/ConfirmDialog.js';
 import { submitForm } from '../../../components/form/submitForm.js';
