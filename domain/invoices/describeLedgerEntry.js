@@ -1,8 +1,9 @@
+import { joinParts } from '../text/textParts.js';
 import { PAYMENT_METHOD_LABELS } from './ledger.js';
 
 /** Returns text such as "Check 1042". */
 function describePaymentMethod({ method, reference }) {
-  return [PAYMENT_METHOD_LABELS[method], reference].filter(Boolean).join(' ');
+  return joinParts([PAYMENT_METHOD_LABELS[method], reference], ' ');
 }
 
 const DESCRIBERS_BY_TYPE = {

@@ -1,6 +1,7 @@
 import { getPanelEntry } from '@dentwright/domain/panels/panelEntries.js';
 import { STARTER_PRICES } from '@dentwright/domain/priceLists/starterPrices.js';
-import { selectEstimate, selectRunningTotal } from '../../src/redux/damage/damageSelectors.js';
+import { selectRunningTotal } from '../../src/redux/damage/damageSelectors.js';
+import { selectEstimate } from '../../src/redux/estimates/selectEstimate.js';
 import { openRecord } from '../../src/redux/records/recordThunks.js';
 import { startOfflineTestPhone } from './testPhone.js';
 

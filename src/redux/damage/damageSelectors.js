@@ -4,12 +4,12 @@ import { PANEL_KEYS, listVisiblePanelKeys } from '@dentwright/domain/panels/pane
 import { getEntryMode } from '@dentwright/domain/pricing/entryMode.js';
 import { listItems } from '@dentwright/domain/sync/patch.js';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { selectEstimate } from '../estimates/selectEstimate.js';
 import { selectEstimatePrices, selectPricedEstimate } from '../prices/priceSelectors.js';
-import { selectActor, selectRecord } from '../records/recordSelectors.js';
+import { selectActor } from '../records/recordSelectors.js';
 
 const NO_ENTRIES = [];
 
-export const selectEstimate = (state, estimateId) => selectRecord(state, 'estimate', estimateId);
 export const selectDentTool = (state) => state.damage.dentTool;
 export const selectHailSelection = (state) => state.damage.selection;
 

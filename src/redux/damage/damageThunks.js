@@ -1,9 +1,11 @@
 import { createClearPanelPatch, getPanelEntry } from '@dentwright/domain/panels/panelEntries.js';
 import { MAX_DENT_COUNT } from '@dentwright/domain/validation/limits.js';
 import { ChangeRefusedError } from '@dentwright/domain/sync/ChangeRefusedError.js';
+import { editEstimate } from '../estimates/editEstimate.js';
+import { selectEstimate } from '../estimates/selectEstimate.js';
 import { selectEffectivePricing } from '../prices/priceSelectors.js';
-import { editRecord, getCorrectedTime } from '../records/recordThunks.js';
-import { selectDentTool, selectEstimate, selectUndoEntries } from './damageSelectors.js';
+import { getCorrectedTime } from '../records/recordThunks.js';
+import { selectDentTool, selectUndoEntries } from './damageSelectors.js';
 import { damageEdited, damageUndone } from './damageSlice.js';
 import { createUndoPatch, invertPatch } from './undoPatches.js';
 
@@ -18,13 +20,7 @@ export function editDamage({ estimateId, patch, undoGroup = null, undoEntryId })
     const estimate = selectEstimate(getState(), estimateId);
     const pricing = selectEffectivePricing(getState(), estimate);
     const isPinned = pricing.priceListVersionId === estimate.priceListVersionId;
-    const saved = dispatch(
-      editRecord({
-        kind: 'estimate',
-        id: estimateId,
-        patch: isPinned ? patch : { ...pricing, ...patch },
-      }),
-    );
+    const saved = dispatch(editEstimate(estimateId, isPinned ? patch : { ...pricing, ...patch }));
 
     const wasApplied = selectEstimate(getState(), estimateId) !== estimate;
     if (wasApplied) {
@@ -42,11 +38,7 @@ export function editPanel({ estimateId, panelKey, fields, undoGroup }) {
 
 /** A note is not recorded for Undo, which would discard typed text without showing it. */
 export function editPanelNote({ estimateId, panelKey, note }) {
-  return editRecord({
-    kind: 'estimate',
-    id: estimateId,
-    patch: { panels: { [panelKey]: { note } } },
-  });
+  return editEstimate(estimateId, { panels: { [panelKey]: { note } } });
 }
 
 /** Reads the count from the store rather than from a render, so that fast taps all count. */
@@ -96,6 +88,6 @@ export function undoDamage({ estimateId, entryId }) {
     dispatch(damageUndone({ entryId: entry.id }));
     const patch = createUndoPatch(estimate, entry);
     if (Object.keys(patch).length === 0) return;
-    await dispatch(editRecord({ kind: 'estimate', id: estimateId, patch }));
+    await dispatch(editEstimate(estimateId, patch));
   };
 }

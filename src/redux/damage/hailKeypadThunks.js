@@ -3,10 +3,10 @@ import { getPanelEntry } from '@dentwright/domain/panels/panelEntries.js';
 import { getNextPanelKey } from '@dentwright/domain/panels/walkOrder.js';
 import { ChangeRefusedError } from '@dentwright/domain/sync/ChangeRefusedError.js';
 import { MAX_DENT_COUNT } from '@dentwright/domain/validation/limits.js';
+import { selectEstimate } from '../estimates/selectEstimate.js';
 import {
   selectDentTool,
   selectEntryMode,
-  selectEstimate,
   selectHailSelection,
   selectVisiblePanelKeys,
 } from './damageSelectors.js';

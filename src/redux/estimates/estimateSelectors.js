@@ -4,7 +4,8 @@ import {
   findTeamVinTime,
 } from '@dentwright/domain/vinDigests/vinDigests.js';
 import { selectEffectivePricing } from '../prices/priceSelectors.js';
-import { selectActor, selectIndexRows, selectRecord } from '../records/recordSelectors.js';
+import { selectActor, selectIndexRows } from '../records/recordSelectors.js';
+import { selectEstimate } from './selectEstimate.js';
 
 const DEFAULT_WORK_TYPE = 'retail';
 
@@ -38,12 +39,12 @@ export function selectDuplicateVin(state, { vin, estimateId, now }) {
 }
 
 export function selectIsLotWork(state, estimateId) {
-  return isLotWork(selectRecord(state, 'estimate', estimateId)?.workType);
+  return isLotWork(selectEstimate(state, estimateId)?.workType);
 }
 
 /** The only fields that carry over from one car to the next. */
 export function selectNextCarFields(state, estimateId) {
-  const estimate = selectRecord(state, 'estimate', estimateId);
+  const estimate = selectEstimate(state, estimateId);
   const { customerId, customerName, customerPhone } = estimate;
   const { workType, priceListId } = selectEffectivePricing(state, estimate);
   return { customerId, customerName, customerPhone, workType, priceListId };

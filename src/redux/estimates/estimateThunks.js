@@ -2,9 +2,8 @@ import { hasDamage } from '@dentwright/domain/pricing/hasDamage.js';
 import { listItems } from '@dentwright/domain/sync/patch.js';
 import { createNotFoundError } from '@dentwright/domain/sync/recordKinds.js';
 import { editRecord, getCorrectedTime, issueNumber, loadRecords } from '../records/recordThunks.js';
+import { editEstimate } from './editEstimate.js';
 import { selectCreationPatch, selectUpdatePatch } from './estimatePatches.js';
-
-const editEstimate = (id, patch) => editRecord({ kind: 'estimate', id, patch });
 
 const loadEstimate = (estimateId) => async (dispatch) => {
   const [estimate] = await dispatch(loadRecords({ kind: 'estimate', ids: [estimateId] }));

@@ -1,8 +1,9 @@
-import { editRecord, getCorrectedTime } from '../records/recordThunks.js';
+import { getCorrectedTime } from '../records/recordThunks.js';
+import { editEstimate } from './editEstimate.js';
 
 /** `fields` holds any of `description`, `cents` and `removed`. */
 export function editFreeLine({ estimateId, lineId, fields }) {
-  return editRecord({ kind: 'estimate', id: estimateId, patch: { lines: { [lineId]: fields } } });
+  return editEstimate(estimateId, { lines: { [lineId]: fields } });
 }
 
 export function addFreeLine({ estimateId, description, cents }) {

@@ -3,16 +3,16 @@ import {
   renderPayStatementDocument,
 } from '@dentwright/domain/documents/pay/payStatementDocument.js';
 import { HOST_PAYEE_ID } from '@dentwright/domain/pay/payKinds.js';
-import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
 import { sharePdf } from '../documents/sharePdf.js';
 import { editRecord, loadRecords, runCommand } from '../records/recordThunks.js';
+import { editSettings } from '../settings/editSettings.js';
 import { getBusinessToday } from '../settings/getBusinessToday.js';
 import { selectSettings } from '../settings/settingsSelectors.js';
 
 /** Sets a member's pay percent, or the host shop's default cut. */
 export function setPayRate({ payeeId, pct }) {
   return payeeId === HOST_PAYEE_ID
-    ? editRecord({ kind: 'settings', id: SETTINGS_ID, patch: { hostCutPct: pct } })
+    ? editSettings({ hostCutPct: pct })
     : editRecord({ kind: 'payPlan', id: payeeId, patch: { payPct: pct } });
 }
 

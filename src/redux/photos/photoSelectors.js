@@ -1,7 +1,7 @@
 import { isPhotoOfTarget, listPhotos } from '@dentwright/domain/photos/listPhotos.js';
 import { MAX_PHOTOS_PER_PANEL } from '@dentwright/domain/validation/limits.js';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectRecord } from '../records/recordSelectors.js';
+import { selectEstimate } from '../estimates/selectEstimate.js';
 import { getPhotoKey } from './photoPaths.js';
 
 const UPLOAD_STATES_BY_ENTRY_STATE = {
@@ -11,11 +11,11 @@ const UPLOAD_STATES_BY_ENTRY_STATE = {
   uploaded: 'uploaded',
 };
 
-const selectPhotoItems = (state, estimateId) => selectRecord(state, 'estimate', estimateId)?.photos;
+const selectPhotoItems = (state, estimateId) => selectEstimate(state, estimateId)?.photos;
 const selectUploadEntry = (state, photo) => state.photos.entriesByKey[getPhotoKey(photo)];
 
 export const selectPhotos = createSelector(
-  [selectPhotoItems, (state, estimateId) => selectRecord(state, 'estimate', estimateId)?.bodyStyle],
+  [selectPhotoItems, (state, estimateId) => selectEstimate(state, estimateId)?.bodyStyle],
   (photos, bodyStyle) => listPhotos({ photos, bodyStyle }),
 );
 

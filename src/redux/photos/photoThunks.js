@@ -1,17 +1,14 @@
 import { STORED_PHOTO_EDGE_PIXELS } from '@dentwright/domain/photos/photoLimits.js';
 import { ChangeRefusedError } from '@dentwright/domain/sync/ChangeRefusedError.js';
 import { listItems } from '@dentwright/domain/sync/patch.js';
-import { editRecord, getCorrectedTime } from '../records/recordThunks.js';
+import { editEstimate } from '../estimates/editEstimate.js';
+import { getCorrectedTime } from '../records/recordThunks.js';
 import { getOriginalPath } from './photoPaths.js';
 
 const ORIGINAL_SCALE = { maxEdgePixels: STORED_PHOTO_EDGE_PIXELS, quality: 0.8 };
 
 function editPhotoItem({ estimateId, photoId }, itemPatch) {
-  return editRecord({
-    kind: 'estimate',
-    id: estimateId,
-    patch: { photos: { [photoId]: itemPatch } },
-  });
+  return editEstimate(estimateId, { photos: { [photoId]: itemPatch } });
 }
 
 /** The entry is written before the item, so that no app kill leaves a photo that never uploads. */

@@ -1,7 +1,7 @@
 import { listFairPayHints } from '@dentwright/domain/fairPay/listFairPayHints.js';
 import { isListMadeFor, isListSelectableFor } from '@dentwright/domain/priceLists/priceLists.js';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectEstimate } from '../damage/damageSelectors.js';
+import { selectEstimate } from '../estimates/selectEstimate.js';
 import {
   selectEstimatePriceList,
   selectEstimatePrices,

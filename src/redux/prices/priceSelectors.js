@@ -5,6 +5,7 @@ import { hasDamage } from '@dentwright/domain/pricing/hasDamage.js';
 import { priceEstimate } from '@dentwright/domain/pricing/priceEstimate.js';
 import { compareNames } from '@dentwright/domain/text/collation.js';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { selectEstimate } from '../estimates/selectEstimate.js';
 import { selectRecord, selectResidentRecords } from '../records/recordSelectors.js';
 import { selectSettings } from '../settings/settingsSelectors.js';
 
@@ -83,27 +84,27 @@ export function selectEffectivePricing(state, estimate) {
 }
 
 export function selectEstimatePriceList(state, estimateId) {
-  const estimate = selectRecord(state, 'estimate', estimateId);
+  const estimate = selectEstimate(state, estimateId);
   if (!estimate) return undefined;
   return selectPriceList(state, selectEffectivePricing(state, estimate).priceListId);
 }
 
 export function selectEstimatePrices(state, estimateId) {
-  const estimate = selectRecord(state, 'estimate', estimateId);
+  const estimate = selectEstimate(state, estimateId);
   if (!estimate) return undefined;
   return selectPrices(state, selectEffectivePricing(state, estimate).priceListVersionId);
 }
 
 /** Returns priceEstimate's result for an open estimate, or undefined while it is not loaded. */
 export function selectPricedEstimate(state, estimateId) {
-  const estimate = selectRecord(state, 'estimate', estimateId);
+  const estimate = selectEstimate(state, estimateId);
   if (!estimate) return undefined;
   return priceEstimateMemoized(estimate, selectEstimatePrices(state, estimateId));
 }
 
 /** Returns the pricing that "Update to current prices" would set, or null when there is none. */
 export function selectPricingUpdate(state, estimateId) {
-  const estimate = selectRecord(state, 'estimate', estimateId);
+  const estimate = selectEstimate(state, estimateId);
   if (!estimate || !isDraft(estimate)) return null;
 
   const priceList = selectPriceList(state, estimate.priceListId);

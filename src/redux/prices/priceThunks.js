@@ -3,7 +3,6 @@ import {
   getPriceFileName,
   PRICE_FILE_MIME_TYPES,
 } from '@dentwright/domain/priceLists/sheets/priceFiles.js';
-import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
 import {
   describePriceListExport,
   patchPriceList,
@@ -12,7 +11,9 @@ import {
   postPriceListCopy,
   postPriceVersions,
 } from '../../services/api/priceApi.js';
+import { editEstimate } from '../estimates/editEstimate.js';
 import { editRecord } from '../records/recordThunks.js';
+import { editSettings } from '../settings/editSettings.js';
 import { syncNow } from '../sync/syncThunks.js';
 
 /** Only the server writes price lists, so a sync follows each request to bring in the records. */
@@ -61,11 +62,11 @@ export function exportPriceList(priceList, format) {
 
 export function setDefaultPriceList(workType, priceListId) {
   const patch = { [getDefaultListField(workType)]: priceListId };
-  return editRecord({ kind: 'settings', id: SETTINGS_ID, patch });
+  return editSettings(patch);
 }
 
 export function setRiRate(riRateCents) {
-  return editRecord({ kind: 'settings', id: SETTINGS_ID, patch: { riRateCents } });
+  return editSettings({ riRateCents });
 }
 
 export function createRiCatalogItem(fields) {
@@ -80,14 +81,10 @@ export function updateRiCatalogItem(id, fields) {
 }
 
 export function setEstimatePricing(estimateId, { priceListId, priceListVersionId }) {
-  return editRecord({
-    kind: 'estimate',
-    id: estimateId,
-    patch: { priceListId, priceListVersionId },
-  });
+  return editEstimate(estimateId, { priceListId, priceListVersionId });
 }
 
 export function setHintDismissed({ estimateId, hintKey, dismissed }) {
   const patch = { dismissedHints: { [hintKey]: { removed: !dismissed } } };
-  return editRecord({ kind: 'estimate', id: estimateId, patch });
+  return editEstimate(estimateId, patch);
 }

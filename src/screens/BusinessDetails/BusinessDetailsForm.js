@@ -1,4 +1,3 @@
-import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button.js';
@@ -11,7 +10,7 @@ import { useZodForm } from '../../components/form/useZodForm.js';
 import { Screen } from '../../components/Screen.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { showToast } from '../../components/toast/showToast.js';
-import { editRecord } from '../../redux/records/recordThunks.js';
+import { editSettings } from '../../redux/settings/editSettings.js';
 import { pickChangedFields } from '../shared/pickChangedFields.js';
 import { showErrorToast } from '../shared/showErrorToast.js';
 import { useDiscardGuard } from '../shared/useDiscardGuard.js';
@@ -30,7 +29,7 @@ export function BusinessDetailsForm({ settings, onBack }) {
     // Only changed fields are saved, so that edits made meanwhile on another phone survive.
     const patch = pickChangedFields(values, initialValues);
     if (Object.keys(patch).length > 0) {
-      await dispatch(editRecord({ kind: 'settings', id: SETTINGS_ID, patch }));
+      await dispatch(editSettings(patch));
       showToast({ message: 'Business details saved' });
     }
     guard.leaveScreen();

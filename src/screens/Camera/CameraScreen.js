@@ -9,9 +9,9 @@ import { useDispatch, useSelector } from 'react-redux';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
+import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { selectPhotos, selectRemainingPhotoCount } from '../../redux/photos/photoSelectors.js';
 import { addPhoto } from '../../redux/photos/photoThunks.js';
-import { selectRecord } from '../../redux/records/recordSelectors.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { PERMISSION_DENIED_MESSAGE } from '../Photos/usePhotoSources.js';
 import { Viewfinder } from '../shared/camera/Viewfinder.js';
@@ -32,7 +32,7 @@ export function CameraScreen({ navigation, route }) {
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [latestPhotoId, setLatestPhotoId] = useState(null);
 
-  const bodyStyle = useSelector((state) => selectRecord(state, 'estimate', estimateId)?.bodyStyle);
+  const bodyStyle = useSelector((state) => selectEstimate(state, estimateId)?.bodyStyle);
   const estimatePhotos = useSelector((state) => selectPhotos(state, estimateId));
   const photos = estimatePhotos.filter((photo) =>
     panelKey ? photo.panelKey === panelKey : !photo.panelKey,

@@ -10,8 +10,8 @@ import { submitForm } from '../../components/form/submitForm.js';
 import { useZodForm } from '../../components/form/useZodForm.js';
 import { Screen } from '../../components/Screen.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
-import { selectRecord } from '../../redux/records/recordSelectors.js';
-import { editRecord } from '../../redux/records/recordThunks.js';
+import { editEstimate } from '../../redux/estimates/editEstimate.js';
+import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { OpenEstimate } from '../shared/OpenEstimate.js';
 import { showErrorToast } from '../shared/showErrorToast.js';
 import { useDiscardGuard } from '../shared/useDiscardGuard.js';
@@ -30,7 +30,7 @@ export function ClaimScreen({ route }) {
 function ClaimForm({ estimateId }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const estimate = useSelector((state) => selectRecord(state, 'estimate', estimateId));
+  const estimate = useSelector((state) => selectEstimate(state, estimateId));
   const form = useZodForm(claimSchema, { defaultValues: pickClaim(estimate) });
   const { isDirty, dirtyFields } = form.formState;
   const { dialog, leaveScreen } = useDiscardGuard(isDirty);
@@ -38,7 +38,7 @@ function ClaimForm({ estimateId }) {
   // Only changed fields are saved, so that another phone's edits of the others survive.
   async function saveClaim(values) {
     const patch = Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name]));
-    await dispatch(editRecord({ kind: 'estimate', id: estimateId, patch }));
+    await dispatch(editEstimate(estimateId, patch));
     leaveScreen();
   }
 

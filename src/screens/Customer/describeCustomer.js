@@ -1,8 +1,7 @@
 import { formatTerms } from '@dentwright/domain/invoices/terms.js';
+import { joinParts } from '@dentwright/domain/text/textParts.js';
 
 /** Summarizes how a customer is billed: "Net 30 · Tax exempt · Needs a PO". */
 export function describeBilling({ termsDays, taxExempt, needsPo }) {
-  return [formatTerms(termsDays), taxExempt && 'Tax exempt', needsPo && 'Needs a PO']
-    .filter(Boolean)
-    .join(' · ');
+  return joinParts([formatTerms(termsDays), taxExempt && 'Tax exempt', needsPo && 'Needs a PO']);
 }

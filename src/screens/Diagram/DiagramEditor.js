@@ -9,12 +9,9 @@ import { useEffect, useRef, useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
-import {
-  selectEntryMode,
-  selectEstimate,
-  selectIsReadOnly,
-} from '../../redux/damage/damageSelectors.js';
+import { selectEntryMode, selectIsReadOnly } from '../../redux/damage/damageSelectors.js';
 import { panelDeselected } from '../../redux/damage/damageSlice.js';
+import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { selectLocalFlag, setLocalFlag } from '../../redux/flags/flagsSlice.js';
 import { PanelDetailSheet } from '../PanelDetail/PanelDetailSheet.js';
 import { DiagramCanvas } from './DiagramCanvas.js';

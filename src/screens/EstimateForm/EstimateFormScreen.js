@@ -4,7 +4,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
-import { selectActor, selectRecord } from '../../redux/records/recordSelectors.js';
+import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
+import { selectActor } from '../../redux/records/recordSelectors.js';
 import { OpenEstimate } from '../shared/OpenEstimate.js';
 import { EditEstimateForm } from './EditEstimateForm.js';
 import { NewEstimateForm } from './NewEstimateForm.js';
@@ -13,7 +14,7 @@ const EDIT_TITLE = 'Edit estimate';
 
 function ExistingEstimate({ estimateId }) {
   const navigation = useNavigation();
-  const estimate = useSelector((state) => selectRecord(state, 'estimate', estimateId));
+  const estimate = useSelector((state) => selectEstimate(state, estimateId));
   const actor = useSelector(selectActor);
   if (canEditEstimate(actor, estimate)) return <EditEstimateForm estimate={estimate} />;
 

@@ -1,6 +1,7 @@
 import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
 import { BODY_STYLE_LABELS } from '@dentwright/domain/panels/panels.js';
 import { pickFields } from '@dentwright/domain/sync/pickFields.js';
+import { joinParts } from '@dentwright/domain/text/textParts.js';
 import { normalizeVin } from '@dentwright/domain/vin/vin.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -14,7 +15,7 @@ import { setFormValue } from './setFormValue.js';
 import { VinWarnings } from './VinWarnings.js';
 
 const describeDecoded = (decoded) =>
-  [formatVehicle(decoded), BODY_STYLE_LABELS[decoded.bodyStyle]].filter(Boolean).join(' · ');
+  joinParts([formatVehicle(decoded), BODY_STYLE_LABELS[decoded.bodyStyle]]);
 
 function getHint(decoded) {
   if (!decoded) return undefined;

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ListRow } from '../../components/ListRow.js';
 import { OptionSheet } from '../../components/OptionSheet.js';
+import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { selectEstimatePriceList } from '../../redux/prices/priceSelectors.js';
-import { selectRecord } from '../../redux/records/recordSelectors.js';
 import { usePriceListOptions } from './usePriceListOptions.js';
 import { useRepriceEstimate } from './useRepriceEstimate.js';
 
 export function EstimatePriceListRow({ estimateId, editable = true, onSwitched }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const workType = useSelector((state) => selectRecord(state, 'estimate', estimateId)?.workType);
+  const workType = useSelector((state) => selectEstimate(state, estimateId)?.workType);
   const currentList = useSelector((state) => selectEstimatePriceList(state, estimateId));
   const options = usePriceListOptions({ workType, selectedId: currentList?.id });
   const repriceEstimate = useRepriceEstimate(estimateId);

@@ -2,17 +2,17 @@ import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { priceEstimate } from '@dentwright/domain/pricing/priceEstimate.js';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
+import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import {
   selectPricedEstimate,
   selectPrices,
   selectPricingUpdate,
 } from '../../redux/prices/priceSelectors.js';
-import { selectRecord } from '../../redux/records/recordSelectors.js';
 import { useRepriceEstimate } from './useRepriceEstimate.js';
 
 /** Shows only on a draft whose list has a newer version. */
 export function UpdatePricesBanner({ estimateId }) {
-  const estimate = useSelector((state) => selectRecord(state, 'estimate', estimateId));
+  const estimate = useSelector((state) => selectEstimate(state, estimateId));
   const pricedEstimate = useSelector((state) => selectPricedEstimate(state, estimateId));
   const pricingUpdate = useSelector((state) => selectPricingUpdate(state, estimateId));
   const currentPrices = useSelector((state) =>

@@ -1,13 +1,13 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { showUndoToast } from '../../components/toast/showToast.js';
+import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { setEstimatePricing } from '../../redux/prices/priceThunks.js';
-import { selectRecord } from '../../redux/records/recordSelectors.js';
 import { withErrorToast } from '../shared/withErrorToast.js';
 
 /** No picker offers an old version, so Undo is the only way back to the previous prices. */
 export function useRepriceEstimate(estimateId) {
   const dispatch = useDispatch();
-  const estimate = useSelector((state) => selectRecord(state, 'estimate', estimateId));
+  const estimate = useSelector((state) => selectEstimate(state, estimateId));
 
   const setPricing = withErrorToast((pricing) => dispatch(setEstimatePricing(estimateId, pricing)));
 

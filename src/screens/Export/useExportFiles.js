@@ -1,11 +1,10 @@
 import { xeroSettingsSchema } from '@dentwright/domain/reports/exports/xeroLayout.js';
-import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { submitForm } from '../../components/form/submitForm.js';
 import { useZodForm } from '../../components/form/useZodForm.js';
-import { editRecord } from '../../redux/records/recordThunks.js';
 import { prepareExportFiles } from '../../redux/reports/exportThunks.js';
+import { editSettings } from '../../redux/settings/editSettings.js';
 import { selectSettings } from '../../redux/settings/settingsSelectors.js';
 import { showErrorToast } from '../shared/showErrorToast.js';
 
@@ -27,7 +26,7 @@ export function useExportFiles(plan) {
   }
 
   async function prepareXeroFiles(patch) {
-    await dispatch(editRecord({ kind: 'settings', id: SETTINGS_ID, patch }));
+    await dispatch(editSettings(patch));
     await prepareFiles();
   }
 

@@ -10,12 +10,12 @@ import { FieldFrame } from '../../components/FieldFrame.js';
 import { Screen } from '../../components/Screen.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { SelectField } from '../../components/SelectField.js';
+import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { selectComparableLists } from '../../redux/prices/fairPaySelectors.js';
 import {
   selectEstimatePriceList,
   selectEstimatePrices,
 } from '../../redux/prices/priceSelectors.js';
-import { selectRecord } from '../../redux/records/recordSelectors.js';
 import { OpenEstimate } from '../shared/OpenEstimate.js';
 import { toOptions } from '../shared/toOptions.js';
 import { ComparisonTable } from './ComparisonTable.js';
@@ -40,7 +40,7 @@ function describeOutcome({ rows, differenceCents }, listName) {
 }
 
 function Comparison({ estimateId }) {
-  const estimate = useSelector((state) => selectRecord(state, 'estimate', estimateId));
+  const estimate = useSelector((state) => selectEstimate(state, estimateId));
   const currentPrices = useSelector((state) => selectEstimatePrices(state, estimateId));
   const otherLists = useSelector((state) => selectComparableLists(state, estimateId));
   const [otherListId, setOtherListId] = useState(null);

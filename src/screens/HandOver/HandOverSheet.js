@@ -5,7 +5,8 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { OptionSheet } from '../../components/OptionSheet.js';
 import { Text } from '../../components/Text.js';
 import { showToast, showUndoToast } from '../../components/toast/showToast.js';
-import { selectRecord, selectResidentRecords } from '../../redux/records/recordSelectors.js';
+import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
+import { selectResidentRecords } from '../../redux/records/recordSelectors.js';
 import { runCommand } from '../../redux/records/recordThunks.js';
 import { ROLE_LABELS } from '../shared/account/roleLabels.js';
 import { showErrorToast } from '../shared/showErrorToast.js';
@@ -13,7 +14,7 @@ import { showErrorToast } from '../shared/showErrorToast.js';
 /** Lets the owner hand an open estimate to another member. Works offline. */
 export function HandOverSheet({ visible, estimateId, onClose }) {
   const dispatch = useDispatch();
-  const authorId = useSelector((state) => selectRecord(state, 'estimate', estimateId)?.authorId);
+  const authorId = useSelector((state) => selectEstimate(state, estimateId)?.authorId);
   const members = useSelector((state) => selectResidentRecords(state, 'member'))
     .filter((member) => member.status === 'active')
     .sort(compareNames);

@@ -7,7 +7,7 @@ import { Banner } from '../../components/Banner.js';
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
-import { selectRecord } from '../../redux/records/recordSelectors.js';
+import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { CustomerCopy } from '../EstimateLines/CustomerCopy.js';
 import { SharePdfButton } from '../EstimateLines/SharePdfButton.js';
 import { OpenEstimate } from '../shared/OpenEstimate.js';
@@ -28,7 +28,7 @@ export function ApprovedCopyScreen({ route }) {
 
 function ApprovedCopy({ estimateId, approvalId }) {
   const navigation = useNavigation();
-  const estimate = useSelector((state) => selectRecord(state, 'estimate', estimateId));
+  const estimate = useSelector((state) => selectEstimate(state, estimateId));
 
   // An approval made offline disappears if the server refuses it.
   if (!estimate.approvals?.[approvalId]) {

@@ -19,7 +19,8 @@ import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { selectRecord, selectResidentRecords } from '../../redux/records/recordSelectors.js';
+import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
+import { selectResidentRecords } from '../../redux/records/recordSelectors.js';
 import { selectDocumentSettings } from '../../redux/settings/settingsSelectors.js';
 import { OpenEstimate } from '../shared/OpenEstimate.js';
 
@@ -48,7 +49,7 @@ export function HistoryScreen({ route }) {
 
 function History({ estimateId }) {
   const navigation = useNavigation();
-  const estimate = useSelector((state) => selectRecord(state, 'estimate', estimateId));
+  const estimate = useSelector((state) => selectEstimate(state, estimateId));
   return (
     <Screen
       title="History"

@@ -1,8 +1,8 @@
 import { getPendingSupplementNumber } from '@dentwright/domain/approvals/approvals.js';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { editEstimate } from '../../redux/estimates/editEstimate.js';
 import { loadBillableEstimates } from '../../redux/invoices/issueInvoice.js';
-import { editRecord } from '../../redux/records/recordThunks.js';
 
 /**
  * The questions between choosing estimates and issuing their invoice: unpriced damage, unapproved
@@ -22,7 +22,7 @@ export function useInvoiceReview() {
 
   async function leaveOutPanels(estimateId, panelKeys) {
     const panels = Object.fromEntries(panelKeys.map((panelKey) => [panelKey, { leftOut: true }]));
-    await dispatch(editRecord({ kind: 'estimate', id: estimateId, patch: { panels } }));
+    await dispatch(editEstimate(estimateId, { panels }));
     await startReview(estimateIds);
   }
 

@@ -1,5 +1,6 @@
 import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
 import { BODY_STYLE_LABELS } from '@dentwright/domain/panels/panels.js';
+import { joinParts } from '@dentwright/domain/text/textParts.js';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState } from 'react';
@@ -26,7 +27,7 @@ function ScannedVehicleFields({ form, vehicle, onEdit }) {
           <Column grow gap="xxs">
             <Text variant="title">{formatVehicle(vehicle) || 'Unknown vehicle'}</Text>
             <Text variant="secondary" color="textMuted">
-              {[BODY_STYLE_LABELS[vehicle.bodyStyle], vehicle.vin].filter(Boolean).join(' · ')}
+              {joinParts([BODY_STYLE_LABELS[vehicle.bodyStyle], vehicle.vin])}
             </Text>
           </Column>
           <IconButton variant="filled" icon={Pencil} label="Edit all details" onPress={onEdit} />

@@ -14,6 +14,7 @@ import { Stepper } from '../../components/Stepper.js';
 import { spacing } from '../../components/theme/tokens.js';
 import { selectDentTool } from '../../redux/damage/damageSelectors.js';
 import { addMeasuredDent } from '../../redux/damage/damageThunks.js';
+import { toOptions } from '../shared/toOptions.js';
 import { useDamageDispatch } from '../shared/useDamageDispatch.js';
 import { describeLinePrice } from './describeLinePrice.js';
 import { MeasuredDentRow } from './MeasuredDentRow.js';
@@ -28,7 +29,7 @@ const COUNT_FIELDS_BY_ENTRY_MODE = {
   inch: [],
 };
 
-const SIZE_OPTIONS = DENT_SIZES.map((size) => ({ value: size, label: DENT_SIZE_LABELS[size] }));
+const SIZE_OPTIONS = toOptions(DENT_SIZE_LABELS);
 
 // The shortest whole length that no coin covers.
 const LARGER_DENT = { lengthInches: 2, crease: false };

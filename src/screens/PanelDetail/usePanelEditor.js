@@ -3,11 +3,11 @@ import { getPanelLabel } from '@dentwright/domain/panels/panels.js';
 import { shallowEqual, useSelector } from 'react-redux';
 import {
   selectEntryMode,
-  selectEstimate,
   selectIsReadOnly,
   selectPanelSummary,
 } from '../../redux/damage/damageSelectors.js';
 import { editDamage, editPanel } from '../../redux/damage/damageThunks.js';
+import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { selectEstimatePrices, selectPricedEstimate } from '../../redux/prices/priceSelectors.js';
 import { useDamageDispatch } from '../shared/useDamageDispatch.js';
 

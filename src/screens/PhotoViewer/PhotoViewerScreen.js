@@ -11,16 +11,17 @@ import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { showUndoToast } from '../../components/toast/showToast.js';
 import { useAnnouncement } from '../../components/useAnnouncement.js';
+import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { selectPhotos, selectUploadState } from '../../redux/photos/photoSelectors.js';
 import { setPhotoRemoved } from '../../redux/photos/photoThunks.js';
-import { selectActor, selectRecord } from '../../redux/records/recordSelectors.js';
+import { selectActor } from '../../redux/records/recordSelectors.js';
 import { UPLOAD_STATE_DISPLAY } from '../Photos/uploadStateDisplay.js';
 import { withErrorToast } from '../shared/withErrorToast.js';
 import { FullPhoto } from './FullPhoto.js';
 import { UploadFailureBanner } from './UploadFailureBanner.js';
 
 function selectCanEditEstimate(state, estimateId) {
-  const estimate = selectRecord(state, 'estimate', estimateId);
+  const estimate = selectEstimate(state, estimateId);
   return Boolean(estimate) && canEditEstimate(selectActor(state), estimate);
 }
 

@@ -4,9 +4,9 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 import { showToast } from '../../components/toast/showToast.js';
 import { approveEstimate, reopenEstimate } from '../../redux/approvals/approvalThunks.js';
 import { editDamage } from '../../redux/damage/damageThunks.js';
+import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { selectInvoiceRows } from '../../redux/invoices/invoiceSelectors.js';
 import { issueInvoice } from '../../redux/invoices/issueInvoice.js';
-import { selectRecord } from '../../redux/records/recordSelectors.js';
 import { showErrorToast } from '../shared/showErrorToast.js';
 
 /** What the Summary's buttons do. A refused action shows its reason and does not reject. */
@@ -32,7 +32,7 @@ export function useSummaryActions({ estimate, version, setModal }) {
     closeModal();
     const panels = Object.fromEntries(panelKeys.map((panelKey) => [panelKey, { leftOut: true }]));
     await dispatch(editDamage({ estimateId, patch: { panels } }));
-    await proceed(selectRecord(store.getState(), 'estimate', estimateId));
+    await proceed(selectEstimate(store.getState(), estimateId));
   }
 
   function recordApproval(shownEstimate, details) {

@@ -1,5 +1,6 @@
 import { formatVehicle } from '@dentwright/domain/estimates/formatVehicle.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { joinParts } from '@dentwright/domain/text/textParts.js';
 
 const KIND_TITLES = {
   customer: 'Customer',
@@ -33,8 +34,8 @@ const CHANGE_LABELS = {
 export function describeRecord({ kind, summary }) {
   const details = [summary.customerName ?? summary.name, formatVehicle(summary)];
   return {
-    title: [KIND_TITLES[kind], summary.number].filter(Boolean).join(' '),
-    subtitle: details.filter(Boolean).join(' · '),
+    title: joinParts([KIND_TITLES[kind], summary.number], ' '),
+    subtitle: joinParts(details),
   };
 }
 

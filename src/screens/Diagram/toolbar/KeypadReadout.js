@@ -11,8 +11,9 @@ import { Row } from '../../../components/Row.js';
 import { Text } from '../../../components/Text.js';
 import { spacing } from '../../../components/theme/tokens.js';
 import { useAnnouncement } from '../../../components/useAnnouncement.js';
-import { selectEstimate, selectPanelSummary } from '../../../redux/damage/damageSelectors.js';
+import { selectPanelSummary } from '../../../redux/damage/damageSelectors.js';
 import { panelDeselected } from '../../../redux/damage/damageSlice.js';
+import { selectEstimate } from '../../../redux/estimates/selectEstimate.js';
 import { selectEstimatePrices } from '../../../redux/prices/priceSelectors.js';
 
 function selectReadout(state, estimateId, panelKey) {

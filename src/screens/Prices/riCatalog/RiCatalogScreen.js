@@ -2,6 +2,7 @@ import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { getPanelLabel } from '@dentwright/domain/panels/panels.js';
 import { getRiItemCents } from '@dentwright/domain/pricing/riItems.js';
 import { formatCount } from '@dentwright/domain/text/formatCount.js';
+import { joinParts } from '@dentwright/domain/text/textParts.js';
 import Plus from 'lucide-react-native/icons/plus';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
@@ -18,13 +19,11 @@ import { showErrorToast } from '../../shared/showErrorToast.js';
 import { RiItemSheet } from './RiItemSheet.js';
 
 function describeItem({ flatCents, hours, panelKeys, shared }) {
-  return [
+  return joinParts([
     flatCents == null ? `${hours} h` : 'Flat',
     panelKeys.length === 1 ? getPanelLabel(panelKeys[0]) : formatCount(panelKeys.length, 'panel'),
     shared && 'billed once',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function RiCatalogScreen({ navigation }) {

@@ -12,7 +12,7 @@ import { FormMoneyField } from '../../../components/form/FormMoneyField.js';
 import { FormPercentField } from '../../../components/form/FormPercentField.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
-import { editRecord } from '../../../redux/records/recordThunks.js';
+import { editEstimate } from '../../../redux/estimates/editEstimate.js';
 import { FormSheet } from '../../shared/FormSheet.js';
 
 const DIRECTION_OPTIONS = [
@@ -41,9 +41,7 @@ export function AdjustmentSheet({ estimate, subtotalCents, ...sheetProps }) {
   const values = useWatch({ control: form.control });
 
   const saveAdjustment = (validValues) =>
-    dispatch(
-      editRecord({ kind: 'estimate', id: estimate.id, patch: buildAdjustmentPatch(validValues) }),
-    );
+    dispatch(editEstimate(estimate.id, buildAdjustmentPatch(validValues)));
 
   return (
     <FormSheet

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 import { FormTaxRateField } from '../../../components/form/FormTaxRateField.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
-import { editRecord } from '../../../redux/records/recordThunks.js';
+import { editEstimate } from '../../../redux/estimates/editEstimate.js';
 import { FormSheet } from '../../shared/FormSheet.js';
 
 const taxFormSchema = z.object({ taxRatePct: estimateFieldSchemas.taxRatePct });
@@ -12,7 +12,7 @@ export function TaxSheet({ estimate, ...sheetProps }) {
   const dispatch = useDispatch();
   const initialValues = { taxRatePct: estimate.taxRatePct ?? 0 };
   const form = useZodForm(taxFormSchema, { defaultValues: initialValues });
-  const saveRate = (patch) => dispatch(editRecord({ kind: 'estimate', id: estimate.id, patch }));
+  const saveRate = (patch) => dispatch(editEstimate(estimate.id, patch));
 
   return (
     <FormSheet
