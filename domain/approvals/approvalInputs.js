@@ -15,7 +15,7 @@ const INPUT_FIELDS = [
   ...Object.keys(estimateFieldSchemas).filter((name) => !INTERNAL_FIELDS[name]),
 ];
 const PANEL_INPUT_FIELDS = Object.keys(panelFieldSchemas).filter((name) => name !== 'note');
-const PRICED_COLLECTIONS = ['markups', 'charges', 'dents', 'riItems', 'lines'];
+export const PRICED_COLLECTIONS = ['markups', 'charges', 'dents', 'riItems', 'lines'];
 
 export const approvalInputsSchema = estimateCreateSchema
   .omit(INTERNAL_FIELDS)
@@ -32,9 +32,16 @@ function pickPanelInputs(panel) {
   return pickFields(panel, setFields);
 }
 
+/** A removed charge is kept, because it switches off a charge that its list adds automatically. */
+function listItemInputs(estimate, collectionName) {
+  return Object.entries(estimate[collectionName] ?? {})
+    .filter(([, item]) => !item.removed || collectionName === 'charges')
+    .map(([id, { removed, ...fields }]) => [id, removed ? { ...fields, removed } : fields]);
+}
+
 /**
  * Returns what the customer sees of an estimate, in the shape of an estimate, without internal
- * notes, empty values or removed items. Two estimates that read the same give equal results.
+ * notes or empty values. It has the same price as the estimate.
  */
 export function pickApprovalInputs(estimate) {
   const panels = Object.entries(estimate.panels ?? {})
@@ -48,7 +55,7 @@ export function pickApprovalInputs(estimate) {
     panels: Object.fromEntries(panels),
   };
   for (const name of PRICED_COLLECTIONS) {
-    const items = Object.entries(estimate[name] ?? {}).filter(([, item]) => !item.removed);
+    const items = listItemInputs(estimate, name);
     if (items.length > 0) inputs[name] = Object.fromEntries(items);
   }
   return inputs;

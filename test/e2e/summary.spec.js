@@ -186,3 +186,18 @@ test('the invoice dialog closes when another phone invoices the estimate', async
   await waitForModalsToClose(phone.page);
   await expect(phone.page.getByRole('button', { name: /^Invoice .* Open/ })).toBeVisible();
 });
+
+test('a withdrawn supplement comes back with Undo', async ({ team, openPhone }) => {
+  const estimateId = await seedApprovedEstimate(team);
+  await createSyncClient(team.owner).sync([
+    buildEdit(estimateId, { panels: { hood: { riCents: 5000 } } }),
+  ]);
+  const { page } = await openPhone(team.owner);
+  await openEstimate(page);
+
+  await getButton(page, 'Withdraw supplement').tap();
+  await expectSummaryTotal(page, '$120.00');
+  await getButton(page, 'Undo').tap();
+
+  await expectSummaryTotal(page, '$170.00');
+});

@@ -19,7 +19,7 @@ function describeLine(line, bodyStyle) {
 }
 
 /** What a supplement changes. `version` must have a baseline. */
-export function SupplementCard({ version, statusText }) {
+export function SupplementCard({ version, statusText, children }) {
   const changedLines = listSupplementLines(version).filter((line) => line.differenceCents !== 0);
   return (
     <Card padded>
@@ -49,6 +49,7 @@ export function SupplementCard({ version, statusText }) {
         label="Approved before"
         amount={formatCents(getTotalWithTaxCents(version.baseline.priced))}
       />
+      {children}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { describeApprover } from '@dentwright/domain/approvals/describeApproval.
 import { describeUnpricedPanels } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
 import Lock from 'lucide-react-native/icons/lock';
 import { Banner } from '../../components/Banner.js';
+import { Button } from '../../components/Button.js';
 import { SupplementCard } from '../EstimateLines/SupplementCard.js';
 import { HailSizeNotice } from '../EstimatePricing/HailSizeNotice.js';
 import { RepricingNotice } from './RepricingNotice.js';
@@ -36,7 +37,16 @@ export function StatusNotices({ estimate, version, isEditable, actions }) {
       {isEditable && <HailSizeNotice estimate={estimate} />}
       <RepricingNotice estimate={estimate} version={version} onReissue={actions.reissueInvoice} />
       {state === 'pending' && (
-        <SupplementCard version={version} statusText={declineText ?? 'Waiting for approval'} />
+        <SupplementCard version={version} statusText={declineText ?? 'Waiting for approval'}>
+          {isEditable && (
+            <Button
+              compact
+              variant="plain"
+              label="Withdraw supplement"
+              onPress={actions.withdrawSupplement}
+            />
+          )}
+        </SupplementCard>
       )}
     </>
   );

@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import { showToast } from '../../components/toast/showToast.js';
-import { approveEstimate, reopenEstimate } from '../../redux/approvals/approvalThunks.js';
+import { showToast, showUndoToast } from '../../components/toast/showToast.js';
+import {
+  approveEstimate,
+  reopenEstimate,
+  restorePriceInputs,
+} from '../../redux/approvals/approvalThunks.js';
 import { editDamage } from '../../redux/damage/damageThunks.js';
 import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { selectInvoiceRows } from '../../redux/invoices/invoiceSelectors.js';
@@ -55,6 +59,14 @@ export function useSummaryActions({ estimate, version, setModal }) {
     showToast({ message: `Invoice ${number} issued` });
   }
 
+  async function withdrawSupplement() {
+    const restoreInputs = (inputs) => dispatch(restorePriceInputs({ estimateId, inputs }));
+    await restoreInputs(version.baseline.inputs);
+    showUndoToast('Back to the approved price', () =>
+      restoreInputs(version.inputs).catch(showErrorToast),
+    );
+  }
+
   function moveBackToDraft() {
     closeModal();
     return dispatch(reopenEstimate(estimate)).catch(showErrorToast);
@@ -74,6 +86,7 @@ export function useSummaryActions({ estimate, version, setModal }) {
       navigation.navigate('Invoice', { invoiceId, isNew: invoiceId === newInvoiceId }),
     requestSignature: () => requirePrices(() => openScreen('Signature')),
     sendLink: () => requirePrices(() => openScreen('CustomerLinks')),
+    withdrawSupplement: () => withdrawSupplement().catch(showErrorToast),
     recordApproval: (details) => recordApproval(estimate, details),
     recordInvoice: (options) => recordInvoice(options).catch(showErrorToast),
     leaveOutPanels: (panelKeys, proceed) =>
