@@ -3,12 +3,13 @@ import { formatCents } from '../money/formatMoney.js';
 import { assertOwner } from '../sync/audience.js';
 import { ChangeRefusedError } from '../sync/ChangeRefusedError.js';
 import {
-  centsSchema,
+  createIntegerSchema,
   createRequiredNameSchema,
   dateSchema,
   idSchema,
   nameSchema,
 } from '../validation/fieldSchemas.js';
+import { MAX_PRICE_CENTS } from '../validation/limits.js';
 import { forwardCreditToReissue, recallMovedCredit } from './creditRouting.js';
 import { getCreditCents, getOwedCents } from './invoiceState.js';
 import { getInvoiceBalance, getReversalId, listLedgerEntries, PAYMENT_METHODS } from './ledger.js';
@@ -16,7 +17,11 @@ import { haveSameCustomer, moveCredit, postLedgerEntry } from './ledgerWrites.js
 
 const MAX_INVOICES_PER_PAYMENT = 500;
 
-export const paymentCentsSchema = centsSchema.min(1, 'Enter an amount above $0.00');
+export const paymentCentsSchema = createIntegerSchema(
+  1,
+  MAX_PRICE_CENTS,
+  'Enter an amount from $0.01 to $1,000,000.00',
+);
 
 /** Never refuses for the amount: money that was taken must be recorded, even as an overpayment. */
 async function recordPayment(context, { allocations, ...payment }) {

@@ -54,5 +54,8 @@ export function describeUnpricedPanels(priced, bodyStyle) {
   const labels = listPanelGroups(priced, bodyStyle)
     .filter((group) => group.needsPrice)
     .map((group) => group.label);
-  return `${labels.join(', ')} ${labels.length === 1 ? 'needs' : 'need'} a price`;
+  const lastLabel = labels.pop();
+  return labels.length === 0
+    ? `${lastLabel} needs a price`
+    : `${labels.join(', ')} and ${lastLabel} need a price`;
 }

@@ -99,5 +99,7 @@ export function selectUpdateImpact(state, estimate, fields) {
   const updated = applyPatch(estimate, patch);
   const prices = selectPrices(state, updated.priceListVersionId);
   const { totalCents, unpricedCount } = priceEstimate(updated, prices);
+  const isSamePrice = totalCents === estimate.total && unpricedCount === estimate.unpricedCount;
+  if (removedPanelKeys.length === 0 && isSamePrice) return null;
   return { removedPanelKeys, previousTotalCents: estimate.total, totalCents, unpricedCount };
 }

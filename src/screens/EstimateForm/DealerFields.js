@@ -1,3 +1,4 @@
+import { isLotWork } from '@dentwright/domain/estimates/workTypes.js';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -11,13 +12,16 @@ import { ReferenceField } from './ReferenceField.js';
 
 const FIELD_NAMES = ['stockNumber', 'roNumber', 'poNumber', 'odometer'];
 
-/** Stays folded until it is asked for, holds a value, or the customer needs a PO. */
+/** Outside lot work it stays folded until it is asked for, holds a value, or a PO is needed. */
 export function DealerFields({ form }) {
-  const customerId = useWatch({ control: form.control, name: 'customerId' });
+  const [customerId, workType] = useWatch({
+    control: form.control,
+    name: ['customerId', 'workType'],
+  });
   const needsPo = useSelector((state) => selectCustomer(state, customerId)?.needsPo);
   const [isExpanded, setIsExpanded] = useState(() => form.getValues(FIELD_NAMES).some(Boolean));
 
-  if (!isExpanded && !needsPo) {
+  if (!isExpanded && !needsPo && !isLotWork(workType)) {
     return (
       <Button
         compact

@@ -41,5 +41,5 @@ export function HailSizeNotice({ estimate }) {
 
 const styles = StyleSheet.create({
   sizes: { paddingTop: spacing.sm },
-  size: { flexGrow: 1, minWidth: '40%' },
+  size: { flexGrow: 1, minWidth: '47%' },
 });

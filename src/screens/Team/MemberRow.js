@@ -1,7 +1,9 @@
 import Mail from 'lucide-react-native/icons/mail';
+import { useSelector } from 'react-redux';
 import { Avatar } from '../../components/Avatar.js';
 import { Chip } from '../../components/Chip.js';
 import { ListRow } from '../../components/ListRow.js';
+import { selectPayeeLookup } from '../../redux/pay/paySelectors.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { formatMonthDay } from '../shared/account/formatMonthDay.js';
 import { ROLE_LABELS } from '../shared/account/roleLabels.js';
@@ -9,6 +11,10 @@ import { ROLE_LABELS } from '../shared/account/roleLabels.js';
 export function MemberRow({ member, onSelect }) {
   const isOwner = member.role === 'owner';
   const isInvited = member.status === 'invited';
+  const hasPayPercent = useSelector(
+    (state) => selectPayeeLookup(state)(member.userId).pct !== null,
+  );
+  const needsPayPercent = !isOwner && member.status === 'active' && !hasPayPercent;
   const title = member.name || member.email;
 
   return (
@@ -20,6 +26,7 @@ export function MemberRow({ member, onSelect }) {
       onPress={isOwner ? undefined : () => onSelect(member)}
     >
       {isInvited && <InvitationChip expiresAt={member.invitationExpiresAt} />}
+      {needsPayPercent && <Chip label="No pay percent set" tone="accent" />}
     </ListRow>
   );
 }

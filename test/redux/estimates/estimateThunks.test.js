@@ -133,6 +133,11 @@ describe('selectUpdateImpact', () => {
     expect(selectUpdateImpact(phone.getState(), pickup, { bodyStyle: 'van' })).toBeNull();
   });
 
+  test('is null when a new work type leaves the price as it is', async () => {
+    const draft = await createDraft(HOOD_DAMAGE);
+    expect(selectUpdateImpact(phone.getState(), draft, { workType: 'route' })).toBeNull();
+  });
+
   test('gives the totals before and after a new list', async () => {
     const draft = await createDraft(HOOD_DAMAGE);
     expect(selectUpdateImpact(phone.getState(), draft, { priceListId: 'perCar' })).toMatchObject({
