@@ -30,17 +30,19 @@ export function describePanelPrice(summary, formatAmount = formatCents) {
   return formatAmount(summary.subtotalCents);
 }
 
+/** Returns the phrases for a panel's count, severity, price and repairability. */
+export function listDamagePhrases(summary) {
+  if (!isPanelMarked(summary)) return [SEVERITY_LABELS.none.toLowerCase()];
+  return [
+    formatCount(summary.dentCount, 'dent'),
+    summary.severity !== 'none' && SEVERITY_LABELS[getDisplayedSeverity(summary)]?.toLowerCase(),
+    describePanelPrice(summary),
+    summary.notRepairable && 'not PDR-repairable',
+  ].filter(Boolean);
+}
+
 /** Returns the spoken label of a panel: its name, count, severity and price, then its marks. */
 export function describePanel(panelLabel, summary, photoCount) {
-  const damageParts = isPanelMarked(summary)
-    ? [
-        formatCount(summary.dentCount, 'dent'),
-        summary.severity !== 'none' &&
-          SEVERITY_LABELS[getDisplayedSeverity(summary)]?.toLowerCase(),
-        describePanelPrice(summary),
-        summary.notRepairable && 'not PDR-repairable',
-      ]
-    : [SEVERITY_LABELS.none.toLowerCase()];
-  const photoPart = photoCount > 0 && formatCount(photoCount, 'photo');
-  return [panelLabel, ...damageParts, photoPart].filter(Boolean).join(', ');
+  const photoPhrases = photoCount > 0 ? [formatCount(photoCount, 'photo')] : [];
+  return [panelLabel, ...listDamagePhrases(summary), ...photoPhrases].join(', ');
 }

@@ -7,7 +7,7 @@ import { createThemedStyles } from './theme/createThemedStyles.js';
 
 /**
  * For what cannot be undone: `message` names the consequence and `confirmLabel` the action.
- * With `hasFields` the buttons scroll too, since the keyboard leaves no room for both.
+ * With `children` the buttons scroll too, since a field's keyboard leaves no room for both.
  */
 export function ConfirmDialog({
   visible,
@@ -22,7 +22,7 @@ export function ConfirmDialog({
   onCancel,
   onClosed,
   destructive = false,
-  hasFields = false,
+
   children,
 }) {
   const styles = useStyles();
@@ -51,9 +51,9 @@ export function ConfirmDialog({
             {Boolean(message) && <Text color="textMuted">{message}</Text>}
             {children}
           </View>
-          {hasFields && buttons}
+          {Boolean(children) && buttons}
         </ScrollView>
-        {!hasFields && buttons}
+        {!children && buttons}
       </View>
     </Overlay>
   );

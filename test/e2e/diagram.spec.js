@@ -4,6 +4,7 @@ import {
   enterHailCount,
   expectTotal,
   getPanel,
+  getPanelCircle,
   holdPanel,
   tapPanel,
 } from './support/diagramSteps.js';
@@ -24,7 +25,7 @@ function formatRgb(hexColor) {
 }
 
 async function expectCircle(page, panelLabel, { count, tag, severity }) {
-  const panel = getPanel(page, panelLabel);
+  const panel = getPanelCircle(page, panelLabel);
   const circle = panel.getByText(String(count), { exact: true }).locator('..');
   await expect(circle).toHaveCSS(
     'background-color',
@@ -184,4 +185,13 @@ test('at 360×640 the keypad keeps the selected circle in view at full size', as
   await expect(getPanel(page, 'Rear bumper')).toBeInViewport({ ratio: 1 });
   const { width, height } = await getPanel(page, 'Rear bumper').boundingBox();
   expect(Math.min(width, height)).toBeGreaterThanOrEqual(48);
+});
+
+test('route work shows the whole vehicle on a small phone', async ({ openDiagram }) => {
+  const { page } = await openDiagram(
+    { workType: 'route' },
+    { viewport: { width: 360, height: 640 } },
+  );
+
+  await expect(getPanel(page, 'Rear bumper')).toBeInViewport({ ratio: 1 });
 });

@@ -6,6 +6,7 @@ import {
   enterHailCount,
   expectTotal,
   getPanel,
+  getPanelCircle,
   holdPanel,
   tapPanel,
 } from './support/diagramSteps.js';
@@ -78,7 +79,7 @@ test('on a per-car list a panel reads Included and its extras add on top', async
   const phone = await openDiagram({ workType: 'route', prices: STARTER_PRICES.flat });
   const { page } = phone;
   await tapPanel(page, 'Hood');
-  await expect(getPanel(page, 'Hood')).toContainText('Included');
+  await expect(getPanelCircle(page, 'Hood')).toContainText('Included');
 
   await holdPanel(phone, 'Hood');
   await getButton(page, 'Markups, R&I items and more').tap();
@@ -98,7 +99,7 @@ test('unpriced damage can be left out, and then priced with a reason', async ({ 
     panels: { hood: { hailCount: 400, hailSize: 'half' } },
   });
   const { page } = phone;
-  await expect(getPanel(page, 'Hood')).toContainText('Needs a price');
+  await expect(getPanelCircle(page, 'Hood')).toContainText('Needs a price');
 
   await holdPanel(phone, 'Hood');
   await getButton(page, 'Leave it out').tap();

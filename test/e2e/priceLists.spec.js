@@ -28,7 +28,7 @@ test('a duplicated and raised list prices new work once it is the default', asyn
   await submitDialog(page, { 'Raise by': '10' }, 'Raise prices');
   await savePrices(page);
   await getButton(page, 'Back').tap();
-  await getRow(page, 'Default for route work').tap();
+  await getRow(page, 'Default for route').tap();
   await chooseOption(page, 'Auction');
   await getButton(page, 'Back').tap();
 

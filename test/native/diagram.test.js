@@ -6,6 +6,8 @@ import { startOfflineTestPhone } from '../support/testPhone.js';
 import { pressControl, reportLayout, TEST_OWNER } from './support/renderApp.js';
 
 const getHood = () => screen.getByRole('button', { name: /^Hood,/ });
+const getHostParent = ({ parent }) =>
+  typeof parent.type === 'string' ? parent : getHostParent(parent);
 const listElements = (root) => root.findAll(() => true);
 
 /** Renders the whole app offline, and opens its only estimate from the list. */
@@ -50,7 +52,7 @@ test('a tap renders only its own circle and the running total', async () => {
   const renderedViews = listElements(screen.root).filter(
     (element) => typeof element.type === 'string' && element.props !== previousProps.get(element),
   );
-  const expectedRoots = [getHood(), screen.getByLabelText(/^Total/)];
+  const expectedRoots = [getHostParent(getHood()), screen.getByLabelText(/^Total/)];
   const expectedViews = expectedRoots.flatMap(listElements);
   const unexpectedViews = renderedViews.filter((view) => !expectedViews.includes(view));
   expect(unexpectedViews.map((view) => view.props.accessibilityLabel ?? view.type)).toEqual([]);

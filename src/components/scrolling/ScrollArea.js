@@ -39,6 +39,7 @@ export function ScrollArea({ component: Scroller = ScrollView, style, contentSty
   return (
     <Scroller
       ref={scrollerRef}
+      tabIndex={0}
       style={style}
       contentContainerStyle={styles.grow}
       keyboardShouldPersistTaps="handled"

@@ -27,38 +27,38 @@ export const PanelCircle = memo(function PanelCircle({
   const ringDiameter = diameter + 2 * RING_OFFSET;
 
   return (
-    <Pressable
+    <View
       ref={viewRef}
-      role="button"
-      aria-label={describePanel(panelLabel, summary, summary.photoCount)}
-      accessibilityHint={tapHint}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={() => onHold(panelKey)}
-      delayLongPress={HOLD_DELAY_MS}
-      onPress={() => onTap(panelKey)}
-      onLongPress={() => onHold(panelKey)}
-      style={({ pressed }) => [
-        styles.target,
-        layout.targets[panelKey],
-        isMarked && styles.raised,
-        pressed && styles.pressed,
-      ]}
+      collapsable={false}
+      style={[styles.target, layout.targets[panelKey], isMarked && styles.raised]}
     >
-      <View style={styles.content}>
+      <View aria-hidden style={styles.content}>
         {isSelected && (
           <View style={[styles.ring, { width: ringDiameter, height: ringDiameter }]} />
         )}
         <PanelBadge summary={summary} diameter={diameter} showsPlus={!isReadOnly} />
         {isMarked && <PriceTag summary={summary} top={layout.tagOffset} />}
       </View>
-    </Pressable>
+      <Pressable
+        role="button"
+        aria-label={describePanel(panelLabel, summary, summary.photoCount)}
+        accessibilityHint={tapHint}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={() => onHold(panelKey)}
+        delayLongPress={HOLD_DELAY_MS}
+        onPress={() => onTap(panelKey)}
+        onLongPress={() => onHold(panelKey)}
+        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      />
+    </View>
   );
 });
 
 const useStyles = createThemedStyles(({ colors, opacities, radii, sizes }) => ({
-  target: { position: 'absolute', borderRadius: radii.sm },
+  target: { position: 'absolute' },
+  button: { position: 'absolute', inset: 0, borderRadius: radii.lg },
   raised: { zIndex: 1 },
-  pressed: { opacity: opacities.pressed },
+  pressed: { backgroundColor: colors.action, opacity: 1 - opacities.pressed },
   // The tag overhangs the target, and must not take touches that belong to a neighbor.
   content: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   ring: {

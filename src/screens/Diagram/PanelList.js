@@ -1,8 +1,8 @@
 import {
-  SEVERITY_LABELS,
   describePanel,
-  describePanelPrice,
   isPanelMarked,
+  listDamagePhrases,
+  SEVERITY_LABELS,
 } from '@dentwright/domain/panels/describePanel.js';
 import { getPanelLabel } from '@dentwright/domain/panels/panels.js';
 import { isHailEntryMode } from '@dentwright/domain/pricing/entryMode.js';
@@ -58,13 +58,17 @@ function PanelRow({
     <View ref={viewRef} collapsable={false} style={[styles.row, isSelected && styles.selected]}>
       <View style={styles.fill}>
         <ListRow
-          leading={<PanelBadge summary={summary} />}
+          leading={<View style={styles.badgeSpace} />}
           title={panelLabel}
           subtitle={describeRowDamage(summary)}
           label={describePanel(panelLabel, summary, summary.photoCount)}
           accessibilityHint="Opens panel details"
           onPress={() => onOpenDetail(panelKey)}
         />
+      </View>
+      {/* Outside the button, whose visible text must match its spoken label for voice control. */}
+      <View style={styles.badge}>
+        <PanelBadge summary={summary} />
       </View>
       {!isReadOnly && (
         <IconButton
@@ -81,15 +85,15 @@ function PanelRow({
 }
 
 function describeRowDamage(summary) {
-  if (!isPanelMarked(summary)) return SEVERITY_LABELS.none;
-  const price = describePanelPrice(summary);
-  return summary.notRepairable ? `${price} · Not PDR-repairable` : price;
+  return isPanelMarked(summary) ? listDamagePhrases(summary).join(', ') : SEVERITY_LABELS.none;
 }
 
-const useStyles = createThemedStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   fill: { flex: 1 },
   content: { padding: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center' },
+  badgeSpace: { width: sizes.badge },
+  badge: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
   selected: { backgroundColor: colors.actionTint },
   tapButton: { marginRight: spacing.md },
 }));

@@ -43,7 +43,7 @@ export function FormDialog({
       onConfirm={submit}
       secondaryLabel={onRemove ? 'Remove' : undefined}
       secondaryVariant="dangerPlain"
-      hasFields
+
       onSecondary={removeAndClose}
       onCancel={onClose}
       onClosed={request.reset}

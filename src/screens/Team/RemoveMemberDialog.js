@@ -25,7 +25,7 @@ export function RemoveMemberDialog({ member, onClose, onRemoved }) {
       onCancel={onClose}
       onClosed={request.reset}
     >
-      <RequestError request={request} />
+      {request.error && <RequestError request={request} />}
     </ConfirmDialog>
   );
 }

@@ -16,6 +16,7 @@ test.each([
     'matrix',
   ],
   ['Hood, 40 dents, Needs a price', { hailCount: 40 }, 'matrix'],
+  ['Hood, 41 dents, Needs a price', { hailCount: 40, quarter: 1 }, 'matrix'],
   ['Hood, 40 dents, Left out', { hailCount: 40, leftOut: true }, 'matrix'],
   ['Hood, 2 dents, light damage, Included', { dime: 2 }, 'flat'],
   ['Hood, 2 dents, light damage, Included + $50.00', { dime: 2, riCents: 5000 }, 'flat'],

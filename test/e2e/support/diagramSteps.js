@@ -6,6 +6,9 @@ export function getPanel(page, panelLabel) {
   return page.getByRole('button', { name: new RegExp(`^${panelLabel},`) });
 }
 
+/** The count and price tag that are drawn under a panel's button. */
+export const getPanelCircle = (page, panelLabel) => getPanel(page, panelLabel).locator('..');
+
 export async function skipGuide(page) {
   await getButton(page, 'Skip').tap();
   await expect(page.getByRole('dialog')).toHaveCount(0);

@@ -19,7 +19,7 @@ export function DefaultListRow({ workType }) {
     <>
       <ListRow
         title={WORK_TYPE_LABELS[workType]}
-        label={`Default for ${workType} work: ${listName}`}
+        label={`Default for ${workType}: ${listName}`}
         value={listName}
         onPress={() => setIsPickerOpen(true)}
       />

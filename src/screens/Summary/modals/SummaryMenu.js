@@ -43,10 +43,12 @@ export function SummaryMenu({ estimate, version, isEditable, actions, ...sheetPr
     { label: 'Add a line', icon: Plus, onPress: () => openModal('freeLine') },
     { label: 'Sales tax', icon: Percent, onPress: () => openModal('tax') },
   ];
-  const items = [
+  const contentItems = [
     ...(isEditable ? editItems : []),
     !isEditable && { label: 'View diagram', icon: Car, onPress: () => openScreen('Diagram') },
     { label: 'Vehicle photos', icon: Camera, onPress: () => openModal('photos') },
+  ];
+  const approvalItems = [
     !isSigned && {
       label: 'Get signature',
       icon: Signature,
@@ -55,6 +57,8 @@ export function SummaryMenu({ estimate, version, isEditable, actions, ...sheetPr
     { label: 'Approval links', icon: Link, onPress: () => openScreen('CustomerLinks') },
     { label: 'Compare prices', icon: Scale, onPress: () => openScreen('ComparePrices') },
     { label: 'History', icon: History, onPress: () => openScreen('History') },
+  ];
+  const managementItems = [
     isOwner && { label: 'Pay split', icon: HandCoins, onPress: () => openScreen('PaySplit') },
     isOwner &&
       hasTeam && { label: 'Hand over', icon: ArrowRightLeft, onPress: () => openModal('handOver') },
@@ -70,7 +74,11 @@ export function SummaryMenu({ estimate, version, isEditable, actions, ...sheetPr
   ];
 
   return (
-    <MenuSheet title={`Estimate ${estimate.number}`} items={items} {...sheetProps}>
+    <MenuSheet
+      title={`Estimate ${estimate.number}`}
+      itemGroups={[contentItems, approvalItems, managementItems]}
+      {...sheetProps}
+    >
       <Card>
         <EstimatePriceListRow
           estimateId={estimate.id}

@@ -37,7 +37,7 @@ export function DeletionDialog({ visible, onExport, onClose }) {
       onCancel={onClose}
       onClosed={request.reset}
     >
-      <RequestError request={request} />
+      {request.error && <RequestError request={request} />}
     </ConfirmDialog>
   );
 }
