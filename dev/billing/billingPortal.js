@@ -30,7 +30,7 @@ const ACTION_FORM = html`<p>
  * signed reference and reports through the real webhook: `postWebhook({headers, body})` must send
  * the request to `/billing/webhook` and reject unless it succeeds.
  */
-export async function billingPortal(portal, options) {
+export async function registerBillingPortal(portal, options) {
   const { billingSecret: secret, postWebhook, publicUrl = '/api', clock = systemClock } = options;
 
   function sendPortalPage(reply, title, body) {

@@ -58,7 +58,7 @@ export const closeModal =
     await phone.page.waitForFunction((element) => !element.isConnected, modal);
   };
 
-export const returnHome = () => async (phone) => {
+export const returnToEstimates = () => async (phone) => {
   const { page } = phone;
   const backButton = page.getByLabel('Back', { exact: true }).filter({ visible: true });
   while ((await page.locator(MODAL_SELECTOR).count()) > 0) await closeModal()(phone);
@@ -66,12 +66,12 @@ export const returnHome = () => async (phone) => {
   await expect(page.getByLabel('Search estimates')).toBeVisible();
 };
 
-export const openFromMenu = (label) => [returnHome(), tapButton('Menu'), tapButton(label)];
+export const openFromMenu = (label) => [returnToEstimates(), tapButton('Menu'), tapButton(label)];
 export const selectAction = (label) => [tapButton('More actions'), closeModal(tapButton(label))];
 
 /** Opens the newest estimate that matches `query` and whose row contains `text`. */
 export const openFromList = (query, text = query) => [
-  returnHome(),
+  returnToEstimates(),
   fillField('Search estimates', query),
   tapRow(text),
 ];

@@ -1,7 +1,7 @@
 import Fastify from 'fastify';
-import { billingPortal } from '../billing/billingPortal.js';
+import { registerBillingPortal } from '../billing/billingPortal.js';
 import { BILLING_PORTAL_PATH, PDF_PRINTER_PATH } from '../browser/paths.js';
-import { pdfPrinter } from './pdfPrinter.js';
+import { registerPdfPrinter } from './pdfPrinter.js';
 
 /** Serves what exists only in development: the PDF printer, and a billing portal for the API `app`. */
 export async function startDevListener(app) {
@@ -15,8 +15,8 @@ export async function startDevListener(app) {
   }
 
   const listener = Fastify({ logger: { level: 'error' }, forceCloseConnections: true });
-  listener.register(pdfPrinter, { prefix: PDF_PRINTER_PATH });
-  listener.register(billingPortal, {
+  listener.register(registerPdfPrinter, { prefix: PDF_PRINTER_PATH });
+  listener.register(registerBillingPortal, {
     prefix: BILLING_PORTAL_PATH,
     billingSecret: app.config.billingSecret,
     clock: app.clock,

@@ -10,7 +10,7 @@ const BODY_SCHEMA = {
 };
 
 /** A Fastify plugin that prints HTML with Chromium, as a phone does with its own web view. */
-export async function pdfPrinter(listener) {
+export async function registerPdfPrinter(listener) {
   let browserPromise = null;
 
   async function printPdf(html) {

@@ -13,7 +13,7 @@ import { updateMember } from './memberQueries.js';
 import { signIn, verifyCredentials } from './signIn.js';
 import { loadUser, sessionSchema, userSchema } from './users.js';
 
-export async function accountRoutes(app) {
+export async function registerAccountRoutes(app) {
   app.post(
     '/auth/register',
     {

@@ -26,7 +26,7 @@ async function verifyCurrentPassword(db, { userId }, password) {
   throw createFieldError(400, 'wrong_password', 'currentPassword', 'Incorrect password');
 }
 
-export async function passwordRoutes(app) {
+export async function registerPasswordRoutes(app) {
   app.post(
     '/auth/reset',
     {

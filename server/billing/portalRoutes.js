@@ -5,7 +5,7 @@ import { createTemporaryLink } from '../security/signedReference.js';
 export const PORTAL_REFERENCE_PURPOSE = 'portal';
 const PORTAL_LINK_LIFETIME_MS = 15 * MINUTE_MS;
 
-export async function portalRoutes(app) {
+export async function registerPortalRoutes(app) {
   app.post(
     '/billing/portal',
     {

@@ -26,7 +26,7 @@ async function requireValidSignature({ server, headers, rawBody }) {
   }
 }
 
-export async function webhookRoutes(app) {
+export async function registerWebhookRoutes(app) {
   // The signature covers the body as it was sent, so this parser keeps the raw text.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.decorateRequest('rawBody', '');

@@ -23,7 +23,7 @@ function serializeLink({ id, party, createdAt, expiresAt }) {
 }
 
 /** The routes with which a member manages an estimate's links. */
-export async function customerLinkRoutes(app) {
+export async function registerCustomerLinkRoutes(app) {
   async function authorizeEstimate({ member, params }) {
     const estimate = await app.records.findVisible(member, 'estimate', params.id);
     if (!estimate || estimate.deletedAt) throw createNotFoundError('estimate');

@@ -30,7 +30,7 @@ function sendLinkErrorPage(error, request, reply) {
 }
 
 /** The pages that a customer or an adjuster opens. The token in the path is the only credential. */
-export async function customerPageRoutes(app) {
+export async function registerCustomerPageRoutes(app) {
   app.setErrorHandler(sendLinkErrorPage);
   app.decorateRequest('customerLink', null);
   app.addHook('onRequest', async (request, reply) => {

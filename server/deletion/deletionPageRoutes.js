@@ -36,7 +36,7 @@ function createFormErrorHandler(fieldName, renderForm) {
 }
 
 /** Deletion without signing in, which removed members and invited people cannot do. */
-export async function deletionPageRoutes(app) {
+export async function registerDeletionPageRoutes(app) {
   app.removeContentTypeParser('application/json');
 
   app.get('/delete-account', { config, schema: { hide: true } }, (request, reply) =>

@@ -9,7 +9,7 @@ import {
 
 const config = { access: 'session' };
 
-export async function deletionRoutes(app) {
+export async function registerDeletionRoutes(app) {
   app.post(
     '/deletion-requests',
     {

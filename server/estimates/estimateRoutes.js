@@ -48,7 +48,7 @@ async function readEstimateDetail(
   return toEstimateDetail(member.orgId, estimate, version?.prices);
 }
 
-export async function estimateRoutes(app) {
+export async function registerEstimateRoutes(app) {
   async function saveAndRead({ member, params: { id } }, body, options) {
     await saveEstimate(app, member, { estimateId: id, body, ...options });
     return readEstimateDetail(app, member, id, { includeDeleted: true });

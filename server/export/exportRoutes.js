@@ -11,7 +11,7 @@ import { generateExportFiles } from './generateExportFiles.js';
 
 const EXPORT_LINK_LIFETIME_MS = 10 * MINUTE_MS;
 
-export async function exportRoutes(app) {
+export async function registerExportRoutes(app) {
   const signing = { secret: app.config.appSecret, purpose: 'export' };
 
   function sendExport(reply, orgId) {

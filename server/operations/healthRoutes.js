@@ -7,7 +7,7 @@ import { ApiError } from '../errors/ApiError.js';
 const PROBE_OPTIONS = { config: { access: 'public', allowsCleartext: true }, logLevel: 'silent' };
 const response = { 200: z.object({ status: z.literal('ok') }) };
 
-export async function healthRoutes(app) {
+export async function registerHealthRoutes(app) {
   app.get(
     '/health',
     { ...PROBE_OPTIONS, schema: { summary: 'Check that the process is running', response } },

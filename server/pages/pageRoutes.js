@@ -9,7 +9,7 @@ import { sendErrorPage, sendPage } from './sendPage.js';
 const FONT_DIRECTORY_URL = new URL('../../assets/fonts/', import.meta.url);
 const config = { access: 'public' };
 
-export async function pageRoutes(app) {
+export async function registerPageRoutes(app) {
   app.setErrorHandler(sendErrorPage);
 
   app.get('/privacy', { config, schema: { hide: true } }, (request, reply) =>

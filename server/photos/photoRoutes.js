@@ -10,7 +10,7 @@ import {
   photoUploadSchema,
 } from './photoResource.js';
 
-export async function photoRoutes(app) {
+export async function registerPhotoRoutes(app) {
   const readMultipartBody = await registerMultipartBody(app, {
     maxFileBytes: MAX_PHOTO_BYTES,
     tooLargeMessage: `This photo is over the limit of ${MAX_PHOTO_MEGABYTES} MB`,

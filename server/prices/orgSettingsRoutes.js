@@ -39,7 +39,7 @@ async function assertSelectableDefaultLists(transaction, patch) {
   }
 }
 
-export async function orgSettingsRoutes(app) {
+export async function registerOrgSettingsRoutes(app) {
   app.get(
     '/org-settings',
     {

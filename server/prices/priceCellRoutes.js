@@ -43,7 +43,7 @@ async function savePriceCells(transaction, items) {
   }
 }
 
-export async function priceCellRoutes(app) {
+export async function registerPriceCellRoutes(app) {
   app.get(
     '/price-cells',
     {

@@ -31,7 +31,7 @@ const importResultSchema = z.object({
   ),
 });
 
-export async function priceFileRoutes(app) {
+export async function registerPriceFileRoutes(app) {
   const readMultipartBody = await registerMultipartBody(app, {
     maxFileBytes: MAX_PRICE_FILE_BYTES,
     tooLargeMessage: PRICE_FILE_TOO_LARGE_MESSAGE,

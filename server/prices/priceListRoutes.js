@@ -28,7 +28,7 @@ const saveItemsSchema = z
     message: 'Each priceListId may appear once',
   });
 
-export async function priceListRoutes(app) {
+export async function registerPriceListRoutes(app) {
   const transact = (request, operation) => app.records.transact(request.member.orgId, operation);
 
   app.get(

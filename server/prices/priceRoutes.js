@@ -1,11 +1,11 @@
-import { orgSettingsRoutes } from './orgSettingsRoutes.js';
-import { priceCellRoutes } from './priceCellRoutes.js';
-import { priceFileRoutes } from './priceFileRoutes.js';
-import { priceListRoutes } from './priceListRoutes.js';
+import { registerOrgSettingsRoutes } from './orgSettingsRoutes.js';
+import { registerPriceCellRoutes } from './priceCellRoutes.js';
+import { registerPriceFileRoutes } from './priceFileRoutes.js';
+import { registerPriceListRoutes } from './priceListRoutes.js';
 
-export async function priceRoutes(app) {
-  app.register(priceListRoutes);
-  app.register(priceFileRoutes);
-  app.register(priceCellRoutes);
-  app.register(orgSettingsRoutes);
+export async function registerPriceRoutes(app) {
+  app.register(registerPriceListRoutes);
+  app.register(registerPriceFileRoutes);
+  app.register(registerPriceCellRoutes);
+  app.register(registerOrgSettingsRoutes);
 }

@@ -49,7 +49,7 @@ const syncResponseSchema = z.object({
   serverTime: z.iso.datetime(),
 });
 
-export async function syncRoutes(app) {
+export async function registerSyncRoutes(app) {
   app.post(
     '/sync',
     {

@@ -15,7 +15,7 @@ async function findMembershipEndCode(db, { orgId, userId }) {
   return (await hasErasureMarker(db, orgId)) ? 'organization_deleted' : null;
 }
 
-export async function membershipStatusRoutes(app) {
+export async function registerMembershipStatusRoutes(app) {
   app.get(
     '/membership-status',
     {

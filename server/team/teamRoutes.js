@@ -7,7 +7,7 @@ import { acceptInvitation, assertNotInvited, sendInvitation } from './invitation
 import { removeMember } from './removeMember.js';
 import { getTeamMember, listTeamMembers, teamMemberSchema } from './teamQueries.js';
 
-export async function teamRoutes(app) {
+export async function registerTeamRoutes(app) {
   app.get(
     '/members',
     {

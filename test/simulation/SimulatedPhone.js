@@ -25,15 +25,15 @@ export class SimulatedPhone {
   isOnline = true;
   skewChangedAtMs = 0;
 
-  #world;
+  #simulation;
   #memoryStorage = createMemoryStorage();
   #files = createMemoryFiles();
   #skewMs = 0;
   #idCount = 0;
 
   /** @param {object[]} parameters.accounts The people who sign in on this phone. */
-  constructor({ world, name, accounts }) {
-    this.#world = world;
+  constructor({ simulation, name, accounts }) {
+    this.#simulation = simulation;
     this.name = name;
     this.accounts = accounts;
   }
@@ -43,13 +43,13 @@ export class SimulatedPhone {
     if (this.faults) this.faults.isKilled = true;
     const faults = new StorageFaults();
     const storage = createFaultyStorage(faults, this.#memoryStorage);
-    const launchTimeMs = this.#world.backend.clock.now();
+    const launchTimeMs = this.#simulation.backend.clock.now();
     const clock = createManualClock(() => launchTimeMs);
     clock.setSkew(this.#skewMs);
     const adapter = (config) =>
       faults.isKilled
         ? new Promise(() => {})
-        : this.#world.network.sendRequest({ phone: this, clock, config });
+        : this.#simulation.network.sendRequest({ phone: this, clock, config });
 
     const services = createTestServices({
       apiUrl: API_URL,
@@ -63,7 +63,7 @@ export class SimulatedPhone {
     });
     Object.assign(this, { faults, services, store: createAppStore(services) });
     this.store.dispatch(watchSession());
-    this.#world.startTask(this.store.dispatch(restoreSession()));
+    this.#simulation.startTask(this.store.dispatch(restoreSession()));
   }
 
   getState() {
@@ -81,7 +81,7 @@ export class SimulatedPhone {
 
   setClockSkew(skewMs) {
     this.#skewMs = skewMs;
-    this.skewChangedAtMs = this.#world.backend.clock.now();
+    this.skewChangedAtMs = this.#simulation.backend.clock.now();
     this.services.clock.setSkew(skewMs);
   }
 
@@ -96,7 +96,7 @@ export class SimulatedPhone {
   #createId() {
     const id = this.getNextId();
     this.#idCount += 1;
-    this.#world.wireLog.creatorIdsById.set(id, this.getState().records.actor?.userId);
+    this.#simulation.wireLog.creatorIdsById.set(id, this.getState().records.actor?.userId);
     return id;
   }
 }

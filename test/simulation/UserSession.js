@@ -9,17 +9,17 @@ export class ActionAbortedError extends Error {
 
 /** What one signed-in user does on one run of the app. It logs each change for the final checks. */
 export class UserSession {
-  #world;
+  #simulation;
   #phone;
   #store;
   #actor;
 
-  constructor(world, phone) {
-    this.#world = world;
+  constructor(simulation, phone) {
+    this.#simulation = simulation;
     this.#phone = phone;
     this.#store = phone.store;
     this.#actor = phone.getState().records.actor;
-    this.random = world.random;
+    this.random = simulation.random;
     this.services = phone.services;
     this.getState = phone.store.getState;
   }
@@ -32,8 +32,8 @@ export class UserSession {
 
   /** No two edits set the same value, so a value on the server names the edit that won. */
   createUniqueNumber() {
-    this.#world.valueCount += 1;
-    return this.#world.valueCount;
+    this.#simulation.valueCount += 1;
+    return this.#simulation.valueCount;
   }
 
   pickItem(items) {
@@ -71,13 +71,13 @@ export class UserSession {
       ...details,
       changeId: this.#phone.getNextId(),
       storeId: `${this.#phone.name}/${this.#actor.userId}`,
-      timeMs: this.#world.backend.clock.now(),
+      timeMs: this.#simulation.backend.clock.now(),
       isClockCorrected: pendingCount === 0 && Date.parse(lastSyncAt) > this.#phone.skewChangedAtMs,
       isSaved: false,
     };
     const saving = this.dispatch(thunk);
-    this.#world.changes.push(change);
-    this.#world.trace.push(`  ${change.changeId}: ${change.type} ${change.id ?? ''}`);
+    this.#simulation.changes.push(change);
+    this.#simulation.trace.push(`  ${change.changeId}: ${change.type} ${change.id ?? ''}`);
     change.result = await saving;
     change.isSaved = true;
   }

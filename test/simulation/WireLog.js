@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 export const listSentChanges = ({ config }) =>
   config.url === '/sync' ? JSON.parse(config.data).changes : [];
 
-/** Watches all traffic, checks what can be checked on the wire, and remembers each change's fate. */
+/** Watches all traffic, checks what can be checked on the wire, and remembers each change's result. */
 export class WireLog {
   /** `{change, status, effectiveTimeMs, epoch}` for the first delivery of a change in each epoch. */
   deliveries = [];

@@ -21,19 +21,19 @@ function scheduleRejoin({ backend, pendingRecoveries }, { orgId, memberId }) {
   });
 }
 
-async function removeTechnician(world) {
-  const { app, technicians } = world.backend;
-  const technician = world.random.pickItem(technicians);
+async function removeTechnician(simulation) {
+  const { app, technicians } = simulation.backend;
+  const technician = simulation.random.pickItem(technicians);
   const { orgId, userId } = technician;
   await app.records.transact(orgId, async (transaction) => {
     await removeMember(transaction, { userId });
     await app.ledger.appendEntry(transaction.db, { type: 'memberRemoved', orgId, userId });
   });
-  world.removedAccounts.add(technician);
-  scheduleRejoin(world, technician);
+  simulation.removedAccounts.add(technician);
+  scheduleRejoin(simulation, technician);
 }
 
-/** `[weight, fault(world)]` pairs. Each leaves its recovery in `world.pendingRecoveries`. */
+/** `[weight, fault(simulation)]` pairs. Each leaves its recovery in `simulation.pendingRecoveries`. */
 export const BUSINESS_FAULTS = [
   [1, lapseSubscription],
   [1, removeTechnician],
@@ -55,20 +55,20 @@ function listCopiesOnPhones({ phones, removedAccounts }) {
   );
 }
 
-/** Restores the backup, and notes in `world.survivingCopies` what can still reach the server. */
-export async function restoreBackup(world) {
-  const { backend, network, phones, wireLog } = world;
+/** Restores the backup, and notes in `simulation.survivingCopies` what can still reach the server. */
+export async function restoreBackup(simulation) {
+  const { backend, network, phones, wireLog } = simulation;
   network.failExchanges();
   phones.forEach((phone) => phone.faults.clear());
-  await world.advanceTime(5_000);
+  await simulation.advanceTime(5_000);
 
   await backend.backup.restore();
   await finishRestore(backend.app);
   wireLog.epoch += 1;
-  world.removedAccounts.forEach((account) => scheduleRejoin(world, account));
+  simulation.removedAccounts.forEach((account) => scheduleRejoin(simulation, account));
   const backupRows = await backend.readRecordRows();
-  world.survivingCopies = [
+  simulation.survivingCopies = [
     ...backupRows.map(({ record }) => ({ record, isAvailable: () => true })),
-    ...listCopiesOnPhones(world),
+    ...listCopiesOnPhones(simulation),
   ];
 }

@@ -28,7 +28,7 @@ function checkPaymentsCountOnce({ changes }, invoices) {
   assert.equal(paidCents, sumField(payments, 'cents'), 'Moving credit changed the amount paid');
 }
 
-export function checkInvoices(world, records) {
+export function checkInvoices(simulation, records) {
   const invoices = records.filter(({ kind }) => kind === 'invoice');
   for (const estimate of records.filter(({ kind }) => kind === 'estimate')) {
     const billingIds = checkBilledOnce(estimate, invoices);
@@ -49,8 +49,8 @@ export function checkInvoices(world, records) {
   }
   invoices
     .filter(({ voidCause }) => voidCause === 'duplicate')
-    .forEach(() => world.countEvent('outcome: second invoice kept as void'));
-  checkPaymentsCountOnce(world, invoices);
+    .forEach(() => simulation.countEvent('outcome: second invoice kept as void'));
+  checkPaymentsCountOnce(simulation, invoices);
 }
 
 export function checkNumbersAreUnique(recordRows) {

@@ -9,11 +9,11 @@ function isSavedPhoto({ changes, savedDrafts }, estimateId, photoId) {
 }
 
 /** Every saved photo that an estimate lists has its image on the server. */
-export async function checkPhotosAreUploaded(world, recordRows) {
+export async function checkPhotosAreUploaded(simulation, recordRows) {
   for (const { orgId, record } of recordRows) {
     for (const { id: photoId, uploadState } of listItems(record.photos)) {
-      if (!isSavedPhoto(world, record.id, photoId)) continue;
-      const hasImage = await world.backend.app.media.hasPhoto({
+      if (!isSavedPhoto(simulation, record.id, photoId)) continue;
+      const hasImage = await simulation.backend.app.media.hasPhoto({
         orgId,
         estimateId: record.id,
         photoId,
@@ -22,7 +22,7 @@ export async function checkPhotosAreUploaded(world, recordRows) {
         hasImage && uploadState === 'uploaded',
         `The photo ${photoId} of ${record.id} was never uploaded`,
       );
-      world.countEvent('outcome: photo uploaded');
+      simulation.countEvent('outcome: photo uploaded');
     }
   }
 }

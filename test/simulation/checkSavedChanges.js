@@ -27,23 +27,25 @@ const EVIDENCE_TESTS = {
 };
 
 /** A restore loses what was applied after the backup if no phone held a copy of it. */
-function isLostWithBackup(world, delivery, isEvidence) {
+function isLostWithBackup(simulation, delivery, isEvidence) {
   const isLost =
-    delivery?.epoch < world.wireLog.epoch &&
-    !world.survivingCopies.some(({ record, isAvailable }) => isAvailable() && isEvidence(record));
-  if (isLost) world.countEvent('outcome: held by no phone at the restore');
+    delivery?.epoch < simulation.wireLog.epoch &&
+    !simulation.survivingCopies.some(
+      ({ record, isAvailable }) => isAvailable() && isEvidence(record),
+    );
+  if (isLost) simulation.countEvent('outcome: held by no phone at the restore');
   return isLost;
 }
 
-function checkRefusalIsVisible(world, { changeId, type, kind }) {
-  const refusal = [...world.finalRefusals, ...world.handledRefusals].find(({ changes }) =>
+function checkRefusalIsVisible(simulation, { changeId, type, kind }) {
+  const refusal = [...simulation.finalRefusals, ...simulation.handledRefusals].find(({ changes }) =>
     changes.some(({ id }) => id === changeId),
   );
   assert(refusal?.message, `${changeId} was refused, but its phone does not show that`);
   if (type === 'edit' && kind === 'estimate') {
     assert.equal(refusal.estimates.length, 1, `${changeId} cannot be saved as a new draft`);
   }
-  world.countEvent('outcome: visible as refused');
+  simulation.countEvent('outcome: visible as refused');
 }
 
 /** Follows the phone's dropping of superseded edits to the one that carried the field. */
@@ -55,8 +57,8 @@ function findSentEdit({ changes, wireLog }, edit, path) {
 }
 
 /** Checks that the edit that set the field's final value was entitled to beat `edit`. */
-function checkWinnerIsLater(world, edit, path, record) {
-  const { changes, wireLog } = world;
+function checkWinnerIsLater(simulation, edit, path, record) {
+  const { changes, wireLog } = simulation;
   const finalValue = getPathValue(record, path) ?? null;
   const delivery = wireLog.findLastDelivery(edit.changeId);
   const winnerDeliveries = changes
@@ -70,25 +72,25 @@ function checkWinnerIsLater(world, edit, path, record) {
   );
   const isBroughtBackByApproval = path === 'deletedAt' && finalValue === null && record.approvals;
   if (isLater || isBroughtBackByApproval) {
-    world.countEvent('outcome: lost to a later edit');
+    simulation.countEvent('outcome: lost to a later edit');
     return;
   }
 
   const isEvidence = (copy) =>
     copy.id === edit.id && (getPathValue(copy, path) ?? null) === getPathValue(edit.patch, path);
-  if (isLostWithBackup(world, delivery, isEvidence)) return;
+  if (isLostWithBackup(simulation, delivery, isEvidence)) return;
   // A phone's copy has no timestamps per field, so an edit that reaches a restored server beats it.
   assert(
     winnerDeliveries.some(({ epoch }) => epoch > delivery.epoch),
     `${edit.changeId} is lost: ${path} of ${edit.id} is ${finalValue}, which no later edit set`,
   );
-  world.countEvent('outcome: lost to an edit sent after the restore');
+  simulation.countEvent('outcome: lost to an edit sent after the restore');
 }
 
-function checkSavedField(world, savedEdit, path, records) {
-  const edit = findSentEdit(world, savedEdit, path);
+function checkSavedField(simulation, savedEdit, path, records) {
+  const edit = findSentEdit(simulation, savedEdit, path);
   assert(edit, `${savedEdit.changeId} was saved, but ${path} never reached the server`);
-  const delivery = world.wireLog.findLastDelivery(edit.changeId);
+  const delivery = simulation.wireLog.findLastDelivery(edit.changeId);
   const record = records.find(({ id }) => id === edit.id) ?? {};
   const clockErrorMs = Math.abs(Date.parse(delivery.change.updatedAt) - edit.timeMs);
   assert(
@@ -97,11 +99,11 @@ function checkSavedField(world, savedEdit, path, records) {
   );
 
   if (delivery.status === 'refused') {
-    checkRefusalIsVisible(world, edit);
+    checkRefusalIsVisible(simulation, edit);
   } else if ((getPathValue(record, path) ?? null) !== getPathValue(edit.patch, path)) {
-    checkWinnerIsLater(world, edit, path, record);
+    checkWinnerIsLater(simulation, edit, path, record);
   } else {
-    world.countEvent(
+    simulation.countEvent(
       edit === savedEdit ? 'outcome: on the server' : 'outcome: lost to a later edit',
     );
   }
@@ -114,31 +116,37 @@ function findPhotoChangeId({ wireLog }, { id, result: photoId }) {
   )?.change.id;
 }
 
-function checkSavedEffect(world, change, records) {
+function checkSavedEffect(simulation, change, records) {
   const isEvidence = (record) => EVIDENCE_TESTS[change.type](record, change);
-  const delivery = world.wireLog.findLastDelivery(change.changeId);
+  const delivery = simulation.wireLog.findLastDelivery(change.changeId);
   if (delivery?.status === 'refused') {
-    checkRefusalIsVisible(world, change);
+    checkRefusalIsVisible(simulation, change);
   } else if (records.some(isEvidence)) {
-    world.countEvent('outcome: on the server');
+    simulation.countEvent('outcome: on the server');
   } else {
     assert(
-      isLostWithBackup(world, delivery, isEvidence),
+      isLostWithBackup(simulation, delivery, isEvidence),
       `${change.type} ${change.changeId} is lost`,
     );
   }
 }
 
 /** Every saved change is on the server, or lost to a later edit of its field, or visible as refused. */
-export function checkSavedChanges(world, records) {
-  for (const change of world.changes.filter(({ isSaved }) => isSaved)) {
-    world.countEvent(`saved: ${change.type}`);
+export function checkSavedChanges(simulation, records) {
+  for (const change of simulation.changes.filter(({ isSaved }) => isSaved)) {
+    simulation.countEvent(`saved: ${change.type}`);
     if (change.type === 'edit') {
-      listPatchPaths(change.patch).forEach((path) => checkSavedField(world, change, path, records));
+      listPatchPaths(change.patch).forEach((path) =>
+        checkSavedField(simulation, change, path, records),
+      );
     } else if (change.type === 'photo') {
-      checkSavedEffect(world, { ...change, changeId: findPhotoChangeId(world, change) }, records);
+      checkSavedEffect(
+        simulation,
+        { ...change, changeId: findPhotoChangeId(simulation, change) },
+        records,
+      );
     } else {
-      checkSavedEffect(world, change, records);
+      checkSavedEffect(simulation, change, records);
     }
   }
 }

@@ -79,7 +79,7 @@ async function restartServer(exchange, { backend, network }) {
   await instance.restart();
 }
 
-/** `[weight, fault(exchange, world)]` pairs, for a request on its way to the server. */
+/** `[weight, fault(exchange, simulation)]` pairs, for a request on its way to the server. */
 export const NETWORK_FAULTS = [
   [3, loseRequest],
   [4, loseReply],

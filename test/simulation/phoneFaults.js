@@ -48,11 +48,11 @@ function foregroundApp(phone) {
   phone.services.appState.emit('active');
 }
 
-function signInAsAnotherUser(phone, world) {
-  world.startSignIn(phone, world.random.pickItem(phone.accounts));
+function signInAsAnotherUser(phone, simulation) {
+  simulation.startSignIn(phone, simulation.random.pickItem(phone.accounts));
 }
 
-/** `[weight, fault(phone, world)]` pairs. */
+/** `[weight, fault(phone, simulation)]` pairs. */
 export const PHONE_FAULTS = [
   [1, killApp],
   [6, killAppAroundWrite],

@@ -12,7 +12,7 @@ const START_TIME_MS = Date.parse('2027-01-08T12:00:00Z');
 const RESETS_PER_VACUUM = 50;
 
 /** A hash states its own cost, so sign-in still runs the real verification, but in microseconds. */
-async function storeCheapPasswordHashes(db) {
+async function storeLowCostPasswordHashes(db) {
   const passwordHash = await hash(TEST_PASSWORD, { memoryCost: 8, timeCost: 1, parallelism: 1 });
   await db.updateTable('members').set({ passwordHash }).execute();
 }
@@ -20,7 +20,7 @@ async function storeCheapPasswordHashes(db) {
 async function createAccounts(app) {
   const team = await createTestTeam({ app }, { technicianCount: 2 });
   const otherTeam = await createTestTeam({ app }, { businessName: 'Other Dent Repair' });
-  await storeCheapPasswordHashes(app.db);
+  await storeLowCostPasswordHashes(app.db);
   // Each seed starts with an empty ledger directory.
   await app.db.deleteFrom('appliedLedgerEntries').execute();
   return { owner: team.owner, technicians: team.technicians, outsider: otherTeam.owner };

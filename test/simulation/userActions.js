@@ -102,10 +102,10 @@ async function recordPayment(session) {
   });
 }
 
-async function saveRefusalAsDraft(session, world) {
+async function saveRefusalAsDraft(session, simulation) {
   const refusal = session.pickItem(selectRefusals(session.getState()));
-  world.handledRefusals.push(refusal);
-  world.savedDrafts.push(...(await session.dispatch(saveRefusalAsDrafts(refusal.id))));
+  simulation.handledRefusals.push(refusal);
+  simulation.savedDrafts.push(...(await session.dispatch(saveRefusalAsDrafts(refusal.id))));
 }
 
 async function reopenEstimate(session) {
@@ -130,7 +130,7 @@ async function handOverEstimate(session, { backend }) {
   await session.runCommand('reassignEstimate', { estimateId: estimate.id, authorId });
 }
 
-/** `[weight, action(session, world)]` pairs. */
+/** `[weight, action(session, simulation)]` pairs. */
 const TECHNICIAN_ACTIONS = [
   [4, createEstimate],
   [10, editEstimate],

@@ -14,14 +14,9 @@ import {
 /** Saves a customer on the server as `author`, and returns the means to give them work and invoices. */
 export async function createBillingAccount(author, customerFields) {
   const client = createSyncClient(author);
+  const { applyChanges } = client;
   const customerId = randomUUID();
   const customer = { name: 'Metro Ford', termsDays: 30, ...customerFields };
-
-  async function applyChanges(changes) {
-    const { results } = await client.sync(changes);
-    const refusal = results.find(({ status }) => status !== 'applied');
-    if (refusal) throw new Error(`POST /sync refused a seed change: ${refusal.message}`);
-  }
 
   await applyChanges([buildEdit(customerId, customer, { kind: 'customer', create: true })]);
   const [settings] = client.listRecords('settings');

@@ -28,12 +28,6 @@ export function buildTestPaymentPayload(invoiceId, cents) {
   return { date: TODAY, method: 'cash', reference: '', allocations: [{ invoiceId, cents }] };
 }
 
-async function applyChanges(client, changes) {
-  const { results } = await client.sync(changes);
-  const refusal = results.find(({ status }) => status !== 'applied');
-  if (refusal) throw new Error(`Fixture change refused with ${refusal.code}: ${refusal.message}`);
-}
-
 export async function createAuthorRecords(author) {
   const client = createSyncClient(author);
   const createEstimate = async () =>
@@ -48,7 +42,7 @@ export async function createAuthorRecords(author) {
     buildTestPaymentPayload(overpaidInvoice.invoiceId, 15_000),
   );
   const customerId = randomUUID();
-  await applyChanges(client, [
+  await client.applyChanges([
     buildCommand('approveEstimate', approval),
     buildCommand('issueInvoice', unpaidInvoice),
     buildCommand('issueInvoice', overpaidInvoice),
@@ -80,9 +74,9 @@ export async function createPopulatedTeam(server, options) {
   const team = await server.createTeam({ technicianCount: 1, ...options });
   const [author] = team.technicians;
   const ownerClient = createSyncClient(team.owner);
-  await applyChanges(ownerClient, [buildEdit(author.userId, { payPct: 60 }, { kind: 'payPlan' })]);
+  await ownerClient.applyChanges([buildEdit(author.userId, { payPct: 60 }, { kind: 'payPlan' })]);
   const authorRecords = await createAuthorRecords(author);
-  await applyChanges(ownerClient, [
+  await ownerClient.applyChanges([
     buildEdit(authorRecords.draft.id, { hostCutPct: 10 }, { kind: 'paySplit' }),
     buildEdit(
       randomUUID(),

@@ -61,6 +61,14 @@ export function createSyncClient(account) {
     return firstResponse;
   }
 
+  /** Like `sync`, for set-up: it throws unless every change is applied. */
+  async function applyChanges(changes) {
+    const { results } = await sync(changes);
+    const refusal = results.find(({ status }) => status !== 'applied');
+    if (refusal)
+      throw new Error(`POST /sync refused a change with ${refusal.code}: ${refusal.message}`);
+  }
+
   async function createEstimate(patch, overrides) {
     const creation = buildCreation(patch, overrides);
     await sync([creation]);
@@ -70,6 +78,7 @@ export function createSyncClient(account) {
   return {
     syncOnce,
     sync,
+    applyChanges,
     createEstimate,
     getRecord: (kind, id) => records.get(getRecordKey(kind, id)),
     listRecords: (kind) => [...records.values()].filter((record) => !kind || record.kind === kind),

@@ -1,13 +1,13 @@
 import { computeCheckDigit } from '@dentwright/domain/vin/vin.js';
 
 /** Replaces position 9 of `vin` with its check digit. */
-export function withCheckDigit(vin) {
+export function replaceCheckDigit(vin) {
   return `${vin.slice(0, 8)}${computeCheckDigit(vin)}${vin.slice(9)}`;
 }
 
 /** Makes a valid VIN from its first 11 characters and a made-up `serialNumber`. */
 export function buildVin(prefix, serialNumber = 1) {
-  return withCheckDigit(`${prefix}${String(serialNumber).padStart(6, '0')}`);
+  return replaceCheckDigit(`${prefix}${String(serialNumber).padStart(6, '0')}`);
 }
 
 export const VIN_PREFIXES = {

@@ -6,7 +6,7 @@ import {
   fillField,
   holdButton,
   openFromList,
-  returnHome,
+  returnToEstimates,
   selectAction,
   tapButton,
   tapRadio,
@@ -71,7 +71,7 @@ const CLAIM_SCENES = {
   ],
   'claim-revoke-link': [tapButton('Revoke'), waitForText('Revoke this link?')],
   'claim-invoiced': [
-    returnHome(),
+    returnToEstimates(),
     tapRadio('Team'),
     openFromList('Marcus Bell'),
     waitForText('Open invoice'),

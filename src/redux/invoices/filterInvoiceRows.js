@@ -1,3 +1,4 @@
+import { listSearchTerms } from '@dentwright/domain/estimates/estimateSearch.js';
 import { getInvoiceState } from '@dentwright/domain/invoices/invoiceState.js';
 import { toSearchText } from '@dentwright/domain/search/searchText.js';
 import { weakMapMemoize } from '@reduxjs/toolkit';
@@ -17,7 +18,7 @@ export function filterInvoiceRows(rows, filter, today) {
 
 /** Each word of `query` must occur in the number, customer, PO, or a vehicle's or payment's reference. */
 export function searchInvoiceRows(rows, query) {
-  const terms = query.split(/\s+/).map(toSearchText).filter(Boolean);
+  const terms = listSearchTerms(query);
   if (terms.length === 0) return rows;
   return rows.filter((row) => terms.every((term) => getRowSearchText(row).includes(term)));
 }

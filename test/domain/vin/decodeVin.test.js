@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { BODY_STYLES } from '@dentwright/domain/panels/panels.js';
 import { decodeVin } from '@dentwright/domain/vin/decodeVin.js';
-import { VIN_PREFIXES, buildVin, withCheckDigit } from '../../support/vins.js';
+import { VIN_PREFIXES, buildVin, replaceCheckDigit } from '../../support/vins.js';
 import { PROPERTY_OPTIONS, vinArbitrary } from './vinArbitraries.js';
 
 const OPTIONS = { maxYear: 2027 };
 
 const knownMakerVinArbitrary = fc
   .tuple(fc.constantFrom('1FT', '1GC', '1G1', '1C4', '5FN', 'JTD', 'WBA'), vinArbitrary)
-  .map(([wmi, vin]) => withCheckDigit(`${wmi}${vin.slice(3)}`));
+  .map(([wmi, vin]) => replaceCheckDigit(`${wmi}${vin.slice(3)}`));
 
 test.each([
   [VIN_PREFIXES.accord2021, 2021, 'Honda', 'Accord', 'sedan'],

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { withCheckDigit } from '../../support/vins.js';
+import { replaceCheckDigit } from '../../support/vins.js';
 
 export const PROPERTY_OPTIONS = { seed: 565, numRuns: 500 };
 
@@ -19,4 +19,4 @@ export const vinArbitrary = fc
   )
   .map((sections) => sections.join(''));
 
-export const validVinArbitrary = vinArbitrary.map(withCheckDigit);
+export const validVinArbitrary = vinArbitrary.map(replaceCheckDigit);

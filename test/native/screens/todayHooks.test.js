@@ -1,3 +1,4 @@
+import { DAY_MS } from '@dentwright/domain/dates/durations.js';
 import { renderHook } from '@testing-library/react-native';
 import { startOfDay } from 'date-fns/startOfDay';
 import { Provider } from 'react-redux';
@@ -8,7 +9,7 @@ import { createManualClock } from '../../support/manualClock.js';
 import { startOfflineTestPhone } from '../../support/testPhone.js';
 
 const SERVER_TIME_MS = Date.parse('2027-01-08T18:00:00Z');
-const YEAR_MS = 365 * 86_400_000;
+const YEAR_MS = 365 * DAY_MS;
 
 test.each([
   ['useBusinessToday', useBusinessToday, '2027-01-08'],

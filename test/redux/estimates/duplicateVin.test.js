@@ -1,10 +1,10 @@
+import { DAY_MS } from '@dentwright/domain/dates/durations.js';
 import { hashText } from '@dentwright/domain/vinDigests/vinDigests.js';
 import { selectDuplicateVin } from '../../../src/redux/estimates/estimateSelectors.js';
 import { ESTIMATE_FIELDS } from '../../support/syncClient.js';
 import { startOfflineTestPhone } from '../../support/testPhone.js';
 import { VIN_PREFIXES, buildVin } from '../../support/vins.js';
 
-const DAY_MS = 86_400_000;
 const CREATED_AT = '2027-01-04T10:00:00.000Z';
 const VIN = buildVin(VIN_PREFIXES.accord2021);
 

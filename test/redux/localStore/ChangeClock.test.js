@@ -1,8 +1,9 @@
+import { DAY_MS } from '@dentwright/domain/dates/durations.js';
 import { ChangeClock } from '../../../src/redux/localStore/ChangeClock.js';
 import { createManualClock } from '../../support/manualClock.js';
 
 const SERVER_TIME = '2027-01-08T12:00:00.000Z';
-const YEAR_MS = 365 * 86_400_000;
+const YEAR_MS = 365 * DAY_MS;
 
 let clock;
 let changeClock;

@@ -22,7 +22,7 @@ let estimateId;
 let uploadedPhoto;
 let areUploadsFailing;
 
-function adapter(config) {
+function sendRequest(config) {
   if (areUploadsFailing && config.url === '/photos') return rejectAsOffline();
   return axios.getAdapter('http')(config);
 }
@@ -37,7 +37,7 @@ beforeEach(async () => {
   server.clock.set(Date.now());
   areUploadsFailing = false;
   const startPhone = ({ token, user }) =>
-    startTestPhone({ apiUrl: server.url, token, user, adapter });
+    startTestPhone({ apiUrl: server.url, token, user, adapter: sendRequest });
   phone = await startPhone(team.technicians[0]);
   estimateId = await createEstimate(phone);
   uploadedPhoto = await addTestPhoto(phone, estimateId);

@@ -30,7 +30,7 @@ afterAll(() => server.close());
 beforeEach(async () => {
   sendUpload = sendOverHttp;
   uploadCount = 0;
-  function adapter(config) {
+  function sendRequest(config) {
     if (config.url !== '/photos') return sendOverHttp(config);
     uploadCount += 1;
     return sendUpload(config);
@@ -39,7 +39,7 @@ beforeEach(async () => {
     apiUrl: server.url,
     token: technician.token,
     user: technician.user,
-    adapter,
+    adapter: sendRequest,
   });
   estimateId = await createEstimate(phone);
 });

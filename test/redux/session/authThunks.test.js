@@ -17,7 +17,7 @@ let owner;
 let technician;
 let phone;
 
-const rejectAsBroken = () => Promise.reject(new Error('I/O error'));
+const rejectWithIoError = () => Promise.reject(new Error('I/O error'));
 
 beforeAll(async () => {
   server = await startTestServer();
@@ -108,20 +108,20 @@ describe('starting the app', () => {
   });
 
   test.each([
-    ['keychain', 'getSession', rejectAsBroken],
+    ['keychain', 'getSession', rejectWithIoError],
     [
       'storage',
       'open',
-      () => ({ getItem: rejectAsBroken, getMany: rejectAsBroken, setItem: async () => {} }),
+      () => ({ getItem: rejectWithIoError, getMany: rejectWithIoError, setItem: async () => {} }),
     ],
   ])(
     'a failed %s read is reported and does not sign out',
-    async (serviceName, methodName, brokenMethod) => {
+    async (serviceName, methodName, failingMethod) => {
       await phone.signIn(technician);
       const service = phone.services[serviceName];
       const workingMethod = service[methodName];
 
-      service[methodName] = brokenMethod;
+      service[methodName] = failingMethod;
       await phone.restart();
       expect(phone.getSession()).toMatchObject({ status: 'startFailed', startFailure: 'storage' });
 
@@ -168,7 +168,7 @@ describe('signing out', () => {
 
   test('fails visibly when the keychain cannot be cleared', async () => {
     await phone.signIn(technician);
-    phone.services.keychain.clearSession = rejectAsBroken;
+    phone.services.keychain.clearSession = rejectWithIoError;
     await expect(phone.dispatch(signOut())).rejects.toThrow('I/O error');
     expect(phone.getSession().status).toBe('signedIn');
   });

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@dentwright/domain/dates/durations.js';
 import { openLocalStore } from '../../../src/redux/localStore/localStoreThunks.js';
 import { selectIndexRows, selectRecord } from '../../../src/redux/records/recordSelectors.js';
 import { openRecord } from '../../../src/redux/records/recordThunks.js';
@@ -13,8 +14,6 @@ import {
 } from '../../support/phoneActions.js';
 import { startTestPhone } from '../../support/testPhone.js';
 import { startTestServer } from '../../support/testServer.js';
-
-const DAY_MS = 86_400_000;
 
 let server;
 let team;

@@ -1,7 +1,7 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@dentwright/domain/dates/durations.js';
 import Fastify from 'fastify';
-import { billingPortal } from '../../../dev/billing/billingPortal.js';
+import { registerBillingPortal } from '../../../dev/billing/billingPortal.js';
 import { logIn } from '../../support/accountRequests.js';
 import { startTestServer } from '../../support/testServer.js';
 
@@ -151,7 +151,7 @@ describe('the portal link', () => {
   beforeAll(() => {
     const { config, clock } = server;
     portal = Fastify();
-    portal.register(billingPortal, {
+    portal.register(registerBillingPortal, {
       prefix: '/portal',
       billingSecret: config.billingSecret,
       postWebhook,

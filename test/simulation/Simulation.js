@@ -15,7 +15,7 @@ const EXPECTED_ERROR_NAMES = [
 ];
 
 /** The state of one seed. Phones run only on promises and virtual timers, so steps never overlap. */
-export class World {
+export class Simulation {
   trace = [];
   /** How often each action and fault happened, by name. */
   counts = {};
@@ -45,7 +45,7 @@ export class World {
       { name: 'first', accounts: [technicians[0]] },
       { name: 'second', accounts: [technicians[1]] },
       { name: 'shared', accounts: backend.accounts },
-    ].map((options) => new SimulatedPhone({ ...options, world: this }));
+    ].map((options) => new SimulatedPhone({ ...options, simulation: this }));
   }
 
   countEvent(name, detail = '') {

@@ -15,12 +15,12 @@ function isDrained(phone, sinceMs) {
 }
 
 /** Nothing but signing in is done for the phone: its own timers must empty its queues. */
-async function waitUntilDrained(world, phone, account, sinceMs) {
+async function waitUntilDrained(simulation, phone, account, sinceMs) {
   for (let tick = 0; tick < MAX_TICK_COUNT; tick += 1) {
-    if (phone.getUser()?.id !== account.userId) world.startSignIn(phone, account);
-    await world.deliverAllTraffic();
+    if (phone.getUser()?.id !== account.userId) simulation.startSignIn(phone, account);
+    await simulation.deliverAllTraffic();
     if (phone.getUser()?.id === account.userId && isDrained(phone, sinceMs)) return;
-    await world.advanceTime(TICK_MS);
+    await simulation.advanceTime(TICK_MS);
   }
   const { session, sync } = phone.getState();
   assert.fail(`The ${phone.name} phone did not drain: ${JSON.stringify({ session, sync })}`);
@@ -45,50 +45,50 @@ function listStores({ changes, phones }) {
 }
 
 /** Returns whether every store was compared, which needs a server that stayed unchanged. */
-async function drainAndCompareStores(world) {
-  const { backend } = world;
+async function drainAndCompareStores(simulation) {
+  const { backend } = simulation;
   const writeCount = await backend.readWriteCount();
   const recordRows = await backend.readRecordRows();
-  await world.advanceTime(TICK_MS);
+  await simulation.advanceTime(TICK_MS);
   const startMs = backend.clock.now();
   const refusals = [];
   let isUnchanged = true;
-  for (const [phone, account] of listStores(world)) {
-    await waitUntilDrained(world, phone, account, startMs);
+  for (const [phone, account] of listStores(simulation)) {
+    await waitUntilDrained(simulation, phone, account, startMs);
     isUnchanged &&= (await backend.readWriteCount()) === writeCount;
     if (isUnchanged) checkPhoneEqualsServer(phone, account, recordRows);
     refusals.push(...selectRefusals(phone.getState()));
   }
-  if (isUnchanged) world.finalRefusals = refusals;
+  if (isUnchanged) simulation.finalRefusals = refusals;
   return isUnchanged;
 }
 
-async function waitUntilConverged(world) {
-  const { delayedRequests } = world.network;
+async function waitUntilConverged(simulation) {
+  const { delayedRequests } = simulation.network;
   for (let round = 0; round < MAX_ROUND_COUNT; round += 1) {
-    const isUnchanged = await drainAndCompareStores(world);
+    const isUnchanged = await drainAndCompareStores(simulation);
     if (isUnchanged && delayedRequests.length === 0) return;
-    while (delayedRequests.length > 0) await deliverLateRequest(world);
+    while (delayedRequests.length > 0) await deliverLateRequest(simulation);
   }
   assert.fail('The server keeps changing although nobody is working');
 }
 
 /** Ends all faults, and checks that every store comes to equal the server. */
-export async function healWorld(world) {
-  world.trace.push('heal');
-  for (const phone of world.phones) {
+export async function checkConvergence(simulation) {
+  simulation.trace.push('clear all faults');
+  for (const phone of simulation.phones) {
     phone.faults.clear();
     phone.isOnline = true;
   }
-  for (const recover of world.pendingRecoveries) await recover();
-  await waitUntilConverged(world);
+  for (const recover of simulation.pendingRecoveries) await recover();
+  await waitUntilConverged(simulation);
 
   // No traffic is delivered after this relaunch, so each phone shows only what it had stored.
-  const recordRows = await world.backend.readRecordRows();
-  for (const [phone, account] of listStores(world)) {
+  const recordRows = await simulation.backend.readRecordRows();
+  for (const [phone, account] of listStores(simulation)) {
     if (phone.getUser()?.id !== account.userId) continue;
     phone.launchApp();
-    await world.runPhones();
+    await simulation.runPhones();
     checkPhoneEqualsServer(phone, account, recordRows);
   }
 }
