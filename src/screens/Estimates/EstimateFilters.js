@@ -13,27 +13,38 @@ const SCOPE_OPTIONS = toOptions({ mine: 'Mine', team: 'Team' });
 const STATUS_OPTIONS = toOptions({ ...STATUS_LABELS, declined: 'Declined' });
 const WORK_TYPE_OPTIONS = toOptions(WORK_TYPE_LABELS);
 
-/** Returns the `value` and `onChange` props of the control for the filter `name`. */
-function useFilterProps(name) {
+/** Binds `component` to the filter `name`, so that a change renders only its own control. */
+function FilterControl({ component: Control, name, ...controlProps }) {
   const dispatch = useDispatch();
-  return {
-    value: useSelector((state) => selectListFilters(state)[name]),
-    onChange: (value) => dispatch(filtersChanged({ [name]: value })),
-  };
+  const value = useSelector((state) => selectListFilters(state)[name]);
+  return (
+    <Control
+      {...controlProps}
+      value={value}
+      onChange={(newValue) => dispatch(filtersChanged({ [name]: newValue }))}
+    />
+  );
 }
 
 export function EstimateFilters() {
   const isOwner = useSelector(selectIsOwner);
-  const scopeProps = useFilterProps('scope');
-  const statusProps = useFilterProps('status');
-  const workTypeProps = useFilterProps('workType');
   return (
     <Row gap="xs" wrap>
       {isOwner && (
-        <SegmentedControl label="Whose estimates" options={SCOPE_OPTIONS} {...scopeProps} />
+        <FilterControl
+          component={SegmentedControl}
+          name="scope"
+          label="Whose estimates"
+          options={SCOPE_OPTIONS}
+        />
       )}
-      <FilterPill label="Status" options={STATUS_OPTIONS} {...statusProps} />
-      <FilterPill label="Work type" options={WORK_TYPE_OPTIONS} {...workTypeProps} />
+      <FilterControl component={FilterPill} name="status" label="Status" options={STATUS_OPTIONS} />
+      <FilterControl
+        component={FilterPill}
+        name="workType"
+        label="Work type"
+        options={WORK_TYPE_OPTIONS}
+      />
     </Row>
   );
 }

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { selectActor } from '../../redux/records/recordSelectors.js';
 import { OpenEstimate } from '../shared/OpenEstimate.js';
+import { PauseWhileCovered } from '../shared/PauseWhileCovered.js';
 import { useEstimateVersion } from '../shared/useEstimateVersion.js';
 import { SummaryBody } from './SummaryBody.js';
 import { SummaryFooter } from './SummaryFooter.js';
@@ -19,7 +20,9 @@ export function SummaryScreen({ route }) {
   const { estimateId } = route.params;
   return (
     <OpenEstimate estimateId={estimateId} title="Summary">
-      <Summary estimateId={estimateId} />
+      <PauseWhileCovered>
+        <Summary estimateId={estimateId} />
+      </PauseWhileCovered>
     </OpenEstimate>
   );
 }
