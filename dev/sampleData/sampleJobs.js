@@ -196,7 +196,16 @@ export const WORKING_SHOP_JOBS = [
     memberIndex: 0,
     customerName: 'Luis Ortega',
     cars: [
-      { model: f150, panels: { roof: { hailCount: 40 }, hood: { hailCount: 28, aluminum: true } } },
+      {
+        model: f150,
+        panels: {
+          roof: { hailCount: 40 },
+          hood: { hailCount: 28, aluminum: true },
+          l_rail: { hailCount: 12 },
+          l_fender: { hailCount: 4 },
+          trunk: { hailCount: 14 },
+        },
+      },
     ],
   },
   {

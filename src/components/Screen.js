@@ -9,7 +9,7 @@ import { ToastHost } from './toast/ToastHost.js';
 /**
  * The frame of every screen: safe-area insets, title bar, keyboard avoidance, scrolling and footer.
  * Pass `scroll={false}` when the content is a list or must fill the screen. `toolbar` docks
- * above the footer, where toasts do not cover it.
+ * above the footer, where toasts do not cover it. `fullWidth` lets a picture fill a tablet.
  */
 export function Screen({
   headerContent,
@@ -18,13 +18,14 @@ export function Screen({
   footerTone = 'plain',
   scroll = true,
   padded = true,
+  fullWidth = false,
   children,
   ...titleBarProps
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
-  const contentStyle = [styles.column, padded && styles.padded];
+  const contentStyle = [!fullWidth && styles.column, padded && styles.padded];
 
   // An edge-to-edge Android window is not resized for the keyboard, so both platforms need padding.
   // The keyboard covers the bottom inset, hence the negative offset.

@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     columnGap: spacing.md,
+    rowGap: spacing.xxs,
   },
   texts: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
 });

@@ -53,7 +53,12 @@ const FORM_SCENES = {
 };
 
 const DIAGRAM_SCENES = {
-  'diagram-retail': [startApp(), tapRow('Dana Whitfield'), closeModal(tapButton('Skip'))],
+  'diagram-retail': [
+    startApp(),
+    tapRow('Dana Whitfield'),
+    closeModal(tapButton('Skip')),
+    tapRadio('Quarter'),
+  ],
   'diagram-help': [tapButton('Help'), waitForText('Colors and gestures')],
   'diagram-panel-list': [closeModal(), tapButton('Show panel list'), waitForText('Front bumper')],
   'panel-detail': [tapButton('Show diagram'), holdButton(/^Hood,/)],

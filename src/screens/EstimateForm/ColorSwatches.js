@@ -3,14 +3,17 @@ import { Pressable, View } from 'react-native';
 import { Text } from '../../components/Text.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
 import { PAINT_COLORS } from '../../components/theme/paintColors.js';
+import { useFontScale } from '../../components/theme/useFontScale.js';
 import { setFormValue } from './setFormValue.js';
 
-// Six to a row, unless large text needs more room.
+// Six to a row, or four with large text.
 const MIN_OPTION_WIDTH = '16%';
+const MIN_WIDE_OPTION_WIDTH = '24%';
 
 /** Sets the form's `color` in one tap. */
 export function ColorSwatches({ form }) {
   const styles = useStyles();
+  const hasLargeText = useFontScale() > 1;
   const color = useWatch({ control: form.control, name: 'color' });
 
   return (
@@ -24,6 +27,7 @@ export function ColorSwatches({ form }) {
           onPress={() => setFormValue(form, 'color', name)}
           style={({ pressed }) => [
             styles.option,
+            hasLargeText && styles.wideOption,
             name === color && styles.selected,
             pressed && styles.pressed,
           ]}
@@ -50,6 +54,7 @@ const useStyles = createThemedStyles(({ colors, opacities, radii, sizes, spacing
     borderWidth: sizes.borderThick,
     borderColor: colors.transparent,
   },
+  wideOption: { minWidth: MIN_WIDE_OPTION_WIDTH, paddingHorizontal: spacing.none },
   selected: { backgroundColor: colors.actionTint, borderColor: colors.action },
   pressed: { opacity: opacities.pressed },
   swatch: {

@@ -99,9 +99,10 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     columnGap: spacing.xs,
   },
-  amount: { flexGrow: 1, minWidth: '45%' },
+  amount: { minWidth: '48%' },
   heading: { flex: 1 },
 }));

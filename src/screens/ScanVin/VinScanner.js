@@ -30,7 +30,7 @@ export function VinScanner({ onScan, ...screenProps }) {
   }
 
   return (
-    <Screen scroll={false} padded={false} footerTone="bar" {...screenProps}>
+    <Screen scroll={false} padded={false} fullWidth footerTone="bar" {...screenProps}>
       <Viewfinder
         renderCamera={(viewProps) => (
           <scanner.ScannerView
