@@ -83,7 +83,7 @@ const useStyles = createThemedStyles(({ colors, fonts, radii, typography }) => (
     borderColor: colors.outline,
   },
   marked: { borderColor: colors.inverse },
-  unpriced: { borderStyle: 'dashed', borderWidth: sizes.borderThick, borderColor: colors.ink },
+  unpriced: { borderStyle: 'dashed', borderWidth: sizes.borderThick },
   // Wider than the circle, so that a long count overflows it instead of wrapping.
   count: {
     width: sizes.touchTarget,
