@@ -1,13 +1,14 @@
 import { buildEdit, createSyncClient } from '../support/syncClient.js';
-import { getButton, getTextbox, openEstimate } from './support/estimateSteps.js';
+import { selectMenuAction } from './support/controlSteps.js';
+import { openEstimate } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getTextbox } from './support/locators.js';
 import { seedEstimate } from './support/seedEstimate.js';
 import {
   approveOnLinkPage,
   drawSignature,
   expectSummaryTotal,
   openDraftSummary,
-  selectSummaryAction,
   sendApprovalLink,
 } from './support/summarySteps.js';
 
@@ -42,7 +43,7 @@ test('a customer signs offline, and the signed copy outlives a change of price',
   await getButton(page, 'Save').tap();
   await expect(getButton(page, 'Mark supplement 1 approved')).toBeVisible();
 
-  await selectSummaryAction(page, 'History');
+  await selectMenuAction(page, 'History');
   await page.getByRole('button', { name: /^Approved by Dana Whitfield/ }).tap();
   await expect(page.getByRole('img', { name: 'Signature' })).toBeVisible();
   await expectSummaryTotal(page, '$120.00');

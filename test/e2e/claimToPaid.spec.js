@@ -1,20 +1,23 @@
 import { CLAIM_DETAILS } from '../support/claimFixtures.js';
 import { HAIL_CLAIM_DAMAGE, HAIL_CLAIM_PRICES } from '../support/priceFixtures.js';
-import { fillFields, openMenuEntry } from './support/accountSteps.js';
-import { getButton } from './support/estimateSteps.js';
+import {
+  fillFields,
+  openMenuEntry,
+  selectMenuAction,
+  waitForModalsToClose,
+} from './support/controlSteps.js';
 import { expect, test } from './support/fixtures.js';
 import { expectBalanceDue, recordPayment } from './support/invoiceSteps.js';
-import { expectPayFigures, getGroup, seedPayPct } from './support/paySteps.js';
+import { getButton, getGroup } from './support/locators.js';
+import { expectPayFigures, seedPayPct } from './support/paySteps.js';
 import { seedEstimate } from './support/seedEstimate.js';
 import {
   approveOnLinkPage,
   expectSummaryTotal,
   markInvoiced,
   openDraftSummary,
-  selectSummaryAction,
   sendApprovalLink,
   signEstimate,
-  waitForModalsToClose,
 } from './support/summarySteps.js';
 
 const buildSettledFigures = (amount) => ({
@@ -46,7 +49,7 @@ test('claim to paid', async ({ server, team, openPhone, page: adjusterPage }) =>
   });
 
   await test.step('the adjuster approves a supplement by link', async () => {
-    await selectSummaryAction(page, 'Add a line');
+    await selectMenuAction(page, 'Add a line');
     await fillFields(page, { Description: 'Sunroof R&I', Amount: '187.53' });
     await getButton(page, 'Save').tap();
     await adjusterPage.goto(await sendApprovalLink(phone, 'Insurer'));
@@ -58,7 +61,7 @@ test('claim to paid', async ({ server, team, openPhone, page: adjusterPage }) =>
   });
 
   await test.step('the owner splits the job', async () => {
-    await selectSummaryAction(page, 'Pay split');
+    await selectMenuAction(page, 'Pay split');
     await getButton(page, 'Add a technician').tap();
     await page.getByRole('radio', { name: 'Theo Lindqvist' }).tap();
     await waitForModalsToClose(page);

@@ -5,8 +5,9 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { SAMPLE_PASSWORD, WORKING_SHOP } from '../../dev/sampleData/sampleAccounts.js';
 import { createTestDatabase } from '../support/testDatabase.js';
-import { getButton, getEstimateRows, getTextbox } from './support/estimateSteps.js';
+import { getEstimateRows } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getTextbox } from './support/locators.js';
 
 const RUNNER_PATH = fileURLToPath(new URL('../../dev/run.js', import.meta.url));
 // Vite compiles the dependencies on the first request.

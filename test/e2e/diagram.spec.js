@@ -8,14 +8,9 @@ import {
   holdPanel,
   tapPanel,
 } from './support/diagramSteps.js';
-import {
-  createEstimate,
-  getButton,
-  getRadio,
-  getTextbox,
-  openEstimate,
-} from './support/estimateSteps.js';
+import { createEstimate, openEstimate } from './support/estimateSteps.js';
 import { expect, test } from './support/diagramFixtures.js';
+import { getButton, getRadio, getTextbox } from './support/locators.js';
 
 function formatRgb(hexColor) {
   return `rgb(${hexColor

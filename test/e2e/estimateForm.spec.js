@@ -5,12 +5,10 @@ import {
   continueToDiagram,
   createEstimate,
   fillEstimateForm,
-  getButton,
   getEstimateRows,
-  getRadio,
-  getTextbox,
 } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getRadio, getTextbox } from './support/locators.js';
 
 test('a bad year and VIN get a message at the field and keep their text', async ({ phone }) => {
   const { page } = phone;

@@ -2,8 +2,9 @@ import { CLAIM_DETAILS } from '../support/claimFixtures.js';
 import { createTestJpeg } from '../support/photoImages.js';
 import { postPhoto } from '../support/photoRequests.js';
 import { HAIL_CLAIM_DAMAGE, HAIL_CLAIM_PRICES } from '../support/priceFixtures.js';
-import { getButton, getTextbox, openEstimate } from './support/estimateSteps.js';
+import { openEstimate } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getTextbox } from './support/locators.js';
 import { seedEstimate } from './support/seedEstimate.js';
 import { openDraftSummary } from './support/summarySteps.js';
 

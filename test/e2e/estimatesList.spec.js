@@ -1,7 +1,8 @@
 import { buildCreation, createSyncClient } from '../support/syncClient.js';
 import { VIN_PREFIXES, buildVin } from '../support/vins.js';
-import { getButton, getEstimateRows, getRadio } from './support/estimateSteps.js';
+import { getEstimateRows } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getRadio } from './support/locators.js';
 import { showBarcode } from './support/routeDaySteps.js';
 
 const VIN = buildVin(VIN_PREFIXES.accord2021);

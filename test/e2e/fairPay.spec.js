@@ -1,12 +1,7 @@
-import { getButton, getRadio } from './support/estimateSteps.js';
+import { chooseOption, submitDialog } from './support/controlSteps.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  chooseOption,
-  getRow,
-  getVisibleText,
-  openSeededSummary,
-  submitDialog,
-} from './support/priceSteps.js';
+import { getButton, getRadio, getRow, getVisibleText } from './support/locators.js';
+import { openSeededSummary } from './support/priceSteps.js';
 import { seedEstimate } from './support/seedEstimate.js';
 import { expectSummaryTotal } from './support/summarySteps.js';
 

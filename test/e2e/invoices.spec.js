@@ -1,8 +1,8 @@
 import { createBillingAccount } from '../support/billingAccount.js';
 import { buildPricePatch } from '../support/memoryOrganization.js';
 import { buildVin, VIN_PREFIXES } from '../support/vins.js';
-import { openMenuEntry, tapDialogButton } from './support/accountSteps.js';
-import { getButton, getRadio, getTextbox, openEstimate } from './support/estimateSteps.js';
+import { openMenuEntry, selectMenuAction, tapDialogButton } from './support/controlSteps.js';
+import { openEstimate } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
 import {
   expectBalanceDue,
@@ -11,7 +11,8 @@ import {
   openInvoice,
   shareInvoice,
 } from './support/invoiceSteps.js';
-import { getDialog, markInvoiced, selectSummaryAction } from './support/summarySteps.js';
+import { getButton, getDialog, getRadio, getTextbox } from './support/locators.js';
+import { markInvoiced } from './support/summarySteps.js';
 
 const TWO_JOBS = [
   { cents: 8000, model: 'Accord' },
@@ -107,7 +108,7 @@ test('moving an invoiced car back to draft reissues the other cars', async ({
   const { page } = await openPhone(team.owner);
   await openEstimate(page, 'Accord');
 
-  await selectSummaryAction(page, 'Move back to draft');
+  await selectMenuAction(page, 'Move back to draft');
   await tapDialogButton(page, 'Void and reissue');
 
   await expect(getButton(page, 'Mark approved')).toBeVisible();

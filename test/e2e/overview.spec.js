@@ -1,11 +1,14 @@
 import { createBillingAccount } from '../support/billingAccount.js';
 import { parseCsvRows } from '../support/reportFixtures.js';
-import { fillFields, openMenuEntry, tapDialogButton } from './support/accountSteps.js';
-import { getButton, getRadio } from './support/estimateSteps.js';
+import {
+  fillFields,
+  openMenuEntry,
+  tapDialogButton,
+  waitForModalsToClose,
+} from './support/controlSteps.js';
 import { expect, test } from './support/fixtures.js';
 import { getInvoiceRows } from './support/invoiceSteps.js';
-import { getGroup } from './support/paySteps.js';
-import { waitForModalsToClose } from './support/summarySteps.js';
+import { getButton, getGroup, getRadio } from './support/locators.js';
 
 test.beforeEach(async ({ team }) => {
   const dealer = await createBillingAccount(team.owner, { name: 'Metro Ford' });

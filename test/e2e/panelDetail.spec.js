@@ -1,5 +1,6 @@
 import { STARTER_PRICES } from '@dentwright/domain/priceLists/starterPrices.js';
 import { HAIL_CLAIM_DAMAGE, HAIL_CLAIM_PRICES } from '../support/priceFixtures.js';
+import { countTouches } from './support/controlSteps.js';
 import { expect, test } from './support/diagramFixtures.js';
 import {
   closePanelDetail,
@@ -10,8 +11,7 @@ import {
   holdPanel,
   tapPanel,
 } from './support/diagramSteps.js';
-import { getButton, getTextbox } from './support/estimateSteps.js';
-import { countTouches } from './support/routeDaySteps.js';
+import { getButton, getTextbox } from './support/locators.js';
 
 function indexHailEntries(entries) {
   return Object.fromEntries(

@@ -1,10 +1,16 @@
 import { createBillingAccount } from '../support/billingAccount.js';
 import { buildEdit, createSyncClient } from '../support/syncClient.js';
-import { fillFields, openMenuEntry, tapDialogButton } from './support/accountSteps.js';
-import { getButton, openEstimate } from './support/estimateSteps.js';
+import {
+  fillFields,
+  openMenuEntry,
+  tapDialogButton,
+  waitForModalsToClose,
+} from './support/controlSteps.js';
+import { openEstimate } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
-import { expectPayFigures, getGroup, getPayRow, seedPayPct } from './support/paySteps.js';
-import { markInvoiced, waitForModalsToClose } from './support/summarySteps.js';
+import { getButton, getGroup, getRow } from './support/locators.js';
+import { expectPayFigures, seedPayPct } from './support/paySteps.js';
+import { markInvoiced } from './support/summarySteps.js';
 
 test('a technician is told that no percent is set, until the owner sets one in Team', async ({
   server,
@@ -19,7 +25,7 @@ test('a technician is told that no percent is set, until the owner sets one in T
   await expect(getGroup(phone.page, 'Totals')).toHaveCount(0);
 
   await openMenuEntry(ownerPage, 'Team');
-  await getPayRow(ownerPage, 'Tess Okafor').tap();
+  await getRow(ownerPage, 'Tess Okafor').tap();
   await tapDialogButton(ownerPage, 'Pay percent');
   await fillFields(ownerPage, { 'Percent of each job': '62.5' });
   await tapDialogButton(ownerPage, 'Save');
@@ -52,7 +58,7 @@ test("a share invoiced offline is provisional until the job's split is applied",
   await markInvoiced(page);
   await getButton(page, 'Back').tap();
   await openMenuEntry(page, 'Pay');
-  const row = getPayRow(page, '2021 Honda Accord');
+  const row = getRow(page, '2021 Honda Accord');
   await expect(row).toContainText('ProvisionalEarned$600.00');
 
   await phone.goOnline();
@@ -70,12 +76,12 @@ test("a correction of an earlier month's share appears in this month, offline", 
   const phone = await openPhone(team.owner);
   const { page } = phone;
   await openMenuEntry(page, 'Pay');
-  await getPayRow(page, 'Tess Okafor').tap();
+  await getRow(page, 'Tess Okafor').tap();
   await phone.goOffline();
-  await getPayRow(page, '2021 Honda Accord').tap();
+  await getRow(page, '2021 Honda Accord').tap();
   await tapDialogButton(page, 'See or correct shares');
 
-  await getPayRow(page, 'Tess Okafor').tap();
+  await getRow(page, 'Tess Okafor').tap();
   await fillFields(page, { 'New share': '401', Reason: 'Glue pull' });
   await tapDialogButton(page, 'Save');
   await expect(page.getByText(/^Only \$400\.00 of invoice/)).toBeVisible();
@@ -89,5 +95,5 @@ test("a correction of an earlier month's share appears in this month, offline", 
     collected: '$0.00',
     outstanding: '$250.00',
   });
-  await expect(getPayRow(page, '2021 Honda Accord')).toContainText('Corrected: Glue pull');
+  await expect(getRow(page, '2021 Honda Accord')).toContainText('Corrected: Glue pull');
 });

@@ -1,7 +1,6 @@
 import { getInvoiceBalance } from '@dentwright/domain/invoices/ledger.js';
 import { createBillingAccount } from '../support/billingAccount.js';
-import { openMenuEntry, tapDialogButton } from './support/accountSteps.js';
-import { getButton, getRadio, getTextbox } from './support/estimateSteps.js';
+import { openMenuEntry, selectMenuAction, tapDialogButton } from './support/controlSteps.js';
 import { expect, test } from './support/fixtures.js';
 import {
   expectBalanceDue,
@@ -10,7 +9,7 @@ import {
   openInvoice,
   recordPayment,
 } from './support/invoiceSteps.js';
-import { selectSummaryAction as selectMenuAction } from './support/summarySteps.js';
+import { getButton, getRadio, getTextbox } from './support/locators.js';
 
 let account;
 let overdueInvoice;

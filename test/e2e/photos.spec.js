@@ -8,8 +8,9 @@ import {
   skipGuide,
   tapPanel,
 } from './support/diagramSteps.js';
-import { createEstimate, getButton, getRadio, openEstimate } from './support/estimateSteps.js';
+import { createEstimate, openEstimate } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getRadio } from './support/locators.js';
 
 const getThumbnails = (page) => page.getByRole('button', { name: /^Photo \d+,/ });
 

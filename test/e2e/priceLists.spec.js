@@ -1,5 +1,5 @@
 import { fetchPriceList } from '../support/priceRequests.js';
-import { openMenuEntry } from './support/accountSteps.js';
+import { chooseOption, openMenuEntry, submitDialog } from './support/controlSteps.js';
 import {
   closePanelDetail,
   expectTotal,
@@ -7,16 +7,10 @@ import {
   skipGuide,
   tapPanel,
 } from './support/diagramSteps.js';
-import { createEstimate, getButton, getRadio, getTextbox } from './support/estimateSteps.js';
+import { createEstimate } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  chooseListAction,
-  chooseOption,
-  getRow,
-  openPriceList,
-  savePrices,
-  submitDialog,
-} from './support/priceSteps.js';
+import { getButton, getRadio, getRow, getTextbox } from './support/locators.js';
+import { chooseListAction, openPriceList, savePrices } from './support/priceSteps.js';
 
 test('a duplicated and raised list prices new work once it is the default', async ({
   phone: { page },

@@ -1,7 +1,7 @@
 import { fetchCellCents, putCellCents } from '../support/priceRequests.js';
-import { openMenuEntry } from './support/accountSteps.js';
-import { getButton, getRadio, getTextbox } from './support/estimateSteps.js';
+import { openMenuEntry } from './support/controlSteps.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getRadio, getTextbox } from './support/locators.js';
 import { savePrices } from './support/priceSteps.js';
 
 const QUARTER_CELL = { workType: 'retail', size: 'quarter', bracket: '2-5' };

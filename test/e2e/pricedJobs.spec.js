@@ -5,14 +5,12 @@ import {
   HAIL_CLAIM_PRICES,
   RETAIL_DOOR_DAMAGE,
 } from '../support/priceFixtures.js';
-import { openMenuEntry } from './support/accountSteps.js';
-import { getButton, getRadio, getTextbox, openEstimate } from './support/estimateSteps.js';
+import { chooseOption, openMenuEntry } from './support/controlSteps.js';
+import { openEstimate } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getRadio, getRow, getTextbox, getVisibleText } from './support/locators.js';
 import {
   chooseCsvFile,
-  chooseOption,
-  getRow,
-  getVisibleText,
   openPriceList,
   openSeededSummary,
   savePrices,

@@ -1,18 +1,13 @@
 import { createSyncClient } from '../support/syncClient.js';
+import { countTouches } from './support/controlSteps.js';
 import { expectTotal, tapPanel } from './support/diagramSteps.js';
-import {
-  continueToDiagram,
-  fillEstimateForm,
-  getButton,
-  getEstimateRows,
-  getTextbox,
-} from './support/estimateSteps.js';
+import { continueToDiagram, fillEstimateForm, getEstimateRows } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
 import { expectBalanceDue, issueSelectedVehicles, shareInvoice } from './support/invoiceSteps.js';
+import { getButton, getTextbox } from './support/locators.js';
 import {
   DEALER_NAME,
   ROUTE_DAY_CARS,
-  countTouches,
   createDealer,
   showBarcode,
   writeFirstCar,

@@ -1,7 +1,7 @@
 import { createTestJpeg } from '../support/photoImages.js';
-import { fillFields, getHeading, openMenuEntry, tapDialogButton } from './support/accountSteps.js';
-import { getButton } from './support/estimateSteps.js';
+import { fillFields, openMenuEntry, tapDialogButton } from './support/controlSteps.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getHeading } from './support/locators.js';
 
 async function openBusinessDetails(page) {
   await openMenuEntry(page, 'Settings');

@@ -1,6 +1,7 @@
-import { fillFields, getHeading, submitSignIn } from './support/accountSteps.js';
-import { getButton, getTextbox } from './support/estimateSteps.js';
+import { submitSignIn } from './support/accountSteps.js';
+import { fillFields } from './support/controlSteps.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getHeading, getTextbox } from './support/locators.js';
 
 test('acceptance check 1: a wrong password is named and both fields keep their text', async ({
   openPhone,

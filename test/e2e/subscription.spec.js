@@ -1,7 +1,9 @@
 import { createUniqueEmail, TEST_PASSWORD } from '../support/testAccounts.js';
-import { fillFields, getHeading, openExternalPage, submitSignIn } from './support/accountSteps.js';
-import { createEstimate, getButton, getEstimateRows } from './support/estimateSteps.js';
+import { openExternalPage, submitSignIn } from './support/accountSteps.js';
+import { fillFields } from './support/controlSteps.js';
+import { createEstimate, getEstimateRows } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getHeading } from './support/locators.js';
 
 const INACTIVE_HEADING = "Your team's subscription is inactive";
 

@@ -1,16 +1,11 @@
 import { createSyncClient, buildEdit } from '../support/syncClient.js';
+import { selectMenuAction, waitForModalsToClose } from './support/controlSteps.js';
 import { closePanelDetail } from './support/diagramSteps.js';
-import { getButton, getRadio, getTextbox, openEstimate } from './support/estimateSteps.js';
+import { openEstimate } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getDialog, getRadio, getTextbox } from './support/locators.js';
 import { seedEstimate } from './support/seedEstimate.js';
-import {
-  expectSummaryTotal,
-  getDialog,
-  markInvoiced,
-  openDraftSummary,
-  selectSummaryAction,
-  waitForModalsToClose,
-} from './support/summarySteps.js';
+import { expectSummaryTotal, markInvoiced, openDraftSummary } from './support/summarySteps.js';
 
 const HOOD_JOB = { customerName: 'Dana Whitfield', panels: { hood: { quarter: 3 } } };
 
@@ -37,7 +32,7 @@ test('a free line, a discount, an add-on and sales tax change the total', async 
   const { page } = await openPhone(team.owner);
   await openDraftSummary(page);
 
-  await selectSummaryAction(page, 'Add a line');
+  await selectMenuAction(page, 'Add a line');
   await getTextbox(page, 'Description').fill('Touch-up paint');
   await getTextbox(page, 'Amount').fill('80');
   await saveSheet(page);
@@ -58,7 +53,7 @@ test('a free line, a discount, an add-on and sales tax change the total', async 
   await saveSheet(page);
   await expectSummaryTotal(page, '$240.00');
 
-  await selectSummaryAction(page, 'Sales tax');
+  await selectMenuAction(page, 'Sales tax');
   await getTextbox(page, 'Tax rate').fill('8.875');
   await saveSheet(page);
   await expectSummaryTotal(page, '$261.30');
@@ -100,11 +95,11 @@ test('the owner moves an approved estimate back to draft, and its history says s
   const { page } = await openPhone(team.owner);
   await openEstimate(page);
 
-  await selectSummaryAction(page, 'Move back to draft');
+  await selectMenuAction(page, 'Move back to draft');
   await getButton(page, 'Move to draft').tap();
 
   await expect(getButton(page, 'Mark approved')).toBeVisible();
-  await selectSummaryAction(page, 'History');
+  await selectMenuAction(page, 'History');
   await expect(page.getByText('Moved back to draft')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Approved by the customer/ })).toContainText(
     'No longer in force',
@@ -163,7 +158,7 @@ test('a draft deleted from its summary comes back with Undo', async ({ team, ope
   const { page } = await openPhone(team.owner);
   await openDraftSummary(page);
 
-  await selectSummaryAction(page, 'Delete draft');
+  await selectMenuAction(page, 'Delete draft');
   await expect(page.getByText('No estimates yet')).toBeVisible();
   await getButton(page, 'Undo').tap();
 

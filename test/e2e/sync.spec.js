@@ -1,12 +1,7 @@
 import { getPanel, skipGuide, tapPanel } from './support/diagramSteps.js';
-import {
-  createEstimate,
-  getButton,
-  getEstimateRows,
-  getRadio,
-  openEstimate,
-} from './support/estimateSteps.js';
+import { createEstimate, getEstimateRows, openEstimate } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getRadio } from './support/locators.js';
 import { seedEstimate } from './support/seedEstimate.js';
 
 const getStatusLine = (page) => page.getByRole('button', { name: /^Sync status/ });

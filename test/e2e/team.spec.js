@@ -1,13 +1,9 @@
 import { createUniqueEmail, TEST_PASSWORD } from '../support/testAccounts.js';
-import { fillFields, openMenuEntry, tapDialogButton } from './support/accountSteps.js';
-import {
-  createEstimate,
-  getButton,
-  getEstimateRows,
-  openEstimate,
-} from './support/estimateSteps.js';
+import { fillFields, openMenuEntry, tapDialogButton } from './support/controlSteps.js';
+import { createEstimate, getEstimateRows, openEstimate } from './support/estimateSteps.js';
 import { skipGuide } from './support/diagramSteps.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton } from './support/locators.js';
 import { seedEstimate } from './support/seedEstimate.js';
 
 const getMemberRow = (page, email) => page.getByRole('button', { name: email });

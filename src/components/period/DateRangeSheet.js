@@ -1,18 +1,14 @@
 import { periodSchema } from '@dentwright/domain/dates/periods.js';
-import { useEffect } from 'react';
 import { Button } from '../Button.js';
 import { FormDateField } from '../form/FormDateField.js';
 import { submitForm } from '../form/submitForm.js';
+import { useResetOnOpen } from '../form/useResetOnOpen.js';
 import { useZodForm } from '../form/useZodForm.js';
 import { Sheet } from '../Sheet.js';
 
 export function DateRangeSheet({ visible, period: { startDate, endDate }, onSelect, onClose }) {
   const form = useZodForm(periodSchema, { defaultValues: { startDate, endDate } });
-  const { reset } = form;
-
-  useEffect(() => {
-    if (visible) reset({ startDate, endDate });
-  }, [visible, reset, startDate, endDate]);
+  useResetOnOpen(form, visible, { startDate, endDate });
 
   function selectPeriod(period) {
     onClose();

@@ -5,7 +5,7 @@ import { selectSavedCustomer } from '../customers/selectSavedCustomer.js';
 import { loadRecords, runCommand } from '../records/recordThunks.js';
 import { getBusinessToday } from '../settings/getBusinessToday.js';
 import { selectDocumentSettings } from '../settings/settingsSelectors.js';
-import { issueInvoiceIdentity } from './issueInvoice.js';
+import { issueInvoiceIdentity } from './invoiceThunks.js';
 
 /** Rejects if a record is missing, since a reissue would silently leave its vehicle off. */
 function loadRequiredRecords(kind, ids) {

@@ -1,4 +1,4 @@
-import { getDeviceTimeZone } from '../shared/account/getDeviceTimeZone.js';
+import { getDeviceTimeZone } from '../shared/dates/getDeviceTimeZone.js';
 
 const TIME_ZONE_LABELS = {
   'America/New_York': 'Eastern',

@@ -15,7 +15,7 @@ import { addPhoto } from '../../redux/photos/photoThunks.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { PERMISSION_DENIED_MESSAGE } from '../Photos/usePhotoSources.js';
 import { Viewfinder } from '../shared/camera/Viewfinder.js';
-import { withErrorToast } from '../shared/withErrorToast.js';
+import { withErrorToast } from '../shared/errors/withErrorToast.js';
 import { ShutterBar } from './ShutterBar.js';
 import { SubjectSelector } from './SubjectSelector.js';
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { OptionSheet } from '../../components/OptionSheet.js';
 import { useAnnouncement } from '../../components/useAnnouncement.js';
-import { toOptions } from '../shared/toOptions.js';
+import { toOptions } from '../shared/forms/toOptions.js';
 
 const SUBJECT_OPTIONS = toOptions(VEHICLE_SUBJECT_LABELS);
 

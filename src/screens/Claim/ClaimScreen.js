@@ -12,9 +12,9 @@ import { Screen } from '../../components/Screen.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { editEstimate } from '../../redux/estimates/editEstimate.js';
 import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
-import { OpenEstimate } from '../shared/OpenEstimate.js';
-import { showErrorToast } from '../shared/showErrorToast.js';
-import { useDiscardGuard } from '../shared/useDiscardGuard.js';
+import { showErrorToast } from '../shared/errors/showErrorToast.js';
+import { OpenEstimate } from '../shared/estimates/OpenEstimate.js';
+import { useDiscardGuard } from '../shared/forms/useDiscardGuard.js';
 
 const TITLE = 'Claim details';
 

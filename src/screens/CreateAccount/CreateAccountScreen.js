@@ -5,13 +5,13 @@ import { FormTextField } from '../../components/form/FormTextField.js';
 import { Screen } from '../../components/Screen.js';
 import { createAccount } from '../../redux/session/authThunks.js';
 import { FullNameField } from '../shared/account/FullNameField.js';
-import { getDeviceTimeZone } from '../shared/account/getDeviceTimeZone.js';
 import { NewPasswordField } from '../shared/account/NewPasswordField.js';
 import { usePrivacyPolicy } from '../shared/account/usePrivacyPolicy.js';
 import { UsernameField } from '../shared/account/UsernameField.js';
-import { DiscardChangesGuard } from '../shared/DiscardChangesGuard.js';
-import { SubmitFooter } from '../shared/SubmitFooter.js';
-import { useServerForm } from '../shared/useServerForm.js';
+import { getDeviceTimeZone } from '../shared/dates/getDeviceTimeZone.js';
+import { DiscardChangesGuard } from '../shared/forms/DiscardChangesGuard.js';
+import { SubmitFooter } from '../shared/forms/SubmitFooter.js';
+import { useServerForm } from '../shared/forms/useServerForm.js';
 
 export function CreateAccountScreen({ navigation, route }) {
   const dispatch = useDispatch();

@@ -13,8 +13,8 @@ import { selectInvoiceRows } from '../../redux/invoices/invoiceSelectors.js';
 import { selectIsOwner } from '../../redux/session/sessionSelectors.js';
 import { BalanceSummary } from '../Invoices/BalanceSummary.js';
 import { InvoiceRow } from '../Invoices/InvoiceRow.js';
-import { useBusinessToday } from '../shared/useBusinessToday.js';
-import { useCustomerRows } from '../shared/useCustomerRows.js';
+import { useBusinessToday } from '../shared/dates/useBusinessToday.js';
+import { useCustomerRows } from '../shared/records/useCustomerRows.js';
 
 const RECENT_INVOICE_COUNT = 3;
 

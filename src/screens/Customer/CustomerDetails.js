@@ -8,8 +8,8 @@ import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 import { selectPriceList } from '../../redux/prices/priceSelectors.js';
 import { useServices } from '../../services/ServicesContext.js';
-import { showErrorToast } from '../shared/showErrorToast.js';
-import { describeBilling } from './describeCustomer.js';
+import { showErrorToast } from '../shared/errors/showErrorToast.js';
+import { describeBilling } from './describeBilling.js';
 
 export function CustomerDetails({ customer }) {
   const { links } = useServices();

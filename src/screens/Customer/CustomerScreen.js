@@ -14,7 +14,7 @@ import { selectCustomer } from '../../redux/customers/customerSelectors.js';
 import { selectEstimateRows } from '../../redux/estimates/estimateSelectors.js';
 import { selectIsOwner } from '../../redux/session/sessionSelectors.js';
 import { EstimateList } from '../Estimates/EstimateList.js';
-import { useCustomerRows } from '../shared/useCustomerRows.js';
+import { useCustomerRows } from '../shared/records/useCustomerRows.js';
 import { CustomerAccount } from './CustomerAccount.js';
 import { CustomerDetails } from './CustomerDetails.js';
 

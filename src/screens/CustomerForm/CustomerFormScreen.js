@@ -15,9 +15,9 @@ import {
 } from '../../redux/customers/customerSelectors.js';
 import { createCustomer, updateCustomer } from '../../redux/customers/customerThunks.js';
 import { selectIsOwner } from '../../redux/session/sessionSelectors.js';
-import { pickChangedFields } from '../shared/pickChangedFields.js';
-import { showErrorToast } from '../shared/showErrorToast.js';
-import { useDiscardGuard } from '../shared/useDiscardGuard.js';
+import { showErrorToast } from '../shared/errors/showErrorToast.js';
+import { pickChangedFields } from '../shared/forms/pickChangedFields.js';
+import { useDiscardGuard } from '../shared/forms/useDiscardGuard.js';
 import { CustomerFormFields } from './CustomerFormFields.js';
 
 const customerFormSchema = z.object(customerFieldSchemas);

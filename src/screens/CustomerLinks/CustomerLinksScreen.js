@@ -20,12 +20,12 @@ import {
 } from '../../redux/customerLinks/customerLinkThunks.js';
 import { selectDocumentSettings } from '../../redux/settings/settingsSelectors.js';
 import { useServices } from '../../services/ServicesContext.js';
-import { OpenEstimate } from '../shared/OpenEstimate.js';
-import { RequestError } from '../shared/RequestError.js';
-import { showErrorToast } from '../shared/showErrorToast.js';
-import { useEstimateVersion } from '../shared/useEstimateVersion.js';
-import { useServerQuery } from '../shared/useServerQuery.js';
-import { useServerRequest } from '../shared/useServerRequest.js';
+import { showErrorToast } from '../shared/errors/showErrorToast.js';
+import { OpenEstimate } from '../shared/estimates/OpenEstimate.js';
+import { useEstimateVersion } from '../shared/estimates/useEstimateVersion.js';
+import { RequestError } from '../shared/requests/RequestError.js';
+import { useServerQuery } from '../shared/requests/useServerQuery.js';
+import { useServerRequest } from '../shared/requests/useServerRequest.js';
 import { LinkList } from './LinkList.js';
 
 const TITLE = 'Approval links';

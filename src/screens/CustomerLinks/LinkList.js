@@ -10,7 +10,7 @@ import { Row } from '../../components/Row.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { Text } from '../../components/Text.js';
 import { selectDocumentSettings } from '../../redux/settings/settingsSelectors.js';
-import { runWithRetryToast } from '../shared/runWithRetryToast.js';
+import { runWithRetryToast } from '../shared/errors/runWithRetryToast.js';
 
 function describeLifetime({ createdAt, expiresAt }, timeZone) {
   const expiryDate = formatDate(getBusinessDate(expiresAt, timeZone));

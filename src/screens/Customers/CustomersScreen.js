@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { searchCustomers, selectCustomers } from '../../redux/customers/customerSelectors.js';
-import { describeBilling } from '../Customer/describeCustomer.js';
+import { describeBilling } from '../Customer/describeBilling.js';
 
 const VIEW_OPTIONS = [
   { value: false, label: 'Active' },

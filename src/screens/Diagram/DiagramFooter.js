@@ -15,11 +15,11 @@ import { selectRunningTotal, selectUndoEntries } from '../../redux/damage/damage
 import { undoDamage } from '../../redux/damage/damageThunks.js';
 import { selectIsLotWork } from '../../redux/estimates/estimateSelectors.js';
 import { NextCarActions } from '../NextCar/NextCarActions.js';
-import { useDamageDispatch } from '../shared/useDamageDispatch.js';
+import { useDispatchWithErrorToast } from '../shared/errors/useDispatchWithErrorToast.js';
 
 export function DiagramFooter({ estimateId, isReadOnly }) {
   const navigation = useNavigation();
-  const dispatchDamage = useDamageDispatch();
+  const dispatchDamage = useDispatchWithErrorToast();
   const canUndo = useSelector((state) => selectUndoEntries(state, estimateId).length > 0);
   const isLotWork = useSelector((state) => selectIsLotWork(state, estimateId));
 

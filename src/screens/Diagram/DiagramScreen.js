@@ -1,4 +1,4 @@
-import { OpenEstimate } from '../shared/OpenEstimate.js';
+import { OpenEstimate } from '../shared/estimates/OpenEstimate.js';
 import { DiagramEditor } from './DiagramEditor.js';
 
 export function DiagramScreen({ route }) {

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 import { tapPanel } from '../../redux/damage/tapPanel.js';
 import { useServices } from '../../services/ServicesContext.js';
-import { useDamageDispatch } from '../shared/useDamageDispatch.js';
+import { useDispatchWithErrorToast } from '../shared/errors/useDispatchWithErrorToast.js';
 
 /** The handlers keep their identity between renders, because every circle is memoized on them. */
 export function usePanelGestures({ estimateId, isReadOnly, onOpenDetail }) {
-  const dispatchDamage = useDamageDispatch();
+  const dispatchDamage = useDispatchWithErrorToast();
   const { haptics } = useServices();
 
   const handleTap = useCallback(

@@ -10,7 +10,7 @@ import {
   selectActiveCustomers,
   selectCustomer,
 } from '../../redux/customers/customerSelectors.js';
-import { describeBilling } from '../Customer/describeCustomer.js';
+import { describeBilling } from '../Customer/describeBilling.js';
 import { setFormValue } from './setFormValue.js';
 import { SuggestionList } from './SuggestionList.js';
 

@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen.js';
 import { createCustomerFromEstimate } from '../../redux/customers/customerThunks.js';
 import { selectPricingPatch, selectUpdateImpact } from '../../redux/estimates/estimatePatches.js';
 import { updateEstimate } from '../../redux/estimates/estimateThunks.js';
-import { pickChangedFields } from '../shared/pickChangedFields.js';
+import { pickChangedFields } from '../shared/forms/pickChangedFields.js';
 import { describeUpdateImpact } from './describeUpdateImpact.js';
 import { EstimateFields } from './EstimateFields.js';
 import { useEstimateForm } from './useEstimateForm.js';

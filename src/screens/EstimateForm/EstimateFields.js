@@ -1,10 +1,10 @@
 import { WORK_TYPE_LABELS } from '@dentwright/domain/estimates/workTypes.js';
 import { useWatch } from 'react-hook-form';
+import { FormSegmentedField } from '../../components/form/FormSegmentedField.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
-import { toOptions } from '../shared/toOptions.js';
+import { toOptions } from '../shared/forms/toOptions.js';
 import { CustomerFields } from './CustomerFields.js';
 import { FormPriceListField } from './FormPriceListField.js';
-import { FormSegmentedField } from './FormSegmentedField.js';
 import { setFormValue } from './setFormValue.js';
 import { VehicleDetailFields } from './VehicleDetailFields.js';
 

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
 import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { selectActor } from '../../redux/records/recordSelectors.js';
-import { OpenEstimate } from '../shared/OpenEstimate.js';
+import { OpenEstimate } from '../shared/estimates/OpenEstimate.js';
 import { EditEstimateForm } from './EditEstimateForm.js';
 import { NewEstimateForm } from './NewEstimateForm.js';
 

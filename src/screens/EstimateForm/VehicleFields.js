@@ -9,9 +9,9 @@ import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { FieldRow } from '../../components/FieldRow.js';
 import { FormNumberField } from '../../components/form/FormNumberField.js';
+import { FormSegmentedField } from '../../components/form/FormSegmentedField.js';
 import { FormTextField } from '../../components/form/FormTextField.js';
-import { toOptions } from '../shared/toOptions.js';
-import { FormSegmentedField } from './FormSegmentedField.js';
+import { toOptions } from '../shared/forms/toOptions.js';
 import { setFormValue } from './setFormValue.js';
 import { SuggestionList } from './SuggestionList.js';
 

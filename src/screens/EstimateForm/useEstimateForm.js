@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { submitForm } from '../../components/form/submitForm.js';
 import { useZodForm } from '../../components/form/useZodForm.js';
 import { useServices } from '../../services/ServicesContext.js';
-import { useDiscardGuard } from '../shared/useDiscardGuard.js';
-import { withErrorToast } from '../shared/withErrorToast.js';
+import { withErrorToast } from '../shared/errors/withErrorToast.js';
+import { useDiscardGuard } from '../shared/forms/useDiscardGuard.js';
 import { createEstimateFormSchema, toEstimateFormValues } from './estimateFormValues.js';
 
 /** Starts a form from a whole or partial `estimate`. Later changes of `estimate` are ignored. */

@@ -1,9 +1,9 @@
 import { listClaimFigures } from '@dentwright/domain/claims/claim.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { AmountRow } from '../../components/AmountRow.js';
 import { Card } from '../../components/Card.js';
 import { Column } from '../../components/Column.js';
 import { Text } from '../../components/Text.js';
-import { AmountRow } from './AmountRow.js';
 
 /** `amountCents` is the amount of the whole repair, tax included. */
 export function ClaimFigures({ claim, amountCents }) {

@@ -3,9 +3,9 @@ import {
   listPanelGroups,
   listVehicleLines,
 } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
+import { AmountRow } from '../../components/AmountRow.js';
 import { Card } from '../../components/Card.js';
-import { AmountRow } from './AmountRow.js';
-import { LineRow } from './LineRow.js';
+import { CardRow } from '../../components/CardRow.js';
 import { PanelRow } from './PanelRow.js';
 
 const FREE_LINE_KEY = /^line:(.+)$/;
@@ -14,9 +14,9 @@ function VehicleLineRow({ line, onFreeLinePress }) {
   const freeLineId = FREE_LINE_KEY.exec(line.key)?.[1];
   const isPressable = Boolean(freeLineId && onFreeLinePress);
   return (
-    <LineRow onPress={isPressable ? () => onFreeLinePress(freeLineId) : undefined}>
+    <CardRow onPress={isPressable ? () => onFreeLinePress(freeLineId) : undefined}>
       <AmountRow label={line.label} amount={formatLineAmount(line)} amountVariant="bodyStrong" />
-    </LineRow>
+    </CardRow>
   );
 }
 

@@ -3,10 +3,10 @@ import {
   formatPanelAmount,
   NOT_REPAIRABLE_LABEL,
 } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
+import { AmountRow } from '../../components/AmountRow.js';
+import { CardRow } from '../../components/CardRow.js';
 import { PanelBadge } from '../../components/PanelBadge.js';
 import { Text } from '../../components/Text.js';
-import { AmountRow } from './AmountRow.js';
-import { LineRow } from './LineRow.js';
 
 /** A line of 0 cents gives the reason in its label, such as "(included)". */
 function describeLine(line) {
@@ -16,7 +16,7 @@ function describeLine(line) {
 /** `group` is an element of `listPanelGroups`. */
 export function PanelRow({ group, onPress }) {
   return (
-    <LineRow leading={<PanelBadge summary={group} />} onPress={onPress}>
+    <CardRow leading={<PanelBadge summary={group} />} onPress={onPress}>
       <AmountRow
         variant="bodyStrong"
         label={group.label}
@@ -33,6 +33,6 @@ export function PanelRow({ group, onPress }) {
           {NOT_REPAIRABLE_LABEL}
         </Text>
       )}
-    </LineRow>
+    </CardRow>
   );
 }

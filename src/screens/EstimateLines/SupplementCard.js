@@ -7,11 +7,11 @@ import { formatCents, formatDifference } from '@dentwright/domain/money/formatMo
 import { getPanelLabel } from '@dentwright/domain/panels/panels.js';
 import { getTotalWithTaxCents } from '@dentwright/domain/pricing/totalWithTax.js';
 import { joinParts } from '@dentwright/domain/text/textParts.js';
+import { AmountRow } from '../../components/AmountRow.js';
 import { Card } from '../../components/Card.js';
 import { Column } from '../../components/Column.js';
 import { Divider } from '../../components/Divider.js';
 import { Text } from '../../components/Text.js';
-import { AmountRow } from './AmountRow.js';
 
 function describeLine(line, bodyStyle) {
   const change = joinParts([line.label, describeLineChange(line)], ' ');

@@ -1,7 +1,7 @@
 import { buildTotals } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { AmountRow } from '../../components/AmountRow.js';
 import { Card } from '../../components/Card.js';
-import { AmountRow } from './AmountRow.js';
 
 export function TotalRow({ version }) {
   const { label, cents } = buildTotals(version).total;

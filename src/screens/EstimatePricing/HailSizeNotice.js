@@ -8,11 +8,11 @@ import { Row } from '../../components/Row.js';
 import { spacing } from '../../components/theme/tokens.js';
 import { fillMissingHailSizes } from '../../redux/damage/hailKeypadThunks.js';
 import { selectEstimatePrices } from '../../redux/prices/priceSelectors.js';
-import { useDamageDispatch } from '../shared/useDamageDispatch.js';
+import { useDispatchWithErrorToast } from '../shared/errors/useDispatchWithErrorToast.js';
 
 /** Shows when hail that was counted without a size has moved to a list that prices by size. */
 export function HailSizeNotice({ estimate }) {
-  const dispatchDamage = useDamageDispatch();
+  const dispatchDamage = useDispatchWithErrorToast();
   const prices = useSelector((state) => selectEstimatePrices(state, estimate.id));
   if (!prices || !needsAssumedHailSize(estimate, prices)) return null;
 

@@ -2,7 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { showUndoToast } from '../../components/toast/showToast.js';
 import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { setEstimatePricing } from '../../redux/prices/priceThunks.js';
-import { withErrorToast } from '../shared/withErrorToast.js';
+import { withErrorToast } from '../shared/errors/withErrorToast.js';
 
 /** No picker offers an old version, so Undo is the only way back to the previous prices. */
 export function useRepriceEstimate(estimateId) {

@@ -7,7 +7,7 @@ import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { selectListFilters } from '../../redux/estimates/estimateListSelectors.js';
 import { filtersChanged } from '../../redux/estimates/estimateListSlice.js';
 import { selectIsOwner } from '../../redux/session/sessionSelectors.js';
-import { toOptions } from '../shared/toOptions.js';
+import { toOptions } from '../shared/forms/toOptions.js';
 
 const SCOPE_OPTIONS = toOptions({ mine: 'Mine', team: 'Team' });
 const STATUS_OPTIONS = toOptions({ ...STATUS_LABELS, declined: 'Declined' });

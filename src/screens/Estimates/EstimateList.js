@@ -5,9 +5,9 @@ import { useSelector } from 'react-redux';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
 import { ROWS_PER_SCREEN } from '../../redux/estimates/estimateListSlice.js';
 import { selectResidentRecords } from '../../redux/records/recordSelectors.js';
+import { useLocalDayStart } from '../shared/dates/useLocalDayStart.js';
 import { EstimateMenu } from './EstimateMenu.js';
 import { EstimateRow } from './EstimateRow.js';
-import { useToday } from './useToday.js';
 
 // A keystroke in the search field can replace every mounted row, so few are kept mounted.
 const MOUNTED_SCREEN_COUNT = 5;
@@ -21,7 +21,7 @@ export function EstimateList({ rows, showsAuthors, showsCustomers, header, ...li
   const navigation = useNavigation();
   const members = useSelector((state) => selectResidentRecords(state, 'member'));
   const [menuRow, setMenuRow] = useState(null);
-  const today = useToday();
+  const today = useLocalDayStart();
 
   const openEstimate = useCallback(
     ({ id, status }) =>

@@ -7,7 +7,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useSelector } from 'react-redux';
 import { MenuSheet } from '../../components/MenuSheet.js';
 import { selectActor } from '../../redux/records/recordSelectors.js';
-import { useDraftActions } from '../shared/useDraftActions.js';
+import { useDraftActions } from '../shared/estimates/useDraftActions.js';
 
 /** The actions for an index `row`. The menu is closed while `row` is null. */
 export function EstimateMenu({ row, onClose }) {

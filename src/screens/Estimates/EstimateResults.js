@@ -6,7 +6,7 @@ import {
 } from '../../redux/estimates/estimateListSelectors.js';
 import { nextPageRequested } from '../../redux/estimates/estimateListSlice.js';
 import { VoidNoticeBanner } from '../Invoices/VoidNoticeBanner.js';
-import { useFocusedSelector } from '../shared/useFocusedSelector.js';
+import { useFocusedSelector } from '../shared/records/useFocusedSelector.js';
 import { PastDueBanner } from '../Subscription/PastDueBanner.js';
 import { EmptyEstimates } from './EmptyEstimates.js';
 import { EstimateFilters } from './EstimateFilters.js';

@@ -7,8 +7,8 @@ import { Chip } from '../../components/Chip.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
-import { EstimateChips } from '../shared/EstimateChips.js';
-import { formatListTime } from './formatListTime.js';
+import { formatListTime } from '../shared/dates/formatListTime.js';
+import { EstimateChips } from '../shared/estimates/EstimateChips.js';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'showMenu', label: 'More actions' }];
 

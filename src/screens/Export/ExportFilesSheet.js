@@ -11,8 +11,8 @@ import { ListRow } from '../../components/ListRow.js';
 import { Sheet } from '../../components/Sheet.js';
 import { showToast } from '../../components/toast/showToast.js';
 import { markFilesExported, shareExportFile } from '../../redux/reports/exportThunks.js';
-import { useSheetSuspension } from '../shared/useSheetSuspension.js';
-import { withErrorToast } from '../shared/withErrorToast.js';
+import { withErrorToast } from '../shared/errors/withErrorToast.js';
+import { useSheetSuspension } from '../shared/navigation/useSheetSuspension.js';
 import { describeItemCount, IMPORT_INSTRUCTIONS } from './exportTexts.js';
 
 /**

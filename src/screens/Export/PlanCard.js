@@ -2,12 +2,12 @@ import { formatPeriod } from '@dentwright/domain/dates/formatPeriod.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { sumField } from '@dentwright/domain/money/sumField.js';
 import { joinParts } from '@dentwright/domain/text/textParts.js';
+import { AmountRow } from '../../components/AmountRow.js';
 import { Card } from '../../components/Card.js';
+import { CardRow } from '../../components/CardRow.js';
 import { Column } from '../../components/Column.js';
 import { SwitchRow } from '../../components/SwitchRow.js';
 import { Text } from '../../components/Text.js';
-import { AmountRow } from '../EstimateLines/AmountRow.js';
-import { LineRow } from '../EstimateLines/LineRow.js';
 import { describeItemCount } from './exportTexts.js';
 
 /** Says what the result of `planExport` holds. */
@@ -20,7 +20,7 @@ export function PlanCard({
   const exportedText = describeItemCount(content, exportedCount);
   return (
     <Card role="group" aria-label="Contents">
-      <LineRow>
+      <CardRow>
         {items.length > 0 ? (
           <Column gap="xs">
             <AmountRow
@@ -44,7 +44,7 @@ export function PlanCard({
             {exportedCount > 0 ? `No new ${content} to export` : `No ${content} in this period`}
           </Text>
         )}
-      </LineRow>
+      </CardRow>
       {exportedCount > 0 && (
         <SwitchRow
           label="Include already exported"

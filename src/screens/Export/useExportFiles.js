@@ -6,7 +6,7 @@ import { useZodForm } from '../../components/form/useZodForm.js';
 import { prepareExportFiles } from '../../redux/reports/exportThunks.js';
 import { editSettings } from '../../redux/settings/editSettings.js';
 import { selectSettings } from '../../redux/settings/settingsSelectors.js';
-import { showErrorToast } from '../shared/showErrorToast.js';
+import { showErrorToast } from '../shared/errors/showErrorToast.js';
 
 /** Creates the files of `plan`. For Xero it first checks and saves the values of `xeroForm`. */
 export function useExportFiles(plan) {

@@ -16,8 +16,8 @@ import {
   selectEstimatePriceList,
   selectEstimatePrices,
 } from '../../redux/prices/priceSelectors.js';
-import { OpenEstimate } from '../shared/OpenEstimate.js';
-import { toOptions } from '../shared/toOptions.js';
+import { OpenEstimate } from '../shared/estimates/OpenEstimate.js';
+import { toOptions } from '../shared/forms/toOptions.js';
 import { ComparisonTable } from './ComparisonTable.js';
 
 const TITLE = 'Compare prices';

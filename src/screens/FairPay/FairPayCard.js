@@ -8,12 +8,12 @@ import { showUndoToast } from '../../components/toast/showToast.js';
 import { selectFairPayHints } from '../../redux/prices/fairPaySelectors.js';
 import { selectPricedEstimate } from '../../redux/prices/priceSelectors.js';
 import { setHintDismissed } from '../../redux/prices/priceThunks.js';
-import { useDamageDispatch } from '../shared/useDamageDispatch.js';
+import { useDispatchWithErrorToast } from '../shared/errors/useDispatchWithErrorToast.js';
 import { FairPayHintRow } from './FairPayHintRow.js';
 import { useUndoableCharge } from './useUndoableCharge.js';
 
 export function FairPayCard({ estimateId, editable = true, onPricePanel }) {
-  const dispatch = useDamageDispatch();
+  const dispatch = useDispatchWithErrorToast();
   const addCharge = useUndoableCharge(estimateId);
   const navigation = useNavigation();
   const hints = useSelector((state) => selectFairPayHints(state, estimateId));

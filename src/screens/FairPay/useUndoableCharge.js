@@ -1,11 +1,11 @@
 import { showUndoToast } from '../../components/toast/showToast.js';
 import { editDamage, undoDamage } from '../../redux/damage/damageThunks.js';
 import { useServices } from '../../services/ServicesContext.js';
-import { useDamageDispatch } from '../shared/useDamageDispatch.js';
+import { useDispatchWithErrorToast } from '../shared/errors/useDispatchWithErrorToast.js';
 
 /** Returns a function that applies a damage patch which adds a charge, and offers its Undo. */
 export function useUndoableCharge(estimateId) {
-  const dispatchDamage = useDamageDispatch();
+  const dispatchDamage = useDispatchWithErrorToast();
   const { ids } = useServices();
 
   return function addCharge(patch) {

@@ -9,7 +9,7 @@ import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { selectResidentRecords } from '../../redux/records/recordSelectors.js';
 import { runCommand } from '../../redux/records/recordThunks.js';
 import { ROLE_LABELS } from '../shared/account/roleLabels.js';
-import { showErrorToast } from '../shared/showErrorToast.js';
+import { showErrorToast } from '../shared/errors/showErrorToast.js';
 
 /** Lets the owner hand an open estimate to another member. Works offline. */
 export function HandOverSheet({ visible, estimateId, onClose }) {

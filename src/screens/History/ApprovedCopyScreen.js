@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen.js';
 import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { CustomerCopy } from '../EstimateLines/CustomerCopy.js';
 import { SharePdfButton } from '../EstimateLines/SharePdfButton.js';
-import { OpenEstimate } from '../shared/OpenEstimate.js';
+import { OpenEstimate } from '../shared/estimates/OpenEstimate.js';
 import { ApprovalRow } from './ApprovalRow.js';
 import { SignatureImage } from './SignatureImage.js';
 

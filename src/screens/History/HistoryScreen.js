@@ -22,7 +22,7 @@ import { Text } from '../../components/Text.js';
 import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { selectResidentRecords } from '../../redux/records/recordSelectors.js';
 import { selectDocumentSettings } from '../../redux/settings/settingsSelectors.js';
-import { OpenEstimate } from '../shared/OpenEstimate.js';
+import { OpenEstimate } from '../shared/estimates/OpenEstimate.js';
 
 const ICONS_BY_TYPE = {
   created: FileText,

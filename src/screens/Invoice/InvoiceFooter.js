@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { shareInvoicePdf } from '../../redux/documents/shareBillingPdfs.js';
-import { showErrorToast } from '../shared/showErrorToast.js';
+import { showErrorToast } from '../shared/errors/showErrorToast.js';
 
 /** An invoice that `isNew` is sent next. Any other open one is waiting for its payment. */
 export function InvoiceFooter({ invoice, isNew, onRecordPayment }) {

@@ -3,12 +3,12 @@ import { buildBalanceRows, isInvoiceOpen } from '@dentwright/domain/invoices/inv
 import { formatTerms } from '@dentwright/domain/invoices/terms.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { joinParts, labelValue } from '@dentwright/domain/text/textParts.js';
+import { AmountRow } from '../../components/AmountRow.js';
 import { Card } from '../../components/Card.js';
+import { CardRow } from '../../components/CardRow.js';
 import { Column } from '../../components/Column.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
-import { AmountRow } from '../EstimateLines/AmountRow.js';
-import { LineRow } from '../EstimateLines/LineRow.js';
 import { InvoiceChip } from '../Invoices/InvoiceChip.js';
 
 function listTaxRows({ subtotalCents, taxCents }) {
@@ -25,7 +25,7 @@ export function InvoiceTotalsCard({ invoice, today }) {
   const showsDueDate = termsDays > 0 && isInvoiceOpen(invoice);
   return (
     <Card role="group" aria-label="Invoice totals">
-      <LineRow>
+      <CardRow>
         <Row wrap gap="xs" justify="space-between">
           <Text variant="bodyStrong">{`Issued ${formatDate(issueDate)}`}</Text>
           <InvoiceChip invoice={invoice} today={today} />
@@ -37,8 +37,8 @@ export function InvoiceTotalsCard({ invoice, today }) {
             labelValue('PO', poNumber),
           ])}
         </Text>
-      </LineRow>
-      <LineRow>
+      </CardRow>
+      <CardRow>
         <Column gap="xs">
           {[...listTaxRows(invoice), ...rows].map(({ label, cents }) => (
             <AmountRow key={label} label={label} amount={formatCents(cents)} />
@@ -50,7 +50,7 @@ export function InvoiceTotalsCard({ invoice, today }) {
             amount={formatCents(total.cents)}
           />
         </Column>
-      </LineRow>
+      </CardRow>
     </Card>
   );
 }

@@ -11,9 +11,9 @@ import { Row } from '../../components/Row.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
 import { selectEstimateRows } from '../../redux/estimates/estimateSelectors.js';
 import { selectInvoiceRow, selectVoidNotices } from '../../redux/invoices/invoiceSelectors.js';
-import { dismissVoidNotice } from '../../redux/invoices/issueInvoice.js';
-import { showErrorToast } from '../shared/showErrorToast.js';
-import { useCustomerRows } from '../shared/useCustomerRows.js';
+import { dismissVoidNotice } from '../../redux/invoices/invoiceThunks.js';
+import { showErrorToast } from '../shared/errors/showErrorToast.js';
+import { useCustomerRows } from '../shared/records/useCustomerRows.js';
 import { CONFLICT_TEXTS } from './conflictTexts.js';
 
 function listReissuableIds({ vehicles, conflictEstimateIds = [] }, estimateRows) {

@@ -6,7 +6,7 @@ import { FormTextField } from '../../components/form/FormTextField.js';
 import { useZodForm } from '../../components/form/useZodForm.js';
 import { selectPayeeLookup } from '../../redux/pay/paySelectors.js';
 import { correctPay } from '../../redux/pay/payThunks.js';
-import { FormSheet } from '../shared/FormSheet.js';
+import { FormSheet } from '../shared/forms/FormSheet.js';
 
 /** `share` is `{payeeId, shareCents}`, or null while the sheet is closed. */
 export function CorrectionSheet({ invoiceId, share, businessCents, onClose }) {

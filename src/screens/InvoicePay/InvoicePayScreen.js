@@ -9,6 +9,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { AmountRow } from '../../components/AmountRow.js';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -23,8 +24,7 @@ import {
   selectPayees,
   selectPayEntryRows,
 } from '../../redux/pay/paySelectors.js';
-import { AmountRow } from '../EstimateLines/AmountRow.js';
-import { CompleteIndexes } from '../shared/CompleteIndexes.js';
+import { CompleteIndexes } from '../shared/records/CompleteIndexes.js';
 import { CorrectionSheet } from './CorrectionSheet.js';
 
 const TITLE = 'Pay shares';

@@ -2,26 +2,26 @@ import { describeBalance, sumInvoiceBalances } from '@dentwright/domain/invoices
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
+import { AmountRow } from '../../components/AmountRow.js';
+import { CardRow } from '../../components/CardRow.js';
 import { Text } from '../../components/Text.js';
 import { selectAreInvoicesLoading } from '../../redux/invoices/invoiceSelectors.js';
-import { AmountRow } from '../EstimateLines/AmountRow.js';
-import { LineRow } from '../EstimateLines/LineRow.js';
 
 /** A Card's row that sums the invoice index `rows`. */
 export const BalanceSummary = memo(function BalanceSummary({ rows, today }) {
   const isLoading = useSelector(selectAreInvoicesLoading);
   if (isLoading) {
     return (
-      <LineRow>
+      <CardRow>
         <Text color="textMuted">The balance shows once every invoice has loaded.</Text>
-      </LineRow>
+      </CardRow>
     );
   }
 
   const { balanceCents, overdueCents, creditCents, owedCents } = sumInvoiceBalances(rows, today);
   const { label, cents } = describeBalance(balanceCents);
   return (
-    <LineRow>
+    <CardRow>
       <AmountRow
         variant="bodyStrong"
         amountVariant="title"
@@ -36,6 +36,6 @@ export const BalanceSummary = memo(function BalanceSummary({ rows, today }) {
           {`${formatCents(owedCents)} on open invoices, less ${formatCents(creditCents)} of credit`}
         </Text>
       )}
-    </LineRow>
+    </CardRow>
   );
 });

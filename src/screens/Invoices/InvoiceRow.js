@@ -6,10 +6,10 @@ import { joinParts, labelValue } from '@dentwright/domain/text/textParts.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { AmountHeadline } from '../../components/AmountHeadline.js';
+import { CardRow } from '../../components/CardRow.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
-import { LineRow } from '../EstimateLines/LineRow.js';
 import { InvoiceChip } from './InvoiceChip.js';
 
 export const InvoiceRow = memo(function InvoiceRow({ row, today, showsCustomer }) {
@@ -24,7 +24,7 @@ export const InvoiceRow = memo(function InvoiceRow({ row, today, showsCustomer }
   ]);
 
   return (
-    <LineRow onPress={() => navigation.navigate('Invoice', { invoiceId: row.id })}>
+    <CardRow onPress={() => navigation.navigate('Invoice', { invoiceId: row.id })}>
       <AmountHeadline
         title={showsCustomer ? row.customerName : `Invoice ${row.number}`}
         cents={row.totalCents}
@@ -41,7 +41,7 @@ export const InvoiceRow = memo(function InvoiceRow({ row, today, showsCustomer }
           </Text>
         )}
       </Row>
-    </LineRow>
+    </CardRow>
   );
 });
 

@@ -18,9 +18,9 @@ import {
   selectAreInvoicesLoading,
   selectInvoiceRows,
 } from '../../redux/invoices/invoiceSelectors.js';
-import { toOptions } from '../shared/toOptions.js';
-import { useBusinessToday } from '../shared/useBusinessToday.js';
-import { useFocusedSelector } from '../shared/useFocusedSelector.js';
+import { useBusinessToday } from '../shared/dates/useBusinessToday.js';
+import { toOptions } from '../shared/forms/toOptions.js';
+import { useFocusedSelector } from '../shared/records/useFocusedSelector.js';
 import { BalanceSummary } from './BalanceSummary.js';
 import { InvoiceRow } from './InvoiceRow.js';
 

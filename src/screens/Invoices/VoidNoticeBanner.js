@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { selectVoidNotices } from '../../redux/invoices/invoiceSelectors.js';
 import { CONFLICT_TEXTS } from '../Invoice/conflictTexts.js';
-import { useBusinessToday } from '../shared/useBusinessToday.js';
+import { useBusinessToday } from '../shared/dates/useBusinessToday.js';
 
 /** Announces the newest invoice that was kept as void. The next shows once that one is dismissed. */
 export const VoidNoticeBanner = memo(function VoidNoticeBanner() {

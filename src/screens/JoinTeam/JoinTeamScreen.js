@@ -6,11 +6,11 @@ import { joinTeam } from '../../redux/session/authThunks.js';
 import { CodeField } from '../shared/account/CodeField.js';
 import { FullNameField } from '../shared/account/FullNameField.js';
 import { NewPasswordField } from '../shared/account/NewPasswordField.js';
-import { useBackToFirstScreen } from '../shared/account/useBackToFirstScreen.js';
 import { UsernameField } from '../shared/account/UsernameField.js';
-import { DiscardChangesGuard } from '../shared/DiscardChangesGuard.js';
-import { SubmitFooter } from '../shared/SubmitFooter.js';
-import { useServerForm } from '../shared/useServerForm.js';
+import { DiscardChangesGuard } from '../shared/forms/DiscardChangesGuard.js';
+import { SubmitFooter } from '../shared/forms/SubmitFooter.js';
+import { useServerForm } from '../shared/forms/useServerForm.js';
+import { useBackToFirstScreen } from '../shared/navigation/useBackToFirstScreen.js';
 
 export function JoinTeamScreen({ route }) {
   const { email = '', code = '' } = route.params ?? {};

@@ -9,8 +9,8 @@ import { Chip } from '../../components/Chip.js';
 import { Money } from '../../components/Money.js';
 import { Text } from '../../components/Text.js';
 import { selectActor, selectRecord } from '../../redux/records/recordSelectors.js';
-import { formatListTime } from '../Estimates/formatListTime.js';
 import { describeVehicleIds } from '../Invoice/describeVehicleIds.js';
+import { formatListTime } from '../shared/dates/formatListTime.js';
 
 function selectColleagueName(state, authorId) {
   return authorId !== selectActor(state)?.userId && selectRecord(state, 'member', authorId)?.name;

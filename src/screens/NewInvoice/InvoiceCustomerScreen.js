@@ -12,7 +12,7 @@ import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
 import { selectCustomers } from '../../redux/customers/customerSelectors.js';
 import { selectEstimateRows } from '../../redux/estimates/estimateSelectors.js';
-import { useFocusedSelector } from '../shared/useFocusedSelector.js';
+import { useFocusedSelector } from '../shared/records/useFocusedSelector.js';
 
 /** The first step of a new invoice: the customers, saved or not, who have estimates to bill. */
 export function InvoiceCustomerScreen({ navigation }) {

@@ -7,6 +7,7 @@ import { MAX_INVOICE_VEHICLES } from '@dentwright/domain/validation/limits.js';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { AmountRow } from '../../components/AmountRow.js';
 import { Button } from '../../components/Button.js';
 import { CardList } from '../../components/CardList.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -17,11 +18,10 @@ import { Text } from '../../components/Text.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
 import { showToast } from '../../components/toast/showToast.js';
 import { selectSavedCustomer } from '../../redux/customers/selectSavedCustomer.js';
-import { issueInvoice } from '../../redux/invoices/issueInvoice.js';
-import { AmountRow } from '../EstimateLines/AmountRow.js';
-import { useToday } from '../Estimates/useToday.js';
-import { showErrorToast } from '../shared/showErrorToast.js';
-import { useDiscardGuard } from '../shared/useDiscardGuard.js';
+import { issueInvoice } from '../../redux/invoices/invoiceThunks.js';
+import { useLocalDayStart } from '../shared/dates/useLocalDayStart.js';
+import { showErrorToast } from '../shared/errors/showErrorToast.js';
+import { useDiscardGuard } from '../shared/forms/useDiscardGuard.js';
 import { EstimateOption } from './EstimateOption.js';
 import { ReviewDialog } from './ReviewDialog.js';
 import { TermsFields } from './TermsFields.js';
@@ -42,7 +42,7 @@ function findSelectionError(vehicleCount) {
 export function NewInvoiceScreen({ navigation, route }) {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const today = useToday();
+  const today = useLocalDayStart();
   const listRef = useRef(null);
   // Done on a diagram that was opened from here returns with other parameters.
   const [params] = useState(route.params);

@@ -12,7 +12,7 @@ import { Card } from '../../components/Card.js';
 import { ConfirmDialog } from '../../components/ConfirmDialog.js';
 import { ListRow } from '../../components/ListRow.js';
 import { describeVehicleIds } from '../Invoice/describeVehicleIds.js';
-import { showErrorToast } from '../shared/showErrorToast.js';
+import { showErrorToast } from '../shared/errors/showErrorToast.js';
 import {
   buildSupplementQuestion,
   buildUnpricedQuestion,

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectEstimateRows } from '../../redux/estimates/estimateSelectors.js';
 import { selectActor } from '../../redux/records/recordSelectors.js';
-import { useCustomerRows } from '../shared/useCustomerRows.js';
+import { useCustomerRows } from '../shared/records/useCustomerRows.js';
 import { isPreselected } from './isPreselected.js';
 
 /** Only the user's own choices are stored, so rows that load or change later follow the rule. */

@@ -2,7 +2,7 @@ import { getPendingSupplementNumber } from '@dentwright/domain/approvals/approva
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { editEstimate } from '../../redux/estimates/editEstimate.js';
-import { loadBillableEstimates } from '../../redux/invoices/issueInvoice.js';
+import { loadBillableEstimates } from '../../redux/invoices/invoiceThunks.js';
 
 /**
  * The questions between choosing estimates and issuing their invoice: unpriced damage, unapproved

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button.js';
 import { spacing } from '../../components/theme/tokens.js';
 import { useFontScale } from '../../components/theme/useFontScale.js';
 import { selectNextCarFields } from '../../redux/estimates/estimateSelectors.js';
-import { useDraftActions } from '../shared/useDraftActions.js';
+import { useDraftActions } from '../shared/estimates/useDraftActions.js';
 import { useFinishLot } from './useFinishLot.js';
 
 /** Done and Next car, for the diagram's footer on route and wholesale work. */

@@ -8,7 +8,7 @@ import { Column } from '../../components/Column.js';
 import { Row } from '../../components/Row.js';
 import { selectEstimateRows } from '../../redux/estimates/estimateSelectors.js';
 import { selectSettings } from '../../redux/settings/settingsSelectors.js';
-import { useFocusedSelector } from '../shared/useFocusedSelector.js';
+import { useFocusedSelector } from '../shared/records/useFocusedSelector.js';
 import { ChartCard } from './ChartCard.js';
 
 const TITLE = 'Approval rate';

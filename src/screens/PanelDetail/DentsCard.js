@@ -14,8 +14,8 @@ import { Stepper } from '../../components/Stepper.js';
 import { spacing } from '../../components/theme/tokens.js';
 import { selectDentTool } from '../../redux/damage/damageSelectors.js';
 import { addMeasuredDent } from '../../redux/damage/damageThunks.js';
-import { toOptions } from '../shared/toOptions.js';
-import { useDamageDispatch } from '../shared/useDamageDispatch.js';
+import { useDispatchWithErrorToast } from '../shared/errors/useDispatchWithErrorToast.js';
+import { toOptions } from '../shared/forms/toOptions.js';
 import { describeLinePrice } from './describeLinePrice.js';
 import { MeasuredDentRow } from './MeasuredDentRow.js';
 
@@ -37,7 +37,7 @@ const SMALLEST_DENT = { lengthInches: 1, crease: false };
 
 export function DentsCard({ panel }) {
   const { estimate, panelKey, entry, entryMode, isReadOnly, editFields } = panel;
-  const dispatchDamage = useDamageDispatch();
+  const dispatchDamage = useDispatchWithErrorToast();
   const dentTool = useSelector(selectDentTool);
   // A count entered under another list keeps its row, even after it is stepped down to zero.
   const [initialEntry] = useState(entry);

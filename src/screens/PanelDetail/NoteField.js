@@ -2,10 +2,10 @@ import { noteSchema } from '@dentwright/domain/validation/fieldSchemas.js';
 import { useState } from 'react';
 import { TextField } from '../../components/TextField.js';
 import { editPanelNote } from '../../redux/damage/damageThunks.js';
-import { useDamageDispatch } from '../shared/useDamageDispatch.js';
+import { useDispatchWithErrorToast } from '../shared/errors/useDispatchWithErrorToast.js';
 
 export function NoteField({ panel: { estimate, panelKey, entry, isReadOnly } }) {
-  const dispatchDamage = useDamageDispatch();
+  const dispatchDamage = useDispatchWithErrorToast();
   // Text that cannot be saved stays in the field, with the reason.
   const [invalidDraft, setInvalidDraft] = useState(null);
 

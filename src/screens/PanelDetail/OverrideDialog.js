@@ -1,20 +1,16 @@
 import { overrideFormSchema } from '@dentwright/domain/panels/overrideFormSchema.js';
-import { useEffect } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog.js';
 import { FormMoneyField } from '../../components/form/FormMoneyField.js';
 import { FormTextField } from '../../components/form/FormTextField.js';
 import { submitForm } from '../../components/form/submitForm.js';
+import { useResetOnOpen } from '../../components/form/useResetOnOpen.js';
 import { useZodForm } from '../../components/form/useZodForm.js';
 
 /** A form rather than live fields, because each saved override is an event in the history. */
 export function OverrideDialog({ visible, panelLabel, entry, onSave, onClose }) {
   const { overrideCents, overrideReason } = entry;
   const form = useZodForm(overrideFormSchema, { defaultValues: { overrideCents, overrideReason } });
-  const { reset } = form;
-
-  useEffect(() => {
-    if (visible) reset({ overrideCents, overrideReason });
-  }, [visible, reset, overrideCents, overrideReason]);
+  useResetOnOpen(form, visible, { overrideCents, overrideReason });
 
   function saveOverride(values) {
     onSave({ ...values, leftOut: false });

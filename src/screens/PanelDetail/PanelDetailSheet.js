@@ -13,14 +13,14 @@ import { Sheet } from '../../components/Sheet.js';
 import { Text } from '../../components/Text.js';
 import { showUndoToast } from '../../components/toast/showToast.js';
 import { clearPanel, undoDamage } from '../../redux/damage/damageThunks.js';
-import { useDamageDispatch } from '../shared/useDamageDispatch.js';
-import { useSheetSuspension } from '../shared/useSheetSuspension.js';
+import { useDispatchWithErrorToast } from '../shared/errors/useDispatchWithErrorToast.js';
+import { useSheetSuspension } from '../shared/navigation/useSheetSuspension.js';
 import { PanelDetailFields } from './PanelDetailFields.js';
 import { usePanelEditor } from './usePanelEditor.js';
 
 /** Open while `panelKey` is set. The estimate must be held open, and every change saves at once. */
 export function PanelDetailSheet({ estimateId, panelKey, onClose }) {
-  const dispatchDamage = useDamageDispatch();
+  const dispatchDamage = useDispatchWithErrorToast();
   const panel = usePanelEditor(estimateId, panelKey);
   const { isSuspended, suspendFor, handleClosed } = useSheetSuspension();
   // The sheet's content mounts again after the camera or the viewer, and must return to the photos.

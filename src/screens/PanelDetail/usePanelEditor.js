@@ -9,7 +9,7 @@ import {
 import { editDamage, editPanel } from '../../redux/damage/damageThunks.js';
 import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { selectEstimatePrices, selectPricedEstimate } from '../../redux/prices/priceSelectors.js';
-import { useDamageDispatch } from '../shared/useDamageDispatch.js';
+import { useDispatchWithErrorToast } from '../shared/errors/useDispatchWithErrorToast.js';
 
 function selectEstimateState(state, estimateId) {
   return {
@@ -26,7 +26,7 @@ function selectEstimateState(state, estimateId) {
  * no renders, while `panelKey` is null.
  */
 export function usePanelEditor(estimateId, panelKey) {
-  const dispatchDamage = useDamageDispatch();
+  const dispatchDamage = useDispatchWithErrorToast();
   const isOpen = (state) => Boolean(panelKey && selectEstimate(state, estimateId));
   const estimateState = useSelector(
     (state) => (isOpen(state) ? selectEstimateState(state, estimateId) : null),

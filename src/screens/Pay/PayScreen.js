@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { selectIsOwner, selectUser } from '../../redux/session/sessionSelectors.js';
 import { PayStatement } from '../PayStatement/PayStatement.js';
-import { CompleteIndexes } from '../shared/CompleteIndexes.js';
+import { CompleteIndexes } from '../shared/records/CompleteIndexes.js';
 import { TeamPay } from './TeamPay.js';
 
 export function PayScreen() {

@@ -11,10 +11,10 @@ import { Screen } from '../../components/Screen.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { selectInvoiceRows } from '../../redux/invoices/invoiceSelectors.js';
 import { selectPayees, selectPayEntryRows } from '../../redux/pay/paySelectors.js';
+import { useBusinessToday } from '../shared/dates/useBusinessToday.js';
 import { describePayRate } from '../shared/pay/describePayRate.js';
 import { PayRow } from '../shared/pay/PayRow.js';
-import { useBusinessToday } from '../shared/useBusinessToday.js';
-import { useFocusedSelector } from '../shared/useFocusedSelector.js';
+import { useFocusedSelector } from '../shared/records/useFocusedSelector.js';
 
 const hasLines = (statement) => statement?.lines.length > 0;
 

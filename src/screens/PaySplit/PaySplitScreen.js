@@ -2,7 +2,7 @@ import { ErrorState } from '../../components/ErrorState.js';
 import { LoadingState } from '../../components/LoadingState.js';
 import { Screen } from '../../components/Screen.js';
 import { useOpenRecord } from '../../redux/records/useOpenRecord.js';
-import { OpenEstimate } from '../shared/OpenEstimate.js';
+import { OpenEstimate } from '../shared/estimates/OpenEstimate.js';
 import { PaySplitForm } from './PaySplitForm.js';
 
 const TITLE = 'Pay split';

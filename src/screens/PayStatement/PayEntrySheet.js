@@ -4,6 +4,7 @@ import { describePosting } from '@dentwright/domain/pay/describePay.js';
 import { listPostings } from '@dentwright/domain/pay/payStatement.js';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
+import { AmountRow } from '../../components/AmountRow.js';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -15,7 +16,6 @@ import { Sheet } from '../../components/Sheet.js';
 import { selectRecord } from '../../redux/records/recordSelectors.js';
 import { useOpenRecord } from '../../redux/records/useOpenRecord.js';
 import { selectIsOwner } from '../../redux/session/sessionSelectors.js';
-import { AmountRow } from '../EstimateLines/AmountRow.js';
 
 function JobsCard({ payEntryId }) {
   const { isLoading, error, retry } = useOpenRecord('payEntry', payEntryId);

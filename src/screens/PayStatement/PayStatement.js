@@ -26,10 +26,10 @@ import { SectionHeader } from '../../components/SectionHeader.js';
 import { Text } from '../../components/Text.js';
 import { selectPayeeLookup, selectPayeeRows } from '../../redux/pay/paySelectors.js';
 import { sharePayStatementPdf } from '../../redux/pay/payThunks.js';
+import { useBusinessToday } from '../shared/dates/useBusinessToday.js';
+import { showErrorToast } from '../shared/errors/showErrorToast.js';
 import { PayFigures } from '../shared/pay/PayFigures.js';
 import { PayRow } from '../shared/pay/PayRow.js';
-import { showErrorToast } from '../shared/showErrorToast.js';
-import { useBusinessToday } from '../shared/useBusinessToday.js';
 import { PayEntrySheet } from './PayEntrySheet.js';
 import { PayRateCard } from './PayRateCard.js';
 

@@ -1,4 +1,4 @@
-import { CompleteIndexes } from '../shared/CompleteIndexes.js';
+import { CompleteIndexes } from '../shared/records/CompleteIndexes.js';
 import { PayStatement } from './PayStatement.js';
 
 /** The owner's view of one payee. Takes `{payeeId, period}`. */

@@ -1,9 +1,9 @@
 import { getOwedCents } from '@dentwright/domain/invoices/invoiceState.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { AmountRow } from '../../components/AmountRow.js';
 import { Card } from '../../components/Card.js';
 import { FormMoneyField } from '../../components/form/FormMoneyField.js';
 import { ScrollIntoView } from '../../components/scrolling/ScrollIntoView.js';
-import { AmountRow } from '../EstimateLines/AmountRow.js';
 import { describeOutcome } from './describeOutcome.js';
 
 /** One amount for each invoice of `allocations`, as a check's remittance lists them. */

@@ -13,7 +13,7 @@ import { selectInvoiceRows } from '../../redux/invoices/invoiceSelectors.js';
 import { selectRecord } from '../../redux/records/recordSelectors.js';
 import { useOpenRecord } from '../../redux/records/useOpenRecord.js';
 import { getBusinessToday } from '../../redux/settings/getBusinessToday.js';
-import { useCustomerRows } from '../shared/useCustomerRows.js';
+import { useCustomerRows } from '../shared/records/useCustomerRows.js';
 
 function listInitialIds(rows, invoiceId) {
   if (invoiceId) return [invoiceId];

@@ -4,7 +4,7 @@ import { ErrorState } from '../../components/ErrorState.js';
 import { LoadingState } from '../../components/LoadingState.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
 import { usePhotoUri } from '../Photos/usePhotoUri.js';
-import { describeRequestError } from '../shared/describeRequestError.js';
+import { describeRequestError } from '../shared/errors/describeRequestError.js';
 import { ZoomArea } from './ZoomArea.js';
 
 const NOT_UPLOADED_DESCRIPTION = {

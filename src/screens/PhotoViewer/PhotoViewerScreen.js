@@ -16,7 +16,7 @@ import { selectPhotos, selectUploadState } from '../../redux/photos/photoSelecto
 import { setPhotoRemoved } from '../../redux/photos/photoThunks.js';
 import { selectActor } from '../../redux/records/recordSelectors.js';
 import { UPLOAD_STATE_DISPLAY } from '../Photos/uploadStateDisplay.js';
-import { withErrorToast } from '../shared/withErrorToast.js';
+import { withErrorToast } from '../shared/errors/withErrorToast.js';
 import { FullPhoto } from './FullPhoto.js';
 import { UploadFailureBanner } from './UploadFailureBanner.js';
 

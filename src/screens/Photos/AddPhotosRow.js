@@ -9,7 +9,7 @@ import { Row } from '../../components/Row.js';
 import { ScrollIntoView } from '../../components/scrolling/ScrollIntoView.js';
 import { spacing } from '../../components/theme/tokens.js';
 import { useServices } from '../../services/ServicesContext.js';
-import { withErrorToast } from '../shared/withErrorToast.js';
+import { withErrorToast } from '../shared/errors/withErrorToast.js';
 import { PERMISSION_DENIED_MESSAGE } from './usePhotoSources.js';
 
 /** `sources` is the result of `usePhotoSources`. */

@@ -4,7 +4,7 @@ import { selectRemainingPhotoCount } from '../../redux/photos/photoSelectors.js'
 import { addPhoto } from '../../redux/photos/photoThunks.js';
 import { PermissionDeniedError } from '../../services/interfaces.js';
 import { useServices } from '../../services/ServicesContext.js';
-import { showErrorToast } from '../shared/showErrorToast.js';
+import { showErrorToast } from '../shared/errors/showErrorToast.js';
 
 export const PERMISSION_DENIED_MESSAGE = 'Allow camera access in Settings to add photos';
 

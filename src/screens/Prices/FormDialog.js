@@ -1,8 +1,7 @@
-import { useEffect } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog.js';
-import { useLatestRef } from '../../components/useLatestRef.js';
-import { RequestError } from '../shared/RequestError.js';
-import { useServerForm } from '../shared/useServerForm.js';
+import { useResetOnOpen } from '../../components/form/useResetOnOpen.js';
+import { useServerForm } from '../shared/forms/useServerForm.js';
+import { RequestError } from '../shared/requests/RequestError.js';
 
 /**
  * A dialog with a short form that starts from `defaultValues` each time it opens. It closes when
@@ -18,13 +17,8 @@ export function FormDialog({
   onClose,
   ...dialogProps
 }) {
-  const defaultValuesRef = useLatestRef(defaultValues);
   const { form, request, submit } = useServerForm({ schema, defaultValues, send: submitAndClose });
-  const { reset } = form;
-
-  useEffect(() => {
-    if (visible) reset(defaultValuesRef.current);
-  }, [visible, reset, defaultValuesRef]);
+  useResetOnOpen(form, visible, defaultValues);
 
   async function submitAndClose(values) {
     await onSubmit(values);

@@ -10,11 +10,11 @@ import { requestResetCode } from '../../services/api/accountApi.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { CodeField } from '../shared/account/CodeField.js';
 import { NewPasswordField } from '../shared/account/NewPasswordField.js';
-import { useBackToFirstScreen } from '../shared/account/useBackToFirstScreen.js';
 import { UsernameField } from '../shared/account/UsernameField.js';
-import { runWithRetryToast } from '../shared/runWithRetryToast.js';
-import { SubmitFooter } from '../shared/SubmitFooter.js';
-import { useServerForm } from '../shared/useServerForm.js';
+import { runWithRetryToast } from '../shared/errors/runWithRetryToast.js';
+import { SubmitFooter } from '../shared/forms/SubmitFooter.js';
+import { useServerForm } from '../shared/forms/useServerForm.js';
+import { useBackToFirstScreen } from '../shared/navigation/useBackToFirstScreen.js';
 
 export function ConfirmResetScreen({ route }) {
   const { email = '', code = '', wasCodeSent = false } = route.params ?? {};

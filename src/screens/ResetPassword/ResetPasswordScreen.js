@@ -5,8 +5,8 @@ import { Text } from '../../components/Text.js';
 import { requestResetCode } from '../../services/api/accountApi.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { UsernameField } from '../shared/account/UsernameField.js';
-import { SubmitFooter } from '../shared/SubmitFooter.js';
-import { useServerForm } from '../shared/useServerForm.js';
+import { SubmitFooter } from '../shared/forms/SubmitFooter.js';
+import { useServerForm } from '../shared/forms/useServerForm.js';
 
 export function ResetPasswordScreen({ navigation, route }) {
   const { api } = useServices();

@@ -6,9 +6,9 @@ import { showToast } from '../../components/toast/showToast.js';
 import { changePassword } from '../../services/api/accountApi.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { NewPasswordField } from '../shared/account/NewPasswordField.js';
-import { SubmitFooter } from '../shared/SubmitFooter.js';
-import { useDiscardGuard } from '../shared/useDiscardGuard.js';
-import { useServerForm } from '../shared/useServerForm.js';
+import { SubmitFooter } from '../shared/forms/SubmitFooter.js';
+import { useDiscardGuard } from '../shared/forms/useDiscardGuard.js';
+import { useServerForm } from '../shared/forms/useServerForm.js';
 
 export function ChangePasswordScreen({ navigation }) {
   const { api } = useServices();

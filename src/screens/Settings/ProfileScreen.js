@@ -7,9 +7,9 @@ import { saveProfile } from '../../redux/session/profileThunks.js';
 import { selectUser } from '../../redux/session/sessionSelectors.js';
 import { syncNow } from '../../redux/sync/syncThunks.js';
 import { FullNameField } from '../shared/account/FullNameField.js';
-import { SubmitFooter } from '../shared/SubmitFooter.js';
-import { useDiscardGuard } from '../shared/useDiscardGuard.js';
-import { useServerForm } from '../shared/useServerForm.js';
+import { SubmitFooter } from '../shared/forms/SubmitFooter.js';
+import { useDiscardGuard } from '../shared/forms/useDiscardGuard.js';
+import { useServerForm } from '../shared/forms/useServerForm.js';
 
 export function ProfileScreen({ navigation }) {
   const dispatch = useDispatch();

@@ -4,8 +4,8 @@ import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
 import { selectUser } from '../../redux/session/sessionSelectors.js';
-import { useBackToFirstScreen } from '../shared/account/useBackToFirstScreen.js';
 import { useSignOut } from '../shared/account/useSignOut.js';
+import { useBackToFirstScreen } from '../shared/navigation/useBackToFirstScreen.js';
 
 export function AlreadySignedInScreen() {
   const user = useSelector(selectUser);

@@ -11,8 +11,8 @@ import { spacing } from '../../components/theme/tokens.js';
 import { signIn } from '../../redux/session/authThunks.js';
 import { selectSignOut } from '../../redux/session/sessionSelectors.js';
 import { UsernameField } from '../shared/account/UsernameField.js';
-import { SubmitFooter } from '../shared/SubmitFooter.js';
-import { useServerForm } from '../shared/useServerForm.js';
+import { SubmitFooter } from '../shared/forms/SubmitFooter.js';
+import { useServerForm } from '../shared/forms/useServerForm.js';
 import { BrandHeader } from './BrandHeader.js';
 import { SignOutBanner } from './SignOutBanner.js';
 

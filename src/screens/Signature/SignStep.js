@@ -13,7 +13,7 @@ import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { spacing } from '../../components/theme/tokens.js';
 import { useAnnouncement } from '../../components/useAnnouncement.js';
-import { describeRequestError } from '../shared/describeRequestError.js';
+import { describeRequestError } from '../shared/errors/describeRequestError.js';
 import { SignaturePad } from './SignaturePad.js';
 import { buildSignature } from './signaturePath.js';
 

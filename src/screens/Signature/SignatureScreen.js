@@ -8,8 +8,8 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
 import { approveEstimate } from '../../redux/approvals/approvalThunks.js';
 import { selectDocumentSettings } from '../../redux/settings/settingsSelectors.js';
-import { OpenEstimate } from '../shared/OpenEstimate.js';
-import { useEstimateVersion } from '../shared/useEstimateVersion.js';
+import { OpenEstimate } from '../shared/estimates/OpenEstimate.js';
+import { useEstimateVersion } from '../shared/estimates/useEstimateVersion.js';
 import { ReviewStep } from './ReviewStep.js';
 import { SignStep } from './SignStep.js';
 

@@ -11,7 +11,7 @@ import {
 } from '../../redux/session/sessionSelectors.js';
 import { updatePostponed } from '../../redux/session/sessionSlice.js';
 import { useServices } from '../../services/ServicesContext.js';
-import { showErrorToast } from '../shared/showErrorToast.js';
+import { showErrorToast } from '../shared/errors/showErrorToast.js';
 
 const APP_STORE = {
   name: 'the App Store',

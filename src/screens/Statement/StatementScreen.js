@@ -6,6 +6,7 @@ import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { AmountRow } from '../../components/AmountRow.js';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -23,10 +24,9 @@ import {
   selectInvoiceRows,
 } from '../../redux/invoices/invoiceSelectors.js';
 import { selectIsOwner } from '../../redux/session/sessionSelectors.js';
-import { AmountRow } from '../EstimateLines/AmountRow.js';
-import { showErrorToast } from '../shared/showErrorToast.js';
-import { useBusinessToday } from '../shared/useBusinessToday.js';
-import { useCustomerRows } from '../shared/useCustomerRows.js';
+import { useBusinessToday } from '../shared/dates/useBusinessToday.js';
+import { showErrorToast } from '../shared/errors/showErrorToast.js';
+import { useCustomerRows } from '../shared/records/useCustomerRows.js';
 
 function StatementTotals({ statement }) {
   const balance = describeBalance(statement.closingBalanceCents);

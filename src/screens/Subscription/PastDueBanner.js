@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { selectIsOwner, selectUser } from '../../redux/session/sessionSelectors.js';
-import { formatMonthDay } from '../shared/account/formatMonthDay.js';
 import { useBillingPortal } from '../shared/account/useBillingPortal.js';
+import { formatMonthDay } from '../shared/dates/formatMonthDay.js';
 
 /** Warns the owner during the grace period of a missed payment, and renders nothing otherwise. */
 export function PastDueBanner() {

@@ -11,8 +11,8 @@ import { restoreSubscription } from '../../redux/session/sessionThunks.js';
 import { DataControls } from '../shared/account/DataControls.js';
 import { useBillingPortal } from '../shared/account/useBillingPortal.js';
 import { useSignOut } from '../shared/account/useSignOut.js';
-import { RequestError } from '../shared/RequestError.js';
-import { useServerRequest } from '../shared/useServerRequest.js';
+import { RequestError } from '../shared/requests/RequestError.js';
+import { useServerRequest } from '../shared/requests/useServerRequest.js';
 
 const SUBSCRIPTION_REQUIRED = {
   screenTitle: 'Welcome to Dentwright',

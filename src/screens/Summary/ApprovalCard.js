@@ -12,7 +12,7 @@ import { ListRow } from '../../components/ListRow.js';
 import { Row } from '../../components/Row.js';
 import { selectInvoiceRow } from '../../redux/invoices/invoiceSelectors.js';
 import { ApprovalRow } from '../History/ApprovalRow.js';
-import { useBusinessToday } from '../shared/useBusinessToday.js';
+import { useBusinessToday } from '../shared/dates/useBusinessToday.js';
 
 /** A technician does not receive an invoice that also bills a colleague's work. */
 function BillingRow({ billing: { id, number, cents, taxCents }, onOpen }) {

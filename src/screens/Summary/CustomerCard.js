@@ -4,13 +4,13 @@ import { joinParts, labelValue } from '@dentwright/domain/text/textParts.js';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card.js';
+import { CardRow } from '../../components/CardRow.js';
 import { Row } from '../../components/Row.js';
 import { SplitRow } from '../../components/SplitRow.js';
 import { Text } from '../../components/Text.js';
 import { spacing } from '../../components/theme/tokens.js';
 import { selectPricedEstimate } from '../../redux/prices/priceSelectors.js';
-import { LineRow } from '../EstimateLines/LineRow.js';
-import { EstimateChips } from '../shared/EstimateChips.js';
+import { EstimateChips } from '../shared/estimates/EstimateChips.js';
 
 /** Repeats the total, which a long list of lines pushes off the first screen. */
 export function CustomerCard({ estimate }) {
@@ -23,7 +23,7 @@ export function CustomerCard({ estimate }) {
   ]);
   return (
     <Card>
-      <LineRow>
+      <CardRow>
         <Row wrap gap="xs" justify="space-between">
           <Text variant="bodyStrong">{estimate.customerName}</Text>
           <EstimateChips estimate={estimate} />
@@ -42,7 +42,7 @@ export function CustomerCard({ estimate }) {
             {joinParts([contact, references], '\n')}
           </Text>
         </SplitRow>
-      </LineRow>
+      </CardRow>
     </Card>
   );
 }

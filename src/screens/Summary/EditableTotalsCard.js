@@ -2,11 +2,11 @@ import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { ADJUSTMENT_LINE_KEY } from '@dentwright/domain/pricing/priceAdjustment.js';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Pressable, View } from 'react-native';
+import { AmountRow } from '../../components/AmountRow.js';
 import { Card } from '../../components/Card.js';
 import { Text } from '../../components/Text.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
 import { useTheme } from '../../components/theme/useTheme.js';
-import { AmountRow } from '../EstimateLines/AmountRow.js';
 import { TotalRow } from '../EstimateLines/TotalsCard.js';
 
 function EditableAmountRow({ label, amount, onPress }) {

@@ -10,8 +10,8 @@ import {
 import { editDamage } from '../../redux/damage/damageThunks.js';
 import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { selectInvoiceRows } from '../../redux/invoices/invoiceSelectors.js';
-import { issueInvoice } from '../../redux/invoices/issueInvoice.js';
-import { showErrorToast } from '../shared/showErrorToast.js';
+import { issueInvoice } from '../../redux/invoices/invoiceThunks.js';
+import { showErrorToast } from '../shared/errors/showErrorToast.js';
 
 /** What the Summary's buttons do. A refused action shows its reason and does not reject. */
 export function useSummaryActions({ estimate, version, setModal }) {

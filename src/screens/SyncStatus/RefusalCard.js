@@ -9,7 +9,7 @@ import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { showToast } from '../../components/toast/showToast.js';
 import { saveRefusalAsDrafts } from '../../redux/sync/refusalThunks.js';
-import { showErrorToast } from '../shared/showErrorToast.js';
+import { showErrorToast } from '../shared/errors/showErrorToast.js';
 import { describeRecord, describeRefusedChange } from './describeRecord.js';
 
 export function RefusalCard({ refusal, onDiscard }) {

@@ -4,7 +4,7 @@ import { Text } from '../../components/Text.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
 import { useTheme } from '../../components/theme/useTheme.js';
 import { selectSyncStatus } from '../../redux/sync/syncSelectors.js';
-import { useFocusedSelector } from '../shared/useFocusedSelector.js';
+import { useFocusedSelector } from '../shared/records/useFocusedSelector.js';
 import { describeStatusLine } from './describeSyncStatus.js';
 import { STATUS_ICONS } from './statusIcons.js';
 

@@ -4,8 +4,8 @@ import { Sheet } from '../../components/Sheet.js';
 import { showToast } from '../../components/toast/showToast.js';
 import { inviteMember } from '../../services/api/accountApi.js';
 import { useServices } from '../../services/ServicesContext.js';
-import { SubmitFooter } from '../shared/SubmitFooter.js';
-import { useServerForm } from '../shared/useServerForm.js';
+import { SubmitFooter } from '../shared/forms/SubmitFooter.js';
+import { useServerForm } from '../shared/forms/useServerForm.js';
 
 /** An address that was typed but not sent is still there when the sheet is opened again. */
 export function InviteSheet({ visible, onClose, onInvited }) {

@@ -9,9 +9,9 @@ import { showToast } from '../../components/toast/showToast.js';
 import { selectPayeeLookup } from '../../redux/pay/paySelectors.js';
 import { inviteMember, removeMember, resendInvitation } from '../../services/api/accountApi.js';
 import { useServices } from '../../services/ServicesContext.js';
+import { runWithRetryToast } from '../shared/errors/runWithRetryToast.js';
 import { describePayRate } from '../shared/pay/describePayRate.js';
 import { PayRateSheet } from '../shared/pay/PayRateSheet.js';
-import { runWithRetryToast } from '../shared/runWithRetryToast.js';
 import { RemoveMemberDialog } from './RemoveMemberDialog.js';
 
 /** The menu for `member`, which is null while no one is selected. */

@@ -5,8 +5,8 @@ import { Chip } from '../../components/Chip.js';
 import { ListRow } from '../../components/ListRow.js';
 import { selectPayeeLookup } from '../../redux/pay/paySelectors.js';
 import { useServices } from '../../services/ServicesContext.js';
-import { formatMonthDay } from '../shared/account/formatMonthDay.js';
 import { ROLE_LABELS } from '../shared/account/roleLabels.js';
+import { formatMonthDay } from '../shared/dates/formatMonthDay.js';
 
 export function MemberRow({ member, onSelect }) {
   const isOwner = member.role === 'owner';

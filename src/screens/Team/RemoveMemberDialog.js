@@ -2,8 +2,8 @@ import { ConfirmDialog } from '../../components/ConfirmDialog.js';
 import { showToast } from '../../components/toast/showToast.js';
 import { removeMember } from '../../services/api/accountApi.js';
 import { useServices } from '../../services/ServicesContext.js';
-import { RequestError } from '../shared/RequestError.js';
-import { useServerRequest } from '../shared/useServerRequest.js';
+import { RequestError } from '../shared/requests/RequestError.js';
+import { useServerRequest } from '../shared/requests/useServerRequest.js';
 
 export function RemoveMemberDialog({ member, onClose, onRemoved }) {
   const { api } = useServices();

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { getButton, getRadio } from './estimateSteps.js';
+import { waitForModalsToClose } from './controlSteps.js';
+import { getButton, getRadio } from './locators.js';
 
 /** A panel's circle on the diagram, or its row in the panel list. */
 export function getPanel(page, panelLabel) {
@@ -11,7 +12,7 @@ export const getPanelCircle = (page, panelLabel) => getPanel(page, panelLabel).l
 
 export async function skipGuide(page) {
   await getButton(page, 'Skip').tap();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await waitForModalsToClose(page);
 }
 
 /** `size` is a label of the size picker, such as "Quarter". */
@@ -30,7 +31,7 @@ export async function holdPanel(phone, panelLabel) {
 
 export async function closePanelDetail(page) {
   await getButton(page.getByRole('dialog'), 'Close').tap();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await waitForModalsToClose(page);
 }
 
 /** `size` is needed only where the majority size differs from the previous panel's. */

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { getButton, getRadio, getTextbox } from './locators.js';
 
 const DEFAULT_FIELDS = {
   workType: 'Retail',
@@ -19,10 +20,6 @@ const TEXT_FIELD_LABELS = {
   plate: 'Plate',
   notes: 'Notes',
 };
-
-export const getTextbox = (page, name) => page.getByRole('textbox', { name, exact: true });
-export const getRadio = (page, name) => page.getByRole('radio', { name, exact: true });
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** The rows of the estimate list in front, or those of them that contain `text`. */
 export function getEstimateRows(page, text) {

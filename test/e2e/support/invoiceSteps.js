@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { openMenuEntry } from './accountSteps.js';
-import { getButton, getRadio, getTextbox } from './estimateSteps.js';
+import { openMenuEntry } from './controlSteps.js';
+import { getButton, getRadio, getTextbox } from './locators.js';
 
 const INVOICE_ROW_NAME = /\$.*\d+ vehicles?/;
 

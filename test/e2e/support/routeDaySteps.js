@@ -3,8 +3,9 @@ import { STARTER_PRICES } from '@dentwright/domain/priceLists/starterPrices.js';
 import { renderBarcodePng } from '../../support/barcodeImages.js';
 import { buildEdit, createSyncClient } from '../../support/syncClient.js';
 import { VIN_PREFIXES, buildVin } from '../../support/vins.js';
+import { countTouches } from './controlSteps.js';
 import { closePanelDetail, expectTotal, holdPanel, skipGuide, tapPanel } from './diagramSteps.js';
-import { getButton, getRadio, getTextbox } from './estimateSteps.js';
+import { getButton, getRadio, getTextbox } from './locators.js';
 
 export const DEALER_NAME = 'Lakeside Motors';
 
@@ -48,17 +49,6 @@ export async function showBarcode(phone, symbology, payload) {
     () => getButton(phone.page, 'Scan an image file').click(),
     [{ name: 'barcode.png', mimeType: 'image/png', buffer }],
   );
-}
-
-/** Runs `performSteps`, and returns how many times a finger touched the screen meanwhile. */
-export async function countTouches(page, performSteps) {
-  const counter = await page.evaluateHandle(() => {
-    const touches = { count: 0 };
-    window.addEventListener('touchstart', () => (touches.count += 1), { capture: true });
-    return touches;
-  });
-  await performSteps();
-  return counter.evaluate((touches) => touches.count);
 }
 
 async function scanCar(phone, { symbology, vin }) {

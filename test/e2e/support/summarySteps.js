@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
-import { tapDialogButton } from './accountSteps.js';
+import { waitForModalsToClose } from './controlSteps.js';
 import { skipGuide } from './diagramSteps.js';
-import { getButton, getTextbox, openEstimate } from './estimateSteps.js';
+import { openEstimate } from './estimateSteps.js';
+import { getButton, getTextbox } from './locators.js';
 
 /** Fractions of the pad's width and height. */
 const SIGNATURE_POINTS = [
@@ -14,22 +15,11 @@ const SIGNATURE_POINTS = [
 ];
 const TOUCH_INTERVAL_SECONDS = 0.2;
 
-export const getDialog = (page) => page.getByRole('dialog').last();
-
-export async function waitForModalsToClose(page) {
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
 /** From the list, on a phone that has not shown the diagram's guide yet. */
 export async function openDraftSummary(page, text) {
   await openEstimate(page, text);
   await skipGuide(page);
   await getButton(page, 'Review').tap();
-}
-
-export async function selectSummaryAction(page, label) {
-  await getButton(page, 'More actions').tap();
-  await tapDialogButton(page, label);
 }
 
 export async function markInvoiced(page) {

@@ -4,8 +4,8 @@ import { configureStore } from '@reduxjs/toolkit';
 import { act, render, screen } from '@testing-library/react-native';
 import { Text, View } from 'react-native';
 import { Provider, useSelector } from 'react-redux';
-import { PauseWhileCovered } from '../../../src/screens/shared/PauseWhileCovered.js';
-import { useFocusedSelector } from '../../../src/screens/shared/useFocusedSelector.js';
+import { PauseWhileCovered } from '../../../src/screens/shared/navigation/PauseWhileCovered.js';
+import { useFocusedSelector } from '../../../src/screens/shared/records/useFocusedSelector.js';
 
 const Stack = createNativeStackNavigator();
 

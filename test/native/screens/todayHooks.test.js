@@ -2,8 +2,8 @@ import { DAY_MS } from '@dentwright/domain/dates/durations.js';
 import { renderHook } from '@testing-library/react-native';
 import { startOfDay } from 'date-fns/startOfDay';
 import { Provider } from 'react-redux';
-import { useToday } from '../../../src/screens/Estimates/useToday.js';
-import { useBusinessToday } from '../../../src/screens/shared/useBusinessToday.js';
+import { useBusinessToday } from '../../../src/screens/shared/dates/useBusinessToday.js';
+import { useLocalDayStart } from '../../../src/screens/shared/dates/useLocalDayStart.js';
 import { ServicesContext } from '../../../src/services/ServicesContext.js';
 import { createManualClock } from '../../support/manualClock.js';
 import { startOfflineTestPhone } from '../../support/testPhone.js';
@@ -13,7 +13,7 @@ const YEAR_MS = 365 * DAY_MS;
 
 test.each([
   ['useBusinessToday', useBusinessToday, '2027-01-08'],
-  ['useToday', useToday, startOfDay(SERVER_TIME_MS).getTime()],
+  ['useLocalDayStart', useLocalDayStart, startOfDay(SERVER_TIME_MS).getTime()],
 ])(
   "%s gives the server's day on a phone whose clock is a year behind",
   async (name, useDay, expected) => {

@@ -1,5 +1,5 @@
 import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
-import { issueInvoice } from '../../../src/redux/invoices/issueInvoice.js';
+import { issueInvoice } from '../../../src/redux/invoices/invoiceThunks.js';
 import { createManualClock } from '../../support/manualClock.js';
 import { buildPricePatch } from '../../support/memoryOrganization.js';
 import { createEstimate } from '../../support/phoneActions.js';

@@ -1,5 +1,5 @@
 import { selectVoidNotices } from '../../../src/redux/invoices/invoiceSelectors.js';
-import { dismissVoidNotice } from '../../../src/redux/invoices/issueInvoice.js';
+import { dismissVoidNotice } from '../../../src/redux/invoices/invoiceThunks.js';
 import { COLLEAGUE, OWNER, TECHNICIAN, TODAY } from '../../support/memoryOrganization.js';
 import { startOfflineTestPhone } from '../../support/testPhone.js';
 

@@ -1,7 +1,7 @@
 import { getPeriod } from '@dentwright/domain/dates/periods.js';
 import { buildPayStatement } from '@dentwright/domain/pay/payStatement.js';
 import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
-import { issueInvoice } from '../../../src/redux/invoices/issueInvoice.js';
+import { issueInvoice } from '../../../src/redux/invoices/invoiceThunks.js';
 import { selectPayeeRows } from '../../../src/redux/pay/paySelectors.js';
 import { correctPay, setPayRate } from '../../../src/redux/pay/payThunks.js';
 import { createManualClock } from '../../support/manualClock.js';

@@ -13,7 +13,7 @@ import {
   typeHailDigit,
 } from '../../../redux/damage/hailKeypadThunks.js';
 import { useServices } from '../../../services/ServicesContext.js';
-import { useDamageDispatch } from '../../shared/useDamageDispatch.js';
+import { useDispatchWithErrorToast } from '../../shared/errors/useDispatchWithErrorToast.js';
 import { KeypadKey } from './KeypadKey.js';
 import { KeypadReadout } from './KeypadReadout.js';
 import { SizePicker } from './SizePicker.js';
@@ -23,7 +23,7 @@ const BOTTOM_ROW_DIGITS = [6, 7, 8, 9, 0];
 
 /** Docks once a panel is selected, so that a small screen first shows the whole vehicle. */
 export function HailKeypad({ estimateId, bodyStyle, hasSize }) {
-  const dispatchDamage = useDamageDispatch();
+  const dispatchDamage = useDispatchWithErrorToast();
   const { haptics } = useServices();
   const panelKey = useSelector((state) => selectKeypadPanelKey(state, estimateId));
   const { size } = useSelector(selectDentTool);

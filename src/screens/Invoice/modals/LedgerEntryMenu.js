@@ -8,7 +8,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { MenuSheet } from '../../../components/MenuSheet.js';
 import { shareReceiptPdf } from '../../../redux/documents/shareBillingPdfs.js';
 import { selectIsOwner } from '../../../redux/session/sessionSelectors.js';
-import { showErrorToast } from '../../shared/showErrorToast.js';
+import { showErrorToast } from '../../shared/errors/showErrorToast.js';
 import { getReversalLabel } from './ReversalSheet.js';
 
 export function LedgerEntryMenu({ invoice, entry, onReverse, ...sheetProps }) {

@@ -7,7 +7,7 @@ import { FormMoneyField } from '../../../components/form/FormMoneyField.js';
 import { FormSelectField } from '../../../components/form/FormSelectField.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { transferCredit } from '../../../redux/invoices/paymentThunks.js';
-import { FormSheet } from '../../shared/FormSheet.js';
+import { FormSheet } from '../../shared/forms/FormSheet.js';
 
 /** Moves credit from the invoice `source` to one of the open invoices `targets`. */
 export function MoveCreditSheet({ source, targets, ...sheetProps }) {

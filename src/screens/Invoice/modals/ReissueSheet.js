@@ -12,7 +12,7 @@ import { Text } from '../../../components/Text.js';
 import { selectSavedCustomer } from '../../../redux/customers/selectSavedCustomer.js';
 import { voidAndReissueInvoice } from '../../../redux/invoices/voidThunks.js';
 import { TermsFields } from '../../NewInvoice/TermsFields.js';
-import { FormSheet } from '../../shared/FormSheet.js';
+import { FormSheet } from '../../shared/forms/FormSheet.js';
 import { ReasonField } from './ReasonField.js';
 
 export function ReissueSheet({ invoice, ...sheetProps }) {

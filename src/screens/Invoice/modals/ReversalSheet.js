@@ -6,7 +6,7 @@ import { useZodForm } from '../../../components/form/useZodForm.js';
 import { Text } from '../../../components/Text.js';
 import { selectInvoiceRows } from '../../../redux/invoices/invoiceSelectors.js';
 import { reverseLedgerEntry } from '../../../redux/invoices/paymentThunks.js';
-import { FormSheet } from '../../shared/FormSheet.js';
+import { FormSheet } from '../../shared/forms/FormSheet.js';
 import { ReasonField } from './ReasonField.js';
 
 const INITIAL_VALUES = { reason: '' };

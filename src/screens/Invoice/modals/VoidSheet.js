@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { Text } from '../../../components/Text.js';
 import { voidInvoice } from '../../../redux/invoices/voidThunks.js';
-import { FormSheet } from '../../shared/FormSheet.js';
+import { FormSheet } from '../../shared/forms/FormSheet.js';
 import { ReasonField } from './ReasonField.js';
 
 const INITIAL_VALUES = { reason: '' };

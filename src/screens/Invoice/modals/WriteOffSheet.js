@@ -5,7 +5,7 @@ import { FormMoneyField } from '../../../components/form/FormMoneyField.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { Text } from '../../../components/Text.js';
 import { writeOffBalance } from '../../../redux/invoices/paymentThunks.js';
-import { FormSheet } from '../../shared/FormSheet.js';
+import { FormSheet } from '../../shared/forms/FormSheet.js';
 import { ReasonField } from './ReasonField.js';
 
 export function WriteOffSheet({ invoice, ...sheetProps }) {

@@ -1,6 +1,6 @@
 import { Banner } from '../../../components/Banner.js';
-import { DiscardChangesGuard } from '../../shared/DiscardChangesGuard.js';
-import { SubmitFooter } from '../../shared/SubmitFooter.js';
+import { DiscardChangesGuard } from '../../shared/forms/DiscardChangesGuard.js';
+import { SubmitFooter } from '../../shared/forms/SubmitFooter.js';
 
 export function PriceEditorFooter({ editor }) {
   return (

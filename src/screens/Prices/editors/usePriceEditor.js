@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 import { showToast } from '../../../components/toast/showToast.js';
 import { savePrices } from '../../../redux/prices/priceThunks.js';
-import { useServerForm } from '../../shared/useServerForm.js';
+import { useServerForm } from '../../shared/forms/useServerForm.js';
 
 const editorSchema = z.object({ lists: z.array(pricesSchema) });
 

@@ -19,11 +19,11 @@ import { showToast } from '../../../components/toast/showToast.js';
 import { selectListWithPrices } from '../../../redux/prices/priceSelectors.js';
 import { createPriceList, readPriceFile, savePrices } from '../../../redux/prices/priceThunks.js';
 import { useServices } from '../../../services/ServicesContext.js';
-import { RequestError } from '../../shared/RequestError.js';
-import { showErrorToast } from '../../shared/showErrorToast.js';
-import { SubmitFooter } from '../../shared/SubmitFooter.js';
-import { useServerForm } from '../../shared/useServerForm.js';
-import { useServerRequest } from '../../shared/useServerRequest.js';
+import { showErrorToast } from '../../shared/errors/showErrorToast.js';
+import { SubmitFooter } from '../../shared/forms/SubmitFooter.js';
+import { useServerForm } from '../../shared/forms/useServerForm.js';
+import { RequestError } from '../../shared/requests/RequestError.js';
+import { useServerRequest } from '../../shared/requests/useServerRequest.js';
 import { ImportPreview } from './ImportPreview.js';
 
 /** Makes a new list or, with the route's `priceListId`, a new version of that one. */

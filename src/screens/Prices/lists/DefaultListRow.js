@@ -6,7 +6,7 @@ import { OptionSheet } from '../../../components/OptionSheet.js';
 import { selectDefaultPricing } from '../../../redux/prices/priceSelectors.js';
 import { setDefaultPriceList } from '../../../redux/prices/priceThunks.js';
 import { usePriceListOptions } from '../../EstimatePricing/usePriceListOptions.js';
-import { showErrorToast } from '../../shared/showErrorToast.js';
+import { showErrorToast } from '../../shared/errors/showErrorToast.js';
 
 export function DefaultListRow({ workType }) {
   const dispatch = useDispatch();

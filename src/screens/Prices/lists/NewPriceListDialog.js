@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux';
 import { FormChoiceField } from '../../../components/form/FormChoiceField.js';
 import { FormTextField } from '../../../components/form/FormTextField.js';
 import { createPriceList } from '../../../redux/prices/priceThunks.js';
-import { toOptions } from '../../shared/toOptions.js';
+import { toOptions } from '../../shared/forms/toOptions.js';
 import { FormDialog } from '../FormDialog.js';
 
 const LIST_TYPE_OPTIONS = toOptions(LIST_TYPE_LABELS);

@@ -18,7 +18,7 @@ import {
   exportPriceList,
   updatePriceList,
 } from '../../../redux/prices/priceThunks.js';
-import { runWithRetryToast } from '../../shared/runWithRetryToast.js';
+import { runWithRetryToast } from '../../shared/errors/runWithRetryToast.js';
 import { RaisePricesDialog } from '../editors/RaisePricesDialog.js';
 import { FormDialog } from '../FormDialog.js';
 

@@ -20,8 +20,8 @@ import {
   selectDefaultPricing,
   selectPriceList,
 } from '../../../redux/prices/priceSelectors.js';
+import { toOptions } from '../../shared/forms/toOptions.js';
 import { NotDownloadedScreen } from '../../shared/records/NotDownloadedScreen.js';
-import { toOptions } from '../../shared/toOptions.js';
 import { MatrixGrid } from '../editors/MatrixGrid.js';
 import { PriceEditorFooter } from '../editors/PriceEditorFooter.js';
 import { RaisePricesDialog } from '../editors/RaisePricesDialog.js';

@@ -15,7 +15,7 @@ import { LiveMoneyField } from '../../../components/LiveMoneyField.js';
 import { Screen } from '../../../components/Screen.js';
 import { selectRiCatalog, selectRiRateCents } from '../../../redux/prices/priceSelectors.js';
 import { setRiRate } from '../../../redux/prices/priceThunks.js';
-import { showErrorToast } from '../../shared/showErrorToast.js';
+import { showErrorToast } from '../../shared/errors/showErrorToast.js';
 import { RiItemSheet } from './RiItemSheet.js';
 
 function describeItem({ flatCents, hours, panelKeys, shared }) {

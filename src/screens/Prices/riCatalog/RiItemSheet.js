@@ -12,8 +12,8 @@ import { FormTextField } from '../../../components/form/FormTextField.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { showUndoToast } from '../../../components/toast/showToast.js';
 import { createRiCatalogItem, updateRiCatalogItem } from '../../../redux/prices/priceThunks.js';
-import { FormSheet } from '../../shared/FormSheet.js';
-import { showErrorToast } from '../../shared/showErrorToast.js';
+import { showErrorToast } from '../../shared/errors/showErrorToast.js';
+import { FormSheet } from '../../shared/forms/FormSheet.js';
 
 const PANEL_OPTIONS = PANEL_KEYS.map((value) => ({ value, label: getPanelLabel(value) }));
 const BASIS_OPTIONS = [

@@ -13,7 +13,7 @@ import { FormPercentField } from '../../../components/form/FormPercentField.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { editEstimate } from '../../../redux/estimates/editEstimate.js';
-import { FormSheet } from '../../shared/FormSheet.js';
+import { FormSheet } from '../../shared/forms/FormSheet.js';
 
 const DIRECTION_OPTIONS = [
   { value: 'discount', label: 'Discount' },

@@ -11,8 +11,8 @@ import { FormTextField } from '../../../components/form/FormTextField.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { showUndoToast } from '../../../components/toast/showToast.js';
 import { addFreeLine, editFreeLine } from '../../../redux/estimates/freeLineThunks.js';
-import { showErrorToast } from '../../shared/showErrorToast.js';
-import { FormSheet } from '../../shared/FormSheet.js';
+import { showErrorToast } from '../../shared/errors/showErrorToast.js';
+import { FormSheet } from '../../shared/forms/FormSheet.js';
 
 const freeLineFormSchema = z.object({
   description: createRequiredNameSchema('Describe the charge'),

@@ -13,7 +13,7 @@ import {
   reissueAtCurrentPrice,
   reopenInvoicedEstimate,
 } from '../../../redux/invoices/voidThunks.js';
-import { showErrorToast } from '../../shared/showErrorToast.js';
+import { showErrorToast } from '../../shared/errors/showErrorToast.js';
 
 function describeReissue({ estimate, priced, invoiceRows, isReopening }) {
   const billings = listActiveBillings(estimate);

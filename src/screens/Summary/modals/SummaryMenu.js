@@ -19,7 +19,7 @@ import { MenuSheet } from '../../../components/MenuSheet.js';
 import { selectIsOwner } from '../../../redux/session/sessionSelectors.js';
 import { selectResidentRecords } from '../../../redux/records/recordSelectors.js';
 import { EstimatePriceListRow } from '../../EstimatePricing/EstimatePriceListRow.js';
-import { useDraftActions } from '../../shared/useDraftActions.js';
+import { useDraftActions } from '../../shared/estimates/useDraftActions.js';
 
 const selectHasTeam = (state) => selectResidentRecords(state, 'member').length > 1;
 

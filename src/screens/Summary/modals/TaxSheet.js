@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { FormTaxRateField } from '../../../components/form/FormTaxRateField.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { editEstimate } from '../../../redux/estimates/editEstimate.js';
-import { FormSheet } from '../../shared/FormSheet.js';
+import { FormSheet } from '../../shared/forms/FormSheet.js';
 
 const taxFormSchema = z.object({ taxRatePct: estimateFieldSchemas.taxRatePct });
 

@@ -9,7 +9,7 @@ import { SectionHeader } from '../../../components/SectionHeader.js';
 import { selectIsOwner, selectUser } from '../../../redux/session/sessionSelectors.js';
 import { createExportLink } from '../../../services/api/accountApi.js';
 import { useServices } from '../../../services/ServicesContext.js';
-import { runWithRetryToast } from '../runWithRetryToast.js';
+import { runWithRetryToast } from '../errors/runWithRetryToast.js';
 import { DeletionDialog } from './DeletionDialog.js';
 import { DeletionReceipt } from './DeletionReceipt.js';
 import { ExternalLinkRow } from './ExternalLinkRow.js';

@@ -3,8 +3,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ConfirmDialog } from '../../../components/ConfirmDialog.js';
 import { requestDataDeletion } from '../../../redux/session/profileThunks.js';
 import { selectBusinessName, selectIsOwner } from '../../../redux/session/sessionSelectors.js';
-import { RequestError } from '../RequestError.js';
-import { useServerRequest } from '../useServerRequest.js';
+import { RequestError } from '../requests/RequestError.js';
+import { useServerRequest } from '../requests/useServerRequest.js';
 
 function describeConsequence({ isOwner, businessName }) {
   const consequence = isOwner

@@ -4,8 +4,8 @@ import { Banner } from '../../../components/Banner.js';
 import { ScrollIntoView } from '../../../components/scrolling/ScrollIntoView.js';
 import { showToast } from '../../../components/toast/showToast.js';
 import { withdrawDataDeletion } from '../../../redux/session/profileThunks.js';
-import { runWithRetryToast } from '../runWithRetryToast.js';
-import { formatMonthDay } from './formatMonthDay.js';
+import { formatMonthDay } from '../dates/formatMonthDay.js';
+import { runWithRetryToast } from '../errors/runWithRetryToast.js';
 
 export function DeletionReceipt({ request, isNew }) {
   const dispatch = useDispatch();

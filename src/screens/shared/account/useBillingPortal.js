@@ -1,5 +1,5 @@
 import { useServices } from '../../../services/ServicesContext.js';
-import { runWithRetryToast } from '../runWithRetryToast.js';
+import { runWithRetryToast } from '../errors/runWithRetryToast.js';
 
 /** Returns a function that opens the portal. The foreground check picks up what changed there. */
 export function useBillingPortal() {

@@ -1,5 +1,5 @@
 import { useServices } from '../../../services/ServicesContext.js';
-import { showErrorToast } from '../showErrorToast.js';
+import { showErrorToast } from '../errors/showErrorToast.js';
 
 /** Returns a function that opens the server's privacy page. */
 export function usePrivacyPolicy() {

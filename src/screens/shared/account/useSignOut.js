@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
 import { signOut } from '../../../redux/session/authThunks.js';
-import { showErrorToast } from '../showErrorToast.js';
+import { showErrorToast } from '../errors/showErrorToast.js';
 
 export function useSignOut() {
   const dispatch = useDispatch();

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../../services/ServicesContext.js';
-import { showErrorToast } from '../showErrorToast.js';
+import { showErrorToast } from '../errors/showErrorToast.js';
 
 /**
  * Asks for the camera. `permission` is `pending`, `granted` or `denied`, and `isActive` is true

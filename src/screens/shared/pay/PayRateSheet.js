@@ -5,7 +5,7 @@ import { FormPercentField } from '../../../components/form/FormPercentField.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { selectPayeeLookup } from '../../../redux/pay/paySelectors.js';
 import { setPayRate } from '../../../redux/pay/payThunks.js';
-import { FormSheet } from '../FormSheet.js';
+import { FormSheet } from '../forms/FormSheet.js';
 
 const HOST_TEXTS = {
   title: "Host shop's cut",

@@ -1,16 +1,16 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { CardRow } from '../../../components/CardRow.js';
 import { Column } from '../../../components/Column.js';
 import { Row } from '../../../components/Row.js';
 import { Text } from '../../../components/Text.js';
 import { useTheme } from '../../../components/theme/useTheme.js';
-import { LineRow } from '../../EstimateLines/LineRow.js';
 import { PayFigures } from './PayFigures.js';
 
 /** A Card's row with a title, and `figures` across its whole width. */
 export function PayRow({ title, subtitle, chip, figures, onPress }) {
   const { colors, sizes } = useTheme();
   return (
-    <LineRow onPress={onPress}>
+    <CardRow onPress={onPress}>
       <Column gap="sm">
         <Row>
           <Column grow gap="xxs">
@@ -26,6 +26,6 @@ export function PayRow({ title, subtitle, chip, figures, onPress }) {
         </Row>
         {figures && <PayFigures figures={figures} variant="label" />}
       </Column>
-    </LineRow>
+    </CardRow>
   );
 }

@@ -1,4 +1,4 @@
-import { ConfirmDialog } from '../../components/ConfirmDialog.js';
+import { ConfirmDialog } from '../../../components/ConfirmDialog.js';
 
 export function DiscardDialog(dialogProps) {
   return (

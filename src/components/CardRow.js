@@ -1,8 +1,8 @@
 import { Pressable, View } from 'react-native';
-import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
+import { createThemedStyles } from './theme/createThemedStyles.js';
 
-/** A row of the lines card. It is a button only when `onPress` is given. */
-export function LineRow({ leading, onPress, children }) {
+/** A row of a Card with free content. It is a button only when `onPress` is given. */
+export function CardRow({ leading, onPress, children }) {
   const styles = useStyles();
   const content = (
     <>

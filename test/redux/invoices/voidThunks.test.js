@@ -1,6 +1,6 @@
 import { getInvoiceBalance } from '@dentwright/domain/invoices/ledger.js';
 import { selectInvoiceRows } from '../../../src/redux/invoices/invoiceSelectors.js';
-import { issueInvoice } from '../../../src/redux/invoices/issueInvoice.js';
+import { issueInvoice } from '../../../src/redux/invoices/invoiceThunks.js';
 import { recordPayment, reverseLedgerEntry } from '../../../src/redux/invoices/paymentThunks.js';
 import {
   reissueAtCurrentPrice,

@@ -1,4 +1,4 @@
-import { OpenRecord } from './OpenRecord.js';
+import { OpenRecord } from '../records/OpenRecord.js';
 
 export function OpenEstimate({ estimateId, ...recordProps }) {
   return (

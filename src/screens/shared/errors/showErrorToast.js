@@ -1,4 +1,4 @@
-import { showToast } from '../../components/toast/showToast.js';
+import { showToast } from '../../../components/toast/showToast.js';
 import { describeRequestError } from './describeRequestError.js';
 
 /** Reports a failed action that has no form to show the error in. */

@@ -2,12 +2,12 @@ import { RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
 import { useNavigation } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useSelector } from 'react-redux';
-import { EmptyState } from '../../components/EmptyState.js';
-import { ErrorState } from '../../components/ErrorState.js';
-import { LoadingState } from '../../components/LoadingState.js';
-import { Screen } from '../../components/Screen.js';
-import { selectRecord } from '../../redux/records/recordSelectors.js';
-import { useOpenRecord } from '../../redux/records/useOpenRecord.js';
+import { EmptyState } from '../../../components/EmptyState.js';
+import { ErrorState } from '../../../components/ErrorState.js';
+import { LoadingState } from '../../../components/LoadingState.js';
+import { Screen } from '../../../components/Screen.js';
+import { selectRecord } from '../../../redux/records/recordSelectors.js';
+import { useOpenRecord } from '../../../redux/records/useOpenRecord.js';
 
 /**
  * Holds a record open and renders `children` while it is available. Otherwise it renders a

@@ -1,6 +1,6 @@
-import { FieldFrame } from '../../components/FieldFrame.js';
-import { useChoiceController } from '../../components/form/useChoiceController.js';
-import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { FieldFrame } from '../FieldFrame.js';
+import { SegmentedControl } from '../SegmentedControl.js';
+import { useChoiceController } from './useChoiceController.js';
 
 export function FormSegmentedField({ form, name, label, options, onSelect }) {
   const { ref, error, value, onChange } = useChoiceController({ form, name, onChange: onSelect });

@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
-import { applyFieldErrors } from '../../components/form/applyFieldErrors.js';
-import { useLatestRef } from '../../components/useLatestRef.js';
+import { applyFieldErrors } from '../../../components/form/applyFieldErrors.js';
+import { useLatestRef } from '../../../components/useLatestRef.js';
 
 const IDLE_STATE = { isBusy: false, error: null, data: undefined };
 

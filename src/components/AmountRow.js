@@ -1,5 +1,5 @@
-import { MIN_TEXT_WIDTH, SplitRow } from '../../components/SplitRow.js';
-import { Text } from '../../components/Text.js';
+import { MIN_TEXT_WIDTH, SplitRow } from './SplitRow.js';
+import { Text } from './Text.js';
 
 const CHARACTER_WIDTH = 11;
 

@@ -1,13 +1,13 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { useDispatch } from 'react-redux';
-import { showUndoToast } from '../../components/toast/showToast.js';
+import { showUndoToast } from '../../../components/toast/showToast.js';
 import {
   deleteDraft,
   deleteDraftIfEmpty,
   restoreDraft,
   setEstimateDeclined,
-} from '../../redux/estimates/estimateThunks.js';
-import { withErrorToast } from './withErrorToast.js';
+} from '../../../redux/estimates/estimateThunks.js';
+import { withErrorToast } from '../errors/withErrorToast.js';
 
 export function useDraftActions() {
   const dispatch = useDispatch();

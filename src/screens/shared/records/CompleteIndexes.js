@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { ErrorState } from '../../components/ErrorState.js';
-import { LoadingState } from '../../components/LoadingState.js';
-import { Screen } from '../../components/Screen.js';
-import { selectIsIndexLoaded } from '../../redux/records/recordSelectors.js';
-import { selectSettings } from '../../redux/settings/settingsSelectors.js';
-import { selectIsFirstDownloadRunning, selectSyncStatus } from '../../redux/sync/syncSelectors.js';
-import { syncNow } from '../../redux/sync/syncThunks.js';
+import { ErrorState } from '../../../components/ErrorState.js';
+import { LoadingState } from '../../../components/LoadingState.js';
+import { Screen } from '../../../components/Screen.js';
+import { selectIsIndexLoaded } from '../../../redux/records/recordSelectors.js';
+import { selectSettings } from '../../../redux/settings/settingsSelectors.js';
+import {
+  selectIsFirstDownloadRunning,
+  selectSyncStatus,
+} from '../../../redux/sync/syncSelectors.js';
+import { syncNow } from '../../../redux/sync/syncThunks.js';
 
 /**
  * Renders `children` once this phone holds every index row of `kinds`, since a sum of only some

@@ -1,4 +1,4 @@
-import { formatListTime } from '../../../src/screens/Estimates/formatListTime.js';
+import { formatListTime } from '../../../../src/screens/shared/dates/formatListTime.js';
 
 const TODAY = new Date('2027-01-08T00:00');
 

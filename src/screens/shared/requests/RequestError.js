@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { Banner } from '../../components/Banner.js';
-import { describeRequestError } from './describeRequestError.js';
+import { Banner } from '../../../components/Banner.js';
+import { describeRequestError } from '../errors/describeRequestError.js';
 
 /** A form passes its submit handler as `onRetry`, so that a retry sends the current values. */
 export function RequestError({ request, onRetry = request.retry }) {

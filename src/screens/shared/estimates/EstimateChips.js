@@ -1,7 +1,7 @@
 import { STATUS_LABELS } from '@dentwright/domain/estimates/status.js';
 import { WORK_TYPE_LABELS } from '@dentwright/domain/estimates/workTypes.js';
-import { Chip } from '../../components/Chip.js';
-import { Row } from '../../components/Row.js';
+import { Chip } from '../../../components/Chip.js';
+import { Row } from '../../../components/Row.js';
 
 const STATUS_TONES = { draft: 'outline', approved: 'accent', invoiced: 'strong' };
 

@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react';
-import { Button } from '../../components/Button.js';
-import { submitForm } from '../../components/form/submitForm.js';
-import { Sheet } from '../../components/Sheet.js';
-import { useLatestRef } from '../../components/useLatestRef.js';
+import { useState } from 'react';
+import { Button } from '../../../components/Button.js';
+import { submitForm } from '../../../components/form/submitForm.js';
+import { useResetOnOpen } from '../../../components/form/useResetOnOpen.js';
+import { Sheet } from '../../../components/Sheet.js';
+import { showErrorToast } from '../errors/showErrorToast.js';
 import { DiscardDialog } from './DiscardDialog.js';
-import { showErrorToast } from './showErrorToast.js';
 
 /** A sheet that fills `form` with `initialValues` as it opens, and asks before discarding input. */
 export function FormSheet({
@@ -19,13 +19,9 @@ export function FormSheet({
   ...sheetProps
 }) {
   const [isAsking, setIsAsking] = useState(false);
-  const initialValuesRef = useLatestRef(initialValues);
-  const { reset } = form;
   const { isDirty } = form.formState;
 
-  useEffect(() => {
-    if (visible) reset(initialValuesRef.current);
-  }, [visible, reset, initialValuesRef]);
+  useResetOnOpen(form, visible, initialValues);
 
   async function saveValues(values) {
     await onSave(values);
