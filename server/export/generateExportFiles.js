@@ -76,7 +76,7 @@ export async function* generateExportFiles({ db, media }, orgId) {
   for (const kind of Object.keys(RECORD_KINDS)) {
     yield { name: `records/${kind}.json`, input: generateJsonArray(readPages(kind)) };
   }
-  for await (const page of readPages('estimate')) {
+  for await (const page of readRecordPages(db, orgId, 'estimate', '"photos"')) {
     for (const json of page) yield* generatePhotoFiles(media, orgId, JSON.parse(json));
   }
 }

@@ -5,8 +5,10 @@ const PAGE_SIZE = 200;
 /**
  * Yields the records of one kind as arrays of JSON text. Each page is a query of its own, so a
  * slow download holds no connection.
+ *
+ * @param {string} [requiredText] Leaves out the records whose JSON text does not contain it.
  */
-export async function* readRecordPages(db, orgId, kind) {
+export async function* readRecordPages(db, orgId, kind, requiredText = '') {
   let lastId = '';
   while (true) {
     const rows = await db
@@ -15,6 +17,7 @@ export async function* readRecordPages(db, orgId, kind) {
       .where('orgId', '=', orgId)
       .where('kind', '=', kind)
       .where('id', '>', lastId)
+      .where(sql`strpos(data::text, ${requiredText}) > 0`)
       .orderBy('id')
       .limit(PAGE_SIZE)
       .execute();
