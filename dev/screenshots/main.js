@@ -56,7 +56,10 @@ try {
   const failures = await runTours({ browser, stack }, listSelectedTours(), captureScene);
   if (failures.length > 0) throw new Error(`Unreachable scenes:\n${failures.join('\n')}`);
   if (writesReadmeImage)
-    await writeReadmeImage(sceneNames.map((name) => getScreenshotPath(name, variantNames[0])));
+    await writeReadmeImage(
+      browser,
+      sceneNames.map((name) => getScreenshotPath(name, variantNames[0])),
+    );
   console.log(`Saved ${sceneNames.length * variantNames.length} screenshots in ${outputDirectory}`);
 } finally {
   await browser.close();
