@@ -66,7 +66,6 @@ test('the hail claim is 4,458.50 on an imported matrix', async ({ openPhone, tea
   await getButton(page, 'More actions').tap();
   await getRow(page, 'Price list').tap();
   await chooseOption(page, 'Storm rates');
-  await getButton(page, 'Close').tap();
   await expectPricedEverywhere({ phone, team, estimateId }, 445850, [
     'Aluminum 25% $162.50',
     'Double metal or limited access 25% $62.50',
