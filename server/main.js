@@ -4,11 +4,13 @@ import { loadConfig } from './config.js';
 import { startJobs } from './jobs/startJobs.js';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+// When another server fails, its clients connect at once, and overflow Node's default of 511.
+const LISTEN_BACKLOG = 4096;
 
 async function startServer() {
   const config = loadConfig(process.env);
   const app = await buildConfiguredServer(config);
-  await app.listen({ host: config.host, port: config.port });
+  await app.listen({ host: config.host, port: config.port, backlog: LISTEN_BACKLOG });
   const stopJobs = startJobs(app);
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ err, signal }) => {

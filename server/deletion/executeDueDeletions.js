@@ -49,15 +49,16 @@ async function executeDeletion(app, dueRequest) {
   if (!deletionRequest) return;
   const { id, orgId, role, email } = deletionRequest;
   if (role === 'owner') await app.media.removeOrganization(orgId);
-  if (email) {
-    await eraseInactiveMemberships(app, email);
-    await sendConfirmation(app, deletionRequest);
-  }
-  await app.db
-    .updateTable('deletionRequests')
-    .set(FINISHED_REQUEST_VALUES)
-    .where('id', '=', id)
-    .execute();
+  if (email) await eraseInactiveMemberships(app, email);
+  // Only the commit follows the mail, so only a crash in that instant can send it again.
+  await app.db.transaction().execute(async (trx) => {
+    await trx
+      .updateTable('deletionRequests')
+      .set(FINISHED_REQUEST_VALUES)
+      .where('id', '=', id)
+      .execute();
+    if (email) await sendConfirmation(app, deletionRequest);
+  });
 }
 
 /** Job: executes the deletion requests whose grace period has ended. */
