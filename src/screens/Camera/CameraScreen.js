@@ -60,6 +60,7 @@ export function CameraScreen({ navigation, route }) {
       onBack={navigation.goBack}
       scroll={false}
       padded={false}
+      fullWidth
       actions={
         device.hasTorch && (
           <IconButton

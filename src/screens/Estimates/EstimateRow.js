@@ -47,7 +47,7 @@ export const EstimateRow = memo(function EstimateRow({
       >
         <AmountHeadline title={title} cents={row.total} isCanceled={row.declined} />
         <Row align="flex-start">
-          <Text variant="secondary" color="textMuted" numberOfLines={2} style={styles.fill}>
+          <Text variant="secondary" color="textMuted" numberOfLines={4} style={styles.fill}>
             {subtitle}
           </Text>
           <Text variant="secondary" color="textMuted">

@@ -54,6 +54,7 @@ function PhotoPager({ estimateId, photos, initialPhotoId, onBack }) {
       onBack={onBack}
       scroll={false}
       padded={false}
+      fullWidth
       actions={
         canRemove && (
           <IconButton icon={Trash2} label="Remove photo" variant="onBar" onPress={removePhoto} />

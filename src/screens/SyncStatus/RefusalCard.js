@@ -3,9 +3,9 @@ import { useDispatch } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
-import { Column } from '../../components/Column.js';
 import { Money } from '../../components/Money.js';
 import { Row } from '../../components/Row.js';
+import { SplitRow } from '../../components/SplitRow.js';
 import { Text } from '../../components/Text.js';
 import { showToast } from '../../components/toast/showToast.js';
 import { saveRefusalAsDrafts } from '../../redux/sync/refusalThunks.js';
@@ -33,17 +33,19 @@ export function RefusalCard({ refusal, onDiscard }) {
 
   return (
     <Card padded>
-      <Row align="flex-start">
-        <Column gap="xxs" grow>
-          <Text variant="bodyStrong">{title}</Text>
-          {Boolean(subtitle) && (
-            <Text variant="secondary" color="textMuted">
-              {subtitle}
-            </Text>
-          )}
-        </Column>
-        {draftCount === 1 && <Money cents={refusal.estimates[0].total} variant="bodyStrong" />}
-      </Row>
+      <SplitRow
+        align="flex-start"
+        trailing={
+          draftCount === 1 && <Money cents={refusal.estimates[0].total} variant="bodyStrong" />
+        }
+      >
+        <Text variant="bodyStrong">{title}</Text>
+        {Boolean(subtitle) && (
+          <Text variant="secondary" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+      </SplitRow>
       <Banner
         tone="warning"
         title={`${describeRefusedChange(refusal)} did not go through`}
