@@ -6,8 +6,10 @@ import { Text } from './Text.js';
 import { createThemedStyles } from './theme/createThemedStyles.js';
 import { useTheme } from './theme/useTheme.js';
 
+const ALL_LABEL = 'All';
+
 /** A `value` of null means that the filter is off. */
-export function FilterPill({ label, options, value, onChange, allLabel = 'All' }) {
+export function FilterPill({ label, options, value, onChange }) {
   const styles = useStyles();
   const { colors, sizes } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
@@ -18,7 +20,7 @@ export function FilterPill({ label, options, value, onChange, allLabel = 'All' }
     <>
       <Pressable
         role="button"
-        aria-label={`${label}: ${selectedOption?.label ?? allLabel}`}
+        aria-label={`${label}: ${selectedOption?.label ?? ALL_LABEL}`}
         onPress={() => setIsOpen(true)}
         style={({ pressed }) => [
           styles.pill,
@@ -34,7 +36,7 @@ export function FilterPill({ label, options, value, onChange, allLabel = 'All' }
       <OptionSheet
         visible={isOpen}
         title={label}
-        options={[{ value: null, label: allLabel }, ...options]}
+        options={[{ value: null, label: ALL_LABEL }, ...options]}
         value={value}
         onSelect={onChange}
         onClose={() => setIsOpen(false)}

@@ -12,13 +12,13 @@ import { useFontScale } from './theme/useFontScale.js';
 
 const INPUT_WIDTH = 60;
 
-export function Stepper({ label, value, onChange, min = 0, max = 999, hint, disabled = false }) {
+export function Stepper({ label, value, onChange, max = 999, hint, disabled = false }) {
   const fontScale = useFontScale();
   const { error, ...inputProps } = useLiveInput({
     value,
     onCommit: onChange,
-    codec: createNumberCodec({ min, max }),
-    emptyValue: min,
+    codec: createNumberCodec({ max }),
+    emptyValue: 0,
     showsEmptyValue: true,
   });
 
@@ -29,8 +29,8 @@ export function Stepper({ label, value, onChange, min = 0, max = 999, hint, disa
           icon={Minus}
           variant="filled"
           label={`Decrease ${label}`}
-          disabled={disabled || value <= min}
-          onPress={() => onChange(Math.max(min, value - 1))}
+          disabled={disabled || value <= 0}
+          onPress={() => onChange(Math.max(0, value - 1))}
         />
         <TextField
           label={label}

@@ -86,7 +86,6 @@
  *
  * @typedef {object} Download A GET streamed to a file. It rejects with `ApiRequestError`.
  * @property {{url: string, headers: object}} request From `api.describeRequest({path, query, token})`.
- * @property {(receivedBytes: number) => void} [onProgress]
  */
 
 /**

@@ -14,8 +14,8 @@ export function createMemoryFiles() {
     importImage: async ({ sourceUri, path }) =>
       writeFile(path, Buffer.from(sourceUri.split(',')[1], 'base64')),
     readImageDataUri: async ({ path }) => toDataUri(filesByPath.get(path).buffer),
-    async download({ path, ...download }) {
-      const blob = await downloadBlob(download);
+    async download({ path, request }) {
+      const blob = await downloadBlob(request);
       writeFile(path, Buffer.from(await blob.arrayBuffer()));
     },
     findUri: async (path) =>

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { sql } from 'kysely';
 
 /** Returns every table's rows as text, keyed by table name. */
-export async function dumpTables(db) {
+async function dumpTables(db) {
   const contents = {};
   for (const { name } of await db.introspection.getTables()) {
     const { rows } = await sql`

@@ -2,18 +2,15 @@ import { convertDownloadFailure } from '../../../src/services/convertDownloadFai
 
 const STALL_TIMEOUT_MS = 30_000;
 
-async function fetchBlob({ request, onProgress }) {
+async function fetchBlob(request) {
   const controller = new AbortController();
   const startStallTimer = () => setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
   let stallTimer = startStallTimer();
-  let receivedBytes = 0;
 
-  const progressStream = new TransformStream({
+  const timerResetStream = new TransformStream({
     transform(chunk, streamController) {
       clearTimeout(stallTimer);
       stallTimer = startStallTimer();
-      receivedBytes += chunk.byteLength;
-      onProgress?.(receivedBytes);
       streamController.enqueue(chunk);
     },
   });
@@ -23,7 +20,7 @@ async function fetchBlob({ request, onProgress }) {
       headers: request.headers,
       signal: controller.signal,
     });
-    const body = response.body.pipeThrough(progressStream);
+    const body = response.body.pipeThrough(timerResetStream);
     return { response, blob: await new Response(body, { headers: response.headers }).blob() };
   } catch {
     throw convertDownloadFailure();
@@ -32,8 +29,8 @@ async function fetchBlob({ request, onProgress }) {
   }
 }
 
-export async function downloadBlob(download) {
-  const { response, blob } = await fetchBlob(download);
+export async function downloadBlob(request) {
+  const { response, blob } = await fetchBlob(request);
   if (!response.ok)
     throw convertDownloadFailure({ status: response.status, bodyText: await blob.text() });
   return blob;

@@ -22,8 +22,8 @@ export const files = {
     return scaleImageToDataUri(await get(path, store), scale);
   },
 
-  async download({ path, ...download }) {
-    await writeFile(path, await downloadBlob(download));
+  async download({ path, request }) {
+    await writeFile(path, await downloadBlob(request));
   },
 
   async findUri(path) {

@@ -16,8 +16,8 @@ export const share = {
     saveAsDownload(new Blob([text], { type: mimeType }), fileName);
   },
 
-  async shareDownload({ request, onProgress, fileName }) {
-    saveAsDownload(await downloadBlob({ request, onProgress }), fileName);
+  async shareDownload({ request, fileName }) {
+    saveAsDownload(await downloadBlob(request), fileName);
   },
 
   async shareMessage({ message }) {

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { TextField } from '../TextField.js';
 import { getReturnKeyProps } from './getReturnKeyProps.js';
 
-export function FormTextField({ form, name, nextName, onChangeText, onBlur, ...fieldProps }) {
+export function FormTextField({ form, name, nextName, onChangeText, ...fieldProps }) {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
     <TextField
@@ -13,10 +13,7 @@ export function FormTextField({ form, name, nextName, onChangeText, onBlur, ...f
         field.onChange(text);
         onChangeText?.(text);
       }}
-      onBlur={(event) => {
-        field.onBlur();
-        onBlur?.(event);
-      }}
+      onBlur={field.onBlur}
       {...getReturnKeyProps(form, nextName)}
       {...fieldProps}
     />

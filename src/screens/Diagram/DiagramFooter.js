@@ -19,7 +19,7 @@ import { useDispatchWithErrorToast } from '../shared/errors/useDispatchWithError
 
 export function DiagramFooter({ estimateId, isReadOnly }) {
   const navigation = useNavigation();
-  const dispatchDamage = useDispatchWithErrorToast();
+  const dispatchWithErrorToast = useDispatchWithErrorToast();
   const canUndo = useSelector((state) => selectUndoEntries(state, estimateId).length > 0);
   const isLotWork = useSelector((state) => selectIsLotWork(state, estimateId));
 
@@ -30,7 +30,7 @@ export function DiagramFooter({ estimateId, isReadOnly }) {
       label="Undo last change"
       variant="onBarFilled"
       disabled={!canUndo}
-      onPress={() => dispatchDamage(undoDamage({ estimateId }))}
+      onPress={() => dispatchWithErrorToast(undoDamage({ estimateId }))}
       style={isLotWork && styles.compactUndo}
     />
   );

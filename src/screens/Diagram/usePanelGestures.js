@@ -5,16 +5,16 @@ import { useDispatchWithErrorToast } from '../shared/errors/useDispatchWithError
 
 /** The handlers keep their identity between renders, because every circle is memoized on them. */
 export function usePanelGestures({ estimateId, isReadOnly, onOpenDetail }) {
-  const dispatchDamage = useDispatchWithErrorToast();
+  const dispatchWithErrorToast = useDispatchWithErrorToast();
   const { haptics } = useServices();
 
   const handleTap = useCallback(
     (panelKey) => {
       haptics.playTap();
       if (isReadOnly) onOpenDetail(panelKey);
-      else dispatchDamage(tapPanel({ estimateId, panelKey }));
+      else dispatchWithErrorToast(tapPanel({ estimateId, panelKey }));
     },
-    [dispatchDamage, estimateId, haptics, isReadOnly, onOpenDetail],
+    [dispatchWithErrorToast, estimateId, haptics, isReadOnly, onOpenDetail],
   );
 
   const handleHold = useCallback(

@@ -12,7 +12,7 @@ import { useDispatchWithErrorToast } from '../shared/errors/useDispatchWithError
 
 /** Shows when hail that was counted without a size has moved to a list that prices by size. */
 export function HailSizeNotice({ estimate }) {
-  const dispatchDamage = useDispatchWithErrorToast();
+  const dispatchWithErrorToast = useDispatchWithErrorToast();
   const prices = useSelector((state) => selectEstimatePrices(state, estimate.id));
   if (!prices || !needsAssumedHailSize(estimate, prices)) return null;
 
@@ -29,7 +29,7 @@ export function HailSizeNotice({ estimate }) {
             variant="secondary"
             label={DENT_SIZE_LABELS[hailSize]}
             onPress={() =>
-              dispatchDamage(fillMissingHailSizes({ estimateId: estimate.id, hailSize }))
+              dispatchWithErrorToast(fillMissingHailSizes({ estimateId: estimate.id, hailSize }))
             }
             style={styles.size}
           />

@@ -13,7 +13,7 @@ import { FairPayHintRow } from './FairPayHintRow.js';
 import { useUndoableCharge } from './useUndoableCharge.js';
 
 export function FairPayCard({ estimateId, editable = true, onPricePanel }) {
-  const dispatch = useDispatchWithErrorToast();
+  const dispatchWithErrorToast = useDispatchWithErrorToast();
   const addCharge = useUndoableCharge(estimateId);
   const navigation = useNavigation();
   const hints = useSelector((state) => selectFairPayHints(state, estimateId));
@@ -22,7 +22,7 @@ export function FairPayCard({ estimateId, editable = true, onPricePanel }) {
 
   function dismissHint({ key: hintKey }) {
     const setDismissed = (dismissed) =>
-      dispatch(setHintDismissed({ estimateId, hintKey, dismissed }));
+      dispatchWithErrorToast(setHintDismissed({ estimateId, hintKey, dismissed }));
     setDismissed(true);
     showUndoToast('Suggestion dismissed', () => setDismissed(false));
   }

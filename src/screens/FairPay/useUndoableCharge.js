@@ -5,14 +5,14 @@ import { useDispatchWithErrorToast } from '../shared/errors/useDispatchWithError
 
 /** Returns a function that applies a damage patch which adds a charge, and offers its Undo. */
 export function useUndoableCharge(estimateId) {
-  const dispatchDamage = useDispatchWithErrorToast();
+  const dispatchWithErrorToast = useDispatchWithErrorToast();
   const { ids } = useServices();
 
   return function addCharge(patch) {
     const entryId = ids.createId();
-    dispatchDamage(editDamage({ estimateId, patch, undoEntryId: entryId }));
+    dispatchWithErrorToast(editDamage({ estimateId, patch, undoEntryId: entryId }));
     showUndoToast('Added to the estimate', () =>
-      dispatchDamage(undoDamage({ estimateId, entryId })),
+      dispatchWithErrorToast(undoDamage({ estimateId, entryId })),
     );
   };
 }

@@ -37,7 +37,7 @@ const SMALLEST_DENT = { lengthInches: 1, crease: false };
 
 export function DentsCard({ panel }) {
   const { estimate, panelKey, entry, entryMode, isReadOnly, editFields } = panel;
-  const dispatchDamage = useDispatchWithErrorToast();
+  const dispatchWithErrorToast = useDispatchWithErrorToast();
   const dentTool = useSelector(selectDentTool);
   // A count entered under another list keeps its row, even after it is stepped down to zero.
   const [initialEntry] = useState(entry);
@@ -58,7 +58,7 @@ export function DentsCard({ panel }) {
 
   function addDent() {
     const dent = isByInch ? SMALLEST_DENT : LARGER_DENT;
-    dispatchDamage(addMeasuredDent({ estimateId: estimate.id, panelKey, ...dent }));
+    dispatchWithErrorToast(addMeasuredDent({ estimateId: estimate.id, panelKey, ...dent }));
   }
 
   return (

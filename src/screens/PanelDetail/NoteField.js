@@ -5,14 +5,14 @@ import { editPanelNote } from '../../redux/damage/damageThunks.js';
 import { useDispatchWithErrorToast } from '../shared/errors/useDispatchWithErrorToast.js';
 
 export function NoteField({ panel: { estimate, panelKey, entry, isReadOnly } }) {
-  const dispatchDamage = useDispatchWithErrorToast();
+  const dispatchWithErrorToast = useDispatchWithErrorToast();
   // Text that cannot be saved stays in the field, with the reason.
   const [invalidDraft, setInvalidDraft] = useState(null);
 
   function handleChangeText(note) {
     const { error } = noteSchema.safeParse(note);
     setInvalidDraft(error ? { note, message: error.issues[0].message } : null);
-    if (!error) dispatchDamage(editPanelNote({ estimateId: estimate.id, panelKey, note }));
+    if (!error) dispatchWithErrorToast(editPanelNote({ estimateId: estimate.id, panelKey, note }));
   }
 
   if (isReadOnly && !entry.note) return null;

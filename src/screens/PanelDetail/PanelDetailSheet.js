@@ -20,7 +20,7 @@ import { usePanelEditor } from './usePanelEditor.js';
 
 /** Open while `panelKey` is set. The estimate must be held open, and every change saves at once. */
 export function PanelDetailSheet({ estimateId, panelKey, onClose }) {
-  const dispatchDamage = useDispatchWithErrorToast();
+  const dispatchWithErrorToast = useDispatchWithErrorToast();
   const panel = usePanelEditor(estimateId, panelKey);
   const { isSuspended, suspendFor, handleClosed } = useSheetSuspension();
   // The sheet's content mounts again after the camera or the viewer, and must return to the photos.
@@ -34,13 +34,13 @@ export function PanelDetailSheet({ estimateId, panelKey, onClose }) {
 
   async function handleClear() {
     onClose();
-    const entryId = await dispatchDamage(clearPanel({ estimateId, panelKey }));
+    const entryId = await dispatchWithErrorToast(clearPanel({ estimateId, panelKey }));
     if (!entryId) return;
     const message =
       panel.summary.photoCount > 0
         ? `${panel.label} cleared, photos kept`
         : `${panel.label} cleared`;
-    showUndoToast(message, () => dispatchDamage(undoDamage({ estimateId, entryId })));
+    showUndoToast(message, () => dispatchWithErrorToast(undoDamage({ estimateId, entryId })));
   }
 
   if (!panel) return <Sheet visible={false} onClose={onClose} />;

@@ -26,7 +26,7 @@ function selectEstimateState(state, estimateId) {
  * no renders, while `panelKey` is null.
  */
 export function usePanelEditor(estimateId, panelKey) {
-  const dispatchDamage = useDispatchWithErrorToast();
+  const dispatchWithErrorToast = useDispatchWithErrorToast();
   const isOpen = (state) => Boolean(panelKey && selectEstimate(state, estimateId));
   const estimateState = useSelector(
     (state) => (isOpen(state) ? selectEstimateState(state, estimateId) : null),
@@ -51,10 +51,10 @@ export function usePanelEditor(estimateId, panelKey) {
     lines: estimateLines.filter((line) => line.panelKey === panelKey),
     editFields(fields) {
       const undoGroup = `${panelKey}/${Object.keys(fields).join()}`;
-      dispatchDamage(editPanel({ estimateId, panelKey, fields, undoGroup }));
+      dispatchWithErrorToast(editPanel({ estimateId, panelKey, fields, undoGroup }));
     },
     editItems(patch, undoGroup) {
-      dispatchDamage(editDamage({ estimateId, patch, undoGroup }));
+      dispatchWithErrorToast(editDamage({ estimateId, patch, undoGroup }));
     },
   };
 }

@@ -11,7 +11,6 @@ import { convertDownloadFailure } from '../convertDownloadFailure.js';
 // Android's share provider only serves files in the cache directory.
 const SHARE_DIRECTORY = `${CachesDirectoryPath}/shared`;
 const DOWNLOAD_TIMEOUT_MS = 30_000;
-const PROGRESS_INTERVAL_MS = 250;
 
 export const toFileUri = (absolutePath) => `file://${encodeURI(absolutePath)}`;
 export const toAbsolutePath = (fileUri) => decodeURI(fileUri.replace(/^file:\/\//, ''));
@@ -39,7 +38,7 @@ export async function prepareSharePath(fileName) {
 }
 
 /** Resolves for every HTTP status, and rejects when no complete response arrives. */
-function requestFile(toFile, { request, onProgress }) {
+function requestFile(toFile, request) {
   return new Promise((resolve, reject) => {
     const rejectAsNetworkError = () => reject(convertDownloadFailure());
     downloadFile({
@@ -49,18 +48,16 @@ function requestFile(toFile, { request, onProgress }) {
       cacheable: false,
       connectionTimeout: DOWNLOAD_TIMEOUT_MS,
       readTimeout: DOWNLOAD_TIMEOUT_MS,
-      progressInterval: PROGRESS_INTERVAL_MS,
-      progress: onProgress && (({ bytesWritten }) => onProgress(bytesWritten)),
       // When iOS could resume an interrupted download, the library calls only this and never settles.
       resumable: rejectAsNetworkError,
     }).promise.then(resolve, rejectAsNetworkError);
   });
 }
 
-export async function downloadToPath(absolutePath, download) {
+export async function downloadToPath(absolutePath, request) {
   const partialPath = `${absolutePath}.partial`;
   try {
-    const { statusCode, body } = await requestFile(partialPath, download);
+    const { statusCode, body } = await requestFile(partialPath, request);
     if (statusCode !== 200) throw convertDownloadFailure({ status: statusCode, bodyText: body });
     await replaceFile(partialPath, absolutePath);
   } finally {

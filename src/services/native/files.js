@@ -38,9 +38,9 @@ export const files = {
     return `data:image/jpeg;base64,${base64}`;
   },
 
-  async download({ path, ...download }) {
+  async download({ path, request }) {
     await createParentDirectory(resolvePath(path));
-    await downloadToPath(resolvePath(path), download);
+    await downloadToPath(resolvePath(path), request);
   },
 
   findUri,

@@ -17,9 +17,9 @@ export const share = {
     await shareFile({ path, mimeType });
   },
 
-  async shareDownload({ fileName, mimeType, ...download }) {
+  async shareDownload({ fileName, mimeType, request }) {
     const path = await prepareSharePath(fileName);
-    await downloadToPath(path, download);
+    await downloadToPath(path, request);
     await shareFile({ path, mimeType });
   },
 

@@ -88,7 +88,7 @@ export async function writeFirstCar(phone, car) {
 }
 
 /** Starts on the previous car's diagram and ends on the diagram of `car`. */
-export async function writeNextCar(phone, car) {
+async function writeNextCar(phone, car) {
   await getButton(phone.page, 'Next car').tap();
   await scanCar(phone, car);
   await markDamage(phone, car);

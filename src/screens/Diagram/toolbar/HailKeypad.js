@@ -23,14 +23,14 @@ const BOTTOM_ROW_DIGITS = [6, 7, 8, 9, 0];
 
 /** Docks once a panel is selected, so that a small screen first shows the whole vehicle. */
 export function HailKeypad({ estimateId, bodyStyle, hasSize }) {
-  const dispatchDamage = useDispatchWithErrorToast();
+  const dispatchWithErrorToast = useDispatchWithErrorToast();
   const { haptics } = useServices();
   const panelKey = useSelector((state) => selectKeypadPanelKey(state, estimateId));
   const { size } = useSelector(selectDentTool);
 
   function pressKey(thunk) {
     haptics.playTap();
-    dispatchDamage(thunk);
+    dispatchWithErrorToast(thunk);
   }
 
   function renderDigitKey(digit) {
