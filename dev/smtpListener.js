@@ -21,6 +21,8 @@ export async function startSmtpListener({ port = 0, onMail }) {
     onData: (stream, session, callback) =>
       receiveMail(stream, session.envelope).then(() => callback(), callback),
   });
+  // A sender that dies during a message emits `error`, which would otherwise end this process.
+  smtpServer.on('error', (error) => console.warn(`SMTP connection failed: ${error.message}`));
   const socketServer = smtpServer.listen(port, '127.0.0.1');
   await once(socketServer, 'listening');
 
