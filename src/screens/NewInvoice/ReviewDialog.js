@@ -11,6 +11,7 @@ import { useRef } from 'react';
 import { Card } from '../../components/Card.js';
 import { ConfirmDialog } from '../../components/ConfirmDialog.js';
 import { ListRow } from '../../components/ListRow.js';
+import { useDoubleTapGuard } from '../../components/useDoubleTapGuard.js';
 import { describeVehicleIds } from '../Invoice/describeVehicleIds.js';
 import { showErrorToast } from '../shared/errors/showErrorToast.js';
 import {
@@ -77,12 +78,16 @@ export function ReviewDialog({ review, customerName, onIssue, onIssued }) {
     }),
   };
 
+  const question = questionBuilders[name]?.(item);
+  const confirmQuestion = useDoubleTapGuard(question?.onConfirm);
+
   return (
     <ConfirmDialog
       visible={name !== null}
       onCancel={() => closeDialog(null)}
       onClosed={() => afterClosingRef.current?.()}
-      {...questionBuilders[name]?.(item)}
+      {...question}
+      onConfirm={confirmQuestion}
     >
       {item && (
         <Card>

@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { showUndoToast } from '../../components/toast/showToast.js';
 import { useAnnouncement } from '../../components/useAnnouncement.js';
+import { useDoubleTapGuard } from '../../components/useDoubleTapGuard.js';
 import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { selectPhotos, selectUploadState } from '../../redux/photos/photoSelectors.js';
 import { setPhotoRemoved } from '../../redux/photos/photoThunks.js';
@@ -43,9 +44,9 @@ function PhotoPager({ estimateId, photos, initialPhotoId, onBack }) {
     dispatch(setPhotoRemoved({ ...photoReference, removed })),
   );
 
-  async function removePhoto() {
+  const removePhoto = useDoubleTapGuard(async () => {
     if (await setRemoved(true)) showUndoToast('Photo removed', () => setRemoved(false));
-  }
+  });
 
   return (
     <Screen
