@@ -1,5 +1,6 @@
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ModalLayer } from './layers/ModalLayer.js';
 import { useModalLifecycle } from './layers/useModalLifecycle.js';
@@ -8,6 +9,8 @@ import { spacing } from './theme/tokens.js';
 import { useTheme } from './theme/useTheme.js';
 
 const FADE_DURATION_MS = 150;
+// The library replaces a duration of 0 with its default.
+const REDUCED_MOTION_FADE_DURATION_MS = 1;
 
 /**
  * The only importer of react-native-modal. Content is centered or, with `fullScreen`, laid out in
@@ -24,6 +27,7 @@ export function Overlay({
 }) {
   const { colors, opacities } = useTheme();
   const frame = useSafeAreaFrame();
+  const fadeDurationMs = useReducedMotion() ? REDUCED_MOTION_FADE_DURATION_MS : FADE_DURATION_MS;
   const { phase, layer, finishClosing } = useModalLifecycle({ visible, onClosed });
   const content = useRetainedContent(visible, children);
 
@@ -34,10 +38,10 @@ export function Overlay({
       aria-label={label}
       animationIn="fadeIn"
       animationOut="fadeOut"
-      animationInTiming={FADE_DURATION_MS}
-      animationOutTiming={FADE_DURATION_MS}
-      backdropTransitionInTiming={FADE_DURATION_MS}
-      backdropTransitionOutTiming={FADE_DURATION_MS}
+      animationInTiming={fadeDurationMs}
+      animationOutTiming={fadeDurationMs}
+      backdropTransitionInTiming={fadeDurationMs}
+      backdropTransitionOutTiming={fadeDurationMs}
       backdropColor={colors.scrim}
       backdropOpacity={dimmed ? opacities.scrim : 0}
       deviceWidth={frame.width}
