@@ -13,11 +13,17 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'uuid/',
 ];
 
+// Android repeats what can differ by platform: every route, the main flow, modals and adapters.
+const TEST_PATTERNS_BY_PLATFORM = {
+  ios: ['**/*.test.js'],
+  android: ['**/{routes,mainFlow,releaseEntry,modals}.test.js', '**/services/*.test.js'],
+};
+
 const createProject = (platform) => ({
   displayName: platform,
   rootDir: `${__dirname}/..`,
   roots: ['<rootDir>/test/native'],
-  testMatch: ['**/*.test.js'],
+  testMatch: TEST_PATTERNS_BY_PLATFORM[platform],
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   resolver: 'react-native-reanimated/jest/resolver',
@@ -36,5 +42,7 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   globalSetup: '<rootDir>/test/native/support/startServer.mjs',
   globalTeardown: '<rootDir>/test/native/support/stopServer.mjs',
+  // Jest's default is a single worker on two cores.
+  maxWorkers: 2,
   testTimeout: 120_000,
 };

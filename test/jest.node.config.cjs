@@ -5,5 +5,7 @@ module.exports = {
   testMatch: ['**/*.test.js'],
   testPathIgnorePatterns: ['<rootDir>/test/native/', '<rootDir>/test/e2e/'],
   transform: {},
+  // Jest's default is a single worker on two cores.
+  maxWorkers: 2,
   testTimeout: 120_000,
 };

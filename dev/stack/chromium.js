@@ -11,6 +11,8 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxFullPopup',
   'WebUIOmniboxPopup',
+  // Each new browser context discards the spare renderer process and starts another.
+  'SpareRendererForSitePerProcess',
   // These contact other hosts.
   'AimEnabled',
   'MediaRouter',

@@ -5,7 +5,7 @@ import { loadConfig } from '../../server/config.js';
 import { API_PATH, BILLING_PORTAL_PATH } from '../browser/paths.js';
 import { createLoopbackCertificate } from './certificate.js';
 
-const STATE_DIRECTORY = fileURLToPath(new URL('../../.cache/dev', import.meta.url));
+export const STATE_DIRECTORY = fileURLToPath(new URL('../../.cache/dev', import.meta.url));
 
 /** Returns the server's `config`, and the path of the certificate that it serves. */
 export async function createDevelopmentConfig({

@@ -132,8 +132,8 @@ test('twenty fast taps count twenty', async ({ openDiagram }) => {
   await expect(getPanel(page, 'Roof')).toHaveAccessibleName(/^Roof, 20 dents/);
 });
 
-test('a hold adds no dent', async ({ openDiagram }) => {
-  const phone = await openDiagram();
+test('a hold adds no dent while the sheet slides in', async ({ openDiagram }) => {
+  const phone = await openDiagram({}, { reducedMotion: 'no-preference' });
 
   await holdPanel(phone, 'Roof');
   await closePanelDetail(phone.page);

@@ -1,8 +1,9 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { build, mergeConfig } from 'vite';
 import { createViteConfig } from '../../../dev/stack/viteConfig.js';
+import { BLANK_PAGE_NAME } from './pagePool.js';
 
 /** Playwright's global setup: one production build for all workers. Returns the teardown. */
 export default async function buildApp() {
@@ -13,6 +14,7 @@ export default async function buildApp() {
       build: { outDir, emptyOutDir: true, minify: false },
     }),
   );
+  await writeFile(path.join(outDir, BLANK_PAGE_NAME), '');
   process.env.APP_BUILD_DIRECTORY = outDir;
   return () => rm(outDir, { recursive: true });
 }

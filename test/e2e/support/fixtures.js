@@ -1,16 +1,22 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { SESSION_KEY } from '../../../dev/browser/services/keychain.js';
+import { createPagePool } from './pagePool.js';
 import { createPhone } from './phone.js';
 import { startStack } from './startStack.js';
 
-/** Signs in through the API, and returns the browser storage of a phone that holds that session. */
-async function createSignedInStorageState({ server, appUrl }, { email, password }) {
+/** Signs in through the API, and opens the app with that session in the keychain. */
+async function openSignedIn(page, server, { email, password }) {
   const { status, body } = await server.request('POST', '/auth/login', {
     body: { email, password },
   });
   expect(status, `status of signing in as ${email}`).toBe(200);
-  const localStorage = [{ name: SESSION_KEY, value: JSON.stringify(body) }];
-  return { cookies: [], origins: [{ origin: appUrl, localStorage }] };
+  // Cheaper than `storageState`, which Playwright writes through a page of its own.
+  const initScript = await page.addInitScript(
+    ([key, session]) => localStorage.setItem(key, session),
+    [SESSION_KEY, JSON.stringify(body)],
+  );
+  await page.goto('/');
+  await initScript.dispose();
 }
 
 export const test = baseTest.extend({
@@ -27,6 +33,11 @@ export const test = baseTest.extend({
   /** The test server, shared by the tests of one worker. */
   server: [({ stack }, use) => use(stack.server), { scope: 'worker' }],
 
+  pagePool: [
+    ({ browser, stack }, use) => use(createPagePool(browser, stack.appUrl)),
+    { scope: 'worker' },
+  ],
+
   /** A new active organization: `{orgId, owner, technicians}`, with two technicians. */
   team: async ({ server }, use) => use(await server.createTeam({ technicianCount: 2 })),
 
@@ -34,27 +45,23 @@ export const test = baseTest.extend({
    * `openPhone(account, contextOptions)` opens the app with storage of its own, signed in as
    * `account`, or signed out without one. An uncaught error on any phone fails the test.
    */
-  openPhone: async ({ browser, stack }, use) => {
-    const contexts = [];
+  openPhone: async ({ pagePool, server }, use) => {
+    const pages = [];
     const pageErrors = [];
+    const recordPageError = (error) => pageErrors.push(error.stack || error.message);
 
     await use(async (account, contextOptions) => {
-      const context = await browser.newContext({
-        baseURL: stack.appUrl,
-        permissions: ['camera'],
-        storageState: account ? await createSignedInStorageState(stack, account) : undefined,
-        ...contextOptions,
-      });
-      contexts.push(context);
-      const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
-      await page.goto('/');
+      const page = await pagePool.acquirePage(contextOptions);
+      pages.push(page);
+      page.on('pageerror', recordPageError);
+      await (account ? openSignedIn(page, server, account) : page.goto('/'));
       // A new phone needs the server before it can show any screen, and every screen has a heading.
       await page.getByRole('heading').first().waitFor();
       return createPhone(page);
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    for (const page of pages) page.off('pageerror', recordPageError);
+    await Promise.all(pages.map(pagePool.releasePage));
     expect(pageErrors, 'uncaught errors in the app').toEqual([]);
   },
 

@@ -5,6 +5,9 @@ import { startDevListener } from '../../../dev/stack/devListener.js';
 import { createViteConfig } from '../../../dev/stack/viteConfig.js';
 import { startTestServer } from '../../support/testServer.js';
 
+// Without this, Vite compresses the whole bundle again for each phone.
+const UNCOMPRESSED_HEADERS = { 'Content-Encoding': 'identity' };
+
 /** Starts the real server on a database of its own, and serves the built app in front of it. */
 export async function startStack(buildDirectory = process.env.APP_BUILD_DIRECTORY) {
   const server = await startTestServer();
@@ -13,7 +16,7 @@ export async function startStack(buildDirectory = process.env.APP_BUILD_DIRECTOR
   const pageServer = await preview(
     mergeConfig(createViteConfig('production'), {
       build: { outDir: buildDirectory },
-      preview: { host: '127.0.0.1', port: 0, proxy },
+      preview: { host: '127.0.0.1', port: 0, proxy, headers: UNCOMPRESSED_HEADERS },
     }),
   );
 
