@@ -7,28 +7,20 @@ import { priceEstimate } from '@dentwright/domain/pricing/priceEstimate.js';
 import { stackMarkups } from '@dentwright/domain/pricing/stackMarkups.js';
 import { MAX_PRICE_CENTS } from '@dentwright/domain/validation/limits.js';
 import fc from 'fast-check';
+import {
+  assertProperty,
+  centsArbitrary,
+  fillKeys,
+  panelKeyArbitrary,
+  plainPanelFields,
+  sumCents,
+} from './pricingArbitraries.js';
 
 const WHOLE = 10000n;
-
-function assertProperty(arbitrary, predicate, numRuns = 150) {
-  fc.assert(fc.property(arbitrary, predicate), { seed: 20270108, numRuns });
-}
-
-const fillKeys = (keys, value) => Object.fromEntries(keys.map((key) => [key, value]));
-const sumCents = (lines) => lines.reduce((sum, line) => sum + (line.cents ?? 0), 0);
 
 function roundFraction(numerator, denominator) {
   return numerator / denominator + (2n * (numerator % denominator) >= denominator ? 1n : 0n);
 }
-
-const centsArbitrary = fc.oneof(fc.nat(100_000), fc.nat(MAX_PRICE_CENTS));
-const countArbitrary = fc.oneof(fc.constant(0), fc.nat(60), fc.nat(999));
-const panelKeyArbitrary = fc.constantFrom(...PANEL_KEYS);
-const plainPanelFields = {
-  ...fillKeys([...DENT_SIZES, 'hailCount', 'oversize'], countArbitrary),
-  aluminum: fc.boolean(),
-  riCents: centsArbitrary,
-};
 
 describe('the matrix, against its formula in exact arithmetic', () => {
   function computeExactTotal({
@@ -147,76 +139,4 @@ test('stacked markups equal the exact factor, capped and rounded once', () => {
     },
     500,
   );
-});
-
-describe('any estimate under any list', () => {
-  const buildCollection = (fields) =>
-    fc
-      .uniqueArray(fc.record({ panelKey: panelKeyArbitrary, ...fields }), {
-        selector: JSON.stringify,
-      })
-      .map((items) => Object.fromEntries(items.map((item, index) => [`id${index}`, item])));
-
-  const caseArbitrary = fc.record({
-    prices: fc.constantFrom(...Object.values(STARTER_PRICES), undefined),
-    estimate: fc.record({
-      workType: fc.constantFrom('retail', 'hail'),
-      adjustmentCents: fc.integer(),
-      panels: fc.dictionary(
-        panelKeyArbitrary,
-        fc.record({
-          ...plainPanelFields,
-          ...fillKeys(['notRepairable', 'chargeRemoved', 'leftOut'], fc.boolean()),
-          hailSize: fc.constantFrom(...DENT_SIZES, null),
-          overrideCents: fc.constantFrom(null, null, 12345),
-        }),
-      ),
-      dents: buildCollection({
-        lengthInches: fc.integer({ min: 1, max: 30 }),
-        crease: fc.boolean(),
-      }),
-      markups: buildCollection({
-        markupKey: fc.constantFrom('deep', 'glue_pull', 'undefined_markup'),
-      }),
-      riItems: buildCollection({
-        name: fc.constant('Trim'),
-        flatCents: centsArbitrary,
-        shared: fc.boolean(),
-      }),
-    }),
-  });
-
-  test('has lines that add up to the total', () => {
-    assertProperty(caseArbitrary, ({ estimate, prices }) => {
-      const { lines, totalCents } = priceEstimate(estimate, prices);
-      expect(sumCents(lines)).toBe(totalCents);
-    });
-  });
-
-  test('has unique line keys', () => {
-    assertProperty(caseArbitrary, ({ estimate, prices }) => {
-      const keys = priceEstimate(estimate, prices).lines.map((line) => line.key);
-      expect(new Set(keys).size).toBe(keys.length);
-    });
-  });
-
-  test('has no dented panel that is silently free', () => {
-    assertProperty(caseArbitrary, ({ estimate, prices }) => {
-      const freePanels = Object.entries(priceEstimate(estimate, prices).panels)
-        .filter(([, panel]) => panel.dentCount > 0 && panel.subtotalCents === 0)
-        .filter(([, panel]) => !panel.needsPrice && !panel.included && !panel.leftOut)
-        .filter(([key, panel]) => !(panel.notRepairable && estimate.panels[key].chargeRemoved));
-      expect(freePanels).toEqual([]);
-    });
-  });
-
-  test('has the same lines whatever the order of its items', () => {
-    const reverseKeys = (object) => Object.fromEntries(Object.entries(object).reverse());
-    assertProperty(caseArbitrary, ({ estimate, prices }) => {
-      const reordered = { ...estimate };
-      for (const name of ['panels', 'dents', 'markups', 'riItems'])
-        reordered[name] = reverseKeys(estimate[name]);
-      expect(priceEstimate(reordered, prices).lines).toEqual(priceEstimate(estimate, prices).lines);
-    });
-  });
 });
