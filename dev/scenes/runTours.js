@@ -53,6 +53,8 @@ async function runTour(environment, tour, visitScene) {
       break;
     }
   }
+  // Otherwise removing the routes would sync this tour's offline changes into the other tours.
+  await phone.context.setOffline(true);
   if (!phone.page.isClosed()) await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
   await phone.context.unrouteAll({ behavior: 'ignoreErrors' });
   await phone.context.close();
