@@ -12,7 +12,7 @@ export default defineConfig({
   },
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
-  reporter: 'list',
+  reporter: [['list'], ['./e2e/support/TotalsReporter.js']],
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
