@@ -53,9 +53,11 @@ async function runTour(environment, tour, visitScene) {
       break;
     }
   }
-  // Otherwise removing the routes would sync this tour's offline changes into the other tours.
-  await phone.context.setOffline(true);
-  if (!phone.page.isClosed()) await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
+  if (!phone.page.isClosed()) {
+    // Stops the app while it is still offline, so that its changes cannot sync into other tours.
+    await phone.page.goto('about:blank');
+    await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
+  }
   await phone.context.unrouteAll({ behavior: 'ignoreErrors' });
   await phone.context.close();
   return failures;
