@@ -1,5 +1,5 @@
 import Fastify from 'fastify';
-import { accessPlugin } from './access/accessPlugin.js';
+import { registerAccessControl } from './access/registerAccessControl.js';
 import { registerAccountRoutes } from './accounts/accountRoutes.js';
 import { registerPasswordRoutes } from './accounts/passwordRoutes.js';
 import { registerPortalRoutes } from './billing/portalRoutes.js';
@@ -11,9 +11,9 @@ import { registerDeletionRoutes } from './deletion/deletionRoutes.js';
 import { sendJsonError } from './errors/errorHandler.js';
 import { registerEstimateRoutes } from './estimates/estimateRoutes.js';
 import { registerExportRoutes } from './export/exportRoutes.js';
-import { httpPlugin } from './http/httpPlugin.js';
+import { registerHttpDefaults } from './http/registerHttpDefaults.js';
 import { createLoggerOptions } from './http/loggerOptions.js';
-import { openApiPlugin } from './http/openApiPlugin.js';
+import { registerOpenApi } from './http/registerOpenApi.js';
 import { RequestLogController } from './http/RequestLogController.js';
 import { registerHealthRoutes } from './operations/healthRoutes.js';
 import { registerPageRoutes } from './pages/pageRoutes.js';
@@ -47,9 +47,9 @@ export async function buildServer({ config, db, mailer, media, clock }) {
   app.decorate('ledger', await createLedger({ directory: config.ledgerDirectory, clock }));
   app.decorate('records', createRecordStore({ db, config, clock }));
 
-  app.register(httpPlugin);
-  app.register(accessPlugin);
-  app.register(openApiPlugin);
+  app.register(registerHttpDefaults);
+  app.register(registerAccessControl);
+  app.register(registerOpenApi);
 
   app.register(registerHealthRoutes);
   app.register(registerPageRoutes);

@@ -31,7 +31,7 @@ export async function createSession({ db, clock }, memberId) {
   return token;
 }
 
-async function authenticate({ db, clock }, column, value) {
+async function authenticateSession({ db, clock }, column, value) {
   const query = sql`
     SELECT sessions.id AS session_id, last_used_at, end_reason, member_id,
       org_id, user_id, role, members.name, email, members.status, subscription_status, past_due_since
@@ -62,12 +62,12 @@ async function authenticate({ db, clock }, column, value) {
 /** Returns `{sessionId, member, subscription}`, or throws a 401 whose code is the end reason. */
 export async function authenticateToken(app, token) {
   if (!token) throw createSessionError('unauthorized');
-  return authenticate(app, 'sessions.tokenHash', hashToken(token));
+  return authenticateSession(app, 'sessions.tokenHash', hashToken(token));
 }
 
 /** Like `authenticateToken`, for a `sessionId` that the caller took from a verified signature. */
 export function authenticateSessionId(app, sessionId) {
-  return authenticate(app, 'sessions.id', sessionId);
+  return authenticateSession(app, 'sessions.id', sessionId);
 }
 
 export async function deleteSession(db, sessionId) {

@@ -29,7 +29,8 @@ const saveItemsSchema = z
   });
 
 export async function registerPriceListRoutes(app) {
-  const transact = (request, operation) => app.records.transact(request.member.orgId, operation);
+  const runTransaction = (request, operation) =>
+    app.records.transact(request.member.orgId, operation);
 
   app.get(
     '/price-lists',
@@ -40,7 +41,9 @@ export async function registerPriceListRoutes(app) {
       },
     },
     async (request) => {
-      const items = await transact(request, (transaction) => transaction.listRecords('priceList'));
+      const items = await runTransaction(request, (transaction) =>
+        transaction.listRecords('priceList'),
+      );
       return { items, next: null };
     },
   );
@@ -54,7 +57,8 @@ export async function registerPriceListRoutes(app) {
         response: { 200: priceListSchema },
       },
     },
-    (request) => transact(request, (transaction) => loadPriceList(transaction, request.params.id)),
+    (request) =>
+      runTransaction(request, (transaction) => loadPriceList(transaction, request.params.id)),
   );
 
   app.post(
@@ -72,7 +76,7 @@ export async function registerPriceListRoutes(app) {
       },
     },
     async (request, reply) => {
-      const priceList = await transact(request, (transaction) =>
+      const priceList = await runTransaction(request, (transaction) =>
         createPriceList(transaction, request.body),
       );
       return reply.code(201).send(priceList);
@@ -91,7 +95,7 @@ export async function registerPriceListRoutes(app) {
       },
     },
     (request) =>
-      transact(request, (transaction) =>
+      runTransaction(request, (transaction) =>
         updatePriceList(transaction, request.params.id, request.body),
       ),
   );
@@ -108,7 +112,7 @@ export async function registerPriceListRoutes(app) {
       },
     },
     async (request, reply) => {
-      const priceList = await transact(request, (transaction) =>
+      const priceList = await runTransaction(request, (transaction) =>
         duplicatePriceList(transaction, request.params.id, request.body.name),
       );
       return reply.code(201).send(priceList);
@@ -127,7 +131,7 @@ export async function registerPriceListRoutes(app) {
       },
     },
     async (request) => {
-      const items = await transact(request, (transaction) =>
+      const items = await runTransaction(request, (transaction) =>
         savePriceVersions(transaction, request.body.items),
       );
       return { items, next: null };

@@ -95,6 +95,6 @@ export async function runRecordTransaction(
   const transaction = createRecordTransaction({ db, orgId, appSecret, now, epoch, workingSet });
   const result = await operation(transaction);
   await updateVinDigests(transaction, workingSet.listChangedEntries(), now);
-  await workingSet.flush();
+  await workingSet.writeChanges();
   return result;
 }

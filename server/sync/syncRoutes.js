@@ -3,7 +3,7 @@ import { MAX_SYNC_CHANGES, MAX_SYNC_REQUEST_BYTES } from '@dentwright/domain/val
 import { z } from 'zod';
 import { createCursorSchema } from '../http/cursor.js';
 import { issueNumberSeries } from './numberSeries.js';
-import { synchronize } from './synchronize.js';
+import { handleSyncRequest } from './handleSyncRequest.js';
 
 const positionSchema = createCursorSchema(
   z.object({
@@ -62,7 +62,7 @@ export async function registerSyncRoutes(app) {
       },
     },
     async (request, reply) => {
-      const responseJson = await synchronize(app, request.member, request.body);
+      const responseJson = await handleSyncRequest(app, request.member, request.body);
       return reply.type('application/json').send(responseJson);
     },
   );

@@ -36,7 +36,7 @@ export function createWorkingSet({ db, orgId, appSecret, dependencyCache, snapsh
     }
   }
 
-  async function load(references) {
+  async function loadEntries(references) {
     const unloaded = new Map();
     for (const reference of references) {
       const key = getRecordKey(reference.kind, reference.id);
@@ -52,14 +52,14 @@ export function createWorkingSet({ db, orgId, appSecret, dependencyCache, snapsh
   }
 
   async function updateEntry({ kind, id }, update) {
-    await load([{ kind, id }]);
+    await loadEntries([{ kind, id }]);
     const entry = getEntry(kind, id);
     const updatedEntry = update(entry);
     if (updatedEntry !== entry) changedEntries.set(getRecordKey(kind, id), updatedEntry);
   }
 
   async function getRecords(references) {
-    await load(references);
+    await loadEntries(references);
     return references.map(({ kind, id }) => getEntry(kind, id).record).filter(Boolean);
   }
 
@@ -91,7 +91,7 @@ export function createWorkingSet({ db, orgId, appSecret, dependencyCache, snapsh
   }
 
   /** Recomputes the derived fields of every changed record, seals it and writes it. */
-  async function flush() {
+  async function writeChanges() {
     if (changedEntries.size === 0 && newOutcomes.length === 0) return;
     const unsealedEntries = listChangedEntries();
     const getDependency = await dependencyCache.loadDependencies(
@@ -112,7 +112,7 @@ export function createWorkingSet({ db, orgId, appSecret, dependencyCache, snapsh
     listRecordsOfKind,
     updateEntry,
     listChangedEntries,
-    flush,
+    writeChanges,
     addOutcome,
     getOutcome: (changeId) => outcomesById.get(changeId),
     getSyncState: () => syncState,

@@ -17,8 +17,8 @@ export function useOpenRecord(kind, id) {
   useEffect(() => {
     if (!id) return undefined;
     let isCurrent = true;
-    const settle = (error) => isCurrent && setOutcome({ attemptKey, error });
-    dispatch(openRecord({ kind, id })).then(() => settle(null), settle);
+    const recordOutcome = (error) => isCurrent && setOutcome({ attemptKey, error });
+    dispatch(openRecord({ kind, id })).then(() => recordOutcome(null), recordOutcome);
     return () => {
       isCurrent = false;
       dispatch(closeRecord({ kind, id }));

@@ -14,7 +14,7 @@ import { applyUser, runTransition } from './sessionTransitions.js';
 const ENDED_MEMBERSHIP_CODES = ['member_removed', 'no_account'];
 
 /** `sendRequest(api, values)` resolves with `{token, user}`. The thunk rejects with its error. */
-function authenticate(sendRequest, values) {
+function authenticateUser(sendRequest, values) {
   return async (dispatch, getState, { api }) => {
     const session = await sendRequest(api, values);
     await dispatch(runTransition(null, applyUser(session)));
@@ -22,14 +22,14 @@ function authenticate(sendRequest, values) {
   };
 }
 
-export const createAccount = (values) => authenticate(registerAccount, values);
-export const joinTeam = (values) => authenticate(acceptInvitation, values);
-export const resetPassword = (values) => authenticate(confirmReset, values);
+export const createAccount = (values) => authenticateUser(registerAccount, values);
+export const joinTeam = (values) => authenticateUser(acceptInvitation, values);
+export const resetPassword = (values) => authenticateUser(confirmReset, values);
 
 export function signIn(credentials) {
   return async (dispatch) => {
     try {
-      await dispatch(authenticate(createSession, credentials));
+      await dispatch(authenticateUser(createSession, credentials));
     } catch (error) {
       if (ENDED_MEMBERSHIP_CODES.includes(error.code)) {
         // A cleanup that fails is repeated at the next attempt, and must not replace the refusal.

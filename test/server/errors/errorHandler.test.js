@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { request as sendHttpRequest } from 'node:http';
 import { PassThrough } from 'node:stream';
 import Fastify from 'fastify';
-import { httpPlugin } from '../../../server/http/httpPlugin.js';
+import { registerHttpDefaults } from '../../../server/http/registerHttpDefaults.js';
 
 test('a client that leaves before a compressed response causes no error log', async () => {
   const errorLogs = [];
@@ -10,7 +10,7 @@ test('a client that leaves before a compressed response causes no error log', as
     logger: { level: 'error', stream: { write: (line) => errorLogs.push(line) } },
   });
   app.decorate('config', { trustedProxies: [] });
-  await app.register(httpPlugin);
+  await app.register(registerHttpDefaults);
   const errorCode = new Promise((resolve) => {
     app.addHook('onError', async (request, reply, error) => resolve(error.code));
   });

@@ -35,7 +35,7 @@ function registerJsonParser(app) {
 }
 
 /** Validation, errors, security headers and compression for every route. */
-export const httpPlugin = fastifyPlugin(async (app) => {
+export const registerHttpDefaults = fastifyPlugin(async (app) => {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendJsonError);

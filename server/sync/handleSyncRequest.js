@@ -34,7 +34,7 @@ function serializeResponse({ rows, position, ...fields }, now) {
 }
 
 /** Applies a phone's changes, and returns the JSON text of their results and the next page. */
-export async function synchronize({ db, records, clock }, member, { position, changes }) {
+export async function handleSyncRequest({ db, records, clock }, member, { position, changes }) {
   const hasOtherEpoch = ({ epoch }) => Boolean(position) && position.epoch !== epoch;
   const isBehindPhone = ({ sequence }) => Boolean(position) && position.sequence > sequence;
   const isAcceptedState = (state) => !hasOtherEpoch(state) && !isBehindPhone(state);

@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import fastifyPlugin from 'fastify-plugin';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { getAccessLevel } from '../access/accessPlugin.js';
+import { getAccessLevel } from '../access/registerAccessControl.js';
 
 const errorSchema = z
   .object({
@@ -27,7 +27,7 @@ function describeRoute(routeDocument) {
 }
 
 /** Serves an OpenAPI document for the routes that are registered after this plugin. */
-export const openApiPlugin = fastifyPlugin(async (app) => {
+export const registerOpenApi = fastifyPlugin(async (app) => {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -46,7 +46,7 @@ async function authorizeRequest(request) {
 }
 
 /** Authorizes every request before its body is read, and sets `request.member`. */
-export const accessPlugin = fastifyPlugin(async (app) => {
+export const registerAccessControl = fastifyPlugin(async (app) => {
   app.decorateRequest('member', null);
   app.decorateRequest('sessionId', null);
   app.addHook('onRoute', assertKnownAccessLevel);
