@@ -1,5 +1,6 @@
-import { addTechnician } from '../../dev/accounts/addTechnician.js';
+import { insertTechnician } from '../../dev/accounts/addTechnician.js';
 import { createOrganization } from '../../server/accounts/createOrganization.js';
+import { hashPassword } from '../../server/accounts/passwords.js';
 import { signIn } from '../../server/accounts/signIn.js';
 import { setSubscription } from '../../server/billing/subscriptions.js';
 
@@ -7,6 +8,13 @@ export const TEST_PASSWORD = 'correct horse battery';
 const TECHNICIAN_NAMES = ['Tess Okafor', 'Theo Lindqvist', 'Tariq Benali'];
 
 let emailCount = 0;
+let passwordHashPromise;
+
+// Argon2 is slow by design, so all test technicians share one hash.
+function getTestPasswordHash() {
+  passwordHashPromise ??= hashPassword(TEST_PASSWORD);
+  return passwordHashPromise;
+}
 
 export function createUniqueEmail(prefix = 'user') {
   emailCount += 1;
@@ -50,11 +58,11 @@ export async function createTestTeam(server, options = {}) {
 
   const technicians = [];
   for (let index = 0; index < technicianCount; index += 1) {
-    const technician = await addTechnician(server.app, {
+    const technician = await insertTechnician(server.app, {
       orgId,
       name: TECHNICIAN_NAMES[index] ?? `Technician ${index + 1}`,
       email: createUniqueEmail('tech'),
-      password: TEST_PASSWORD,
+      passwordHash: await getTestPasswordHash(),
     });
     technicians.push(await signInTestAccount(server, technician));
   }
