@@ -9,6 +9,11 @@ const MAX_MEAN_CHANNEL_DIFFERENCE = 0.5;
 
 const readChannels = (image) => image.flatten().resize(48, 48).raw().toBuffer();
 
+// Importing the server blocks this loader in libvips, whose state every file of a worker shares.
+const SVG_LOADER = { operation: ['VipsForeignLoadSvg'] };
+beforeAll(() => sharp.unblock(SVG_LOADER));
+afterAll(() => sharp.block(SVG_LOADER));
+
 test('the version fits an Android version code and an iOS bundle version', () => {
   expect(PACKAGE_MANIFEST.version).toMatch(/^\d{1,3}\.\d{1,3}\.\d{1,3}$/);
 });
