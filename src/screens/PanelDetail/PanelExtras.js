@@ -2,12 +2,14 @@ import { listExtraGroups } from '@dentwright/domain/panels/panelExtras.js';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { Fragment, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { CheckboxRow } from '../../components/CheckboxRow.js';
+import { Column } from '../../components/Column.js';
 import { ListRow } from '../../components/ListRow.js';
+import { FieldScrollContext } from '../../components/scrolling/FieldScrollContext.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { selectRiCatalog, selectRiRateCents } from '../../redux/prices/priceSelectors.js';
 
@@ -19,6 +21,13 @@ export function PanelExtras({ panel, onEditOverride }) {
   const [isExpanded, setIsExpanded] = useState(false);
   // An option that was just switched off keeps its row, so that a slip can be corrected.
   const [toggledKeys, setToggledKeys] = useState([]);
+  const fieldScroll = useContext(FieldScrollContext);
+  const firstGroupRef = useRef(null);
+
+  // The button is often the last visible row, where expanding would show no change.
+  useEffect(() => {
+    if (isExpanded) fieldScroll.revealField(firstGroupRef);
+  }, [isExpanded, fieldScroll]);
 
   const isShown = ({ key, selected }) => isExpanded || selected || toggledKeys.includes(key);
   const groups = listExtraGroups({ estimate, prices, panelKey, riCatalog, riRateCents })
@@ -42,8 +51,8 @@ export function PanelExtras({ panel, onEditOverride }) {
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}
-      {groups.map(({ title, options }) => (
-        <Fragment key={title}>
+      {groups.map(({ title, options }, index) => (
+        <Column key={title} gap="md" collapsable={false} ref={index === 0 ? firstGroupRef : null}>
           <SectionHeader title={title} />
           <Card role="group" aria-label={title}>
             {options.map((option) => (
@@ -58,7 +67,7 @@ export function PanelExtras({ panel, onEditOverride }) {
               />
             ))}
           </Card>
-        </Fragment>
+        </Column>
       ))}
       {isExpanded && (
         <Card>
