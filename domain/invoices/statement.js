@@ -1,12 +1,13 @@
 import { sumField } from '../money/sumField.js';
 import { compareText } from '../text/compareText.js';
+import { joinParts, labelValue } from '../text/textParts.js';
 import { describeLedgerEntry } from './describeLedgerEntry.js';
 import { listLedgerEntries } from './ledger.js';
 
 /** Lists what changed an invoice's balance. Positive `cents` raise what the customer owes. */
 function listBalanceChanges(invoice) {
   const { issueDate, voidDate, totalCents, poNumber } = invoice;
-  const description = poNumber ? `Invoice · PO ${poNumber}` : 'Invoice';
+  const description = joinParts(['Invoice', labelValue('PO', poNumber)]);
   const changes = [
     { type: 'invoice', date: issueDate, cents: totalCents, description },
     ...listLedgerEntries(invoice).map((entry) => ({
