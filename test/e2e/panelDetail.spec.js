@@ -65,7 +65,8 @@ test('the retail door reaches 675.00 in 20 touches or fewer', async ({ openDiagr
     }
     await page.getByRole('switch', { name: 'Aluminum' }).tap();
     await getTextbox(page, 'R&I charge').tap();
-    await page.keyboard.type(riKeystrokes);
+    // react-native-web selects a focused field's text on a timer, which can fire between two keys.
+    await getTextbox(page, 'R&I charge').fill(riKeystrokes);
     await getButton(page, 'Done').tap();
   });
 
