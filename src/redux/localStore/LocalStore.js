@@ -15,6 +15,8 @@ export class LocalStore {
   restoreKeys = null;
   /** The edits that wait for their record to be read from storage. */
   loadingEdits = new Set();
+  /** How many commands and issued numbers are not durable yet. */
+  unrepeatableSaveCount = 0;
 
   #dispatch;
   #recordMutex = new Mutex();

@@ -1,6 +1,7 @@
 import { COUNTERS_KEY, getEntryKey } from '../localStore/storageKeys.js';
 import { loadViews, saveCommand } from './saveCommand.js';
 import { saveEditInOrder } from './saveEdit.js';
+import { saveUnrepeatable } from './saveUnrepeatable.js';
 
 const FIRST_NUMBER = 1001;
 
@@ -24,8 +25,9 @@ export function runCommand({ type, payload }) {
   return async (dispatch, getState, { ids, localStores }) => {
     const localStore = localStores.getOpenStore();
     const changeId = ids.createId();
-    await localStore.runExclusive(() => saveCommand(localStore, { changeId, type, payload }));
-    await localStore.storage.waitUntilDurable();
+    await saveUnrepeatable(localStore, () =>
+      localStore.runExclusive(() => saveCommand(localStore, { changeId, type, payload })),
+    );
     return { changeId };
   };
 }
@@ -69,8 +71,10 @@ export function issueNumber(kind) {
   return async (dispatch, getState, { localStores }) => {
     const localStore = localStores.getOpenStore();
     const issuedCount = localStore.counters[kind] ?? 0;
-    localStore.counters = { ...localStore.counters, [kind]: issuedCount + 1 };
-    await localStore.storage.write(COUNTERS_KEY, localStore.counters);
+    await saveUnrepeatable(localStore, () => {
+      localStore.counters = { ...localStore.counters, [kind]: issuedCount + 1 };
+      localStore.storage.write(COUNTERS_KEY, localStore.counters);
+    });
     localStore.assertOpen();
     return `${localStore.series}-${FIRST_NUMBER + issuedCount}`;
   };
