@@ -96,12 +96,14 @@
  *
  * @typedef {object} ShareableFile An opaque temporary file.
  *
- * @typedef {object} Share Each method resolves when the share sheet closes, also when the user
- *   cancels, so resolving does not prove that anything was sent.
+ * @typedef {object} Share Sharing resolves when the share sheet closes, also when the user cancels,
+ *   so resolving does not prove that anything was sent.
  * @property {(file: ShareableFile) => Promise<void>} shareFile
  * @property {(options: {text: string} & FileName) => Promise<void>} shareTextFile Written as UTF-8.
  * @property {(options: Download & FileName) => Promise<void>} shareDownload
  * @property {(options: {message: string}) => Promise<void>} shareMessage Text, such as a link.
+ * @property {() => Promise<void>} removeSharedFiles Deletes the app's copies of what was shared. They
+ *   outlast the share sheet, because the receiving app may read them later.
  *
  * @typedef {{fileName: string, mimeType: string}} FileName
  */

@@ -29,6 +29,15 @@ export const DEVICE_CONTRACTS = [
     expected: ['me.json', 'owner'],
   },
   {
+    title: 'share works after its files were removed',
+    run: async ({ share }, device) => {
+      await share.removeSharedFiles();
+      await share.shareTextFile({ text: 'Hood', fileName: 'Invoices.csv', mimeType: 'text/csv' });
+      return (await device.readShare()).text;
+    },
+    expected: 'Hood',
+  },
+  {
     title: 'share hands over a message',
     run: async ({ share }, device) => {
       await share.shareMessage({ message: 'Review your estimate' });

@@ -58,6 +58,7 @@ export function createTestServices({ apiUrl, axiosOptions, ...overrides } = {}) 
     appState: createEventSource(),
     clock: createManualClock(),
     ids: { createId: randomUUID },
+    share: { async removeSharedFiles() {} },
     haptics: { playTap() {}, playHold() {} },
     ...overrides,
   };

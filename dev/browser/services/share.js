@@ -23,4 +23,7 @@ export const share = {
   async shareMessage({ message }) {
     saveAsDownload(new Blob([message], { type: 'text/plain' }), 'message.txt');
   },
+
+  // A download leaves no copy with the page.
+  async removeSharedFiles() {},
 };

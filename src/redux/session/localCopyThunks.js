@@ -8,12 +8,11 @@ const DELETION_CODES = ['account_deleted', 'organization_deleted'];
 /** Drops what the server's `code` says that `user` may no longer keep. Other codes drop nothing. */
 export function dropEndedMembership(user, code) {
   return async (dispatch, getState, services) => {
-    if (code === 'member_removed') {
-      await dispatch(dropLocalCopy({ user, keepUnsynced: true }));
-    } else if (DELETION_CODES.includes(code)) {
-      await dispatch(dropLocalCopy({ user, keepUnsynced: false }));
-      await removeKnownUser(services, user);
-    }
+    const isDeleted = DELETION_CODES.includes(code);
+    if (!isDeleted && code !== 'member_removed') return;
+    await dispatch(dropLocalCopy({ user, keepUnsynced: !isDeleted }));
+    await services.share.removeSharedFiles();
+    if (isDeleted) await removeKnownUser(services, user);
   };
 }
 

@@ -37,6 +37,8 @@ export async function prepareSharePath(fileName) {
   return sharePath;
 }
 
+export const removeShareDirectory = () => removeIfExists(SHARE_DIRECTORY);
+
 /** Resolves for every HTTP status, and rejects when no complete response arrives. */
 function requestFile(toFile, request) {
   return new Promise((resolve, reject) => {

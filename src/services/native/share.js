@@ -1,6 +1,6 @@
 import { writeFile } from '@dr.pogodin/react-native-fs';
 import NativeShare from 'react-native-share';
-import { downloadToPath, prepareSharePath, toFileUri } from './fileSystem.js';
+import { downloadToPath, prepareSharePath, removeShareDirectory, toFileUri } from './fileSystem.js';
 
 async function openShareSheet(content) {
   await NativeShare.open({ ...content, failOnCancel: false });
@@ -24,4 +24,6 @@ export const share = {
   },
 
   shareMessage: ({ message }) => openShareSheet({ message }),
+
+  removeSharedFiles: removeShareDirectory,
 };

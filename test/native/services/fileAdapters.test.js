@@ -104,3 +104,15 @@ describe('sharing a PDF', () => {
     expect(buffersByPath.get(path).toString()).toBe('second');
   });
 });
+
+test('removeSharedFiles deletes shared PDFs and exports, and no photo', async () => {
+  buffersByPath.set(`/documents/${PATH}`, Buffer.from('photo'));
+  buffersByPath.set('/caches/PDF_1.pdf', Buffer.from('%PDF'));
+  generatePDF.mockResolvedValue({ filePath: '/caches/PDF_1.pdf' });
+  await share.shareFile(await pdf.createFile({ html: '', fileName: 'Estimate.pdf' }));
+  await share.shareTextFile({ text: 'Hood', fileName: 'Invoices.csv', mimeType: 'text/csv' });
+
+  await share.removeSharedFiles();
+
+  expect([...buffersByPath.keys()]).toEqual([`/documents/${PATH}`]);
+});

@@ -33,6 +33,7 @@ function createDeviceDoubles(user) {
       shareTextFile: createSpy(),
       shareDownload: createSpy(),
       shareMessage: createSpy(),
+      removeSharedFiles: createSpy(),
     },
     camera: { requestPermission: createSpy(true), CameraView },
     scanner: { ScannerView: () => null },

@@ -14,6 +14,7 @@ let server;
 let owner;
 let technician;
 let phone;
+let sharedFileNames;
 
 beforeAll(async () => {
   server = await startTestServer();
@@ -24,7 +25,10 @@ beforeEach(async () => {
     owner,
     technicians: [technician],
   } = await server.createTeam({ technicianCount: 1 }));
-  phone = await startSessionPhone(server);
+  sharedFileNames = new Set(['Estimate-A-1001.pdf']);
+  phone = await startSessionPhone(server, {
+    share: { removeSharedFiles: async () => sharedFileNames.clear() },
+  });
   await phone.signIn(technician);
   await phone.createEstimate('Uploaded customer');
   await phone.sync();
@@ -51,6 +55,11 @@ describe('a removed member', () => {
     await phone.enterForeground();
     expect(phone.readStoredText()).toContain('Unsynced customer');
     expect(phone.readStoredText()).not.toContain('Uploaded customer');
+  });
+
+  test('loses the files that were shared', async () => {
+    await phone.enterForeground();
+    expect([...sharedFileNames]).toEqual([]);
   });
 
   test('who was signed out at the time loses the copy at the next sign-in attempt', async () => {
@@ -85,6 +94,7 @@ describe('a deletion', () => {
     await phone.enterForeground();
     expect(phone.getSession().signOut.reason).toBe('account_deleted');
     expect(phone.readStoredText()).toBe('');
+    expect([...sharedFileNames]).toEqual([]);
   });
 
   test("of the organization leaves nothing on a technician's phone", async () => {
