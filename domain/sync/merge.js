@@ -2,8 +2,8 @@ import { applyEffect, filterPatch, isCollectionName, listPatchPaths } from './pa
 
 // The server's merge rules. Each function takes and returns an entry, `{record, mergeState}`:
 // - `mergeState.stamps`: for each field path, the time of the edit that set it, in epoch milliseconds.
-// - `mergeState.backupStamps`: the stamps as they were in the backup that was last restored.
-// - `mergeState.restoredThrough`: the `updatedAt` of the newest copy from before that restore.
+// - `mergeState.restoredThrough`: the `updatedAt` of the newest copy from before the last restore,
+//   which is the backup's or a phone's.
 
 function getUpdatedTime(record) {
   return record ? Date.parse(record.updatedAt) : 0;
@@ -46,19 +46,31 @@ export function mergeAuthoritativeEffect(entry, effect, updatedAt) {
 
 /** Marks an entry as read from a restored backup. */
 export function markAsRestored({ record, mergeState: { stamps } }) {
-  return {
-    record,
-    mergeState: { stamps, backupStamps: stamps, restoredThrough: record.updatedAt },
-  };
+  return { record, mergeState: { stamps, restoredThrough: record.updatedAt } };
 }
 
-/** Merges a phone's copy from before a restore. Fields written since the restore are kept. */
-export function mergeRestoredCopy(entry, copy) {
-  const { stamps, backupStamps = {}, restoredThrough = '' } = entry.mergeState;
-  if (copy.updatedAt <= restoredThrough) return entry;
-  const patch = entry.record
-    ? filterPatch(copy, (path) => stamps[path] === backupStamps[path])
-    : copy;
-  const merged = writeEffect(entry, { kind: copy.kind, id: copy.id, patch }, copy.updatedAt, []);
-  return { ...merged, mergeState: { ...merged.mergeState, restoredThrough: copy.updatedAt } };
+/**
+ * Merges a phone's copy from before a restore. Field by field, the later stamp wins. On a tie, as
+ * between fields without stamps, the copy wins unless the backup or another copy was newer.
+ */
+export function mergeRestoredCopy(entry, copy, copyStamps) {
+  const { stamps, restoredThrough = '' } = entry.mergeState;
+  const isNewestCopy = copy.updatedAt > restoredThrough;
+  const existingPaths = new Set(listPatchPaths(entry.record ?? {}));
+
+  function isTakenFromCopy(path) {
+    if (!existingPaths.has(path)) return true;
+    const leadMs = (copyStamps[path] ?? 0) - (stamps[path] ?? 0);
+    return leadMs === 0 ? isNewestCopy : leadMs > 0;
+  }
+
+  const patch = entry.record ? filterPatch(copy, isTakenFromCopy) : copy;
+  if (Object.keys(patch).length === 0) return entry;
+  const takenStamps = Object.entries(copyStamps).filter(([path]) => isTakenFromCopy(path));
+  const mergeState = {
+    stamps: { ...stamps, ...Object.fromEntries(takenStamps) },
+    restoredThrough: isNewestCopy ? copy.updatedAt : restoredThrough,
+  };
+  const effect = { kind: copy.kind, id: copy.id, patch };
+  return writeEffect({ record: entry.record, mergeState }, effect, copy.updatedAt, []);
 }

@@ -8,7 +8,7 @@ import {
 import { reconcileRestoredCopy } from '@dentwright/domain/sync/reconcileRestoredCopy.js';
 import { canSeeRecord, RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
 import { resolveCommand, resolveEdit } from '@dentwright/domain/sync/resolveChange.js';
-import { getSealEpoch, hasValidSeal } from './recordSeal.js';
+import { getSealedStamps, getSealEpoch, hasValidSeal } from './recordSeal.js';
 import { updateVinDigests } from './updateVinDigests.js';
 import { createWorkingSet } from './workingSet.js';
 
@@ -52,7 +52,9 @@ function createRecordTransaction({ db, orgId, appSecret, now, epoch, workingSet 
       );
     }
     const previous = await getRecord(copy.kind, copy.id);
-    await workingSet.updateEntry(copy, (entry) => mergeRestoredCopy(entry, copy));
+    await workingSet.updateEntry(copy, (entry) =>
+      mergeRestoredCopy(entry, copy, getSealedStamps(copy)),
+    );
     if (previous === (await getRecord(copy.kind, copy.id))) return [];
 
     const change = { id, updatedAt: new Date(now).toISOString() };

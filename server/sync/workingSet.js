@@ -83,9 +83,10 @@ export function createWorkingSet({ db, orgId, appSecret, dependencyCache, snapsh
 
   function finalizeEntry(entry, getDependency) {
     const record = deriveFields(entry.record, getDependency);
+    const seal = createSeal({ appSecret, orgId, epoch }, record, entry.mergeState.stamps);
     return {
       ...entry,
-      record: applyPatch(record, { seal: createSeal({ appSecret, orgId, epoch }, record) }),
+      record: applyPatch(record, { seal }),
       mergeState: { ...entry.mergeState, epoch },
     };
   }

@@ -41,6 +41,12 @@ async function editAndCopy(patch) {
   return getEstimate();
 }
 
+/** Sends an edit that waited on an offline phone since before every other edit of the test. */
+function sendOlderEdit(patch) {
+  const updatedAt = new Date(Date.now() - 60_000).toISOString();
+  return client.applyChanges([buildEdit(estimateId, patch, { updatedAt })]);
+}
+
 test('a position from before the restore gets a reset', async () => {
   expect(await restoreRecords()).toMatchObject({ reset: true, position: null, records: [] });
 });
@@ -82,6 +88,46 @@ test('a copy offered late keeps the fields edited since the restore', async () =
   await editAndCopy({ plate: 'NEW' });
   await client.sync([buildOffer(copy)]);
   expect(getEstimate()).toMatchObject({ color: 'Before restore', plate: 'NEW' });
+});
+
+test('a copy beats an older edit that reached the restored server first', async () => {
+  const copy = await editAndCopy({ panels: { hood: { dime: 2 } } });
+  await restoreRecords();
+  await sendOlderEdit({ panels: { hood: { dime: 1 } } });
+  await client.sync([buildOffer(copy)]);
+  expect(getEstimate().panels.hood.dime).toBe(2);
+});
+
+test('a copy beats an older edit that arrives after it', async () => {
+  const copy = await editAndCopy({ color: 'Newer' });
+  await restoreRecords();
+  await client.sync([buildOffer(copy)]);
+  await sendOlderEdit({ color: 'Older' });
+  expect(getEstimate().color).toBe('Newer');
+});
+
+test("an older edit keeps a field that the copy's edits did not set", async () => {
+  const copy = await editAndCopy({ plate: 'NEW' });
+  await restoreRecords();
+  await sendOlderEdit({ color: 'Older' });
+  await client.sync([buildOffer(copy)]);
+  expect(getEstimate()).toMatchObject({ color: 'Older', plate: 'NEW' });
+});
+
+test('copies from before and between two restores both come back', async () => {
+  const firstCopy = await editAndCopy({ color: 'First' });
+  await restoreRecords();
+  const secondCopy = await editAndCopy({ plate: 'SECOND' });
+  await restoreRecords();
+  await client.sync([buildOffer(secondCopy), buildOffer(firstCopy)]);
+  expect(getEstimate()).toMatchObject({ color: 'First', plate: 'SECOND' });
+});
+
+test('a copy with altered stamps is refused', async () => {
+  const copy = await editAndCopy({ color: 'Later' });
+  await restoreRecords();
+  const { results } = await client.sync([buildOffer({ ...copy, seal: `${copy.seal},0` })]);
+  expect(results[0].code).toBe('invalid_seal');
 });
 
 test('an invoice issued since the restore becomes void when an earlier one comes back', async () => {
