@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { buildHistoryPatch } from '../estimates/history.js';
 import { canEditEstimate, createReadOnlyError } from '../estimates/status.js';
+import { updateEstimateStatus } from '../estimates/updateEstimateStatus.js';
 import { priceEstimate } from '../pricing/priceEstimate.js';
 import { businessFieldSchemas } from '../settings/settingsKind.js';
 import { SERVER_ACTOR } from '../sync/audience.js';
@@ -81,10 +82,7 @@ export async function approveEstimate(context, payload, { isBilled = false } = {
   await assertApprovable(context, estimate, { method: approval.method, priced, isSupplement });
 
   const supplementNumber = (latest?.supplementNumber ?? 0) + (isSupplement ? 1 : 0);
-  context.patchRecord('estimate', estimateId, {
-    ...(estimate.status === 'draft'
-      ? { status: 'approved', deletedAt: null, declined: false }
-      : {}),
+  const approved = context.patchRecord('estimate', estimateId, {
     approvals: {
       [changeId]: {
         ...approval,
@@ -102,6 +100,7 @@ export async function approveEstimate(context, payload, { isBilled = false } = {
       cents: priced.totalCents,
     }),
   });
+  updateEstimateStatus(context, approved);
 }
 
 export const approveEstimateCommand = {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { buildHistoryPatch } from '../estimates/history.js';
+import { updateEstimateStatus } from '../estimates/updateEstimateStatus.js';
 import { assertOwner } from '../sync/audience.js';
 import { ChangeRefusedError } from '../sync/ChangeRefusedError.js';
 import { idSchema } from '../validation/fieldSchemas.js';
@@ -31,11 +32,11 @@ export async function reopenEstimate(context, { estimateId, approvalId }) {
     id,
     { withdrawnAt: context.timestamp },
   ]);
-  context.patchRecord('estimate', estimateId, {
-    status: 'draft',
+  const reopened = context.patchRecord('estimate', estimateId, {
     approvals: Object.fromEntries(withdrawals),
     history: buildHistoryPatch(context, estimate, 'reopened'),
   });
+  updateEstimateStatus(context, reopened);
 }
 
 export const reopenEstimateCommand = {

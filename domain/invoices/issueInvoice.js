@@ -1,6 +1,7 @@
 import { approveEstimate, priceInputs } from '../approvals/approveEstimate.js';
 import { addDaysToDate } from '../dates/businessDate.js';
 import { buildHistoryPatch } from '../estimates/history.js';
+import { updateEstimateStatus } from '../estimates/updateEstimateStatus.js';
 import { sumField } from '../money/sumField.js';
 import { createPayEntries } from '../pay/createPayEntries.js';
 import { ChangeRefusedError } from '../sync/ChangeRefusedError.js';
@@ -74,8 +75,7 @@ async function billEstimate(context, { invoiceId, number }, vehiclePayload) {
   const { cents, taxCents } = vehicle;
   const isSupplement = 'supplementNumber' in vehicle;
   const sequence = Object.keys(estimate.billings ?? {}).length + 1;
-  context.patchRecord('estimate', estimate.id, {
-    status: 'invoiced',
+  const billed = context.patchRecord('estimate', estimate.id, {
     billings: { [invoiceId]: { number, approvalId, cents, taxCents, isSupplement, sequence } },
     history: buildHistoryPatch(context, estimate, 'invoiced', {
       invoiceId,
@@ -83,6 +83,7 @@ async function billEstimate(context, { invoiceId, number }, vehiclePayload) {
       cents,
     }),
   });
+  updateEstimateStatus(context, billed);
   return vehicle;
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { reopenEstimate, reopenPayloadSchema } from '../approvals/reopenEstimate.js';
 import { buildHistoryPatch } from '../estimates/history.js';
+import { updateEstimateStatus } from '../estimates/updateEstimateStatus.js';
 import { postPayChanges } from '../pay/postPayChanges.js';
 import { assertOwner } from '../sync/audience.js';
 import { ChangeRefusedError } from '../sync/ChangeRefusedError.js';
@@ -23,13 +24,12 @@ export async function releaseEstimates(context, invoice) {
   const estimateIds = invoice.vehicles.map(({ estimateId }) => estimateId);
   const details = { invoiceId: invoice.id, invoiceNumber: invoice.number };
   for (const estimate of await context.findRecords('estimate', estimateIds)) {
-    const billings = listActiveBillings(estimate);
-    if (!billings.some(({ id }) => id === invoice.id)) continue;
-    context.patchRecord('estimate', estimate.id, {
-      status: billings.length > 1 ? 'invoiced' : 'approved',
+    if (!listActiveBillings(estimate).some(({ id }) => id === invoice.id)) continue;
+    const released = context.patchRecord('estimate', estimate.id, {
       billings: { [invoice.id]: { voided: true } },
       history: buildHistoryPatch(context, estimate, 'invoiceVoided', details),
     });
+    updateEstimateStatus(context, released);
   }
 }
 

@@ -1,13 +1,8 @@
-import { listActiveApprovals } from '../approvals/approvals.js';
+import { updateEstimateStatus } from '../estimates/updateEstimateStatus.js';
 import { listActiveBillings } from '../invoices/billings.js';
 import { markInvoiceVoid, releaseEstimates } from '../invoices/voidInvoice.js';
 import { SERVER_ACTOR } from './audience.js';
 import { createCommandContext } from './commandContext.js';
-
-function deriveStatus(estimate) {
-  if (listActiveBillings(estimate).length > 0) return 'invoiced';
-  return listActiveApprovals(estimate).length > 0 ? 'approved' : 'draft';
-}
 
 /** An invoice issued since the restore is the second one if the copy brings back an earlier one. */
 async function voidDuplicateInvoices(context, previous, copy) {
@@ -38,11 +33,7 @@ async function reconcileEstimate(context, previous, copy) {
       approvals: { [approvalId]: { withdrawnAt: null } },
     });
   }
-  const status = deriveStatus(estimate);
-  if (status !== estimate.status) context.patchRecord('estimate', copy.id, { status });
-  if (status !== 'draft' && (estimate.deletedAt || estimate.declined)) {
-    context.patchRecord('estimate', copy.id, { deletedAt: null, declined: false });
-  }
+  updateEstimateStatus(context, estimate);
 }
 
 /** A phone that lost its reply issues the invoice again, possibly with the other outcome. */
