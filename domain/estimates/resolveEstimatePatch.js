@@ -1,3 +1,4 @@
+import { assertOverridesHaveReasons } from '../panels/overrides.js';
 import { getPanelLabel } from '../panels/panels.js';
 import { ChangeRefusedError, createInvalidInputError } from '../sync/ChangeRefusedError.js';
 import { applyPatch, listItems } from '../sync/patch.js';
@@ -101,6 +102,7 @@ function buildEditHistory({ actor, record, patched, patch, change }) {
 export function resolveEstimatePatch({ actor, record, patch, change, now }) {
   if (record) assertStatusAllowsPatch(actor, record, patch);
   if ('year' in patch) assertValidYear(patch.year, now);
+  if (patch.panels) assertOverridesHaveReasons(patch.panels);
   const patched = applyPatch(record, patch);
   assertValidCollections(patched, patch);
   if (patch.photos) assertPhotoLimit(patched, patch.photos);

@@ -31,7 +31,7 @@ const VEHICLE_FIELDS = [
   'claimNumber',
   'deductibleCents',
 ];
-const CUSTOMER_FIELDS = ['name', 'contactName', 'phone', 'email', 'billingAddress'];
+const CUSTOMER_FIELDS = ['name', 'contactName', 'phone', 'email', 'billingAddress', 'needsPo'];
 
 const invoiceVehicleSchema = z
   .strictObject({

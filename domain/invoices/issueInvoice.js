@@ -11,6 +11,7 @@ import { invoicePayloadSchema } from './invoicePayload.js';
 import { buildInvoiceVehicle, findBillingConflict } from './invoiceVehicle.js';
 import { getInvoiceBalance } from './ledger.js';
 import { haveSameCustomer, moveCredit } from './ledgerWrites.js';
+import { isInvoicePoRequired } from './terms.js';
 
 function getApproval(estimate, approvalId) {
   const approval = listItems(estimate.approvals).find(({ id }) => id === approvalId);
@@ -149,4 +150,19 @@ export async function issueInvoice(context, payload) {
   }
 }
 
-export const issueInvoiceCommand = { payloadSchema: invoicePayloadSchema, execute: issueInvoice };
+/**
+ * `customer` is the issuer's copy, so an invoice issued offline before the customer needed a PO
+ * still syncs. The reissue of `voidInvoice` is not checked, since it can replace such an invoice.
+ */
+function hasRequiredPo({ customer, poNumber, vehicles }) {
+  const vehicleDetails = vehicles.map(({ details }) => details);
+  return poNumber.trim() !== '' || !isInvoicePoRequired(customer, vehicleDetails);
+}
+
+export const issueInvoiceCommand = {
+  payloadSchema: invoicePayloadSchema.refine(hasRequiredPo, {
+    path: ['poNumber'],
+    message: 'This customer needs a PO number',
+  }),
+  execute: issueInvoice,
+};

@@ -1,4 +1,5 @@
 import { EMPTY_PANEL } from '@dentwright/domain/estimates/collectionSchemas.js';
+import { OVERRIDE_FIELDS } from '@dentwright/domain/panels/overrides.js';
 import { filterPatch } from '@dentwright/domain/sync/patch.js';
 
 /** The values of absent fields, for panel entries and other items alike. All the rest are null. */
@@ -31,6 +32,11 @@ export function createUndoPatch(estimate, { patch, inversePatch }) {
   return filterPatch(inversePatch, (path) => {
     const [name, itemId, field] = path.split('/');
     const item = estimate[name]?.[itemId];
-    return Boolean(item) && readField(item, field) === readField(patch[name][itemId], field);
+    if (!item) return false;
+    // An override's price and reason are undone together or not at all.
+    const comparedFields = OVERRIDE_FIELDS.includes(field) ? OVERRIDE_FIELDS : [field];
+    return comparedFields.every(
+      (compared) => readField(item, compared) === readField(patch[name][itemId], compared),
+    );
   });
 }

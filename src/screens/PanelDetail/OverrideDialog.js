@@ -1,4 +1,4 @@
-import { overrideFormSchema } from '@dentwright/domain/panels/overrideFormSchema.js';
+import { overrideFormSchema } from '@dentwright/domain/panels/overrides.js';
 import { ConfirmDialog } from '../../components/ConfirmDialog.js';
 import { FormMoneyField } from '../../components/form/FormMoneyField.js';
 import { FormTextField } from '../../components/form/FormTextField.js';

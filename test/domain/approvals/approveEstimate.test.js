@@ -37,7 +37,7 @@ test('an approval holds no internal note', async () => {
 });
 
 test('an override of zero stays zero in the approval', async () => {
-  editEstimate({ panels: { hood: { dime: 1, overrideCents: 0 } } });
+  editEstimate({ panels: { hood: { dime: 1, overrideCents: 0, overrideReason: 'Goodwill' } } });
   await approveEstimate();
   expect(getLatestApproval(getEstimate()).priced.totalCents).toBe(10_000);
 });

@@ -90,7 +90,8 @@ describe('an invoiced estimate', () => {
 });
 
 test('overrides cannot grow the history without limit', () => {
-  const overrideHood = (overrideCents) => editEstimate({ panels: { hood: { overrideCents } } });
+  const overrideHood = (overrideCents) =>
+    editEstimate({ panels: { hood: { overrideCents, overrideReason: 'Quoted' } } });
   for (let cents = 1; cents <= 500; cents += 1) overrideHood(cents);
 
   expect(() => overrideHood(501)).toThrow('500 times at most');

@@ -54,6 +54,17 @@ describe('Undo', () => {
     expect(getPanel('hood').riCents).toBe(0);
   });
 
+  test('keeps the reason of an override whose price has changed since', async () => {
+    const { dispatch, getPanel } = await openTestEstimate();
+    const hood = { overrideCents: 6000, overrideReason: 'Braced' };
+    await dispatch(editPanel({ ...HOOD, fields: { ...hood, overrideCents: 5000 } }));
+    await dispatch(editRecord({ kind: 'estimate', id: estimateId, patch: { panels: { hood } } }));
+
+    await dispatch(undoDamage({ estimateId }));
+
+    expect(getPanel('hood')).toMatchObject(hood);
+  });
+
   test('restores an automatic charge that was switched off', async () => {
     const { dispatch, getTotalCents } = await openTestEstimate({
       prices: HAIL_CLAIM_PRICES,
