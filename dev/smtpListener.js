@@ -17,6 +17,7 @@ export async function startSmtpListener({ port = 0, onMail }) {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onData: (stream, session, callback) =>
       receiveMail(stream, session.envelope).then(() => callback(), callback),

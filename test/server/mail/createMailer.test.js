@@ -28,6 +28,7 @@ async function startSmtpServer(protocol, options) {
     ...certificate,
     secure: protocol === 'smtps',
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onAuth: ({ username, password }, session, callback) =>
       callback(null, { user: { username, password } }),
