@@ -1,4 +1,16 @@
-import { TEST_PASSWORD } from './testAccounts.js';
+import { encodeUrlEncodedForm } from './formBodies.js';
+import { createUniqueEmail, TEST_PASSWORD } from './testAccounts.js';
+
+export function registerAccount(server, fields) {
+  const body = {
+    name: 'Ada Reyes',
+    email: createUniqueEmail(),
+    password: TEST_PASSWORD,
+    businessName: 'Reyes PDR',
+    ...fields,
+  };
+  return server.request('POST', '/auth/register', { body });
+}
 
 export function logIn(server, { email, password = TEST_PASSWORD, ip }) {
   return server.request('POST', '/auth/login', { body: { email, password }, ip });
@@ -16,10 +28,7 @@ export async function getMembershipEndCode(server, { orgId, userId }) {
 }
 
 export function postForm(server, url, fields) {
-  return server.request('POST', url, {
-    body: new URLSearchParams(fields).toString(),
-    headers: { 'content-type': 'application/x-www-form-urlencoded' },
-  });
+  return server.request('POST', url, encodeUrlEncodedForm(fields));
 }
 
 export const buildWrongCode = (code) => code.replace(/^\d/, (digit) => (Number(digit) + 1) % 10);

@@ -1,14 +1,16 @@
-/** Sends `fields` to `POST /photos` as `account`. A Buffer becomes a file part. */
-export async function postPhoto(account, fields) {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) {
-    form.append(
-      name,
-      Buffer.isBuffer(value) ? new File([value], 'photo.jpg', { type: 'image/jpeg' }) : value,
-    );
-  }
-  const encodedForm = new Response(form);
-  return account.request('POST', '/photos', Buffer.from(await encodedForm.arrayBuffer()), {
-    'content-type': encodedForm.headers.get('content-type'),
+import { encodeMultipartForm } from './formBodies.js';
+import { createTestJpeg } from './photoImages.js';
+
+/** Sends `fields` to `POST /photos` as `account`. `file` is a Buffer. */
+export async function postPhoto(account, { file, ...fields }) {
+  const { body, headers } = await encodeMultipartForm({
+    ...fields,
+    ...(file && { file: new File([file], 'photo.jpg', { type: 'image/jpeg' }) }),
   });
+  return account.request('POST', '/photos', body, headers);
+}
+
+/** Like `postPhoto`, with a small valid JPEG as the file. */
+export async function postTestPhoto(account, fields) {
+  return postPhoto(account, { ...fields, file: await createTestJpeg() });
 }

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildApprovalPayload } from '@dentwright/domain/approvals/approvals.js';
 import { buildInvoicePayload } from '@dentwright/domain/invoices/invoicePayload.js';
-import { createTestJpeg } from './photoImages.js';
-import { postPhoto } from './photoRequests.js';
+import { postTestPhoto } from './photoRequests.js';
 import { buildCommand, buildEdit, createSyncClient, issueTestNumber } from './syncClient.js';
 
 export const TODAY = new Date().toISOString().slice(0, 10);
@@ -52,7 +51,7 @@ export async function createAuthorRecords(author) {
 
   const photoId = randomUUID();
   const photoFields = { id: photoId, estimateId: draft.id, panelKey: 'hood' };
-  const { status } = await postPhoto(author, { ...photoFields, file: await createTestJpeg() });
+  const { status } = await postTestPhoto(author, photoFields);
   if (status !== 201) throw new Error(`POST /photos answered ${status}`);
 
   const { body: customerLink } = await author.request('POST', `/estimates/${draft.id}/links`, {});

@@ -14,10 +14,13 @@ async function dumpTables(db) {
   return contents;
 }
 
-/** Returns the names of the tables in which any column holds `text`. */
+/** Returns the names of the tables in which any column holds `text`, as text or as bytes. */
 export async function searchTables(db, text) {
   const contents = await dumpTables(db);
-  return Object.keys(contents).filter((name) => contents[name].some((row) => row.includes(text)));
+  // PostgreSQL prints a bytea column in hexadecimal.
+  const hexText = Buffer.from(text).toString('hex');
+  const hasText = (row) => row.includes(text) || row.includes(hexText);
+  return Object.keys(contents).filter((name) => contents[name].some(hasText));
 }
 
 /** Returns the paths under `directory` whose name or contents hold `text`. */

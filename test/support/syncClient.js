@@ -71,7 +71,7 @@ export function createSyncClient(account) {
 
   async function createEstimate(patch, overrides) {
     const creation = buildCreation(patch, overrides);
-    await sync([creation]);
+    await applyChanges([creation]);
     return creation.recordId;
   }
 

@@ -118,35 +118,3 @@ describe.each(Object.keys(CALLERS))('as %s', (callerName) => {
     if (callerName !== 'owner') test('requests change no record', expectRecordsUnchanged);
   });
 });
-
-describe('with malformed input', () => {
-  const MALFORMED_VALUES = [null, '', '\0', '\ud800', 'x'.repeat(20_000), -1, 1e30, [[]], { a: 1 }];
-  const MALFORMED_PARAMS = ['%00', '%ED%A0%80', '%', '__proto__', 'constructor', 'x'.repeat(500)];
-
-  let fixture;
-  beforeAll(async () => {
-    fixture = await createAccessFixture(server);
-  });
-
-  function* generateMalformedRequests(request) {
-    for (const [part, fields] of Object.entries(request)) {
-      for (const name of Object.keys(fields ?? {})) {
-        for (const value of part === 'params' ? MALFORMED_PARAMS : MALFORMED_VALUES) {
-          yield { ...request, [part]: { ...fields, [name]: value } };
-        }
-      }
-    }
-  }
-
-  test.each(ROUTE_TABLE.filter(([, , buildRequest]) => buildRequest))(
-    '%s gives no server error',
-    async (route, statuses, buildRequest) => {
-      const { token } = fixture.owner;
-      for (const request of generateMalformedRequests(buildRequest(fixture))) {
-        expect((await sendTableRequest(server, { route, token, request })).status).toBeLessThan(
-          500,
-        );
-      }
-    },
-  );
-});

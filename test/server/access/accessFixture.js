@@ -1,3 +1,4 @@
+import { encodeMultipartForm, encodeUrlEncodedForm } from '../../support/formBodies.js';
 import { createTestJpeg } from '../../support/photoImages.js';
 import { createPopulatedTeam } from '../../support/populatedTeam.js';
 import { createUniqueEmail } from '../../support/testAccounts.js';
@@ -34,15 +35,9 @@ export async function createAccessFixture(server) {
   };
 }
 
-async function encodeBody({ body, form, multipart }) {
-  if (!form && !multipart) return { body };
-  const fields = multipart ? new FormData() : new URLSearchParams();
-  for (const [name, value] of Object.entries(form ?? multipart)) fields.append(name, value);
-  const encoded = new Response(fields);
-  return {
-    body: Buffer.from(await encoded.arrayBuffer()),
-    headers: { 'content-type': encoded.headers.get('content-type') },
-  };
+function encodeBody({ body, form, multipart }) {
+  if (form) return encodeUrlEncodedForm(form);
+  return multipart ? encodeMultipartForm(multipart) : { body };
 }
 
 /** Sends the `request` that a row of ROUTE_TABLE built for `route`. */

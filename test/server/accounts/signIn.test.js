@@ -1,6 +1,7 @@
 import { DAY_MS } from '@dentwright/domain/dates/durations.js';
-import { logIn } from '../../support/accountRequests.js';
-import { createUniqueEmail, TEST_PASSWORD } from '../../support/testAccounts.js';
+import { logIn, registerAccount } from '../../support/accountRequests.js';
+import { searchTables } from '../../support/searchStorage.js';
+import { createUniqueEmail } from '../../support/testAccounts.js';
 import { startTestServer } from '../../support/testServer.js';
 
 let server;
@@ -9,20 +10,9 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const registerAccount = (fields) =>
-  server.request('POST', '/auth/register', {
-    body: {
-      name: 'Ada Reyes',
-      email: createUniqueEmail(),
-      password: TEST_PASSWORD,
-      businessName: 'Reyes PDR',
-      ...fields,
-    },
-  });
-
 describe('registration', () => {
   test('creates an owner whose organization needs a subscription', async () => {
-    const { status, body } = await registerAccount();
+    const { status, body } = await registerAccount(server);
 
     expect(status).toBe(201);
     expect(body.user).toMatchObject({
@@ -34,7 +24,11 @@ describe('registration', () => {
   });
 
   test('names every invalid field', async () => {
-    const { status, body } = await registerAccount({ name: ' ', email: 'ada', password: 'short' });
+    const { status, body } = await registerAccount(server, {
+      name: ' ',
+      email: 'ada',
+      password: 'short',
+    });
 
     expect(status).toBe(400);
     expect(body.fields).toEqual({
@@ -48,15 +42,15 @@ describe('registration', () => {
     const email = createUniqueEmail();
 
     const responses = await Promise.all([
-      registerAccount({ email }),
-      registerAccount({ email: email.toUpperCase() }),
+      registerAccount(server, { email }),
+      registerAccount(server, { email: email.toUpperCase() }),
     ]);
 
     expect(responses.map(({ status }) => status).sort()).toEqual([201, 409]);
   });
 
   test('stores the password as an Argon2id hash', async () => {
-    const { body } = await registerAccount();
+    const { body } = await registerAccount(server);
 
     const { passwordHash } = await server.db
       .selectFrom('members')
@@ -98,9 +92,7 @@ describe('sessions', () => {
   test('do not store the token', async () => {
     const { owner } = await server.createTeam();
 
-    const sessions = await server.db.selectFrom('sessions').selectAll().execute();
-
-    expect(JSON.stringify(sessions)).not.toContain(owner.token);
+    expect(await searchTables(server.db, owner.token)).toEqual([]);
   });
 
   test('end one at a time at sign-out', async () => {

@@ -83,12 +83,16 @@ describe('approving', () => {
     });
   });
 
-  test('without a name shows the message at the field and records nothing', async () => {
-    const fixture = await createLink();
-
-    const page = await submitDecision(fixture, 'approve', '  ');
+  test('without a name asks for one', async () => {
+    const page = await submitDecision(await createLink(), 'approve', '  ');
 
     expect(page).toMatchObject({ status: 400, text: expect.stringContaining('Enter your name') });
+  });
+
+  test('without a name records nothing', async () => {
+    const fixture = await createLink();
+    await submitDecision(fixture, 'approve', '  ');
+
     expect(await readApprovals(fixture)).toEqual([]);
   });
 
@@ -116,15 +120,23 @@ describe('after a change that the reader has not seen', () => {
     expect(await readApprovals(fixture)).toEqual([]);
   });
 
-  test('the reader is shown the new version and can approve it', async () => {
-    const fixture = await createLink();
-    const oldPage = await fixture.openPage();
+  async function approveStalePrice(fixture) {
+    const stalePage = await fixture.openPage();
     await fixture.editEstimate(buildPricePatch(15000));
+    return stalePage.submit('approve');
+  }
 
-    const newPage = await oldPage.submit('approve');
-    await newPage.submit('approve');
+  test('the reader is shown the new version', async () => {
+    const page = await approveStalePrice(await createLink());
 
-    expect(newPage.text).toMatch(/This estimate has changed.*Approve \$150\.00/);
+    expect(page.text).toMatch(/This estimate has changed.*Approve \$150\.00/);
+  });
+
+  test('the reader can approve the new version', async () => {
+    const fixture = await createLink();
+    const page = await approveStalePrice(fixture);
+    await page.submit('approve');
+
     expect(await readApprovals(fixture)).toMatchObject([{ priced: { totalCents: 15000 } }]);
   });
 });

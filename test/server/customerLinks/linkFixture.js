@@ -1,3 +1,4 @@
+import { postForm } from '../../support/accountRequests.js';
 import { getHtmlText } from '../../support/getHtmlText.js';
 import { buildPricePatch } from '../../support/memoryOrganization.js';
 import { buildEdit, createSyncClient } from '../../support/syncClient.js';
@@ -14,9 +15,7 @@ export async function createLinkFixture(server, account, { party, ...patch } = {
   function parsePage(response) {
     const versionHash = response.body.match(/name="versionHash" value="([^"]+)"/)?.[1];
     async function submit(decision, approverName = 'Morgan Ellis') {
-      const body = String(new URLSearchParams({ decision, approverName, versionHash }));
-      const headers = { 'content-type': 'application/x-www-form-urlencoded' };
-      return parsePage(await server.request('POST', pagePath, { body, headers }));
+      return parsePage(await postForm(server, pagePath, { decision, approverName, versionHash }));
     }
     return { ...response, text: getHtmlText(response.body), hasForm: Boolean(versionHash), submit };
   }
@@ -27,9 +26,9 @@ export async function createLinkFixture(server, account, { party, ...patch } = {
     linksPath,
     pagePath,
     openPage: async (options) => parsePage(await server.request('GET', pagePath, options)),
-    editEstimate: (editPatch) => client.sync([buildEdit(estimateId, editPatch)]),
+    editEstimate: (editPatch) => client.applyChanges([buildEdit(estimateId, editPatch)]),
     editSettings: (editPatch) =>
-      client.sync([buildEdit('organization', editPatch, { kind: 'settings' })]),
+      client.applyChanges([buildEdit('organization', editPatch, { kind: 'settings' })]),
     setStatus: (status) => account.request('PATCH', `/estimates/${estimateId}`, { status }),
     readEstimate: () => server.app.records.find(account.orgId, 'estimate', estimateId),
   };

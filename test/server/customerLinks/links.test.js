@@ -5,8 +5,8 @@ import {
 import { DAY_MS, MINUTE_MS } from '@dentwright/domain/dates/durations.js';
 import { eraseMembership } from '../../../server/deletion/erasure.js';
 import { finishRestore } from '../../../server/restore/finishRestore.js';
-import { createTestJpeg } from '../../support/photoImages.js';
-import { postPhoto } from '../../support/photoRequests.js';
+import { postTestPhoto } from '../../support/photoRequests.js';
+import { searchTables } from '../../support/searchStorage.js';
 import { buildCommand, createSyncClient } from '../../support/syncClient.js';
 import { startTestServer } from '../../support/testServer.js';
 import { createLinkFixture } from './linkFixture.js';
@@ -33,12 +33,7 @@ beforeEach(async () => {
 });
 
 async function uploadPhoto(estimateId) {
-  const { body } = await postPhoto(owner, {
-    estimateId,
-    panelKey: 'hood',
-    file: await createTestJpeg(),
-  });
-  return body.id;
+  return (await postTestPhoto(owner, { estimateId, panelKey: 'hood' })).body.id;
 }
 
 test('shows the estimate without an account', async () => {
@@ -75,13 +70,8 @@ test('keeps its address out of caches, search engines and referrers', async () =
 
 test('its token is not stored', async () => {
   const token = fixture.pagePath.split('/').at(-1);
-  const row = await server.db
-    .selectFrom('customerLinks')
-    .selectAll()
-    .where('id', '=', fixture.link.id)
-    .executeTakeFirstOrThrow();
 
-  expect(JSON.stringify(row)).not.toContain(token);
+  expect(await searchTables(server.db, token)).toEqual([]);
 });
 
 test('works until it expires', async () => {
@@ -165,10 +155,15 @@ test('an estimate has a limited number of active links', async () => {
 describe('photos', () => {
   const requestPhoto = (photoId) => server.request('GET', `${fixture.pagePath}/photos/${photoId}`);
 
-  test('of the estimate are listed and served', async () => {
+  test('of the estimate are listed', async () => {
     const photoId = await uploadPhoto(fixture.estimateId);
 
     expect((await fixture.openPage()).body).toContain(`${fixture.pagePath}/photos/${photoId}`);
+  });
+
+  test('of the estimate are served', async () => {
+    const photoId = await uploadPhoto(fixture.estimateId);
+
     expect((await requestPhoto(photoId)).headers['content-type']).toBe('image/jpeg');
   });
 

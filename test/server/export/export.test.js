@@ -59,11 +59,12 @@ describe("a lapsed owner's export", () => {
     expect(members).not.toContain('argon2');
   });
 
-  test('has a spreadsheet row for each estimate, with the total in dollars', () => {
-    const rows = readCsvRows();
+  test('has a spreadsheet row for each estimate', () => {
+    expect(readCsvRows()).toHaveLength(254);
+  });
 
-    expect(rows).toHaveLength(254);
-    expect(rows.find(({ id }) => id === team.draft.id).total).toBe('100.00');
+  test('gives totals in dollars', () => {
+    expect(readCsvRows().find(({ id }) => id === team.draft.id).total).toBe('100.00');
   });
 
   test('keeps a name that starts with = as text, also over two lines', () => {

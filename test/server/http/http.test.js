@@ -74,7 +74,10 @@ describe('a malformed body', () => {
   });
 
   test('of an unknown type gets a 415', async () => {
-    expect((await postBody('<a/>', 'application/xml')).body.code).toBe('unsupported_media_type');
+    expect(await postBody('<a/>', 'application/xml')).toMatchObject({
+      status: 415,
+      body: { code: 'unsupported_media_type' },
+    });
   });
 
   test('that is too large names the limit', async () => {

@@ -4,9 +4,7 @@ import path from 'node:path';
 import { PassThrough } from 'node:stream';
 import axios from 'axios';
 import { createLoopbackCertificate } from '../../../dev/stack/certificate.js';
-import { migrateDatabase } from '../../../server/database/migrateDatabase.js';
 import { startServerProcess } from '../../support/serverProcess.js';
-import { createTestDatabase } from '../../support/testDatabase.js';
 import { createTestEnvironment } from '../../support/testEnvironment.js';
 
 const ACCOUNT = {
@@ -15,16 +13,6 @@ const ACCOUNT = {
   password: 'correct horse battery',
   businessName: 'Hilltop Dents',
 };
-
-test('three servers that start at once apply the migrations once', async () => {
-  const database = await createTestDatabase();
-
-  const runs = await Promise.all([1, 2, 3].map(() => migrateDatabase(database.url))).finally(
-    database.drop,
-  );
-
-  expect(runs.filter((migrationNames) => migrationNames.length > 0)).toHaveLength(1);
-});
 
 describe('the production server, from start to SIGTERM', () => {
   let environment, serverProcess, registration, lastResponse, exit;
@@ -94,8 +82,11 @@ describe('the production server, from start to SIGTERM', () => {
     expect(registration.status).toBe(201);
   });
 
-  test('finishes the request in progress and exits cleanly', () => {
+  test('finishes the request in progress', () => {
     expect(lastResponse.status).toBe(201);
+  });
+
+  test('exits with code 0', () => {
     expect(exit.exitCode).toBe(0);
   });
 

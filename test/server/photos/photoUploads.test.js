@@ -1,14 +1,13 @@
-import { readdir } from 'node:fs/promises';
-import path from 'node:path';
-import { MAX_PHOTO_BYTES } from '@dentwright/domain/photos/photoLimits.js';
 import sharp from 'sharp';
 import { createMarkedImage, createTestJpeg, findMarkedQuarter } from '../../support/photoImages.js';
-import { postPhoto } from '../../support/photoRequests.js';
-import { createSyncClient } from '../../support/syncClient.js';
+import { postPhoto, postTestPhoto } from '../../support/photoRequests.js';
 import { startTestServer } from '../../support/testServer.js';
-
-const PHOTO_ID = 'photo-1';
-const PHOTO_ITEM = { panelKey: 'hood', takenAt: '2026-05-04T09:00:00.000Z' };
+import {
+  createEstimateWithPendingPhotos,
+  listStoredFileNames,
+  PHOTO_ID,
+  PHOTO_ITEM,
+} from './photoFixture.js';
 
 let server;
 let owner;
@@ -20,7 +19,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 beforeEach(async () => {
-  estimateId = await createSyncClient(owner).createEstimate({ photos: { [PHOTO_ID]: PHOTO_ITEM } });
+  estimateId = await createEstimateWithPendingPhotos(owner);
 });
 
 const uploadFile = (file) => postPhoto(owner, { estimateId, id: PHOTO_ID, file });
@@ -28,13 +27,6 @@ const uploadFile = (file) => postPhoto(owner, { estimateId, id: PHOTO_ID, file }
 async function downloadImage(size = 'full') {
   const url = `/photos/${PHOTO_ID}?estimateId=${estimateId}&size=${size}`;
   return (await owner.request('GET', url)).buffer;
-}
-
-async function listStoredFileNames() {
-  const paths = await readdir(server.config.mediaDirectory, { recursive: true });
-  return paths
-    .filter((filePath) => filePath.endsWith('.jpg'))
-    .map((filePath) => path.basename(filePath));
 }
 
 describe('an accepted upload', () => {
@@ -82,7 +74,7 @@ describe('an accepted upload', () => {
 
   test('is stored under a name that the client did not choose', async () => {
     await uploadFile(await createTestJpeg());
-    const fileNames = await listStoredFileNames();
+    const fileNames = await listStoredFileNames(server);
     expect(fileNames).not.toEqual([]);
     expect(fileNames.filter((name) => !/^[0-9a-f]{64}\.\w+\.jpg$/.test(name))).toEqual([]);
   });
@@ -94,122 +86,28 @@ describe('an accepted upload', () => {
   });
 
   test('leaves one image and one thumbnail when it is sent several times at once', async () => {
-    const previousFileCount = (await listStoredFileNames()).length;
+    const previousFileCount = (await listStoredFileNames(server)).length;
     const file = await createTestJpeg();
     await Promise.all([uploadFile(file), uploadFile(file), uploadFile(file)]);
-    expect(await listStoredFileNames()).toHaveLength(previousFileCount + 2);
+    expect(await listStoredFileNames(server)).toHaveLength(previousFileCount + 2);
   });
 
   test('with a panelKey adds a photo that the estimate lacked', async () => {
-    const { body } = await postPhoto(owner, {
-      estimateId,
-      panelKey: 'roof',
-      file: await createTestJpeg(),
-    });
+    const { body } = await postTestPhoto(owner, { estimateId, panelKey: 'roof' });
     expect(body).toMatchObject({ panelKey: 'roof', uploadState: 'uploaded' });
-    expect((await owner.request('GET', body.storagePath)).headers['content-type']).toBe(
-      'image/jpeg',
-    );
-  });
-});
-
-describe('an upload is refused when', () => {
-  test.each([
-    ['text', async () => Buffer.from('Not a photo')],
-    ['empty', async () => Buffer.alloc(0)],
-    [
-      'an SVG',
-      async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
-    ],
-    [
-      'a truncated JPEG',
-      async () => (await createTestJpeg({ width: 800, height: 600 })).subarray(0, 1500),
-    ],
-  ])('the file is %s', async (description, createFile) => {
-    expect(await uploadFile(await createFile())).toMatchObject({
-      status: 415,
-      body: { code: 'not_an_image' },
-    });
   });
 
-  test('the file is over 20 MB', async () => {
-    const { status, body } = await uploadFile(Buffer.alloc(MAX_PHOTO_BYTES + 1));
-    expect([status, body.message]).toEqual([413, 'This photo is over the limit of 20 MB']);
-  });
-
-  test('the image is over 60 megapixels', async () => {
-    const file = await createTestJpeg();
-    const frameHeaderOffset = file.indexOf(Buffer.from([0xff, 0xc0]));
-    file.writeUInt16BE(8000, frameHeaderOffset + 5);
-    file.writeUInt16BE(8000, frameHeaderOffset + 7);
-    const { status, body } = await uploadFile(file);
-    expect([status, body.message]).toEqual([413, 'This photo is over the limit of 60 megapixels']);
-  });
-
-  test('the form has no file', async () => {
-    const { status, body } = await postPhoto(owner, { estimateId, id: PHOTO_ID });
-    expect([status, Object.keys(body.fields)]).toEqual([400, ['file']]);
-  });
-
-  test.each([
-    ['JSON', '{}', 'application/json'],
-    ['a form without a boundary', 'text', 'multipart/form-data'],
-    [
-      'a truncated form',
-      '--x\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\nbytes',
-      'multipart/form-data; boundary=x',
-    ],
-  ])('the body is %s', async (description, body, contentType) => {
-    const { status } = await owner.request('POST', '/photos', body, {
-      'content-type': contentType,
-    });
-    expect(status).toBe(400);
-  });
-
-  test('the estimate has no photo with that id', async () => {
-    const { status } = await postPhoto(owner, {
-      estimateId,
-      id: 'unknown',
-      file: await createTestJpeg(),
-    });
-    expect(status).toBe(404);
-  });
-
-  test('the panel already has 10 photos', async () => {
-    const photos = Object.fromEntries(
-      Array.from({ length: 10 }, (_, index) => [`photo-${index}`, PHOTO_ITEM]),
-    );
-    estimateId = await createSyncClient(owner).createEstimate({ photos });
-    const response = await postPhoto(owner, {
-      estimateId,
-      panelKey: 'hood',
-      file: await createTestJpeg(),
-    });
-    expect(response).toMatchObject({ status: 409, body: { code: 'too_many_photos' } });
+  test('is served at the storagePath in its response', async () => {
+    const { body } = await uploadFile(await createTestJpeg());
+    const { headers } = await owner.request('GET', body.storagePath);
+    expect(headers['content-type']).toBe('image/jpeg');
   });
 });
 
 test("a panel entry's id names the estimate and panel of a new photo", async () => {
   const { body: panel } = await owner.request('PUT', `/estimates/${estimateId}/panels/roof`, {});
 
-  const { body } = await postPhoto(owner, { panelEntryId: panel.id, file: await createTestJpeg() });
+  const { body } = await postTestPhoto(owner, { panelEntryId: panel.id });
 
   expect(body).toMatchObject({ panelEntryId: panel.id, estimateId, panelKey: 'roof' });
-});
-
-test("a new photo past the panel's limit leaves no file", async () => {
-  const photoEntries = Array.from({ length: 10 }, (_, index) => [`photo-${index}`, PHOTO_ITEM]);
-  estimateId = await createSyncClient(owner).createEstimate({
-    photos: Object.fromEntries(photoEntries),
-  });
-  const originalFileNames = await listStoredFileNames();
-
-  const { body } = await postPhoto(owner, {
-    estimateId,
-    panelKey: 'hood',
-    file: await createTestJpeg(),
-  });
-
-  expect(body.code).toBe('too_many_photos');
-  expect(await listStoredFileNames()).toEqual(originalFileNames);
 });

@@ -13,7 +13,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 beforeEach(async () => {
-  ({ owner } = await server.createTeam({ technicianCount: 0 }));
+  ({ owner } = await server.createTeam());
 });
 
 describe('/price-cells', () => {
@@ -69,9 +69,9 @@ describe('/org-settings', () => {
     await owner.request('PUT', `${path}/panels/hood`, { quarter: 3, aluminum: true });
     expect((await owner.request('GET', path)).body.total).toBe(10227);
   });
-});
 
-test('a default list that does not exist is refused by its field', async () => {
-  const { body } = await owner.request('PUT', '/org-settings', { retailPriceListId: 'unknown' });
-  expect(Object.keys(body.fields)).toEqual(['retailPriceListId']);
+  test('a default list that does not exist is refused by its field', async () => {
+    const { body } = await owner.request('PUT', '/org-settings', { retailPriceListId: 'unknown' });
+    expect(Object.keys(body.fields)).toEqual(['retailPriceListId']);
+  });
 });

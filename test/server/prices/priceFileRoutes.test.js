@@ -1,6 +1,7 @@
 import { buildHailTables } from '@dentwright/domain/priceLists/sheets/hailTables.js';
 import { unzipSync, zipSync } from 'fflate';
 import writeExcelFile from 'write-excel-file/node';
+import { encodeMultipartForm } from '../../support/formBodies.js';
 import { fetchPriceList, postPriceChanges } from '../../support/priceRequests.js';
 import { startTestServer } from '../../support/testServer.js';
 
@@ -12,21 +13,14 @@ let owner;
 
 beforeAll(async () => {
   server = await startTestServer();
-  ({ owner } = await server.createTeam({ technicianCount: 0 }));
+  ({ owner } = await server.createTeam());
 });
 afterAll(() => server.close());
 
 async function importFile(contents, fieldName = 'file') {
-  const form = new FormData();
-  form.append(fieldName, new File([contents], 'matrix'));
-  const encodedForm = new Response(form);
-  const headers = { 'content-type': encodedForm.headers.get('content-type') };
-  return owner.request(
-    'POST',
-    '/price-lists/import',
-    Buffer.from(await encodedForm.arrayBuffer()),
-    headers,
-  );
+  const file = new File([contents], 'matrix');
+  const { body, headers } = await encodeMultipartForm({ [fieldName]: file });
+  return owner.request('POST', '/price-lists/import', body, headers);
 }
 
 async function buildWorkbookFromRowXml(rowXml) {

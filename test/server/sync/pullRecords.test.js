@@ -56,14 +56,33 @@ test('a sync with nothing new returns no records', async () => {
   expect(await firstClient.syncOnce()).toMatchObject({ records: [], removed: [], hasMore: false });
 });
 
-test('a first download sends settings first and then estimates newest first, in pages', async () => {
-  const ids = await createEstimates(firstClient, 250);
-  const firstPage = await ownerClient.syncOnce();
-  const secondPage = await ownerClient.syncOnce();
-  expect(firstPage.records[0].kind).toBe('settings');
-  expect(listEstimateIds([...firstPage.records, ...secondPage.records])).toEqual(ids);
-  expect(firstPage.downloadTotal).toBe(firstPage.records.length + secondPage.records.length);
-  expect([firstPage.hasMore, secondPage.hasMore]).toEqual([true, false]);
+describe('a first download of 250 estimates', () => {
+  let estimateIds;
+  let pages;
+  const listDownloadedRecords = () => pages.flatMap(({ records }) => records);
+
+  beforeAll(async () => {
+    const { owner } = await server.createTeam();
+    estimateIds = await createEstimates(createSyncClient(owner), 250);
+    const client = createSyncClient(owner);
+    pages = [await client.syncOnce(), await client.syncOnce()];
+  });
+
+  test('takes two pages', () => {
+    expect(pages.map(({ hasMore }) => hasMore)).toEqual([true, false]);
+  });
+
+  test('starts with the settings', () => {
+    expect(listDownloadedRecords()[0].kind).toBe('settings');
+  });
+
+  test('sends the estimates newest first', () => {
+    expect(listEstimateIds(listDownloadedRecords())).toEqual(estimateIds);
+  });
+
+  test('announces its record count on the first page', () => {
+    expect(pages[0].downloadTotal).toBe(listDownloadedRecords().length);
+  });
 });
 
 test('an edit made during a first download arrives after it', async () => {
@@ -99,22 +118,29 @@ test('an estimate handed over and back stays on the first phone', async () => {
   expect(firstClient.getRecord('estimate', id)).toBeDefined();
 });
 
-test("a colleague's VIN can be recognized without being revealed", async () => {
-  await firstClient.createEstimate({ vin: VIN });
-  await secondClient.sync();
-  expect(
-    findTeamVinTime(secondClient.listRecords('vinDigest'), { vin: VIN, now: Date.now() }),
-  ).toBeDefined();
-  expect(JSON.stringify(secondClient.listRecords())).not.toContain(VIN);
-});
+describe("a colleague's VIN", () => {
+  let estimateId;
+  const findVinTime = () =>
+    findTeamVinTime(secondClient.listRecords('vinDigest'), { vin: VIN, now: Date.now() });
 
-test("a deleted estimate's VIN is no longer recognized", async () => {
-  const id = await firstClient.createEstimate({ vin: VIN });
-  await firstClient.sync([buildEdit(id, { deletedAt: new Date().toISOString() })]);
-  await secondClient.sync();
-  expect(
-    findTeamVinTime(secondClient.listRecords('vinDigest'), { vin: VIN, now: Date.now() }),
-  ).toBeUndefined();
+  beforeEach(async () => {
+    estimateId = await firstClient.createEstimate({ vin: VIN });
+    await secondClient.sync();
+  });
+
+  test('can be recognized', () => {
+    expect(findVinTime()).toBeDefined();
+  });
+
+  test('is not revealed', () => {
+    expect(JSON.stringify(secondClient.listRecords())).not.toContain(VIN);
+  });
+
+  test('is no longer recognized once its estimate is deleted', async () => {
+    await firstClient.sync([buildEdit(estimateId, { deletedAt: new Date().toISOString() })]);
+    await secondClient.sync();
+    expect(findVinTime()).toBeUndefined();
+  });
 });
 
 test('pulls that interleave with writers of separate processes miss no record', async () => {

@@ -1,4 +1,5 @@
 import { buildApprovalPayload } from '@dentwright/domain/approvals/approvals.js';
+import { MINUTE_MS } from '@dentwright/domain/dates/durations.js';
 import {
   buildCommand,
   buildCreation,
@@ -13,16 +14,16 @@ let client;
 
 beforeAll(async () => {
   server = await startTestServer();
-  ({ owner } = await server.createTeam({ technicianCount: 0 }));
+  ({ owner } = await server.createTeam());
   client = createSyncClient(owner);
 });
 afterAll(() => server.close());
 
 const stampMinutesAgo = (minutes) => ({
-  updatedAt: new Date(Date.now() - minutes * 60_000).toISOString(),
+  updatedAt: new Date(Date.now() - minutes * MINUTE_MS).toISOString(),
 });
 
-test('the later edit of a field wins, whichever arrives first', async () => {
+test('the later edit of a field wins, even if it arrives first', async () => {
   const id = await client.createEstimate({}, stampMinutesAgo(30));
   await client.sync([buildEdit(id, { color: 'Later' }, stampMinutesAgo(5))]);
   await client.sync([buildEdit(id, { color: 'Earlier', plate: 'KEPT' }, stampMinutesAgo(10))]);
@@ -44,28 +45,47 @@ test('work type, price list and version merge as one value', async () => {
   expect(client.getRecord('estimate', id)).toMatchObject(pricing);
 });
 
-test('an edit stamped years ahead does not block later edits', async () => {
-  const id = await client.createEstimate();
-  await client.sync([
-    buildEdit(id, { color: 'Future' }, { updatedAt: '2099-01-01T00:00:00.000Z' }),
-  ]);
-  const { updatedAt } = client.getRecord('estimate', id);
-  await client.sync([buildEdit(id, { color: 'Present' }, stampMinutesAgo(-1))]);
-  expect(Date.parse(updatedAt)).toBeLessThan(Date.now() + 60_000);
-  expect(client.getRecord('estimate', id).color).toBe('Present');
+describe('an edit stamped years ahead', () => {
+  let id;
+
+  beforeEach(async () => {
+    id = await client.createEstimate();
+    const updatedAt = '2099-01-01T00:00:00.000Z';
+    await client.applyChanges([buildEdit(id, { color: 'Future' }, { updatedAt })]);
+  });
+
+  test("is clamped to the server's time", () => {
+    const { updatedAt } = client.getRecord('estimate', id);
+    expect(Date.parse(updatedAt)).toBeLessThan(server.clock.now() + MINUTE_MS);
+  });
+
+  test('does not block later edits', async () => {
+    await client.sync([buildEdit(id, { color: 'Present' }, stampMinutesAgo(-1))]);
+    expect(client.getRecord('estimate', id).color).toBe('Present');
+  });
 });
 
-test('a repeated command gets its first result and its records, and applies once', async () => {
-  const id = await client.createEstimate();
-  const approval = buildCommand(
-    'approveEstimate',
-    buildApprovalPayload(client.getRecord('estimate', id)),
-  );
-  await client.sync([approval]);
-  const approved = client.getRecord('estimate', id);
-  const repeat = await client.sync([approval]);
-  expect(repeat.results).toEqual([{ id: approval.id, status: 'applied' }]);
-  expect(repeat.records).toEqual([approved]);
+describe('a repeated command', () => {
+  let command;
+  let approvedEstimate;
+
+  beforeEach(async () => {
+    const id = await client.createEstimate();
+    command = buildCommand(
+      'approveEstimate',
+      buildApprovalPayload(client.getRecord('estimate', id)),
+    );
+    await client.applyChanges([command]);
+    approvedEstimate = client.getRecord('estimate', id);
+  });
+
+  test('gets its first result', async () => {
+    expect((await client.sync([command])).results).toEqual([{ id: command.id, status: 'applied' }]);
+  });
+
+  test('gets its records again, unchanged', async () => {
+    expect((await client.sync([command])).records).toEqual([approvedEstimate]);
+  });
 });
 
 test('a repeated refused change stays refused after it would have become valid', async () => {
@@ -88,29 +108,36 @@ test.each([
   ['an unknown kind', { kind: 'constructor' }, 'kind'],
   ['an unknown type', { type: 'toString' }, 'type'],
   ['a malformed time', { updatedAt: 'yesterday' }, 'updatedAt'],
-])(
-  'a change with %s is refused by field, and the next one applies',
-  async (_, overrides, field) => {
-    const id = await client.createEstimate();
-    const { results } = await client.sync([
-      buildEdit(id, {}, overrides),
-      buildEdit(id, { color: 'Red' }),
-    ]);
-    expect(results[0]).toMatchObject({ status: 'refused', code: 'invalid_input' });
-    expect(Object.keys(results[0].fields)).toEqual([field]);
-    expect(client.getRecord('estimate', id).color).toBe('Red');
-  },
-);
-
-test('a deletion beats a later edit, and Undo brings both back', async () => {
+])('a change with %s is refused alone, by field', async (_, overrides, field) => {
   const id = await client.createEstimate();
-  await client.sync([
-    buildEdit(id, { deletedAt: new Date().toISOString() }),
+  const { results } = await client.sync([
+    buildEdit(id, {}, overrides),
     buildEdit(id, { color: 'Red' }),
   ]);
-  expect(client.getRecord('estimate', id).deletedAt).not.toBeNull();
-  await client.sync([buildEdit(id, { deletedAt: null })]);
-  expect(client.getRecord('estimate', id)).toMatchObject({ deletedAt: null, color: 'Red' });
+  expect(results[0]).toMatchObject({ status: 'refused', code: 'invalid_input' });
+  expect(Object.keys(results[0].fields)).toEqual([field]);
+  expect(client.getRecord('estimate', id).color).toBe('Red');
+});
+
+describe('an edit after a deletion', () => {
+  let id;
+
+  beforeEach(async () => {
+    id = await client.createEstimate();
+    await client.sync([
+      buildEdit(id, { deletedAt: new Date().toISOString() }),
+      buildEdit(id, { color: 'Red' }),
+    ]);
+  });
+
+  test('leaves the estimate deleted', () => {
+    expect(client.getRecord('estimate', id).deletedAt).toEqual(expect.any(String));
+  });
+
+  test('is there when the deletion is undone', async () => {
+    await client.sync([buildEdit(id, { deletedAt: null })]);
+    expect(client.getRecord('estimate', id)).toMatchObject({ deletedAt: null, color: 'Red' });
+  });
 });
 
 test('renaming the business in settings renames the organization', async () => {
@@ -133,10 +160,9 @@ test('a position that the server did not issue is a 400', async () => {
 });
 
 test('a change with too many values is refused by the limit, before any value is validated', async () => {
-  const { owner: sender } = await server.createTeam();
   const lines = { ...Array(150_000).fill(0) };
 
-  const { results } = await createSyncClient(sender).sync([buildCreation({ lines })]);
+  const { results } = await client.sync([buildCreation({ lines })]);
 
   expect(results[0].fields).toEqual({ lines: 'Send 150,000 values at most' });
 });
