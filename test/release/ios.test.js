@@ -93,12 +93,15 @@ test('the privacy manifest gives every API reason that a library declares', () =
   expect(listApiReasons(privacyManifest)).toEqual(expect.arrayContaining(libraryReasons));
 });
 
-test('the privacy manifest declares no tracking, and no purpose but running the app', () => {
+test('the privacy manifest declares no tracking', () => {
   const dataTypes = privacyManifest.NSPrivacyCollectedDataTypes;
-  const purposes = dataTypes.flatMap((type) => type.NSPrivacyCollectedDataTypePurposes);
-
   expect(privacyManifest.NSPrivacyTracking).toBe(false);
   expect(dataTypes.filter((type) => type.NSPrivacyCollectedDataTypeTracking)).toEqual([]);
+});
+
+test('the privacy manifest declares no purpose but running the app', () => {
+  const dataTypes = privacyManifest.NSPrivacyCollectedDataTypes;
+  const purposes = dataTypes.flatMap((type) => type.NSPrivacyCollectedDataTypePurposes);
   expect([...new Set(purposes)]).toEqual(['NSPrivacyCollectedDataTypePurposeAppFunctionality']);
 });
 

@@ -3,6 +3,7 @@ import { STARTER_PRICES } from '@dentwright/domain/priceLists/starterPrices.js';
 import { selectRunningTotal } from '../../src/redux/damage/damageSelectors.js';
 import { selectEstimate } from '../../src/redux/estimates/selectEstimate.js';
 import { openRecord } from '../../src/redux/records/recordThunks.js';
+import { ESTIMATE_FIELDS } from './syncClient.js';
 import { startOfflineTestPhone } from './testPhone.js';
 
 export const ESTIMATE_ID = 'estimate';
@@ -21,18 +22,14 @@ export function buildDiagramRecords({ estimate, prices = STARTER_PRICES.matrix }
     { ...version, id: 'previous' },
     { ...version, id: 'current' },
     {
+      ...ESTIMATE_FIELDS,
       kind: 'estimate',
       id: ESTIMATE_ID,
       number: 'B-1001',
       status: 'draft',
-      workType: 'retail',
       priceListId: 'list',
       priceListVersionId: 'current',
       customerName: 'Dana Whitfield',
-      year: 2021,
-      make: 'Honda',
-      model: 'Accord',
-      bodyStyle: 'sedan',
       total: 0,
       ...estimate,
     },

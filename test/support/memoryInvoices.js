@@ -1,4 +1,3 @@
-import { invoiceKind } from '@dentwright/domain/invoices/invoiceKind.js';
 import { buildPricePatch, createMemoryOrganization, OWNER } from './memoryOrganization.js';
 
 /** A memory organization with short forms for the owner's invoices. */
@@ -7,9 +6,7 @@ export function createMemoryInvoices() {
   return {
     ...organization,
     getInvoice: (invoiceId) => organization.getRecord('invoice', invoiceId),
-    /** Newest first, as on a phone. */
-    listInvoiceRows: () =>
-      organization.listRecords('invoice').map(invoiceKind.toIndexRow).reverse(),
+    listInvoiceRows: () => organization.listIndexRows('invoice'),
     /** Each of `jobs` is `{cents}` with any further estimate fields. Returns the invoice's id. */
     addInvoice(jobs, options) {
       const estimateIds = jobs.map(({ cents, ...fields }) =>

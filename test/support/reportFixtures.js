@@ -2,17 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { ALL_TIME } from '@dentwright/domain/dates/periods.js';
 import { createExportFiles } from '@dentwright/domain/reports/exports/exportFiles.js';
 import { planExport } from '@dentwright/domain/reports/exports/planExport.js';
-import { RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
 import Papa from 'papaparse';
 import { OWNER } from './memoryOrganization.js';
 
 // Each `organization` here is from `createMemoryOrganization`.
 
 const XERO_SETTINGS = { xeroAccountCode: '400', xeroTaxType: 'Tax on Sales' };
-
-export function listIndexRows(organization, kind) {
-  return organization.listRecords(kind).map(RECORD_KINDS[kind].toIndexRow).reverse();
-}
 
 export const parseCsvRows = (text) => Papa.parse(text, { header: true }).data;
 
@@ -25,8 +20,8 @@ export function sumCsvCents(rows, ...columns) {
 export async function exportRecords(organization, options) {
   const plan = planExport({
     period: ALL_TIME,
-    invoiceRows: listIndexRows(organization, 'invoice'),
-    exportRows: listIndexRows(organization, 'invoiceExport'),
+    invoiceRows: organization.listIndexRows('invoice'),
+    exportRows: organization.listIndexRows('invoiceExport'),
     ...options,
   });
   const files = await createExportFiles(plan, {

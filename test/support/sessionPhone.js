@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import axios from 'axios';
 import { closeLocalStore } from '../../src/redux/localStore/localStoreThunks.js';
-import { editRecord, issueNumber } from '../../src/redux/records/recordThunks.js';
 import { signIn } from '../../src/redux/session/authThunks.js';
 import { restoreSession, watchSession } from '../../src/redux/session/sessionThunks.js';
 import { runTransition } from '../../src/redux/session/sessionTransitions.js';
@@ -9,7 +7,7 @@ import { createAppStore } from '../../src/redux/store.js';
 import { syncNow } from '../../src/redux/sync/syncThunks.js';
 import { fetchSubscription } from '../../src/services/api/billingApi.js';
 import { createTestServices, rejectAsOffline } from './createTestServices.js';
-import { ESTIMATE_FIELDS } from './syncClient.js';
+import { createEstimate } from './phoneActions.js';
 
 /** Starts the real store as the app does: signed out, unless the keychain holds a session. */
 export async function startSessionPhone(server, serviceOverrides) {
@@ -30,13 +28,7 @@ export async function startSessionPhone(server, serviceOverrides) {
       if (phone.getSession().status === 'signedIn') await store.dispatch(syncNow());
       await waitForTransitions();
     },
-    async createEstimate(customerName) {
-      const id = randomUUID();
-      const number = await store.dispatch(issueNumber('estimate'));
-      const patch = { ...ESTIMATE_FIELDS, number, customerName };
-      await store.dispatch(editRecord({ kind: 'estimate', id, patch, create: true }));
-      return id;
-    },
+    createEstimate: (customerName) => createEstimate(phone, { customerName }),
     /** Every value in every store on the phone, as one string. */
     readStoredText: () =>
       [...phone.services.storage.databases.values()]

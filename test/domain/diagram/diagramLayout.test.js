@@ -8,36 +8,28 @@ import { BODY_STYLES, PANEL_KEYS } from '@dentwright/domain/panels/panels.js';
 
 // The title bar and the footer together.
 const BARS_HEIGHT = 142;
-const PICKER_HEIGHT = 66;
-const KEYPAD_HEIGHT = 218;
+const SIZE_PICKER = { name: 'size picker', height: 66 };
+const HAIL_KEYPAD = { name: 'hail keypad', height: 218 };
 
-// Each height also leaves out the phone's status bar (first) and home bar (last).
+// `insetsHeight` is the status bar and the home bar together.
+const SMALL_PHONE = { width: 360, height: 640, insetsHeight: 24 + 48 };
+const PHONE = { width: 390, height: 844, insetsHeight: 47 + 34 };
+const TABLET = { width: 820, height: 1180, insetsHeight: 24 + 20 };
+
+function buildViewport({ width, height, insetsHeight }, toolbar) {
+  return {
+    name: `${width}×${height} with the ${toolbar.name}`,
+    width,
+    height: height - insetsHeight - BARS_HEIGHT - toolbar.height,
+  };
+}
+
 const VIEWPORTS = [
-  {
-    name: '360×640 with the size picker',
-    width: 360,
-    height: 640 - 24 - BARS_HEIGHT - PICKER_HEIGHT - 48,
-  },
-  {
-    name: '360×640 with the hail keypad',
-    width: 360,
-    height: 640 - 24 - BARS_HEIGHT - KEYPAD_HEIGHT - 48,
-  },
-  {
-    name: '390×844 with the size picker',
-    width: 390,
-    height: 844 - 47 - BARS_HEIGHT - PICKER_HEIGHT - 34,
-  },
-  {
-    name: '390×844 with the hail keypad',
-    width: 390,
-    height: 844 - 47 - BARS_HEIGHT - KEYPAD_HEIGHT - 34,
-  },
-  {
-    name: '820×1180 with the size picker',
-    width: 820,
-    height: 1180 - 24 - BARS_HEIGHT - PICKER_HEIGHT - 20,
-  },
+  buildViewport(SMALL_PHONE, SIZE_PICKER),
+  buildViewport(SMALL_PHONE, HAIL_KEYPAD),
+  buildViewport(PHONE, SIZE_PICKER),
+  buildViewport(PHONE, HAIL_KEYPAD),
+  buildViewport(TABLET, SIZE_PICKER),
 ];
 
 const CASES = BODY_STYLES.flatMap((bodyStyle) =>

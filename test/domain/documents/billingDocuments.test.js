@@ -60,12 +60,16 @@ describe('an invoice', () => {
     );
   });
 
+  const addClaimInvoice = () => organization.addInvoice([{ ...CLAIM_DETAILS, cents: 350000 }]);
+
+  test('of a claim shows the claim number', async () => {
+    expect(getInvoiceText(await addClaimInvoice())).toContain('Claim 07-4471-K22');
+  });
+
   test("of a claim shows the deductible as the customer's share of the whole total", async () => {
-    const text = getInvoiceText(
-      await organization.addInvoice([{ ...CLAIM_DETAILS, cents: 350000 }]),
+    expect(getInvoiceText(await addClaimInvoice())).toContain(
+      'Insurer $3,000.00 Customer (deductible) $500.00 Total $3,500.00',
     );
-    expect(text).toContain('Claim 07-4471-K22');
-    expect(text).toContain('Insurer $3,000.00 Customer (deductible) $500.00 Total $3,500.00');
   });
 
   test('of a supplement takes off what was already invoiced', async () => {
@@ -122,12 +126,7 @@ describe('with a partly paid invoice', () => {
   });
 
   const reversePayment = (reason) =>
-    organization.runCommand(OWNER, 'reversePayment', {
-      entryId: paymentId,
-      invoiceIds: [invoiceId],
-      date: TODAY,
-      reason,
-    });
+    organization.reversePayment(OWNER, { entryId: paymentId, invoiceIds: [invoiceId], reason });
 
   test('the receipt shows the payment and what is left', () => {
     expect(getReceiptText(paymentId)).toContain(
@@ -156,12 +155,7 @@ describe('with a partly paid invoice', () => {
   test('no document prints an internal reason', async () => {
     const reason = 'Internal remark';
     await reversePayment(reason);
-    await organization.runCommand(OWNER, 'writeOffBalance', {
-      invoiceId,
-      cents: 100,
-      date: TODAY,
-      reason,
-    });
+    await organization.writeOffBalance(OWNER, { invoiceId, cents: 100, reason });
     await organization.voidAndReissue(OWNER, invoiceId, { reason });
     expect(
       getInvoiceText(invoiceId) + getReceiptText(paymentId) + getStatementText(),

@@ -14,8 +14,12 @@ test('escapes a nested template once', () => {
   expect(String(html`<p>${items}</p>`)).toBe('<p><i>a&amp;b</i><i>c</i></p>');
 });
 
-test('renders zero, and nothing for null, undefined and false', () => {
-  expect(String(html`<p>${null}${undefined}${false}${0}</p>`)).toBe('<p>0</p>');
+test('renders zero', () => {
+  expect(String(html`<p>${0}</p>`)).toBe('<p>0</p>');
+});
+
+test.each([[null], [undefined], [false]])('renders nothing for %p', (value) => {
+  expect(String(html`<p>${value}</p>`)).toBe('<p></p>');
 });
 
 test('leaves trusted markup unescaped', () => {

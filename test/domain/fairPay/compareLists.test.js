@@ -1,4 +1,5 @@
 import { compareLists } from '@dentwright/domain/fairPay/compareLists.js';
+import { sumField } from '@dentwright/domain/money/sumField.js';
 import { STARTER_PRICES } from '@dentwright/domain/priceLists/starterPrices.js';
 import {
   HAIL_CLAIM_DAMAGE,
@@ -18,10 +19,17 @@ function compareWithStarterHail(fields, options) {
 }
 
 test('the row differences add up to the difference of the totals', () => {
-  const { other, differenceCents } = compareWithStarterHail(HAIL_CLAIM_DAMAGE, {
+  const { other, rows } = compareWithStarterHail(HAIL_CLAIM_DAMAGE, {
     currentPrices: HAIL_CLAIM_PRICES,
   });
-  expect(differenceCents).toBe(other.totalCents - HAIL_CLAIM_TOTAL_CENTS);
+  expect(sumField(rows, 'differenceCents')).toBe(other.totalCents - HAIL_CLAIM_TOTAL_CENTS);
+});
+
+test('the overall difference is what the other list pays more', () => {
+  const { current, other, differenceCents } = compareWithStarterHail({
+    panels: { roof: { hailCount: 40, hailSize: 'quarter' } },
+  });
+  expect(differenceCents).toBe(other.totalCents - current.totalCents);
 });
 
 test('hail counted without a size is compared at the assumed size', () => {

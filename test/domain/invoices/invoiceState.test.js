@@ -2,7 +2,6 @@ import {
   describeInvoiceState,
   sumInvoiceBalances,
 } from '@dentwright/domain/invoices/invoiceState.js';
-import { isInvoicePoRequired } from '@dentwright/domain/invoices/terms.js';
 import { TODAY } from '../../support/memoryOrganization.js';
 
 function buildRow({ paidCents = 0, writtenOffCents = 0, ...fields }) {
@@ -34,14 +33,4 @@ test('credit on a void invoice lowers the balance but not the overdue amount', (
     creditCents: 2500,
     balanceCents: 17500,
   });
-});
-
-test('an invoice needs no PO of its own when each vehicle has one', () => {
-  expect(isInvoicePoRequired({ needsPo: true }, [{ poNumber: '1' }, { poNumber: '2' }])).toBe(
-    false,
-  );
-});
-
-test('an invoice needs a PO when one vehicle lacks it', () => {
-  expect(isInvoicePoRequired({ needsPo: true }, [{ poNumber: '1' }, {}])).toBe(true);
 });

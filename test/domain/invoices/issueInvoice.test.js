@@ -119,16 +119,25 @@ describe('void and reissue', () => {
     });
   });
 
-  test('moves one car back to draft and the other onto the new invoice', async () => {
-    const reissueId = await organization.voidAndReissue(OWNER, invoiceId, {
-      reopenEstimateId: firstId,
-    });
+  const reissueWithoutFirst = () =>
+    organization.voidAndReissue(OWNER, invoiceId, { reopenEstimateId: firstId });
+
+  test('links the void invoice to its reissue', async () => {
+    const reissueId = await reissueWithoutFirst();
     expect(getInvoice(invoiceId)).toMatchObject({ status: 'void', reissuedAsId: reissueId });
-    expect(getInvoice(reissueId)).toMatchObject({ subtotalCents: 20_010, poNumber: '007' });
-    expect([getEstimate(firstId).status, getEstimate(secondId).status]).toEqual([
-      'draft',
-      'invoiced',
-    ]);
+  });
+
+  test('keeps the PO', async () => {
+    expect(getInvoice(await reissueWithoutFirst()).poNumber).toBe('007');
+  });
+
+  test('leaves a reopened car off the new invoice', async () => {
+    expect(getInvoice(await reissueWithoutFirst()).subtotalCents).toBe(20_010);
+  });
+
+  test('moves only the reopened car back to draft', async () => {
+    await reissueWithoutFirst();
+    expect([firstId, secondId].map((id) => getEstimate(id).status)).toEqual(['draft', 'invoiced']);
   });
 
   test('bills a repriced car at its new price', async () => {

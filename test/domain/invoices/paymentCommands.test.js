@@ -23,22 +23,10 @@ const listBalanceCents = (...ids) => ids.map((id) => getBalance(id).balanceCents
 const recordPayment = (cents) => organization.recordPayment(TECHNICIAN, { [invoiceId]: cents });
 
 function reverseEntry(entryId, actor = OWNER) {
-  return organization.runCommand(actor, 'reversePayment', {
-    entryId,
-    invoiceIds: [invoiceId],
-    date: TODAY,
-    reason: '',
-  });
+  return organization.reversePayment(actor, { entryId, invoiceIds: [invoiceId] });
 }
 
-function writeOffBalance(cents) {
-  return organization.runCommand(OWNER, 'writeOffBalance', {
-    invoiceId,
-    cents,
-    date: TODAY,
-    reason: 'Short paid',
-  });
-}
+const writeOffBalance = (cents) => organization.writeOffBalance(OWNER, { invoiceId, cents });
 
 function issueOtherInvoice(fields) {
   const otherId = organization.createEstimate(TECHNICIAN, { ...buildPricePatch(5000), ...fields });
@@ -142,11 +130,7 @@ test("a technician's invoice takes no credit from a void invoice that spans auth
   const otherId = organization.createEstimate(OWNER, buildPricePatch(70_000));
   const sharedId = await organization.issueInvoice(OWNER, [ownId, otherId]);
   await organization.recordPayment(OWNER, { [sharedId]: 80_000 });
-  await organization.runCommand(OWNER, 'voidInvoice', {
-    invoiceId: sharedId,
-    date: TODAY,
-    reason: '',
-  });
+  await organization.voidInvoice(OWNER, { invoiceId: sharedId });
 
   const ownInvoiceId = await organization.issueInvoice(TECHNICIAN, [ownId]);
 

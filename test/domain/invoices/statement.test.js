@@ -56,12 +56,7 @@ test('a payment that moves to a reissue is listed once', async () => {
 
 test('the totals, the open invoices and the invoice list agree with the closing balance', async () => {
   const invoiceId = await organization.voidAndReissue(OWNER, decemberId);
-  await organization.runCommand(OWNER, 'writeOffBalance', {
-    invoiceId,
-    cents: 1500,
-    date: TODAY,
-    reason: 'Goodwill',
-  });
+  await organization.writeOffBalance(OWNER, { invoiceId, cents: 1500 });
   const statement = getStatement(JANUARY);
 
   expect([

@@ -1,15 +1,12 @@
 import { sumField } from '@dentwright/domain/money/sumField.js';
-import { divideJob } from '@dentwright/domain/pay/divideJob.js';
 import { getPayEntryId, HOST_PAYEE_ID } from '@dentwright/domain/pay/payKinds.js';
 import { listItems } from '@dentwright/domain/sync/patch.js';
-import fc from 'fast-check';
 import {
   buildPricePatch,
   COLLEAGUE,
   createMemoryOrganization,
   OWNER,
   TECHNICIAN,
-  TODAY,
 } from '../../support/memoryOrganization.js';
 
 const NEXT_MONTH = '2027-02-03';
@@ -46,14 +43,8 @@ function sumPostings(isIncluded = () => true) {
 }
 
 function correctPay(shareCents, actor = OWNER) {
-  const payload = {
-    invoiceId,
-    payeeId: TECHNICIAN.userId,
-    shareCents,
-    date: NEXT_MONTH,
-    reason: 'Roof',
-  };
-  return organization.runCommand(actor, 'correctPay', payload);
+  const payeeId = TECHNICIAN.userId;
+  return organization.correctPay(actor, { invoiceId, payeeId, shareCents, date: NEXT_MONTH });
 }
 
 test('the host cut comes off the top, then the split, then each rate, all before tax', () => {
@@ -85,12 +76,7 @@ test('an overpayment collects no more than the share', async () => {
 
 test('a write-off leaves nothing outstanding', async () => {
   await organization.recordPayment(OWNER, { [invoiceId]: 99_000 });
-  await organization.runCommand(OWNER, 'writeOffBalance', {
-    invoiceId,
-    cents: 11_000,
-    date: TODAY,
-    reason: 'Short paid',
-  });
+  await organization.writeOffBalance(OWNER, { invoiceId, cents: 11_000 });
   expect(sumPostings()).toEqual({ earnedCents: 27_000, collectedCents: 27_000 });
 });
 
@@ -113,25 +99,4 @@ test('a correction cannot share out more than the invoice', async () => {
 
 test('a technician cannot correct a share', async () => {
   await expect(correctPay(35_000, TECHNICIAN)).rejects.toMatchObject({ code: 'forbidden' });
-});
-
-test('every share of a job is within two cents of its exact value, and none is negative', () => {
-  const percent = fc.integer({ min: 0, max: 10_000 }).map((basisPoints) => basisPoints / 100);
-  const property = fc.property(
-    fc.nat(100_000_000),
-    percent,
-    percent,
-    percent,
-    (cents, hostCutPct, pct, payPct) => {
-      const technicians = [
-        { userId: 'first', pct, payPct },
-        { userId: 'second', pct: 100 - pct, payPct: 100 },
-      ];
-      const { shares, businessCents } = divideJob({ cents, hostCutPct, technicians });
-      const exactCents = (cents * (100 - hostCutPct) * pct * payPct) / 100 ** 3;
-      expect(Math.abs(shares[0].cents - exactCents)).toBeLessThan(2);
-      expect(Math.min(businessCents, shares[0].cents, shares[1].cents)).toBeGreaterThanOrEqual(0);
-    },
-  );
-  fc.assert(property, { seed: 1 });
 });

@@ -8,7 +8,6 @@ import {
   TECHNICIAN,
   TODAY,
 } from '../../support/memoryOrganization.js';
-import { listIndexRows } from '../../support/reportFixtures.js';
 
 const JANUARY = getPeriod('month', TODAY);
 const FEBRUARY = getPeriod('month', '2027-02-01');
@@ -28,20 +27,14 @@ const createJob = () => organization.createEstimate(TECHNICIAN, buildPricePatch(
 const invoiceJobs = (estimateIds = [createJob()]) => organization.issueInvoice(OWNER, estimateIds);
 
 function correctPay(invoiceId, { userId }, shareCents) {
-  const payload = {
-    invoiceId,
-    payeeId: userId,
-    shareCents,
-    date: FEBRUARY.startDate,
-    reason: 'Did the roof',
-  };
-  return organization.runCommand(OWNER, 'correctPay', payload);
+  const date = FEBRUARY.startDate;
+  return organization.correctPay(OWNER, { invoiceId, payeeId: userId, shareCents, date });
 }
 
 function summarizePay(period) {
   return summarizeTeamPay({
-    invoiceRows: listIndexRows(organization, 'invoice'),
-    payEntryRows: listIndexRows(organization, 'payEntry'),
+    invoiceRows: organization.listIndexRows('invoice'),
+    payEntryRows: organization.listIndexRows('payEntry'),
     period,
   });
 }
@@ -106,8 +99,7 @@ test('a reissue of the same vehicles keeps a correction', async () => {
 
 test('a payment dated before a write-off undoes it in the period of the write-off', async () => {
   const invoiceId = await invoiceJobs();
-  const writeOff = { invoiceId, cents: 10_000, date: FEBRUARY.startDate, reason: 'Never paid' };
-  await organization.runCommand(OWNER, 'writeOffBalance', writeOff);
+  await organization.writeOffBalance(OWNER, { invoiceId, cents: 10_000, date: FEBRUARY.startDate });
   await organization.recordPayment(OWNER, { [invoiceId]: 10_000 }, JANUARY.endDate);
   expect([JANUARY, FEBRUARY].map((period) => getStatement(period).earnedCents)).toEqual([5000, 0]);
 });

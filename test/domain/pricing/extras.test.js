@@ -1,5 +1,4 @@
 import { STARTER_PRICES } from '@dentwright/domain/priceLists/starterPrices.js';
-import { hasDamage } from '@dentwright/domain/pricing/hasDamage.js';
 import {
   createChargePatch,
   createMarkupPatch,
@@ -40,6 +39,11 @@ describe('R&I items', () => {
       ['R&I Lamp', 2500],
       ['R&I Lamp', 2500],
     ]);
+  });
+
+  test('an item without a panel is billed to the vehicle', () => {
+    const riItems = { antenna: { name: 'Antenna', panelKey: null, flatCents: 2500 } };
+    expect(priceEstimate(buildEstimate({ riItems }), matrix).totalCents).toBe(2500);
   });
 
   test('hours times rate rounds a half cent up', () => {
@@ -169,21 +173,4 @@ describe('damage entered under another work type, body style or list', () => {
       lines: [{ cents: 12000 }, { label: '40 hail dents (not included)', cents: 0 }],
     });
   });
-});
-
-test.each([
-  [{ dime: 1 }, true],
-  [{ oversize: 1 }, true],
-  [{ riCents: 1 }, true],
-  [{ overrideCents: 0 }, true],
-  [{ notRepairable: true }, true],
-  [{ dime: 0, aluminum: true, note: 'Repainted' }, false],
-])('hasDamage of a hood with %j is %p', (hood, expected) => {
-  expect(hasDamage(buildHoodPatch(hood))).toBe(expected);
-});
-
-test('an R&I item without a panel is billed to the vehicle', () => {
-  const riItems = { antenna: { name: 'Antenna', panelKey: null, flatCents: 2500 } };
-
-  expect(priceEstimate(buildEstimate({ riItems }), matrix).totalCents).toBe(2500);
 });

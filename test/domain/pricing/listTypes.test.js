@@ -1,5 +1,4 @@
 import { STARTER_PRICES } from '@dentwright/domain/priceLists/starterPrices.js';
-import { getEntryMode } from '@dentwright/domain/pricing/entryMode.js';
 import { createMarkupPatch } from '@dentwright/domain/pricing/panelRules.js';
 import { priceEstimate } from '@dentwright/domain/pricing/priceEstimate.js';
 import {
@@ -12,17 +11,6 @@ const { matrix, hailByPanel, byInch, flat } = STARTER_PRICES;
 
 const listAmounts = ({ lines }) => lines.map(({ label, cents }) => [label, cents]);
 
-test.each([
-  ['retail', matrix, 'coin'],
-  ['hail', matrix, 'hailCount'],
-  ['hail', undefined, 'hailCount'],
-  ['hail', hailByPanel, 'hailCountWithSize'],
-  ['retail', byInch, 'inch'],
-  ['route', flat, 'flat'],
-])('entry mode %#: %s work', (workType, prices, entryMode) => {
-  expect(getEntryMode(workType, prices)).toBe(entryMode);
-});
-
 describe('hail by panel', () => {
   const priceHood = (hood) => priceEstimate({ workType: 'hail', panels: { hood } }, hailByPanel);
   const claim = priceEstimate({ workType: 'hail', ...HAIL_CLAIM_DAMAGE }, HAIL_CLAIM_PRICES);
@@ -31,11 +19,16 @@ describe('hail by panel', () => {
     expect(claim).toMatchObject({ totalCents: 445850, unpricedCount: 0 });
   });
 
-  test('oversize follows the markup, and each R&I item has a line', () => {
-    expect(listAmounts(claim).slice(0, 5)).toEqual([
+  test('oversize follows the markup', () => {
+    expect(listAmounts(claim).slice(0, 3)).toEqual([
       ['85 hail dents, quarter size', 65000],
       ['Aluminum 25%', 16250],
       ['3 oversize', 15000],
+    ]);
+  });
+
+  test("each R&I item has a line after its panel's repair", () => {
+    expect(listAmounts(claim).slice(3, 5)).toEqual([
       ['R&I Hood, 1.2 h at $60.00', 7200],
       ['R&I Hood insulator, 0.3 h at $60.00', 1800],
     ]);

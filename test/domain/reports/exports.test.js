@@ -25,11 +25,7 @@ function issueInvoice(jobs = [buildPricePatch(10_000)], options = {}) {
 }
 
 function voidInvoice(invoiceId) {
-  return organization.runCommand(OWNER, 'voidInvoice', {
-    invoiceId,
-    date: '2027-02-03',
-    reason: '',
-  });
+  return organization.voidInvoice(OWNER, { invoiceId, date: '2027-02-03' });
 }
 
 function listJobsWithLines(jobCount, lineCount) {
@@ -48,17 +44,32 @@ const exportRows = async (format, options) =>
 const getNumber = (invoiceId) => organization.getRecord('invoice', invoiceId).number;
 
 describe('QuickBooks', () => {
-  test('a discount is spread over the lines, and tax has its own', async () => {
+  test('a file has the columns of the import template', async () => {
     const number = getNumber(
-      await issueInvoice([DISCOUNTED_JOB], { termsDays: 30, poNumber: '77' }),
+      await issueInvoice([{ panels: { hood: { riCents: 10_000 } } }], {
+        termsDays: 30,
+        poNumber: '77',
+      }),
     );
     const [{ text }] = await exportFiles('quickbooks');
-    const prefix = `${number},Retail customer,01/08/2027,02/07/2027,Net 30,,PO 77`;
     expect(text.split('\r\n')).toEqual([
       '*InvoiceNo,*Customer,*InvoiceDate,*DueDate,Terms,Location,Memo,Item(Product/Service),ItemDescription,ItemQuantity,ItemRate,*ItemAmount,Service Date',
-      `${prefix},Paintless dent repair,"2021 Honda Accord: Hood, R&I",1,90.00,90.00,`,
-      `${prefix},Paintless dent repair,2021 Honda Accord: Repair,1,270.00,270.00,`,
-      `${prefix},Sales tax,Sales tax,1,36.00,36.00,`,
+      `${number},Retail customer,01/08/2027,02/07/2027,Net 30,,PO 77,Paintless dent repair,"2021 Honda Accord: Hood, R&I",1,100.00,100.00,`,
+    ]);
+  });
+
+  test('a discount is spread over the lines', async () => {
+    await issueInvoice([{ ...DISCOUNTED_JOB, taxRatePct: 0 }]);
+    const rows = await exportRows('quickbooks');
+    expect(rows.map((row) => row['*ItemAmount'])).toEqual(['90.00', '270.00']);
+  });
+
+  test('tax has a line of its own', async () => {
+    await issueInvoice([DISCOUNTED_JOB]);
+    expect(await exportRows('quickbooks')).toMatchObject([
+      { '*ItemAmount': '90.00' },
+      { '*ItemAmount': '270.00' },
+      { 'Item(Product/Service)': 'Sales tax', '*ItemAmount': '36.00' },
     ]);
   });
 
@@ -87,24 +98,28 @@ describe('QuickBooks', () => {
 });
 
 describe('Xero', () => {
-  test('a discount stays a negative number, and each line carries its tax', async () => {
-    await issueInvoice([DISCOUNTED_JOB]);
+  const exportColumn = async (name) => (await exportRows('xero')).map((row) => row[name]);
+
+  test('a line has the account code and tax type of the settings', async () => {
+    await issueInvoice();
     expect(await exportRows('xero')).toMatchObject([
-      {
-        '*UnitAmount': '100.00',
-        TaxAmount: '9.00',
-        '*AccountCode': '400',
-        '*TaxType': 'Tax on Sales',
-      },
-      { '*UnitAmount': '300.00', TaxAmount: '27.00' },
-      { '*UnitAmount': '-40.00', TaxAmount: '0.00' },
+      { '*AccountCode': '400', '*TaxType': 'Tax on Sales' },
     ]);
+  });
+
+  test('a discount stays a negative number', async () => {
+    await issueInvoice([DISCOUNTED_JOB]);
+    expect(await exportColumn('*UnitAmount')).toEqual(['100.00', '300.00', '-40.00']);
+  });
+
+  test('each line carries its tax', async () => {
+    await issueInvoice([DISCOUNTED_JOB]);
+    expect(await exportColumn('TaxAmount')).toEqual(['9.00', '27.00', '0.00']);
   });
 
   test('an invoice with more lines than a file holds gets a row for each vehicle', async () => {
     await issueInvoice(listJobsWithLines(3, 200));
-    const rows = await exportRows('xero');
-    expect(rows.map((row) => row['*UnitAmount'])).toEqual(['200.00', '200.00', '200.00']);
+    expect(await exportColumn('*UnitAmount')).toEqual(['200.00', '200.00', '200.00']);
   });
 });
 
@@ -134,8 +149,8 @@ test('the reversal of an exported payment is in the next export', async () => {
   const invoiceId = await issueInvoice();
   const entryId = await organization.recordPayment(OWNER, { [invoiceId]: 4000 });
   await exportAndMarkRecords(organization, { format: 'payments' });
-  const reversal = { entryId, invoiceIds: [invoiceId], date: '2027-02-03', reason: 'Bounced' };
-  await organization.runCommand(OWNER, 'reversePayment', reversal);
+  const reversal = { entryId, invoiceIds: [invoiceId], date: '2027-02-03' };
+  await organization.reversePayment(OWNER, reversal);
   expect(await exportRows('payments')).toMatchObject([
     { Date: '02/03/2027', Type: 'Reversal', Amount: '-40.00', 'Payment ID': entryId },
   ]);

@@ -42,20 +42,35 @@ test("a payment is credited to an invoice's technicians in proportion", () => {
   ]);
 });
 
-test('the approval rate counts invoiced estimates as approved, and leaves out deleted ones', () => {
-  const rows = [
-    { status: 'approved' },
-    { status: 'invoiced' },
-    { status: 'draft' },
-    { status: 'draft', declined: true },
-    { status: 'draft', deletedAt: '2027-01-16T00:00:00Z' },
-  ].map((row) => ({ ...row, createdAt: '2027-01-15T12:00:00Z' }));
-  expect(getApprovalRate(rows, JANUARY, 'UTC')).toEqual({
-    totalCount: 4,
-    approvedCount: 2,
-    waitingCount: 1,
-    declinedCount: 1,
-    ratePct: 50,
+describe('the approval rate', () => {
+  function getJanuaryRate(rows) {
+    const januaryRows = rows.map((row) => ({ ...row, createdAt: '2027-01-15T12:00:00Z' }));
+    return getApprovalRate(januaryRows, JANUARY, 'UTC');
+  }
+
+  test('is the approved part of all estimates', () => {
+    const rows = [
+      { status: 'approved' },
+      { status: 'draft' },
+      { status: 'draft' },
+      { status: 'draft', declined: true },
+    ];
+    expect(getJanuaryRate(rows)).toEqual({
+      totalCount: 4,
+      approvedCount: 1,
+      waitingCount: 2,
+      declinedCount: 1,
+      ratePct: 25,
+    });
+  });
+
+  test('counts an invoiced estimate as approved', () => {
+    expect(getJanuaryRate([{ status: 'invoiced' }]).approvedCount).toBe(1);
+  });
+
+  test('leaves out a deleted estimate', () => {
+    const deletedRow = { status: 'draft', deletedAt: '2027-01-16T00:00:00Z' };
+    expect(getJanuaryRate([deletedRow]).totalCount).toBe(0);
   });
 });
 

@@ -1,4 +1,5 @@
 import { getBusinessDate } from '@dentwright/domain/dates/businessDate.js';
+import { HOUR_MS } from '@dentwright/domain/dates/durations.js';
 import { getPeriod, shiftPeriod } from '@dentwright/domain/dates/periods.js';
 import { WORK_TYPES } from '@dentwright/domain/estimates/workTypes.js';
 import { EXPORT_FORMAT_LABELS } from '@dentwright/domain/reports/exports/planExport.js';
@@ -9,10 +10,9 @@ import {
   OWNER,
   TECHNICIAN,
 } from '../../support/memoryOrganization.js';
-import { exportAndMarkRecords, listIndexRows } from '../../support/reportFixtures.js';
+import { exportAndMarkRecords } from '../../support/reportFixtures.js';
 import { RANDOM_COMMANDS, runRandomCommand } from './randomCommands.js';
 
-const HOUR_MS = 3_600_000;
 const UTC_MONTH_ENDS_MS = ['2027-02-01', '2027-03-01', '2027-04-01'].map(Date.parse);
 const EXPECTED_REFUSAL_CODES = [
   'already_invoiced',
@@ -91,7 +91,7 @@ export async function runScenario({ timeZone, payPct, steps }) {
   await closeMonth(business, month);
   return {
     ...business,
-    invoiceRows: listIndexRows(organization, 'invoice'),
-    payEntryRows: listIndexRows(organization, 'payEntry'),
+    invoiceRows: organization.listIndexRows('invoice'),
+    payEntryRows: organization.listIndexRows('payEntry'),
   };
 }

@@ -7,7 +7,7 @@ import {
 import { listLedgerEntries } from '@dentwright/domain/invoices/ledger.js';
 import { allocatePayment, canReverseEntry } from '@dentwright/domain/invoices/payments.js';
 import { HOST_PAYEE_ID } from '@dentwright/domain/pay/payKinds.js';
-import { COLLEAGUE, OWNER, TECHNICIAN } from '../../support/memoryOrganization.js';
+import { buildPricePatch, COLLEAGUE, OWNER, TECHNICIAN } from '../../support/memoryOrganization.js';
 
 export const CUSTOMER_NAMES = ['Metro Ford', '=Lakeside, "Motors"'];
 const MEMBERS = [OWNER, TECHNICIAN, COLLEAGUE];
@@ -24,7 +24,7 @@ function createJob(organization, step, job) {
     taxRatePct,
     adjustmentPct,
     panels: { hood: { riCents: job.index } },
-    lines: { repair: { description: 'Repair', cents } },
+    ...buildPricePatch(cents),
   });
   if (splitPct !== null) {
     const shares = [
@@ -113,12 +113,7 @@ export const RANDOM_COMMANDS = {
         .listRecords('invoice')
         .filter(({ ledger }) => ledger?.[entryId])
         .map(({ id }) => id);
-      await organization.runCommand(OWNER, 'reversePayment', {
-        entryId,
-        invoiceIds,
-        date,
-        reason: 'Bounced',
-      });
+      await organization.reversePayment(OWNER, { entryId, invoiceIds, date });
       const receipt = receipts.find(({ paymentId }) => paymentId === entryId);
       if (receipt) receipts.push({ date, cents: -receipt.cents });
     },
@@ -126,11 +121,10 @@ export const RANDOM_COMMANDS = {
   writeOffBalance: {
     canTarget: isInvoiceOpen,
     run: ({ organization }, { cents, date }, invoice) =>
-      organization.runCommand(OWNER, 'writeOffBalance', {
+      organization.writeOffBalance(OWNER, {
         invoiceId: invoice.id,
         cents: Math.min(cents, getOwedCents(invoice)),
         date,
-        reason: 'Short paid',
       }),
   },
   moveCredit: {
@@ -146,7 +140,7 @@ export const RANDOM_COMMANDS = {
   voidInvoice: {
     canTarget: isIssued,
     run: ({ organization }, { date }, invoice) =>
-      organization.runCommand(OWNER, 'voidInvoice', { invoiceId: invoice.id, date, reason: '' }),
+      organization.voidInvoice(OWNER, { invoiceId: invoice.id, date }),
   },
   reissueInvoice: {
     canTarget: isIssued,
@@ -164,12 +158,11 @@ export const RANDOM_COMMANDS = {
   correctPay: {
     canTarget: isIssued,
     run: ({ organization }, step, invoice) =>
-      organization.runCommand(OWNER, 'correctPay', {
+      organization.correctPay(OWNER, {
         invoiceId: invoice.id,
         payeeId: pickItem(PAYEE_IDS, step.jobs[0]),
         shareCents: step.cents % (invoice.subtotalCents + 1),
         date: step.date,
-        reason: 'Did the roof',
       }),
   },
   changePayRate: {

@@ -14,16 +14,26 @@ const HARBOR = {
 };
 const LAKESIDE = { id: 'lakeside', name: 'Lakeside Motors' };
 
-test('active customers are sorted by name and leave out archived ones', async () => {
-  const phone = await startOfflineTestPhone();
-  await phone.dispatch(createCustomer({ name: 'Lakeside Motors' }));
-  await phone.dispatch(createCustomer({ name: 'harbor Auto' }));
-  const customerId = await phone.dispatch(createCustomer({ name: 'Closed Lot' }));
+describe('the active customers', () => {
+  let phone;
+  const listActiveNames = () => selectActiveCustomers(phone.getState()).map(({ name }) => name);
 
-  await phone.dispatch(updateCustomer({ customerId, fields: { archived: true } }));
+  beforeEach(async () => {
+    phone = await startOfflineTestPhone();
+  });
 
-  const names = selectActiveCustomers(phone.getState()).map(({ name }) => name);
-  expect(names).toEqual(['harbor Auto', 'Lakeside Motors']);
+  test('are sorted by name, in any case', async () => {
+    for (const name of ['Lakeside Motors', 'harbor Auto', 'Metro Ford'])
+      await phone.dispatch(createCustomer({ name }));
+    expect(listActiveNames()).toEqual(['harbor Auto', 'Lakeside Motors', 'Metro Ford']);
+  });
+
+  test('leave out an archived one', async () => {
+    await phone.dispatch(createCustomer({ name: 'Lakeside Motors' }));
+    const customerId = await phone.dispatch(createCustomer({ name: 'Closed Lot' }));
+    await phone.dispatch(updateCustomer({ customerId, fields: { archived: true } }));
+    expect(listActiveNames()).toEqual(['Lakeside Motors']);
+  });
 });
 
 test.each(['BOR au', 'pat', '5550142'])('searching for "%s" finds one customer', (query) => {

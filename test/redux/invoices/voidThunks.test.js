@@ -53,15 +53,18 @@ test('a plain void keeps a payment as credit', async () => {
   expect(getBalancesByNumber()).toEqual({ 'A-1001': -3000 });
 });
 
-test('a reissue takes a corrected name and a new PO', async () => {
+async function reissueInvoice(reissueOptions) {
+  const reissue = await phone.dispatch(voidAndReissueInvoice({ invoiceId, reissueOptions }));
+  return phone.loadRecord('invoice', reissue.invoiceId);
+}
+
+test('a reissue takes a corrected name', async () => {
   await editEstimate(phone, estimateId, { customerName: 'Dana Whitford' });
-  const reissue = await phone.dispatch(
-    voidAndReissueInvoice({ invoiceId, reissueOptions: { poNumber: '77' } }),
-  );
-  expect(await phone.loadRecord('invoice', reissue.invoiceId)).toMatchObject({
-    customer: { name: 'Dana Whitford' },
-    poNumber: '77',
-  });
+  expect((await reissueInvoice()).customer.name).toBe('Dana Whitford');
+});
+
+test('a reissue takes a new PO', async () => {
+  expect((await reissueInvoice({ poNumber: '77' })).poNumber).toBe('77');
 });
 
 describe("with one check on an estimate's invoice and its supplement's", () => {

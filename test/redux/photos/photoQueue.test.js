@@ -7,6 +7,7 @@ import { setPhotoRemoved } from '../../../src/redux/photos/photoThunks.js';
 import { FAILURES_UNTIL_FAILED } from '../../../src/redux/photos/uploadQueuedPhotos.js';
 import { selectSyncStatus } from '../../../src/redux/sync/syncSelectors.js';
 import { rejectAsOffline } from '../../support/createTestServices.js';
+import { buildPricePatch } from '../../support/memoryOrganization.js';
 import { createEstimate, editEstimate, invoiceEstimate } from '../../support/phoneActions.js';
 import { addTestPhoto, runPhotoQueue, syncWithPhotos } from '../../support/photoActions.js';
 import { startTestPhone } from '../../support/testPhone.js';
@@ -82,18 +83,20 @@ describe('a photo taken offline', () => {
   });
 
   test('uploads although its estimate was invoiced meanwhile', async () => {
-    await editEstimate(phone, estimateId, {
-      lines: { call: { description: 'Service call', cents: 5000 } },
-    });
+    await editEstimate(phone, estimateId, buildPricePatch(5000));
     await invoiceEstimate(phone, estimateId);
     phone.setOnline(true);
     await syncWithPhotos(phone);
     expect(await isOnServer(photo)).toBe(true);
   });
 
-  test('is neither counted nor sent once it is removed', async () => {
+  test('is not counted once it is removed', async () => {
     await phone.dispatch(setPhotoRemoved({ ...photo, removed: true }));
     expect(selectSyncStatus(phone.getState()).pendingPhotoCount).toBe(0);
+  });
+
+  test('is not sent once it is removed', async () => {
+    await phone.dispatch(setPhotoRemoved({ ...photo, removed: true }));
     phone.setOnline(true);
     await syncWithPhotos(phone);
     expect(uploadCount).toBe(0);
@@ -141,11 +144,22 @@ describe('a photo whose uploads keep failing', () => {
   });
 });
 
-test('a file that is no image fails with the reason, and is sent only once', async () => {
-  const photo = await addTestPhoto(phone, estimateId, { image: Buffer.from('Not a photo') });
-  await runQueueUntilFailureLimit();
-  expect(selectUploadErrorMessage(phone.getState(), photo)).toMatch(/not a complete JPEG/);
-  expect([getUploadState(photo), uploadCount]).toEqual(['failed', 1]);
+describe('a file that is no image', () => {
+  let photo;
+
+  beforeEach(async () => {
+    photo = await addTestPhoto(phone, estimateId, { image: Buffer.from('Not a photo') });
+    await runQueueUntilFailureLimit();
+  });
+
+  test('fails with the reason', () => {
+    expect(getUploadState(photo)).toBe('failed');
+    expect(selectUploadErrorMessage(phone.getState(), photo)).toMatch(/not a complete JPEG/);
+  });
+
+  test('is sent only once', () => {
+    expect(uploadCount).toBe(1);
+  });
 });
 
 test("a captive portal's page is not taken for a successful upload", async () => {

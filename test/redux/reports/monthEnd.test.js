@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@dentwright/domain/dates/durations.js';
 import { getPeriod } from '@dentwright/domain/dates/periods.js';
 import { buildPayStatement } from '@dentwright/domain/pay/payStatement.js';
 import { SETTINGS_ID } from '@dentwright/domain/settings/settingsKind.js';
@@ -27,7 +28,7 @@ test("the month of pay changes at midnight in the business's time zone", async (
   );
   const { invoiceId } = await phone.dispatch(issueInvoice({ estimates: [estimate] }));
 
-  await clock.advance(120_000);
+  clock.advance(2 * MINUTE_MS);
   await phone.dispatch(
     correctPay({ invoiceId, payeeId, shareCents: 6000, reason: 'Did the roof' }),
   );

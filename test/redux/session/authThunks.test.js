@@ -67,7 +67,7 @@ describe('signing in', () => {
   test('a mailed invitation code signs in a new technician', async () => {
     const email = createUniqueEmail();
     await owner.request('POST', '/members', { email });
-    const code = await server.mailbox.readCode(email);
+    const code = server.mailbox.readCode(email);
     await phone.dispatch(joinTeam({ email, code, name: 'Noor', password: TEST_PASSWORD }));
     expect(phone.getSession()).toMatchObject({
       status: 'signedIn',
@@ -77,7 +77,7 @@ describe('signing in', () => {
 
   test('a mailed reset code signs the user in', async () => {
     await requestResetCode(phone.services.api, technician);
-    const code = await server.mailbox.readCode(technician.email);
+    const code = server.mailbox.readCode(technician.email);
     await phone.dispatch(
       resetPassword({ email: technician.email, code, password: 'a new password' }),
     );
@@ -181,10 +181,15 @@ describe('signing out', () => {
     );
   });
 
-  test('the next user neither sees nor sends that work', async () => {
-    const estimateId = await signOutWithUnsyncedEstimate();
+  test('the next user does not see unsynced work', async () => {
+    await signOutWithUnsyncedEstimate();
     await phone.signIn(owner);
     expect(selectIndexRows(phone.getState(), 'estimate')).toEqual([]);
+  });
+
+  test('the next user does not send unsynced work', async () => {
+    const estimateId = await signOutWithUnsyncedEstimate();
+    await phone.signIn(owner);
     expect((await owner.request('GET', `/estimates/${estimateId}`)).status).toBe(404);
   });
 });

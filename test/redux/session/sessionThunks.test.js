@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '@dentwright/domain/dates/durations.js';
 import { signOut } from '../../../src/redux/session/authThunks.js';
 import { selectIsUpdateNoticeShown } from '../../../src/redux/session/sessionSelectors.js';
 import { updatePostponed } from '../../../src/redux/session/sessionSlice.js';
@@ -9,8 +10,7 @@ import { createRecordingBilling } from '../../support/createRecordingBilling.js'
 import { startSessionPhone } from '../../support/sessionPhone.js';
 import { startTestServer } from '../../support/testServer.js';
 
-const MINUTE_MS = 60_000;
-const SEVEN_DAYS_MS = 7 * 24 * 60 * MINUTE_MS;
+const SEVEN_DAYS_MS = 7 * DAY_MS;
 
 let server;
 let owner;
@@ -56,13 +56,16 @@ describe('the subscription check', () => {
   });
 
   test.each([
-    ['just under', SEVEN_DAYS_MS - MINUTE_MS, 'signedIn'],
-    ['just over', SEVEN_DAYS_MS + MINUTE_MS, 'inactive'],
-  ])('past due for %s seven days', async (description, pastDueMs, expectedStatus) => {
-    await server.setSubscription(owner.orgId, 'past_due', server.clock.now() - pastDueMs);
-    await phone.enterForeground();
-    expect(phone.getSession().status).toBe(expectedStatus);
-  });
+    ['just under', 'signedIn', SEVEN_DAYS_MS - MINUTE_MS],
+    ['just over', 'inactive', SEVEN_DAYS_MS + MINUTE_MS],
+  ])(
+    'after %s seven days past due gives the status %s',
+    async (description, expectedStatus, pastDueMs) => {
+      await server.setSubscription(owner.orgId, 'past_due', server.clock.now() - pastDueMs);
+      await phone.enterForeground();
+      expect(phone.getSession().status).toBe(expectedStatus);
+    },
+  );
 
   test('ignores an answer that arrives after sign-out', async () => {
     let resolveStatus;
@@ -145,11 +148,19 @@ describe('an app too old for the server', () => {
     server.config.minimumAppVersion = '1.0.0';
   });
 
-  test('is told to update, and keeps its session and data', async () => {
-    await phone.createEstimate('Unsynced customer');
+  test('is told to update', async () => {
     await phone.enterForeground();
     expect(selectIsUpdateNoticeShown(phone.getState())).toBe(true);
+  });
+
+  test('stays signed in', async () => {
+    await phone.enterForeground();
     expect(phone.getSession().status).toBe('signedIn');
+  });
+
+  test('keeps its unsynced work', async () => {
+    await phone.createEstimate('Unsynced customer');
+    await phone.enterForeground();
     expect(phone.readStoredText()).toContain('Unsynced customer');
   });
 
