@@ -8,6 +8,7 @@ export function suppressHoldSideEffects() {
   document.addEventListener(
     'touchend',
     (event) => {
+      if (!document.querySelector('[aria-modal]')) return;
       const [{ clientX, clientY }] = event.changedTouches;
       const modalUnderFinger = findEnclosingModal(document.elementFromPoint(clientX, clientY));
       if (event.cancelable && modalUnderFinger !== findEnclosingModal(event.target)) {

@@ -70,7 +70,10 @@ function createCollectionSchema(itemShape) {
 
 /** The schema of each collection that an edit may write. */
 export const collectionSchemas = {
-  panels: z.partialRecord(panelKeySchema, createPatchSchema(panelFieldSchemas)),
+  panels: z.partialRecord(
+    panelKeySchema,
+    z.lazy(() => z.compile(createPatchSchema(panelFieldSchemas))),
+  ),
   markups: createCollectionSchema({ panelKey: panelKeySchema, markupKey: idSchema }),
   charges: createCollectionSchema({ panelKey: panelKeySchema, chargeKey: idSchema }),
   dents: createCollectionSchema({

@@ -2,7 +2,7 @@ import { damageReducer } from './damage/damageSlice.js';
 import { estimateListReducer } from './estimates/estimateListSlice.js';
 import { flagsReducer } from './flags/flagsSlice.js';
 import { photosReducer } from './photos/photosSlice.js';
-import { recordsReducer } from './records/recordsSlice.js';
+import { recordsReducer } from './records/recordsReducer.js';
 import { sessionReducer } from './session/sessionSlice.js';
 import { syncReducer } from './sync/syncSlice.js';
 

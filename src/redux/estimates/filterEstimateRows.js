@@ -1,29 +1,5 @@
-import {
-  buildEstimateSearchText,
-  listSearchTerms,
-} from '@dentwright/domain/estimates/estimateSearch.js';
-import { weakMapMemoize } from '@reduxjs/toolkit';
-
-export const ROWS_PER_BLOCK = 256;
-
-// Index rows are immutable, so each one's text is built once and reused by every keystroke.
-const searchTextsByRow = new WeakMap();
-
-function getRowSearchText(row) {
-  let searchText = searchTextsByRow.get(row);
-  if (searchText === undefined) {
-    searchText = buildEstimateSearchText(row);
-    searchTextsByRow.set(row, searchText);
-  }
-  return searchText;
-}
-
-const getBlock = (rows, startIndex) => rows.slice(startIndex, startIndex + ROWS_PER_BLOCK);
-
-/** One substring search in this text rules out a whole block, many times faster than row by row. */
-export const getBlockSearchText = weakMapMemoize((rows, startIndex) =>
-  getBlock(rows, startIndex).map(getRowSearchText).join('|'),
-);
+import { listSearchTerms } from '@dentwright/domain/estimates/estimateSearch.js';
+import { getBlockSearchText, getRowSearchText, listBlocks } from './searchBlocks.js';
 
 const hasStatus = (row, status) => (status === 'declined' ? row.declined : row.status === status);
 
@@ -44,9 +20,10 @@ export function filterEstimateRows(
     terms.every((term) => getRowSearchText(row).includes(term));
 
   const matches = [];
-  for (let index = 0; index < rows.length && matches.length < limit; index += ROWS_PER_BLOCK) {
-    if (terms.every((term) => getBlockSearchText(rows, index).includes(term))) {
-      matches.push(...getBlock(rows, index).filter(isMatch));
+  for (const block of listBlocks(rows)) {
+    if (matches.length >= limit) break;
+    if (terms.every((term) => getBlockSearchText(block).includes(term))) {
+      matches.push(...block.filter(isMatch));
     }
   }
   return matches.slice(0, limit);

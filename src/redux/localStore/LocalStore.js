@@ -91,7 +91,7 @@ export class LocalStore {
           if (index.isLoaded) continue;
           const pageCount = Math.ceil(BACKGROUND_ROW_COUNT / index.rowsPerPage);
           while (!index.isLoaded && !this.isClosed) await index.loadPages(pageCount);
-          this.publisher.publishIndexes();
+          this.publisher.publishChanges();
         }
       })
       .catch(this.#reportReadError);

@@ -6,16 +6,10 @@ import {
   getRowsPerPage,
   rebuildIndexPages,
 } from './indexPages.js';
+import { SortedRows } from './SortedRows.js';
 
 /** The newest rows are in this many pages. The last page alone may be nearly empty. */
 export const HEAD_PAGE_COUNT = 2;
-
-/** Returns `rows` with `changedRows` (by id; null removes a row) applied, newest first. */
-function mergeRows(rows, changedRows) {
-  const mergedRows = rows.filter((row) => !changedRows.has(row.id));
-  changedRows.forEach((row) => row && mergedRows.push(row));
-  return mergedRows.sort(compareNewestFirst);
-}
 
 /**
  * The list rows of one record kind, stored in small numbered pages. New rows extend the range
@@ -28,13 +22,9 @@ export class PagedIndex {
   #range;
   #nextPageToLoad;
   #pages = new Map();
-  #pageNumbersById = new Map();
   /** Changed rows by id, with null for a removed row. */
   #unsavedRows = new Map();
-  /** The loaded pages and the changed rows that `#sortedRows` does not reflect yet. */
-  #unlistedPages = [];
-  #unlistedRows = new Map();
-  #sortedRows = Object.freeze([]);
+  #sortedRows = new SortedRows();
 
   constructor({ storage, kind, range }) {
     this.#storage = storage;
@@ -63,9 +53,7 @@ export class PagedIndex {
     this.#range = await rebuildIndexPages(this.#storage, this.#kind);
     this.#nextPageToLoad = this.#range.last;
     this.#pages.clear();
-    this.#pageNumbersById.clear();
-    this.#unlistedPages = [];
-    this.#sortedRows = Object.freeze([]);
+    this.#sortedRows = new SortedRows();
   }
 
   async #readNextPages(pageCount) {
@@ -75,32 +63,25 @@ export class PagedIndex {
     pageNumbers.forEach((pageNumber, index) => {
       const rows = pages[index] ?? [];
       this.#pages.set(pageNumber, rows);
-      rows.forEach((row) => this.#pageNumbersById.set(row.id, pageNumber));
-      this.#unlistedPages.push(rows);
+      this.#sortedRows.addPage(rows);
     });
     // These replace their stored versions, which may be in the pages just loaded.
-    this.#unsavedRows.forEach((row, id) => this.#unlistedRows.set(id, row));
+    this.#unsavedRows.forEach((row, id) => this.#sortedRows.setRow(id, row));
     this.#nextPageToLoad -= length;
     this.isLoaded = this.#nextPageToLoad < this.#range.first;
   }
 
-  /** Changes a row in memory only, and returns whether it changed. A null `row` removes it. */
+  /** Changes a row in memory only. Returns false if it had this change. A null `row` removes it. */
   setRow(id, row) {
-    if (this.isLoaded && isEqual(this.#findRow(id), row)) return false;
+    if (isEqual(this.#unsavedRows.get(id), row)) return false;
     this.#unsavedRows.set(id, row);
-    this.#unlistedRows.set(id, row);
+    this.#sortedRows.setRow(id, row);
     return true;
   }
 
   /** Returns all loaded rows, newest first. The array keeps its identity until a row changes. */
   listRows() {
-    if (this.#unlistedPages.length + this.#unlistedRows.size === 0) return this.#sortedRows;
-    const rows = mergeRows(this.#sortedRows.concat(...this.#unlistedPages), this.#unlistedRows);
-    this.#unlistedPages = [];
-    this.#unlistedRows.clear();
-    // Immer does not traverse a frozen array, which would cost milliseconds for 10,000 rows.
-    this.#sortedRows = Object.freeze(rows);
-    return this.#sortedRows;
+    return this.#sortedRows.listRows();
   }
 
   /**
@@ -108,26 +89,12 @@ export class PagedIndex {
    * for a later call. The index must be fully loaded.
    */
   saveRows(isDeferred) {
+    const changedRows = new Map([...this.#unsavedRows].filter(([id]) => !isDeferred(id)));
+    changedRows.forEach((row, id) => this.#unsavedRows.delete(id));
     const previousRange = this.#range;
     const changedPages = new Map();
-    // A queued page must not be mutated, so each is copied before its first change.
-    const editPage = (pageNumber) => {
-      if (!changedPages.has(pageNumber)) {
-        changedPages.set(pageNumber, [...this.#getPage(pageNumber)]);
-        this.#pages.set(pageNumber, changedPages.get(pageNumber));
-      }
-      return changedPages.get(pageNumber);
-    };
-
-    const newRows = [];
-    for (const [id, row] of this.#unsavedRows) {
-      if (isDeferred(id)) continue;
-      this.#unsavedRows.delete(id);
-      const pageNumber = this.#pageNumbersById.get(id);
-      if (pageNumber !== undefined) this.#replaceRow(editPage(pageNumber), id, row);
-      else if (row) newRows.push(row);
-    }
-    this.#insertRows(newRows, editPage);
+    const newRows = this.#replaceRows(changedRows, changedPages);
+    this.#insertRows(newRows, changedPages);
 
     // The range goes first: a page that is in range but missing reads as empty.
     if (this.#range !== previousRange)
@@ -146,30 +113,38 @@ export class PagedIndex {
     return this.#pages.get(pageNumber) ?? [];
   }
 
-  #findRow(id) {
-    if (this.#unsavedRows.has(id)) return this.#unsavedRows.get(id);
-    return this.#getPage(this.#pageNumbersById.get(id)).find((row) => row.id === id) ?? null;
+  /** Applies the `changedRows` that are in a page, and returns the others. */
+  #replaceRows(changedRows, changedPages) {
+    const remainingRows = new Map(changedRows);
+    const isChanged = ({ id }) => changedRows.has(id);
+    for (const [pageNumber, page] of this.#pages) {
+      if (remainingRows.size === 0) break;
+      if (!page.some(isChanged)) continue;
+      page.forEach(({ id }) => remainingRows.delete(id));
+      const rows = page.map((row) => (isChanged(row) ? changedRows.get(row.id) : row));
+      if (!isEqual(rows, page)) this.#setPage(pageNumber, rows.filter(Boolean), changedPages);
+    }
+    return [...remainingRows.values()].filter(Boolean);
   }
 
-  #replaceRow(page, id, row) {
-    const index = page.findIndex((other) => other.id === id);
-    if (row) {
-      page[index] = row;
-      return;
-    }
-    page.splice(index, 1);
-    this.#pageNumbersById.delete(id);
+  #setPage(pageNumber, rows, changedPages) {
+    this.#pages.set(pageNumber, rows);
+    changedPages.set(pageNumber, rows);
   }
 
   /** Adds rows to both ends of the range from the inside outwards, which keeps the pages in order. */
-  #insertRows(rows, editPage) {
+  #insertRows(rows, changedPages) {
+    if (rows.length === 0) return;
     const { last } = this.#range;
     const headRows = [...this.#getPage(last), ...this.#getPage(last - 1)];
     const oldestHeadRow = headRows.sort(compareNewestFirst).pop();
     const isRecent = (row) => oldestHeadRow && compareNewestFirst(row, oldestHeadRow) < 0;
     const insertRow = (row, pageNumber) => {
-      editPage(pageNumber).push(row);
-      this.#pageNumbersById.set(row.id, pageNumber);
+      // A queued page must not be mutated, so each is copied before its first change.
+      if (!changedPages.has(pageNumber)) {
+        this.#setPage(pageNumber, [...this.#getPage(pageNumber)], changedPages);
+      }
+      this.#getPage(pageNumber).push(row);
     };
 
     rows.sort(compareNewestFirst);

@@ -22,6 +22,8 @@ export class RecordCache {
   #views = new Map();
   #editedKeys = new Set();
   #commandsByKey = new Map();
+  /** Null when it must be listed again. */
+  #pendingKeys = null;
   #lastSequence = 0;
 
   constructor(storage) {
@@ -47,13 +49,16 @@ export class RecordCache {
   setEntry(key, entry) {
     this.#entries.set(key, entry);
     this.#views.delete(key);
-    if (entry.edits.length > 0) this.#editedKeys.add(key);
+    const isEdited = entry.edits.length > 0;
+    if (isEdited !== this.#editedKeys.has(key)) this.#pendingKeys = null;
+    if (isEdited) this.#editedKeys.add(key);
     else this.#editedKeys.delete(key);
     entry.edits.forEach(this.#observeSequence);
   }
 
   addCommand(command) {
     this.#observeSequence(command);
+    this.#pendingKeys = null;
     for (const key of listEffectKeys(command)) {
       this.#commandsByKey.set(key, [...this.listCommands(key), command]);
       this.#views.delete(key);
@@ -61,6 +66,7 @@ export class RecordCache {
   }
 
   removeCommand(command) {
+    this.#pendingKeys = null;
     for (const key of listEffectKeys(command)) {
       const remaining = this.listCommands(key).filter((other) => other !== command);
       if (remaining.length > 0) this.#commandsByKey.set(key, remaining);
@@ -81,8 +87,13 @@ export class RecordCache {
     return this.#editedKeys.has(key) || this.#commandsByKey.has(key);
   }
 
+  /** The array keeps its identity until a key becomes pending or stops being so. */
   listPendingKeys() {
-    return [...new Set([...this.#editedKeys, ...this.#commandsByKey.keys()])];
+    this.#pendingKeys ??= [...this.#editedKeys].concat(
+      [...this.#commandsByKey.keys()].filter((key) => !this.#editedKeys.has(key)),
+    );
+    // Immer does not traverse a frozen array.
+    return Object.freeze(this.#pendingKeys);
   }
 
   /** Lists all pending edits and commands in the order in which they were made. */

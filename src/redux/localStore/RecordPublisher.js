@@ -1,12 +1,13 @@
 import { RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
-import { indexesChanged, recordsChanged } from '../records/recordsSlice.js';
-import { pendingKeysChanged } from '../sync/syncSlice.js';
 import { buildIndexRow } from './indexPages.js';
+import { localDataChanged } from './localStoreActions.js';
 import { isResidentKey } from './RecordCache.js';
 import { parseEntryKey } from './storageKeys.js';
 
 /** A new or just closed record stays in Redux, so that the next screen opens it without a spinner. */
 const RECENT_RECORD_COUNT = 20;
+
+const LISTED_KINDS = Object.keys(RECORD_KINDS).filter((kind) => !RECORD_KINDS[kind].resident);
 
 /**
  * Copies views into Redux. Only resident, open and recent records go there, so the cost of an edit
@@ -18,7 +19,10 @@ export class RecordPublisher {
   #dispatch;
   #openCounts = new Map();
   #recentKeys = new Set();
+  /** The keys that have stopped being recent since the last publication. */
+  #expiredKeys = [];
   #publishedIndexes = {};
+  #publishedPendingKeys = null;
 
   constructor({ cache, indexes, dispatch }) {
     this.#cache = cache;
@@ -49,14 +53,7 @@ export class RecordPublisher {
     if (this.#recentKeys.size <= RECENT_RECORD_COUNT) return;
     const [oldestKey] = this.#recentKeys;
     this.#recentKeys.delete(oldestKey);
-    if (!this.isPublished(oldestKey)) this.#dispatch(recordsChanged([parseEntryKey(oldestKey)]));
-  }
-
-  publishRecords(keys) {
-    const records = keys
-      .filter(this.isPublished)
-      .map((key) => ({ ...parseEntryKey(key), record: this.#cache.getView(key) }));
-    if (records.length > 0) this.#dispatch(recordsChanged(records));
+    this.#expiredKeys.push(oldestKey);
   }
 
   /** Brings the index rows of `keys` up to date in memory. Returns whether any row changed. */
@@ -71,21 +68,38 @@ export class RecordPublisher {
     return hasChanged;
   }
 
-  publishIndexes() {
-    const changedIndexes = {};
-    for (const [kind, index] of Object.entries(this.#indexes)) {
-      if (RECORD_KINDS[kind].resident) continue;
+  /**
+   * Publishes the views of `keys`, and the list rows and pending keys if they have changed. It takes
+   * one action, because every action runs the selectors of all mounted screens.
+   */
+  publishChanges({ keys = [], includesIndexes = true } = {}) {
+    const records = this.#takeRecordChanges(keys);
+    const indexes = includesIndexes ? this.#takeIndexChanges() : null;
+    const pendingKeys = this.#cache.listPendingKeys();
+    if (records.length === 0 && !indexes && pendingKeys === this.#publishedPendingKeys) return;
+    this.#publishedPendingKeys = pendingKeys;
+    this.#dispatch(localDataChanged({ records, indexes, pendingKeys }));
+  }
+
+  #takeRecordChanges(keys) {
+    const removedKeys = this.#expiredKeys.splice(0).filter((key) => !this.isPublished(key));
+    const views = keys.filter(this.isPublished).map((key) => {
+      const { kind, id } = parseEntryKey(key);
+      return { kind, id, record: this.#cache.getView(key) };
+    });
+    return [...removedKeys.map(parseEntryKey), ...views];
+  }
+
+  #takeIndexChanges() {
+    let changedIndexes = null;
+    for (const kind of LISTED_KINDS) {
+      const index = this.#indexes[kind];
       const rows = index.listRows();
       const published = this.#publishedIndexes[kind];
       if (published?.rows === rows && published.isLoaded === index.isLoaded) continue;
-      changedIndexes[kind] = { rows, isLoaded: index.isLoaded };
+      this.#publishedIndexes[kind] = { rows, isLoaded: index.isLoaded };
+      changedIndexes = { ...changedIndexes, [kind]: this.#publishedIndexes[kind] };
     }
-    if (Object.keys(changedIndexes).length === 0) return;
-    Object.assign(this.#publishedIndexes, changedIndexes);
-    this.#dispatch(indexesChanged(changedIndexes));
-  }
-
-  publishPendingKeys() {
-    this.#dispatch(pendingKeysChanged(this.#cache.listPendingKeys()));
+    return changedIndexes;
   }
 }

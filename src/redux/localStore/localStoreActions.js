@@ -8,3 +8,9 @@ export const localStoreClosed = createAction('localStore/closed');
 
 /** Payload: `{storeName, keepUnsynced}`. */
 export const localCopyDropped = createAction('localStore/copyDropped');
+
+/**
+ * Payload: `{records, indexes, pendingKeys}`. Each of `records` is `{kind, id, record}`, and one
+ * without `record` leaves Redux. `indexes` is null, or `{rows, isLoaded}` for each changed kind.
+ */
+export const localDataChanged = createAction('localStore/dataChanged');

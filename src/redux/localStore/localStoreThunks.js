@@ -59,9 +59,7 @@ export function openLocalStore({ user }) {
 
       // Rows of journaled records are rebuilt here, which repairs the index after an app kill.
       localStore.publisher.updateIndexRows(contents.loadedKeys);
-      localStore.publisher.publishRecords(contents.loadedKeys);
-      localStore.publisher.publishIndexes();
-      localStore.publisher.publishPendingKeys();
+      localStore.publisher.publishChanges({ keys: contents.loadedKeys });
       storage.onWriteErrorChanged = (error) => localStore.dispatch(writeFailureChanged(!!error));
       storage.onWriteErrorChanged(storage.writeError);
 

@@ -49,7 +49,7 @@ export function openRecord({ kind, id }) {
     if (!localStore.cache.isLoaded(key)) {
       await localStore.runExclusive(() => localStore.cache.loadEntries([key]));
     }
-    localStore.publisher.publishRecords([key]);
+    localStore.publisher.publishChanges({ keys: [key], includesIndexes: false });
   };
 }
 
@@ -63,7 +63,7 @@ export function closeRecord({ kind, id }) {
 
 /** Updates the list rows that edits of an open record's damage have left behind. */
 export function publishIndexRows() {
-  return (dispatch, getState, { localStores }) => localStores.current?.publisher.publishIndexes();
+  return (dispatch, getState, { localStores }) => localStores.current?.publisher.publishChanges();
 }
 
 /** Resolves with the next number of this store's series, such as `B-1042`, once its count is saved. */

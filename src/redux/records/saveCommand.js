@@ -44,8 +44,6 @@ export async function saveCommand(localStore, { changeId, type, payload }) {
 
   const keys = listEffectKeys(command);
   publisher.updateIndexRows(keys);
-  publisher.publishRecords(keys);
-  publisher.publishIndexes();
-  publisher.publishPendingKeys();
+  publisher.publishChanges({ keys });
   localStore.sync.scheduleAfterChange();
 }

@@ -40,7 +40,6 @@ function saveEdit(localStore, { changeId, kind, id, patch, create }) {
   const [effect] = resolveEdit({ actor, change, record });
   if (!effect || (record && listPatchPaths(effect.patch).length === 0)) return;
 
-  const wasPending = cache.isPending(key);
   cache.appendEdit(key, dropSupersededEdits(localStore, key, change.patch), {
     sequence: cache.getLastSequence() + 1,
     change,
@@ -51,11 +50,9 @@ function saveEdit(localStore, { changeId, kind, id, patch, create }) {
 
   if (!publisher.isPublished(key)) publisher.markRecent(key);
   publisher.updateIndexRows([key]);
-  publisher.publishRecords([key]);
   // While damage is entered every list is covered. `publishIndexRows` catches up on navigation.
   const isListCovered = publisher.isOpen(key) && Object.keys(patch).some(isCollectionName);
-  if (!isListCovered) publisher.publishIndexes();
-  if (!wasPending) publisher.publishPendingKeys();
+  publisher.publishChanges({ keys: [key], includesIndexes: !isListCovered });
   localStore.sync.scheduleAfterChange();
 }
 

@@ -64,7 +64,5 @@ export function storeServerState(
     .filter((key) => !cache.isPending(key) && !publisher.isOpen(key));
   journal.removeKeys([...commandKeys, ...syncedKeys]);
 
-  publisher.publishRecords(keys);
-  if (hasChangedRows) publisher.publishIndexes();
-  if (settledChanges.length > 0) publisher.publishPendingKeys();
+  publisher.publishChanges({ keys, includesIndexes: hasChangedRows });
 }

@@ -1,5 +1,9 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
-import { localStoreClosed, localStoreOpened } from '../localStore/localStoreActions.js';
+import {
+  localDataChanged,
+  localStoreClosed,
+  localStoreOpened,
+} from '../localStore/localStoreActions.js';
 
 const initialState = {
   isSyncing: false,
@@ -54,9 +58,6 @@ const syncSlice = createSlice({
     connectivityChanged(state, { payload: isConnected }) {
       state.isConnected = isConnected;
     },
-    pendingKeysChanged(state, { payload: pendingKeys }) {
-      state.pendingKeys = pendingKeys;
-    },
     photoQueueChanged(state, { payload: { pendingCount, failedCount } }) {
       Object.assign(state.photos, { pendingCount, failedCount });
     },
@@ -73,13 +74,15 @@ const syncSlice = createSlice({
         applyCursor(state, cursor);
         addRefusals(state, refusals);
       })
+      .addCase(localDataChanged, (state, { payload: { pendingKeys } }) => {
+        state.pendingKeys = pendingKeys;
+      })
       .addCase(localStoreClosed, () => initialState),
 });
 
 export const {
   connectivityChanged,
   localReadFailed,
-  pendingKeysChanged,
   photoQueueChanged,
   refusalRemoved,
   responseApplied,

@@ -1,8 +1,6 @@
 import fc from 'fast-check';
-import {
-  filterEstimateRows,
-  ROWS_PER_BLOCK,
-} from '../../../src/redux/estimates/filterEstimateRows.js';
+import { filterEstimateRows } from '../../../src/redux/estimates/filterEstimateRows.js';
+import { ROWS_PER_BLOCK } from '../../../src/redux/estimates/searchBlocks.js';
 
 const HAIL_ROW = {
   id: 'hail',
@@ -54,12 +52,21 @@ test('the words of a query must all be in one row', () => {
 });
 
 test('matches on both sides of a block boundary keep their order', () => {
-  const expectedIds = [0, ROWS_PER_BLOCK - 1, ROWS_PER_BLOCK, 3 * ROWS_PER_BLOCK];
+  const expectedIds = [0, ROWS_PER_BLOCK, ROWS_PER_BLOCK + 1, 3 * ROWS_PER_BLOCK];
   const rows = Array.from({ length: 3 * ROWS_PER_BLOCK + 1 }, (_, id) => ({
     id,
     make: expectedIds.includes(id) ? 'Kia' : 'Ford',
   }));
   expect(filterEstimateRows(rows, { query: 'kia' }).map(({ id }) => id)).toEqual(expectedIds);
+});
+
+test('a row that was edited since the last search is found by its new text', () => {
+  const rows = Array.from({ length: 2 * ROWS_PER_BLOCK }, (_, id) => ({ id, make: 'Ford' }));
+  filterEstimateRows(rows, { query: 'kia' });
+
+  const editedRow = { id: 5, make: 'Kia' };
+
+  expect(filterEstimateRows(rows.with(5, editedRow), { query: 'kia' })).toEqual([editedRow]);
 });
 
 test('any part of a searched field matches in any case', () => {
