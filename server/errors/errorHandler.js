@@ -1,3 +1,4 @@
+import { authenticateSessionId } from '../access/sessions.js';
 import { convertToApiError } from './convertToApiError.js';
 
 /** Sets the reply's status and headers for `error`, logs server faults, and returns the ApiError. */
@@ -8,8 +9,23 @@ export function prepareErrorReply(error, request, reply) {
   return apiError;
 }
 
-export function sendJsonError(error, request, reply) {
-  const { code, message, fields } = prepareErrorReply(error, request, reply);
+/**
+ * A request fails in arbitrary ways if its organization or member is deleted after it was authorized.
+ * Returns the 401 of the ended session in that case, and otherwise `error`.
+ */
+async function findErrorCause(error, request) {
+  if (!request.sessionId || convertToApiError(error, request).status !== 500) return error;
+  try {
+    await authenticateSessionId(request.server, request.sessionId);
+    return error;
+  } catch (sessionError) {
+    return sessionError.status === 401 ? sessionError : error;
+  }
+}
+
+export async function sendJsonError(error, request, reply) {
+  const cause = await findErrorCause(error, request);
+  const { code, message, fields } = prepareErrorReply(cause, request, reply);
   return reply.type('application/json').send({ code, message, fields });
 }
 
