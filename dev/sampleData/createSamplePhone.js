@@ -37,9 +37,7 @@ export async function createSamplePhone(app, member) {
     },
 
     async findRecordByField(kind, fieldName, value) {
-      const records = await app.records.transact(orgId, (transaction) =>
-        transaction.listRecords(kind),
-      );
+      const records = await app.records.createReader(orgId).listRecords(kind);
       return records.find((record) => record[fieldName] === value);
     },
   };

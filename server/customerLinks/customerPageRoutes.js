@@ -41,7 +41,7 @@ export async function registerCustomerPageRoutes(app) {
   });
 
   function loadEstimate({ orgId, estimateId }) {
-    return loadLinkedEstimate((kind, id) => app.records.find(orgId, kind, id), estimateId);
+    return loadLinkedEstimate(app.records.createReader(orgId).getRecord, estimateId);
   }
 
   async function sendCustomerPage({ customerLink: link, params }, reply, formState = {}) {

@@ -21,9 +21,9 @@ const orgSettingsShape = {
 };
 const orgSettingsSchema = z.object(orgSettingsShape).partial();
 
-async function loadOrgSettings(transaction, orgId) {
-  const [matrix] = await loadBuiltInMatrices(transaction);
-  const settings = await transaction.getRecord('settings', SETTINGS_ID);
+async function loadOrgSettings(reader, orgId) {
+  const [matrix] = await loadBuiltInMatrices(reader);
+  const settings = await reader.getRecord('settings', SETTINGS_ID);
   return { ...settings, ...getMatrixSettings(matrix.prices), orgId };
 }
 
@@ -45,8 +45,7 @@ export async function registerOrgSettingsRoutes(app) {
     {
       schema: { summary: 'Get the organization’s settings', response: { 200: orgSettingsSchema } },
     },
-    ({ member: { orgId } }) =>
-      app.records.transact(orgId, (transaction) => loadOrgSettings(transaction, orgId)),
+    ({ member: { orgId } }) => loadOrgSettings(app.records.createReader(orgId), orgId),
   );
 
   app.put(

@@ -16,8 +16,8 @@ const priceCellSchema = z.object({
 });
 const priceCellListSchema = createListSchema(priceCellSchema.extend({ orgId: z.guid() }));
 
-async function listPriceCells(transaction, orgId) {
-  const matrices = await loadBuiltInMatrices(transaction);
+async function listPriceCells(reader, orgId) {
+  const matrices = await loadBuiltInMatrices(reader);
   const items = matrices.flatMap(({ matrixWorkType: workType, prices }) =>
     MATRIX_SIZES.flatMap((size) =>
       prices.cells[size].map((priceCents, index) => ({
@@ -52,8 +52,7 @@ export async function registerPriceCellRoutes(app) {
         response: { 200: priceCellListSchema },
       },
     },
-    ({ member: { orgId } }) =>
-      app.records.transact(orgId, (transaction) => listPriceCells(transaction, orgId)),
+    ({ member: { orgId } }) => listPriceCells(app.records.createReader(orgId), orgId),
   );
 
   app.put(

@@ -65,9 +65,8 @@ export async function registerPriceFileRoutes(app) {
       },
     },
     async ({ member, params, query: { format } }, reply) => {
-      const { name, prices } = await app.records.transact(member.orgId, (transaction) =>
-        loadPriceList(transaction, params.id),
-      );
+      const reader = app.records.createReader(member.orgId);
+      const { name, prices } = await loadPriceList(reader, params.id);
       if (prices.listType !== 'hailByPanel') {
         throw new ApiError(409, 'not_exportable', 'Only a hail-by-panel list can be exported');
       }

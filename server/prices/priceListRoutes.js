@@ -40,10 +40,8 @@ export async function registerPriceListRoutes(app) {
         response: { 200: createListSchema(priceListSummarySchema) },
       },
     },
-    async (request) => {
-      const items = await runTransaction(request, (transaction) =>
-        transaction.listRecords('priceList'),
-      );
+    async ({ member }) => {
+      const items = await app.records.createReader(member.orgId).listRecords('priceList');
       return { items, next: null };
     },
   );
@@ -57,8 +55,7 @@ export async function registerPriceListRoutes(app) {
         response: { 200: priceListSchema },
       },
     },
-    (request) =>
-      runTransaction(request, (transaction) => loadPriceList(transaction, request.params.id)),
+    ({ member, params }) => loadPriceList(app.records.createReader(member.orgId), params.id),
   );
 
   app.post(

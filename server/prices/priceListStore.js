@@ -5,24 +5,25 @@ import { findBuiltInMatrix } from '@dentwright/domain/priceLists/priceLists.js';
 import { ApiError } from '../errors/ApiError.js';
 
 // A "price list" in this directory is a priceList record joined with its current version's `prices`.
+// A `reader` is a record transaction, or the result of `records.createReader`.
 
-async function joinPrices(transaction, record) {
-  const { prices } = await transaction.getRecord('priceListVersion', record.currentVersionId);
+async function joinPrices(reader, record) {
+  const { prices } = await reader.getRecord('priceListVersion', record.currentVersionId);
   return { ...record, prices };
 }
 
-export async function loadPriceList(transaction, id) {
-  const record = await transaction.getRecord('priceList', id);
+export async function loadPriceList(reader, id) {
+  const record = await reader.getRecord('priceList', id);
   if (!record) throw new ApiError(404, 'not_found', 'This price list was not found');
-  return joinPrices(transaction, record);
+  return joinPrices(reader, record);
 }
 
 /** Returns the four built-in matrices in the order of WORK_TYPES. */
-export async function loadBuiltInMatrices(transaction) {
-  const records = await transaction.listRecords('priceList');
+export async function loadBuiltInMatrices(reader) {
+  const records = await reader.listRecords('priceList');
   const matrices = [];
   for (const workType of WORK_TYPES) {
-    matrices.push(await joinPrices(transaction, findBuiltInMatrix(records, workType)));
+    matrices.push(await joinPrices(reader, findBuiltInMatrix(records, workType)));
   }
   return matrices;
 }

@@ -2,7 +2,12 @@ import { canSeeRecord } from '@dentwright/domain/sync/recordKinds.js';
 import { Mutex } from 'async-mutex';
 import { isConnectionError } from '../database/isConnectionError.js';
 import { createDependencyCache } from './dependencyCache.js';
-import { lockSyncState, readRecordRows, readSnapshot } from './recordQueries.js';
+import {
+  lockSyncState,
+  readRecordRows,
+  readRecordRowsOfKind,
+  readSnapshot,
+} from './recordQueries.js';
 import { runRecordTransaction } from './recordTransaction.js';
 
 /** The only way to write records. Sync, REST routes and jobs all go through it. */
@@ -66,5 +71,14 @@ export function createRecordStore({ db, config, clock }) {
     return record && canSeeRecord(member, record) ? record : undefined;
   }
 
-  return { transact, transactWithin, transactOptimistically, find, findVisible };
+  /** Returns the `getRecord` and `listRecords` of a transaction, as plain reads that take no lock. */
+  function createReader(orgId) {
+    return {
+      getRecord: (kind, id) => find(orgId, kind, id),
+      listRecords: async (kind) =>
+        (await readRecordRowsOfKind(db, orgId, kind)).map(({ data }) => data),
+    };
+  }
+
+  return { transact, transactWithin, transactOptimistically, find, findVisible, createReader };
 }
