@@ -6,10 +6,10 @@ const DOUBLE_TAP_INTERVAL_MS = 400;
 export function useDoubleTapGuard(onPress) {
   const lastPressTimeMsRef = useRef(0);
 
-  return function handlePress() {
+  return function handlePress(...pressArguments) {
     if (Math.abs(Date.now() - lastPressTimeMsRef.current) < DOUBLE_TAP_INTERVAL_MS)
       return undefined;
     lastPressTimeMsRef.current = Date.now();
-    return onPress();
+    return onPress(...pressArguments);
   };
 }

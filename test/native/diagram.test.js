@@ -1,36 +1,11 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { createApp } from '../../src/App.js';
-import { createRecordingBilling } from '../support/createRecordingBilling.js';
-import { buildDiagramRecords } from '../support/diagramFixture.js';
-import { startOfflineTestPhone } from '../support/testPhone.js';
-import { pressControl, reportLayout, TEST_OWNER } from './support/renderApp.js';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { openEstimate, waitForDiagram } from './support/offlineEstimate.js';
+import { pressControl } from './support/renderApp.js';
 
 const getHood = () => screen.getByRole('button', { name: /^Hood,/ });
 const getHostParent = ({ parent }) =>
   typeof parent.type === 'string' ? parent : getHostParent(parent);
 const listElements = (root) => root.findAll(() => true);
-
-/** Renders the whole app offline, and opens its only estimate from the list. */
-async function openEstimate({ role = 'owner', estimate } = {}) {
-  const user = { ...TEST_OWNER.user, role };
-  const { services, close } = await startOfflineTestPhone({
-    user,
-    records: buildDiagramRecords({ estimate }),
-    billing: createRecordingBilling(user),
-    haptics: { playTap: jest.fn(), playHold: jest.fn() },
-  });
-  await close();
-  await services.keychain.setSession({ token: 'token', user });
-  const App = createApp(services);
-  render(<App />);
-  await pressControl(/Dana Whitfield/);
-  return services;
-}
-
-async function waitForDiagram() {
-  await screen.findByRole('button', { name: 'Review' });
-  reportLayout();
-}
 
 async function openDiagram() {
   const services = await openEstimate();

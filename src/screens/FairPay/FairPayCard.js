@@ -5,6 +5,7 @@ import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { showUndoToast } from '../../components/toast/showToast.js';
+import { useDoubleTapGuard } from '../../components/useDoubleTapGuard.js';
 import { selectFairPayHints } from '../../redux/prices/fairPaySelectors.js';
 import { selectPricedEstimate } from '../../redux/prices/priceSelectors.js';
 import { setHintDismissed } from '../../redux/prices/priceThunks.js';
@@ -18,7 +19,14 @@ export function FairPayCard({ estimateId, editable = true, onPricePanel }) {
   const navigation = useNavigation();
   const hints = useSelector((state) => selectFairPayHints(state, estimateId));
   const pricedEstimate = useSelector((state) => selectPricedEstimate(state, estimateId));
+  // One guard for all rows, because the next hint moves under the finger.
+  const answerHint = useDoubleTapGuard((answer, hint) => answer(hint));
   if (!pricedEstimate?.lines.some((line) => line.panelKey)) return null;
+
+  function acceptHint({ patch, panelKey }) {
+    if (patch) addCharge(patch);
+    else onPricePanel(panelKey);
+  }
 
   function dismissHint({ key: hintKey }) {
     const setDismissed = (dismissed) =>
@@ -36,8 +44,8 @@ export function FairPayCard({ estimateId, editable = true, onPricePanel }) {
             <FairPayHintRow
               key={hint.key}
               hint={hint}
-              onAccept={() => (hint.patch ? addCharge(hint.patch) : onPricePanel(hint.panelKey))}
-              onDismiss={() => dismissHint(hint)}
+              onAccept={() => answerHint(acceptHint, hint)}
+              onDismiss={() => answerHint(dismissHint, hint)}
             />
           ))}
         <ListRow

@@ -12,6 +12,7 @@ import { ListRow } from '../../components/ListRow.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { Stepper } from '../../components/Stepper.js';
 import { spacing } from '../../components/theme/tokens.js';
+import { useDoubleTapGuard } from '../../components/useDoubleTapGuard.js';
 import { selectDentTool } from '../../redux/damage/damageSelectors.js';
 import { addMeasuredDent } from '../../redux/damage/damageThunks.js';
 import { useDispatchWithErrorToast } from '../shared/errors/useDispatchWithErrorToast.js';
@@ -36,11 +37,12 @@ const LARGER_DENT = { lengthInches: 2, crease: false };
 const SMALLEST_DENT = { lengthInches: 1, crease: false };
 
 export function DentsCard({ panel }) {
-  const { estimate, panelKey, entry, entryMode, isReadOnly, editFields } = panel;
+  const { estimate, panelKey, entry, entryMode, isReadOnly, editFields, editItems } = panel;
   const dispatchWithErrorToast = useDispatchWithErrorToast();
   const dentTool = useSelector(selectDentTool);
   // A count entered under another list keeps its row, even after it is stepped down to zero.
   const [initialEntry] = useState(entry);
+  const removeDent = useDoubleTapGuard((id) => editItems({ dents: { [id]: { removed: true } } }));
 
   const countFields = Object.keys(COUNT_LABELS).filter(
     (field) =>
@@ -87,7 +89,13 @@ export function DentsCard({ panel }) {
         </FieldFrame>
       )}
       {listMeasuredDents(estimate, panelKey).map((dent, index) => (
-        <MeasuredDentRow key={dent.id} panel={panel} dent={dent} ordinal={index + 1} />
+        <MeasuredDentRow
+          key={dent.id}
+          panel={panel}
+          dent={dent}
+          ordinal={index + 1}
+          onRemove={removeDent}
+        />
       ))}
       {!isReadOnly && !hasMajoritySize && (
         <ListRow

@@ -7,10 +7,9 @@ import { MeasuredDentFields } from '../../components/MeasuredDentFields.js';
 import { spacing } from '../../components/theme/tokens.js';
 import { describeLinePrice } from './describeLinePrice.js';
 
-export function MeasuredDentRow({ panel, dent, ordinal }) {
+export function MeasuredDentRow({ panel, dent, ordinal, onRemove }) {
   const description = describeMeasuredDent(dent);
-  const editDent = (fields, undoGroup) =>
-    panel.editItems({ dents: { [dent.id]: fields } }, undoGroup);
+  const editDent = (fields) => panel.editItems({ dents: { [dent.id]: fields } }, dent.id);
 
   return (
     <View role="group" aria-label={`Measured dent ${ordinal}`}>
@@ -19,13 +18,13 @@ export function MeasuredDentRow({ panel, dent, ordinal }) {
           <IconButton
             icon={Trash2}
             label={`Remove ${description}`}
-            onPress={() => editDent({ removed: true })}
+            onPress={() => onRemove(dent.id)}
           />
         )}
       </ControlRow>
       {!panel.isReadOnly && (
         <View style={styles.fields}>
-          <MeasuredDentFields dent={dent} onChange={(fields) => editDent(fields, dent.id)} />
+          <MeasuredDentFields dent={dent} onChange={editDent} />
         </View>
       )}
     </View>

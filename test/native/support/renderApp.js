@@ -56,9 +56,12 @@ export async function renderApp({ isSignedIn = true, account = owner } = {}) {
   return services;
 }
 
+export async function pressElement(element) {
+  await act(async () => void fireEvent.press(element));
+}
+
 export async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => void fireEvent.press(control));
+  await pressElement(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export async function fillFields(textsByLabel) {
