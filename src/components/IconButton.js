@@ -4,7 +4,10 @@ import { useTheme } from './theme/useTheme.js';
 
 const ICON_COLORS = { plain: 'textMuted', filled: 'text', onBar: 'onBar', onBarFilled: 'onBar' };
 
-/** Every press counts, so that it suits steppers and Undo. `color` overrides the icon's role. */
+/**
+ * Every press counts, so that it suits steppers, keys and Undo. `color` overrides the icon's role.
+ * Without `icon` it shows `children`.
+ */
 export function IconButton({
   icon: Icon,
   label,
@@ -13,10 +16,12 @@ export function IconButton({
   color = ICON_COLORS[variant],
   disabled = false,
   style,
+  children,
   ...pressableProps
 }) {
   const styles = useStyles();
   const { colors, sizes } = useTheme();
+  const iconSize = variant === 'onBar' ? sizes.iconLg : sizes.icon;
 
   return (
     <Pressable
@@ -33,7 +38,7 @@ export function IconButton({
       ]}
       {...pressableProps}
     >
-      <Icon color={colors[color]} size={variant === 'onBar' ? sizes.iconLg : sizes.icon} />
+      {Icon ? <Icon color={colors[color]} size={iconSize} /> : children}
     </Pressable>
   );
 }

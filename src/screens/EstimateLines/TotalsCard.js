@@ -1,27 +1,11 @@
 import { buildTotals } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
-import { formatCents } from '@dentwright/domain/money/formatMoney.js';
-import { AmountRow } from '../../components/AmountRow.js';
 import { Card } from '../../components/Card.js';
-
-export function TotalRow({ version }) {
-  const { label, cents } = buildTotals(version).total;
-  return (
-    <AmountRow
-      variant="bodyStrong"
-      amountVariant="display"
-      label={label}
-      amount={formatCents(cents)}
-    />
-  );
-}
+import { Totals } from '../../components/Totals.js';
 
 export function TotalsCard({ version }) {
   return (
     <Card padded>
-      {buildTotals(version).rows.map(({ label, cents }) => (
-        <AmountRow key={label} label={label} amount={formatCents(cents)} />
-      ))}
-      <TotalRow version={version} />
+      <Totals {...buildTotals(version)} />
     </Card>
   );
 }

@@ -1,14 +1,13 @@
 import { formatDate } from '@dentwright/domain/dates/formatDate.js';
 import { buildBalanceRows, isInvoiceOpen } from '@dentwright/domain/invoices/invoiceState.js';
 import { formatTerms } from '@dentwright/domain/invoices/terms.js';
-import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { joinParts, labelValue } from '@dentwright/domain/text/textParts.js';
-import { AmountRow } from '../../components/AmountRow.js';
 import { Card } from '../../components/Card.js';
 import { CardRow } from '../../components/CardRow.js';
 import { Column } from '../../components/Column.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
+import { Totals } from '../../components/Totals.js';
 import { InvoiceChip } from '../Invoices/InvoiceChip.js';
 
 function listTaxRows({ subtotalCents, taxCents }) {
@@ -40,15 +39,7 @@ export function InvoiceTotalsCard({ invoice, today }) {
       </CardRow>
       <CardRow>
         <Column gap="xs">
-          {[...listTaxRows(invoice), ...rows].map(({ label, cents }) => (
-            <AmountRow key={label} label={label} amount={formatCents(cents)} />
-          ))}
-          <AmountRow
-            variant="bodyStrong"
-            amountVariant="display"
-            label={total.label}
-            amount={formatCents(total.cents)}
-          />
+          <Totals rows={[...listTaxRows(invoice), ...rows]} total={total} />
         </Column>
       </CardRow>
     </Card>

@@ -2,11 +2,9 @@ import { formatDate } from '@dentwright/domain/dates/formatDate.js';
 import { getPeriod, isDateInPeriod } from '@dentwright/domain/dates/periods.js';
 import { describeBalance } from '@dentwright/domain/invoices/invoiceState.js';
 import { buildStatement, listStatementTotals } from '@dentwright/domain/invoices/statement.js';
-import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { AmountRow } from '../../components/AmountRow.js';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -18,6 +16,7 @@ import { LoadingState } from '../../components/LoadingState.js';
 import { Money } from '../../components/Money.js';
 import { PeriodPicker } from '../../components/period/PeriodPicker.js';
 import { Screen } from '../../components/Screen.js';
+import { Totals } from '../../components/Totals.js';
 import { shareStatementPdf } from '../../redux/documents/shareBillingPdfs.js';
 import {
   selectAreInvoicesLoading,
@@ -33,15 +32,7 @@ function StatementTotals({ statement }) {
   return (
     <Card padded>
       <Column gap="xs">
-        {listStatementTotals(statement).map(({ label, cents }) => (
-          <AmountRow key={label} label={label} amount={formatCents(cents)} />
-        ))}
-        <AmountRow
-          variant="bodyStrong"
-          amountVariant="title"
-          label={balance.label}
-          amount={formatCents(balance.cents)}
-        />
+        <Totals rows={listStatementTotals(statement)} total={balance} totalVariant="title" />
       </Column>
     </Card>
   );

@@ -1,3 +1,4 @@
+import { buildTotals } from '@dentwright/domain/documents/estimate/priceBreakdown.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { ADJUSTMENT_LINE_KEY } from '@dentwright/domain/pricing/priceAdjustment.js';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -7,7 +8,7 @@ import { Card } from '../../components/Card.js';
 import { Text } from '../../components/Text.js';
 import { createThemedStyles } from '../../components/theme/createThemedStyles.js';
 import { useTheme } from '../../components/theme/useTheme.js';
-import { TotalRow } from '../EstimateLines/TotalsCard.js';
+import { Totals } from '../../components/Totals.js';
 
 function EditableAmountRow({ label, amount, onPress }) {
   const styles = useStyles();
@@ -49,7 +50,7 @@ export function EditableTotalsCard({ version, openModal }) {
             onPress={() => openModal('tax')}
           />
         )}
-        <TotalRow version={version} />
+        <Totals total={buildTotals(version).total} />
       </View>
     </Card>
   );

@@ -1,38 +1,25 @@
-import { Pressable } from 'react-native';
+import { IconButton } from '../../../components/IconButton.js';
 import { Text } from '../../../components/Text.js';
 import { createThemedStyles } from '../../../components/theme/createThemedStyles.js';
-import { useTheme } from '../../../components/theme/useTheme.js';
 
 /** Shows `icon` when given, and `label` otherwise. */
-export function KeypadKey({ label, icon: Icon, isPrimary = false, onPress }) {
+export function KeypadKey({ label, icon, isPrimary = false, onPress }) {
   const styles = useStyles();
-  const { colors, sizes } = useTheme();
-
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
+    <IconButton
+      label={label}
+      icon={icon}
+      variant="filled"
+      color={isPrimary ? 'onAction' : 'text'}
       onPress={onPress}
-      style={({ pressed }) => [styles.key, isPrimary && styles.primary, pressed && styles.pressed]}
+      style={[styles.key, isPrimary && styles.primary]}
     >
-      {Icon ? (
-        <Icon color={isPrimary ? colors.onAction : colors.text} size={sizes.icon} />
-      ) : (
-        <Text variant="title">{label}</Text>
-      )}
-    </Pressable>
+      <Text variant="title">{label}</Text>
+    </IconButton>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, opacities, radii, sizes }) => ({
-  key: {
-    flex: 1,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.md,
-    backgroundColor: colors.fill,
-  },
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  key: { flex: 1, borderRadius: radii.md },
   primary: { backgroundColor: colors.actionFill },
-  pressed: { opacity: opacities.pressed },
 }));
