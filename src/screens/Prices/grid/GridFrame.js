@@ -1,43 +1,32 @@
 import { Fragment } from 'react';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card.js';
 import { Text } from '../../../components/Text.js';
-import { createThemedStyles } from '../../../components/theme/createThemedStyles.js';
-import { spacing } from '../../../components/theme/tokens.js';
+import { sizes, spacing } from '../../../components/theme/tokens.js';
 import { useFontScale } from '../../../components/theme/useFontScale.js';
 import { formatCellText } from './PriceCell.js';
+import { RowLabel } from './RowLabel.js';
+import { StackedRows } from './StackedRows.js';
 
 // In points, at the default text size.
 const DIGIT_WIDTH = 9.5;
 const ROW_LABEL_WIDTH = 60;
 const MIN_CELL_DIGITS = 6;
 
-function RowLabel({ row, style }) {
-  const styles = useStyles();
-  const text = (
-    <Text variant="label" color={row.onPress ? 'action' : 'text'}>
-      {row.label}
-    </Text>
-  );
-  if (!row.onPress) return <View style={style}>{text}</View>;
-  return (
-    <Pressable
-      role="button"
-      aria-label={`Edit ${row.spokenLabel}`}
-      onPress={row.onPress}
-      style={({ pressed }) => [styles.rowButton, style, pressed && styles.pressed]}
-    >
-      {text}
-    </Pressable>
-  );
+// The margins of the screen, the card and the grid.
+const HORIZONTAL_INSET = 3 * spacing.md + spacing.sm + 2 * sizes.hairline;
+
+function measureMinGridWidth(columnCount, fontScale) {
+  const textWidth = ROW_LABEL_WIDTH + columnCount * MIN_CELL_DIGITS * DIGIT_WIDTH;
+  return textWidth * fontScale + columnCount * spacing.xs + HORIZONTAL_INSET;
 }
 
 /**
  * Lays out `rows` of `{label, spokenLabel, onPress?, cells: [{cents}]}` under `columnLabels`.
- * Where long prices or large text do not fit, the grid scrolls sideways instead of cutting them.
+ * Where large text leaves no room for the columns, the rows are stacked. An unusually long price
+ * makes the grid scroll sideways instead, since a change of layout would interrupt its typing.
  */
 export function GridFrame({ cornerLabel, columnLabels, rows, renderCell, renderCellMessage }) {
-  const styles = useStyles();
   const dimensions = useWindowDimensions();
   const fontScale = useFontScale();
   const digitCounts = rows
@@ -50,6 +39,18 @@ export function GridFrame({ cornerLabel, columnLabels, rows, renderCell, renderC
   // Text in a horizontal scroll view wraps only at an explicit width.
   const messageStyle = { maxWidth: dimensions.width - 2 * spacing.xl };
 
+  const availableWidth = Math.min(dimensions.width, sizes.maxContentWidth);
+  if (measureMinGridWidth(columnLabels.length, fontScale) > availableWidth) {
+    return (
+      <StackedRows
+        columnLabels={columnLabels}
+        rows={rows}
+        cellWidth={cellWidth}
+        renderCell={renderCell}
+        renderCellMessage={renderCellMessage}
+      />
+    );
+  }
   return (
     <Card>
       <ScrollView
@@ -78,14 +79,16 @@ export function GridFrame({ cornerLabel, columnLabels, rows, renderCell, renderC
           {rows.map((row) => (
             <Fragment key={row.key ?? row.label}>
               <View style={styles.row}>
-                <RowLabel row={row} style={labelStyle} />
+                <RowLabel row={row} style={labelStyle}>
+                  {row.label}
+                </RowLabel>
                 {row.cells.map((cell, index) => (
                   <View key={columnLabels[index]} style={cellStyle}>
                     {renderCell(cell)}
                   </View>
                 ))}
               </View>
-              {row.cells.map((cell, index) => renderCellMessage?.(cell, index, messageStyle))}
+              {row.cells.map((cell, index) => renderCellMessage(cell, index, messageStyle))}
             </Fragment>
           ))}
         </View>
@@ -94,11 +97,9 @@ export function GridFrame({ cornerLabel, columnLabels, rows, renderCell, renderC
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
+const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   grid: { flexGrow: 1, padding: spacing.sm, paddingLeft: spacing.md, gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: sizes.badge },
   cell: { flexGrow: 1 },
-  rowButton: { minHeight: sizes.touchTarget, justifyContent: 'center', borderRadius: radii.sm },
-  pressed: { backgroundColor: colors.pressed },
-}));
+});
