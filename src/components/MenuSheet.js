@@ -1,24 +1,18 @@
 import { useRef } from 'react';
 import { Card } from './Card.js';
+import { Column } from './Column.js';
 import { ListRow } from './ListRow.js';
+import { MenuSection } from './MenuSection.js';
 import { Sheet } from './Sheet.js';
 
 /**
  * Falsy `items` are skipped. An item's `onPress` runs after the sheet has left the screen, so it
- * may open another modal, a system picker or a share sheet. `itemGroups` divides a long menu.
+ * may open another modal, a system picker or a share sheet. A menu too long for a list passes
+ * `sections` instead, each with the props of a `MenuSection`.
  */
-export function MenuSheet({
-  items,
-  itemGroups = [items],
-  onClose,
-  onClosed,
-  children,
-  ...sheetProps
-}) {
+export function MenuSheet({ items, sections, onClose, onClosed, children, ...sheetProps }) {
   const selectedItemRef = useRef(null);
-  const shownGroups = itemGroups
-    .map((group) => group.filter(Boolean))
-    .filter((group) => group.length > 0);
+  const shownItems = items?.filter(Boolean) ?? [];
 
   function selectItem(item) {
     selectedItemRef.current = item;
@@ -35,12 +29,11 @@ export function MenuSheet({
   return (
     <Sheet onClose={onClose} onClosed={handleClosed} {...sheetProps}>
       {children}
-      {shownGroups.map((group) => (
-        <Card key={group[0].label}>
-          {group.map((item) => (
+      {shownItems.length > 0 && (
+        <Card>
+          {shownItems.map((item) => (
             <ListRow
               key={item.label}
-
               title={item.label}
               subtitle={item.description}
               icon={item.icon}
@@ -51,7 +44,14 @@ export function MenuSheet({
             />
           ))}
         </Card>
-      ))}
+      )}
+      {sections && (
+        <Column gap="xs">
+          {sections.map((section) => (
+            <MenuSection key={section.title} {...section} onSelect={selectItem} />
+          ))}
+        </Column>
+      )}
     </Sheet>
   );
 }

@@ -14,7 +14,6 @@ import Signature from 'lucide-react-native/icons/signature';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useSelector } from 'react-redux';
-import { Card } from '../../../components/Card.js';
 import { MenuSheet } from '../../../components/MenuSheet.js';
 import { selectIsOwner } from '../../../redux/session/sessionSelectors.js';
 import { selectResidentRecords } from '../../../redux/records/recordSelectors.js';
@@ -37,34 +36,36 @@ export function SummaryMenu({ estimate, version, isEditable, actions, ...sheetPr
     deleteWithUndo(estimate);
   }
 
-  const editItems = [
-    { label: 'Edit details', icon: Pencil, onPress: () => openScreen('EstimateForm') },
-    { label: 'Edit damage', icon: Car, onPress: () => openScreen('Diagram') },
-    { label: 'Add a line', icon: Plus, onPress: () => openModal('freeLine') },
-    { label: 'Sales tax', icon: Percent, onPress: () => openModal('tax') },
-  ];
-  const contentItems = [
-    ...(isEditable ? editItems : []),
-    !isEditable && { label: 'View diagram', icon: Car, onPress: () => openScreen('Diagram') },
+  const vehicleItems = [
+    isEditable && {
+      label: 'Edit details',
+      icon: Pencil,
+      onPress: () => openScreen('EstimateForm'),
+    },
+    {
+      label: isEditable ? 'Edit damage' : 'View diagram',
+      icon: Car,
+      onPress: () => openScreen('Diagram'),
+    },
     { label: 'Vehicle photos', icon: Camera, onPress: () => openModal('photos') },
   ];
-  const approvalItems = [
-    !isSigned && {
-      label: 'Get signature',
-      icon: Signature,
-      onPress: actions.requestSignature,
-    },
-    { label: 'Approval links', icon: Link, onPress: () => openScreen('CustomerLinks') },
+  const priceItems = [
+    isEditable && { label: 'Add a line', icon: Plus, onPress: () => openModal('freeLine') },
+    isEditable && { label: 'Sales tax', icon: Percent, onPress: () => openModal('tax') },
     { label: 'Compare prices', icon: Scale, onPress: () => openScreen('ComparePrices') },
-    { label: 'History', icon: History, onPress: () => openScreen('History') },
+  ];
+  const approvalItems = [
+    !isSigned && { label: 'Get signature', icon: Signature, onPress: actions.requestSignature },
+    { label: 'Approval links', icon: Link, onPress: () => openScreen('CustomerLinks') },
+    isDraft && getDeclinedMenuItem(estimate),
+    isOwner &&
+      !isDraft && { label: 'Move back to draft', icon: Undo2, onPress: () => openModal('reopen') },
   ];
   const managementItems = [
+    { label: 'History', icon: History, onPress: () => openScreen('History') },
     isOwner && { label: 'Pay split', icon: HandCoins, onPress: () => openScreen('PaySplit') },
     isOwner &&
       hasTeam && { label: 'Hand over', icon: ArrowRightLeft, onPress: () => openModal('handOver') },
-    isOwner &&
-      !isDraft && { label: 'Move back to draft', icon: Undo2, onPress: () => openModal('reopen') },
-    isDraft && getDeclinedMenuItem(estimate),
     canDeleteEstimate(estimate) && {
       label: 'Delete draft',
       icon: Trash2,
@@ -72,20 +73,24 @@ export function SummaryMenu({ estimate, version, isEditable, actions, ...sheetPr
       onPress: deleteDraft,
     },
   ];
+  const priceListRow = (
+    <EstimatePriceListRow
+      estimateId={estimate.id}
+      editable={isEditable}
+      onSwitched={actions.closeModal}
+    />
+  );
 
   return (
     <MenuSheet
       title={`Estimate ${estimate.number}`}
-      itemGroups={[contentItems, approvalItems, managementItems]}
+      sections={[
+        { title: 'Vehicle', items: vehicleItems },
+        { title: 'Price', items: priceItems, children: priceListRow },
+        { title: 'Approval', items: approvalItems },
+        { title: 'Manage', items: managementItems },
+      ]}
       {...sheetProps}
-    >
-      <Card>
-        <EstimatePriceListRow
-          estimateId={estimate.id}
-          editable={isEditable}
-          onSwitched={actions.closeModal}
-        />
-      </Card>
-    </MenuSheet>
+    />
   );
 }
