@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { formatDocumentNumber } from '@dentwright/domain/sync/documentNumbers.js';
 import { savePhoto } from '../../server/photos/photos.js';
 import { issueNumberSeries } from '../../server/sync/numberSeries.js';
-
-const FIRST_NUMBER = 1001;
 
 /** Applies the changes that `member`'s phone would send, stamped with the time `timeMs`. */
 export async function createSamplePhone(app, member) {
   const { orgId, userId } = member;
   const series = await issueNumberSeries(app, orgId);
-  const nextNumbers = { estimate: FIRST_NUMBER, invoice: FIRST_NUMBER };
+  const issuedCounts = { estimate: 0, invoice: 0 };
 
   function applyChange(change, timeMs = app.clock.now()) {
     const stampedChange = {
@@ -23,7 +22,8 @@ export async function createSamplePhone(app, member) {
 
   return {
     userId,
-    issueNumber: (kind) => `${series}-${nextNumbers[kind]++}`,
+    issueNumber: (kind) =>
+      formatDocumentNumber({ kind, series, issuedCount: issuedCounts[kind]++ }),
     getRecord: (kind, id) => app.records.find(orgId, kind, id),
     editRecord: (kind, recordId, patch, timeMs) =>
       applyChange({ type: 'edit', kind, recordId, patch }, timeMs),

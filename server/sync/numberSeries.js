@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-// Without vowels or K, no series spells a word, and none equals API_SERIES.
+// Without vowels or K, no series spells a word, and none equals API_SERIES or an invoice's letters.
 const SERIES_LETTERS = 'BCDFGHJLMNPQRSTVWXZ';
 const API_SERIES = 'API';
 const API_NUMBER_BASE = 1000;

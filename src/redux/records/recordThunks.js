@@ -1,9 +1,8 @@
+import { formatDocumentNumber } from '@dentwright/domain/sync/documentNumbers.js';
 import { COUNTERS_KEY, getEntryKey } from '../localStore/storageKeys.js';
 import { loadViews, saveCommand } from './saveCommand.js';
 import { saveEditInOrder } from './saveEdit.js';
 import { saveUnrepeatable } from './saveUnrepeatable.js';
-
-const FIRST_NUMBER = 1001;
 
 /**
  * Sets fields of a record. For an open, resident or new record Redux is updated synchronously.
@@ -76,7 +75,7 @@ export function issueNumber(kind) {
       localStore.storage.write(COUNTERS_KEY, localStore.counters);
     });
     localStore.assertOpen();
-    return `${localStore.series}-${FIRST_NUMBER + issuedCount}`;
+    return formatDocumentNumber({ kind, series: localStore.series, issuedCount });
   };
 }
 

@@ -21,7 +21,7 @@ async function invoiceNewEstimate(fields) {
 }
 
 test("numbers an invoice from the phone's series", async () => {
-  expect((await invoiceNewEstimate()).number).toBe('A-1001');
+  expect((await invoiceNewEstimate()).number).toBe('IA-1001');
 });
 
 test("dates an invoice in the business's time zone", async () => {

@@ -50,7 +50,7 @@ beforeEach(async () => {
 test('a plain void keeps a payment as credit', async () => {
   await recordCheck([{ invoiceId, cents: 3000 }]);
   await phone.dispatch(voidInvoice({ invoiceId, reason: '' }));
-  expect(getBalancesByNumber()).toEqual({ 'A-1001': -3000 });
+  expect(getBalancesByNumber()).toEqual({ 'IA-1001': -3000 });
 });
 
 async function reissueInvoice(reissueOptions) {
@@ -81,17 +81,17 @@ describe("with one check on an estimate's invoice and its supplement's", () => {
   test('repricing replaces both with one invoice that holds the whole check', async () => {
     await editEstimate(phone, estimateId, buildPricePatch(7000));
     await phone.dispatch(reissueAtCurrentPrice(await loadEstimate()));
-    expect(getBalancesByNumber()).toEqual({ 'A-1001': 0, 'A-1002': 0, 'A-1003': 2000 });
+    expect(getBalancesByNumber()).toEqual({ 'IA-1001': 0, 'IA-1002': 0, 'IA-1003': 2000 });
   });
 
   test('moving back to draft voids both', async () => {
     await phone.dispatch(reopenInvoicedEstimate(await loadEstimate()));
     expect((await loadEstimate()).status).toBe('draft');
-    expect(getBalancesByNumber()).toEqual({ 'A-1001': -3000, 'A-1002': -2000 });
+    expect(getBalancesByNumber()).toEqual({ 'IA-1001': -3000, 'IA-1002': -2000 });
   });
 
   test('reversing the check takes it off both', async () => {
     await phone.dispatch(reverseLedgerEntry({ entryId: paymentId, reason: 'Returned' }));
-    expect(getBalancesByNumber()).toEqual({ 'A-1001': 8000, 'A-1002': 2000 });
+    expect(getBalancesByNumber()).toEqual({ 'IA-1001': 8000, 'IA-1002': 2000 });
   });
 });
