@@ -3,6 +3,7 @@ import {
   buildApprovalPayload,
   buildReopenPayload,
 } from '@dentwright/domain/approvals/approvals.js';
+import { createSavedCustomerFinder } from '@dentwright/domain/customers/customerKey.js';
 import { getBusinessDate } from '@dentwright/domain/dates/businessDate.js';
 import { listActiveBillings } from '@dentwright/domain/invoices/billings.js';
 import { buildInvoicePayload } from '@dentwright/domain/invoices/invoicePayload.js';
@@ -22,14 +23,16 @@ async function markInvoiced(
   { transaction, member, runCommand, issueInvoiceIdentity, settings, date },
   estimate,
 ) {
-  const customer =
-    estimate.customerId && (await transaction.getRecord('customer', estimate.customerId));
+  const customers = await transaction.listRecords('customer');
+  const findSavedCustomer = createSavedCustomerFinder(
+    customers.filter((customer) => canSeeRecord(member, customer)),
+  );
   const payload = buildInvoicePayload({
     ...(await issueInvoiceIdentity()),
     issueDate: date,
     estimates: [estimate],
     settings,
-    customer: customer && canSeeRecord(member, customer) ? customer : undefined,
+    customer: findSavedCustomer(estimate),
   });
   await runCommand('issueInvoice', payload);
 }

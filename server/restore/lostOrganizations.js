@@ -9,7 +9,7 @@ import { markEntryApplied } from './createLedger.js';
 const DEFAULT_BUSINESS_NAME = 'My business';
 const DEFAULT_OWNER_NAME = 'Account owner';
 
-// The newest copy of a record wins, so the seeded records must predate every phone's.
+// The later value of a field wins, so the seeded records must predate every phone's copy.
 const UNIX_EPOCH_CLOCK = { now: () => 0 };
 
 /**
