@@ -1,13 +1,35 @@
+import { BarcodeFormat, QRCodeWriter } from '@zxing/library';
 import sharp from 'sharp';
 import { createMarkedImage, createTestJpeg, findMarkedQuarter } from '../support/photoImages.js';
 
 const MIME_TYPES = { csv: 'text/csv', jpg: 'image/jpeg', png: 'image/png' };
 
-/** Each image has 80 × 60 stored pixels, and its top left quarter is marked. */
+export const BARCODE_PAYLOAD = 'PAYLOAD-17';
+const BARCODE_EDGE_PIXELS = 160;
+
+function createBarcodePng() {
+  const size = BARCODE_EDGE_PIXELS;
+  const matrix = new QRCodeWriter().encode(
+    BARCODE_PAYLOAD,
+    BarcodeFormat.QR_CODE,
+    size,
+    size,
+    new Map(),
+  );
+  const pixels = Uint8Array.from({ length: size * size }, (_, index) =>
+    matrix.get(index % size, Math.floor(index / size)) ? 0 : 255,
+  );
+  return sharp(Buffer.from(pixels), { raw: { width: size, height: size, channels: 1 } })
+    .png()
+    .toBuffer();
+}
+
+/** Each image but the barcode has 80 × 60 stored pixels, and its top left quarter is marked. */
 const BUFFER_FACTORIES = {
   'dent.jpg': () => createTestJpeg(),
   'rotated.jpg': () => createMarkedImage().withMetadata({ orientation: 6 }).jpeg().toBuffer(),
   'logo.png': () => createMarkedImage().png().toBuffer(),
+  'barcode.png': createBarcodePng,
   'hail.csv': () => Buffer.from('Panel,Dime'),
 };
 

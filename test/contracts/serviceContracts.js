@@ -1,3 +1,4 @@
+import { CAMERA_CONTRACTS } from './cameraContracts.js';
 import { DEVICE_CONTRACTS } from './deviceContracts.js';
 import { FILE_CONTRACTS } from './fileContracts.js';
 import { STORAGE_CONTRACTS } from './storageContracts.js';
@@ -15,5 +16,15 @@ import { STORAGE_CONTRACTS } from './storageContracts.js';
  * @property {(dataUri: string) => {format, width, height, markedQuarter}} describeImage
  * @property {() => {fileName?: string, text: string}} readShare What the share sheet received.
  * @property {() => string} readOpenedUrl
+ * @property {(fileName: string) => void} aimCamera Allows the camera, and shows it that image.
+ * @property {() => void} denyCamera
+ * @property {(View: Function, props: object, callbackName: string) => unknown} mountView Mounts an
+ *   active camera view, and gives the first argument of that callback. Rejects on any other error.
+ * @property {() => number[]} readVibrationStrengths One for each vibration so far, in any unit.
  */
-export const SERVICE_CONTRACTS = [...STORAGE_CONTRACTS, ...FILE_CONTRACTS, ...DEVICE_CONTRACTS];
+export const SERVICE_CONTRACTS = [
+  ...STORAGE_CONTRACTS,
+  ...FILE_CONTRACTS,
+  ...DEVICE_CONTRACTS,
+  ...CAMERA_CONTRACTS,
+];

@@ -4,13 +4,38 @@ import { build, mergeConfig } from 'vite';
 import { createViteConfig } from '../../dev/stack/viteConfig.js';
 import { createPickerFiles, describeImage } from '../contracts/pickerFiles.js';
 import { SERVICE_CONTRACTS } from '../contracts/serviceContracts.js';
-import { expect, test } from './support/fixtures.js';
+import { expect, test as baseTest } from './support/fixtures.js';
+import { BLANK_PAGE_NAME } from './support/pagePool.js';
 import { createPhone } from './support/phone.js';
 
-const ENTRY_URL = new URL('../../dev/browser/services/createBrowserServices.js', import.meta.url);
+const ENTRY_URL = new URL('./support/standInsPage.js', import.meta.url);
 
 let standInsScript;
 let token;
+
+const test = baseTest.extend({
+  /** A page of the app's origin with the stand-ins, and a handle on its `Device`. */
+  standInsPage: async ({ pagePool }, use) => {
+    const page = await pagePool.acquirePage();
+    await page.goto(BLANK_PAGE_NAME);
+    await page.addScriptTag({ content: standInsScript });
+    const methods = createRemoteDeviceMethods(page);
+    const binding = await page.exposeFunction('callDevice', (name, argument) =>
+      methods[name](argument),
+    );
+    const device = await page.evaluateHandle(
+      (names) => window.standIns.createPageDevice(names),
+      Object.keys(methods),
+    );
+
+    await use({ page, device });
+
+    await binding.dispose();
+    page.removeAllListeners('download').removeAllListeners('filechooser');
+    page.context().removeAllListeners('page');
+    await pagePool.releasePage(page);
+  },
+});
 
 test.beforeAll(async ({ server }) => {
   const lib = { entry: fileURLToPath(ENTRY_URL), name: 'standIns', formats: ['iife'] };
@@ -24,7 +49,7 @@ test.beforeAll(async ({ server }) => {
   token = (await server.createTeam()).owner.token;
 });
 
-function createDevice(page) {
+function createRemoteDeviceMethods(page) {
   const phone = createPhone(page);
   const download = new Promise((resolve) => page.once('download', resolve));
   const openedPage = new Promise((resolve) => page.context().once('page', resolve));
@@ -45,6 +70,10 @@ function createDevice(page) {
     async setPickerChoice(fileNames) {
       chosenFiles = await createPickerFiles(fileNames);
     },
+    async readFileDataUri(fileName) {
+      const [{ mimeType, buffer }] = await createPickerFiles([fileName]);
+      return `data:${mimeType};base64,${buffer.toString('base64')}`;
+    },
     async readShare() {
       const file = await download;
       return {
@@ -55,30 +84,9 @@ function createDevice(page) {
   };
 }
 
-/** Returns a handle on an object in the page whose methods call those of `device`. */
-async function exposeDevice(page, device) {
-  await page.exposeFunction('callDevice', (name, argument) => device[name](argument));
-  return page.evaluateHandle(
-    (names) =>
-      Object.fromEntries(
-        names.map((name) => [name, (argument) => window.callDevice(name, argument)]),
-      ),
-    Object.keys(device),
-  );
-}
-
 for (const { title, run, expected } of SERVICE_CONTRACTS) {
-  test(title, async ({ page, stack }) => {
-    const emptyPageUrl = `${stack.appUrl}/empty`;
-    await page.route(emptyPageUrl, (route) =>
-      route.fulfill({ contentType: 'text/html', body: '' }),
-    );
-    await page.goto(emptyPageUrl);
-    await page.addScriptTag({ content: standInsScript });
-    const handles = {
-      device: await exposeDevice(page, createDevice(page)),
-      contract: await page.evaluateHandle(`({ run: ${run} })`),
-    };
+  test(title, async ({ standInsPage: { page, device } }) => {
+    const handles = { device, contract: await page.evaluateHandle(`({ run: ${run} })`) };
 
     const result = await page.evaluate(
       ({ contract, device }) => contract.run(window.standIns.createBrowserServices(), device),

@@ -2,11 +2,15 @@ import './mockDeviceLibraries.js';
 import NetInfo from '@react-native-community/netinfo';
 import { errorCodes, pick } from '@react-native-documents/picker';
 import { AppState, Linking } from 'react-native';
+import { trigger } from 'react-native-haptic-feedback';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { launchImageLibrary } from 'react-native-image-picker';
 import NativeShare from 'react-native-share';
 import { createPickerFiles, describeImage } from '../../contracts/pickerFiles.js';
+import { createMockCamera } from './createMockCamera.js';
 import { buffersByPath, downloadFile } from './memoryFileSystem.js';
+
+const STRENGTHS_BY_HAPTIC_TYPE = { impactLight: 1, impactMedium: 2, impactHeavy: 3 };
 
 function writeTemporaryFile({ name, buffer }) {
   const path = `/temporary/${name}`;
@@ -66,11 +70,14 @@ export function createMockDevice(token) {
   });
 
   return {
+    ...createMockCamera(),
     describeImage,
     readShare,
     setPickerChoice,
     getToken: async () => token,
     readOpenedUrl: async () => Linking.openURL.mock.lastCall[0],
+    readVibrationStrengths: async () =>
+      trigger.mock.calls.map(([type]) => STRENGTHS_BY_HAPTIC_TYPE[type]),
     setConnected: async (isConnected) =>
       networkListeners.forEach((listener) => listener({ isConnected })),
     async foreground() {

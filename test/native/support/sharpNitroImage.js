@@ -12,6 +12,12 @@ async function createImage(pipeline) {
     resizeAsync: (width, height) => createImage(sharp(data).resize(width, height, { fit: 'fill' })),
     rotateAsync: (degrees) => createImage(sharp(data).rotate(degrees)),
     mirrorHorizontallyAsync: () => createImage(sharp(data).flop()),
+    cropAsync: (left, top, right, bottom) =>
+      createImage(sharp(data).extract({ left, top, width: right - left, height: bottom - top })),
+    async toRawPixelDataAsync() {
+      const pixels = await sharp(data).ensureAlpha().raw().toBuffer();
+      return { buffer: Uint8Array.from(pixels).buffer, width: info.width, height: info.height };
+    },
     async saveToTemporaryFileAsync(format, quality) {
       const path = `/temporary/${randomUUID()}.${format}`;
       buffersByPath.set(path, await sharp(data).toFormat(format, { quality }).toBuffer());
