@@ -1,9 +1,8 @@
 import { sumField } from '../money/sumField.js';
+import { lacksHailSize } from '../panels/hailSizes.js';
 import { PANEL_KEYS } from '../panels/panels.js';
 import { sumLineCents } from '../pricing/lines.js';
 import { priceEstimate } from '../pricing/priceEstimate.js';
-
-export const lacksHailSize = (panel) => panel.hailCount > 0 && !panel.hailSize;
 
 /** True when `prices` look hail up by size and some panel's hail was counted without one. */
 export function needsAssumedHailSize(estimate, prices) {

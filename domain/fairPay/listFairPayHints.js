@@ -1,10 +1,11 @@
+import { lacksHailSize } from '../panels/hailSizes.js';
 import { getPanelLabel } from '../panels/panels.js';
 import { collectDamage } from '../pricing/collectDamage.js';
 import { priceEstimate } from '../pricing/priceEstimate.js';
 import { getRiItemCents } from '../pricing/riItems.js';
 import { applyPatch, listItems } from '../sync/patch.js';
 import { MAX_PRICE_CENTS } from '../validation/limits.js';
-import { lacksHailSize, priceUnderOtherList } from './compareLists.js';
+import { priceUnderOtherList } from './compareLists.js';
 import { HINT_RULES } from './hintRules.js';
 
 /** Proposes the first other list that prices the whole panel, and for more than it has now. */

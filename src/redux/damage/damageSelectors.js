@@ -12,6 +12,7 @@ const NO_ENTRIES = [];
 
 export const selectDentTool = (state) => state.damage.dentTool;
 export const selectHailSelection = (state) => state.damage.selection;
+export const selectLastKeypadEstimateId = (state) => state.damage.lastKeypadEstimateId;
 
 export function selectKeypadPanelKey(state, estimateId) {
   const selection = selectHailSelection(state);

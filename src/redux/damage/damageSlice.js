@@ -9,6 +9,8 @@ const initialState = {
   dentTool: { size: 'dime', lengthInches: 1, crease: false },
   // The panel that the hail keypad edits: `{estimateId, panelKey, hasTyped}` or null.
   selection: null,
+  // Outlasts `selection`, so that closing the keypad does not reset its size.
+  lastKeypadEstimateId: null,
   // Only the most recently edited estimate has a history.
   undoHistory: { estimateId: null, entries: [] },
 };
@@ -32,6 +34,7 @@ const damageSlice = createSlice({
 
     panelSelected(state, { payload: { estimateId, panelKey, hailSize } }) {
       state.selection = { estimateId, panelKey, hasTyped: false };
+      state.lastKeypadEstimateId = estimateId;
       if (hailSize) state.dentTool.size = hailSize;
       closeUndoGroup(state);
     },

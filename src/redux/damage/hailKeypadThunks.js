@@ -1,4 +1,7 @@
-import { lacksHailSize } from '@dentwright/domain/fairPay/compareLists.js';
+import {
+  createMissingHailSizePatch,
+  findMajorityHailSize,
+} from '@dentwright/domain/panels/hailSizes.js';
 import { getPanelEntry } from '@dentwright/domain/panels/panelEntries.js';
 import { getNextPanelKey } from '@dentwright/domain/panels/walkOrder.js';
 import { ChangeRefusedError } from '@dentwright/domain/sync/ChangeRefusedError.js';
@@ -8,6 +11,7 @@ import {
   selectDentTool,
   selectEntryMode,
   selectHailSelection,
+  selectLastKeypadEstimateId,
   selectVisiblePanelKeys,
 } from './damageSelectors.js';
 import { dentToolChanged, hailCountTyped, panelSelected } from './damageSlice.js';
@@ -18,11 +22,18 @@ function getSelectedEntry(state) {
   return getPanelEntry(selectEstimate(state, estimateId), panelKey);
 }
 
-/** A panel that already has a count brings its own majority size; any other takes the current one. */
+/**
+ * A panel that already has a count brings its own majority size, and any other takes the keypad's.
+ * The keypad starts each estimate on the size that its counted panels mostly have.
+ */
 export function pickHailPanel({ estimateId, panelKey }) {
   return (dispatch, getState) => {
-    const { hailCount, hailSize } = getPanelEntry(selectEstimate(getState(), estimateId), panelKey);
-    dispatch(panelSelected({ estimateId, panelKey, hailSize: hailCount > 0 ? hailSize : null }));
+    const estimate = selectEstimate(getState(), estimateId);
+    const entry = getPanelEntry(estimate, panelKey);
+    const isFirstPick = selectLastKeypadEstimateId(getState()) !== estimateId;
+    const initialSize = isFirstPick ? findMajorityHailSize(estimate) : null;
+    const hailSize = entry.hailCount > 0 ? entry.hailSize : initialSize;
+    dispatch(panelSelected({ estimateId, panelKey, hailSize }));
   };
 }
 
@@ -76,12 +87,11 @@ export function pickHailSize(size) {
   };
 }
 
-/** Gives `hailSize` to every panel whose hail was counted without a size. */
+/** Gives `hailSize` to the keypad, and to every panel whose hail was counted without a size. */
 export function fillMissingHailSizes({ estimateId, hailSize }) {
   return (dispatch, getState) => {
-    const entries = Object.entries(selectEstimate(getState(), estimateId).panels)
-      .filter(([, panel]) => lacksHailSize(panel))
-      .map(([panelKey]) => [panelKey, { hailSize }]);
-    return dispatch(editDamage({ estimateId, patch: { panels: Object.fromEntries(entries) } }));
+    const patch = createMissingHailSizePatch(selectEstimate(getState(), estimateId), hailSize);
+    dispatch(dentToolChanged({ size: hailSize }));
+    return dispatch(editDamage({ estimateId, patch }));
   };
 }

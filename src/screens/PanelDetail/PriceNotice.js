@@ -1,5 +1,5 @@
-import { lacksHailSize } from '@dentwright/domain/fairPay/compareLists.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
+import { lacksHailSize } from '@dentwright/domain/panels/hailSizes.js';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner.js';

@@ -2,6 +2,7 @@ import { STARTER_PRICES } from '@dentwright/domain/priceLists/starterPrices.js';
 import { undoDamage } from '../../../src/redux/damage/damageThunks.js';
 import {
   deleteHailDigit,
+  fillMissingHailSizes,
   pickHailPanel,
   pickHailSize,
   pickNextHailPanel,
@@ -11,12 +12,14 @@ import { ESTIMATE_ID, openTestEstimate } from '../../support/diagramFixture.js';
 
 let phone;
 
-beforeEach(async () => {
+async function openHailEstimate(panels) {
   phone = await openTestEstimate({
     prices: STARTER_PRICES.hailByPanel,
-    estimate: { workType: 'hail' },
+    estimate: { workType: 'hail', panels },
   });
-});
+}
+
+beforeEach(() => openHailEstimate({}));
 
 async function enterCount(panelKey, digits) {
   phone.dispatch(pickHailPanel({ estimateId: ESTIMATE_ID, panelKey }));
@@ -95,4 +98,27 @@ test('recounting a panel keeps its own size', async () => {
   await enterCount('hood', '90');
 
   expect(phone.getPanel('hood').hailSize).toBe('quarter');
+});
+
+test("a panel added to a reopened estimate starts on the vehicle's majority size", async () => {
+  const panels = {
+    hood: { hailCount: 85, hailSize: 'quarter' },
+    l_rail: { hailCount: 22, hailSize: 'nickel' },
+    r_rail: { hailCount: 18, hailSize: 'nickel' },
+  };
+  await openHailEstimate(panels);
+
+  await enterCount('roof', '40');
+
+  expect(phone.getPanel('roof').hailSize).toBe('quarter');
+});
+
+test('a size given to the counted panels carries over to the next panel', async () => {
+  await openHailEstimate({ hood: { hailCount: 85 } });
+  phone.dispatch(pickHailPanel({ estimateId: ESTIMATE_ID, panelKey: 'hood' }));
+  await phone.dispatch(fillMissingHailSizes({ estimateId: ESTIMATE_ID, hailSize: 'quarter' }));
+
+  await enterCount('roof', '40');
+
+  expect(phone.getPanel('roof').hailSize).toBe('quarter');
 });
