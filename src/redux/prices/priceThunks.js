@@ -80,8 +80,9 @@ export function updateRiCatalogItem(id, fields) {
   return editRecord({ kind: 'riCatalogItem', id, patch: fields });
 }
 
-export function setEstimatePricing(estimateId, { priceListId, priceListVersionId }) {
-  return editEstimate(estimateId, { priceListId, priceListVersionId });
+/** `damagePatch` is saved in the same edit, for damage that the new list needs in more detail. */
+export function setEstimatePricing(estimateId, { priceListId, priceListVersionId }, damagePatch) {
+  return editEstimate(estimateId, { priceListId, priceListVersionId, ...damagePatch });
 }
 
 export function setHintDismissed({ estimateId, hintKey, dismissed }) {

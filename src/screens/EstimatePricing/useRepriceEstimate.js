@@ -1,5 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { showUndoToast } from '../../components/toast/showToast.js';
+import { invertPatch } from '../../redux/damage/undoPatches.js';
 import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { setEstimatePricing } from '../../redux/prices/priceThunks.js';
 import { withErrorToast } from '../shared/errors/withErrorToast.js';
@@ -9,12 +10,15 @@ export function useRepriceEstimate(estimateId) {
   const dispatch = useDispatch();
   const estimate = useSelector((state) => selectEstimate(state, estimateId));
 
-  const setPricing = withErrorToast((pricing) => dispatch(setEstimatePricing(estimateId, pricing)));
+  const setPricing = withErrorToast((pricing, damagePatch) =>
+    dispatch(setEstimatePricing(estimateId, pricing, damagePatch)),
+  );
 
-  return async function repriceEstimate(pricing, message) {
+  return async function repriceEstimate(pricing, message, damagePatch = {}) {
     const { priceListId = null, priceListVersionId = null } = estimate;
-    if (await setPricing(pricing)) {
-      showUndoToast(message, () => setPricing({ priceListId, priceListVersionId }));
+    const inversePatch = invertPatch(estimate, damagePatch);
+    if (await setPricing(pricing, damagePatch)) {
+      showUndoToast(message, () => setPricing({ priceListId, priceListVersionId }, inversePatch));
     }
   };
 }

@@ -1,6 +1,8 @@
 import { compareLists, needsAssumedHailSize } from '@dentwright/domain/fairPay/compareLists.js';
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { DENT_SIZE_LABELS } from '@dentwright/domain/panels/panels.js';
+import { useNavigation } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
@@ -10,6 +12,7 @@ import { FieldFrame } from '../../components/FieldFrame.js';
 import { Screen } from '../../components/Screen.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { SelectField } from '../../components/SelectField.js';
+import { selectIsReadOnly } from '../../redux/damage/damageSelectors.js';
 import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
 import { selectComparableLists } from '../../redux/prices/fairPaySelectors.js';
 import {
@@ -19,6 +22,7 @@ import {
 import { OpenEstimate } from '../shared/estimates/OpenEstimate.js';
 import { toOptions } from '../shared/forms/toOptions.js';
 import { ComparisonTable } from './ComparisonTable.js';
+import { UseListButton } from './UseListButton.js';
 
 const TITLE = 'Compare prices';
 const SIZE_OPTIONS = toOptions(DENT_SIZE_LABELS);
@@ -32,28 +36,40 @@ function describeOutcome({ rows, differenceCents }, listName) {
   const amount = `${formatCents(Math.abs(differenceCents))} ${differenceCents > 0 ? 'more' : 'less'}`;
   return {
     title: `${listName} pays ${differenceCents === 0 ? 'the same' : amount}`,
-    message:
-      unpricedCount > 0
-        ? 'Counting only the panels that both lists price.'
-        : 'Comparing does not change the estimate.',
+    message: unpricedCount > 0 ? 'Counting only the panels that both lists price.' : undefined,
   };
 }
 
 function Comparison({ estimateId }) {
+  const navigation = useNavigation();
   const estimate = useSelector((state) => selectEstimate(state, estimateId));
+  const isReadOnly = useSelector((state) => selectIsReadOnly(state, estimateId));
+  const currentList = useSelector((state) => selectEstimatePriceList(state, estimateId));
   const currentPrices = useSelector((state) => selectEstimatePrices(state, estimateId));
   const otherLists = useSelector((state) => selectComparableLists(state, estimateId));
   const [otherListId, setOtherListId] = useState(null);
   const [assumedHailSize, setAssumedHailSize] = useState('nickel');
 
-  const otherList = otherLists.find((priceList) => priceList.id === otherListId) ?? otherLists[0];
+  const screenProps = {
+    title: TITLE,
+    subtitle: currentList && `Priced with ${currentList.name}`,
+    onBack: navigation.goBack,
+  };
+
+  // The starter matrices hold the same prices, and a comparison between them shows nothing.
+  const otherList =
+    otherLists.find(({ id }) => id === otherListId) ??
+    otherLists.find(({ prices }) => !isEqual(prices, currentPrices)) ??
+    otherLists[0];
   if (!otherList) {
     return (
-      <EmptyState
-        icon={Scale}
-        title="No other list to compare"
-        message="The account owner can add one under Price lists."
-      />
+      <Screen {...screenProps}>
+        <EmptyState
+          icon={Scale}
+          title="No other list to compare"
+          message="The account owner can add one under Price lists."
+        />
+      </Screen>
     );
   }
 
@@ -64,7 +80,18 @@ function Comparison({ estimateId }) {
     assumedHailSize,
   });
   return (
-    <>
+    <Screen
+      {...screenProps}
+      footer={
+        !isReadOnly && (
+          <UseListButton
+            estimate={estimate}
+            priceList={otherList}
+            assumedHailSize={assumedHailSize}
+          />
+        )
+      }
+    >
       <SelectField
         label="Compare with"
         options={otherLists.map(({ id, name }) => ({ value: id, label: name }))}
@@ -88,23 +115,15 @@ function Comparison({ estimateId }) {
         bodyStyle={estimate.bodyStyle}
         otherListName={otherList.name}
       />
-    </>
+    </Screen>
   );
 }
 
-export function ComparePricesScreen({ navigation, route }) {
+export function ComparePricesScreen({ route }) {
   const { estimateId } = route.params;
-  const currentList = useSelector((state) => selectEstimatePriceList(state, estimateId));
-
   return (
     <OpenEstimate estimateId={estimateId} title={TITLE}>
-      <Screen
-        title={TITLE}
-        subtitle={currentList && `Priced with ${currentList.name}`}
-        onBack={navigation.goBack}
-      >
-        <Comparison estimateId={estimateId} />
-      </Screen>
+      <Comparison estimateId={estimateId} />
     </OpenEstimate>
   );
 }

@@ -6,11 +6,11 @@ import { startOfflineTestPhone } from '../../support/testPhone.js';
 import { pressControl, reportLayout, TEST_OWNER } from './renderApp.js';
 
 /** Renders the whole app offline, and opens its only estimate from the list. */
-export async function openEstimate({ role = 'owner', estimate } = {}) {
+export async function openEstimate({ role = 'owner', estimate, otherRecords = [] } = {}) {
   const user = { ...TEST_OWNER.user, role };
   const { services, close } = await startOfflineTestPhone({
     user,
-    records: buildDiagramRecords({ estimate }),
+    records: [...buildDiagramRecords({ estimate }), ...otherRecords],
     billing: createRecordingBilling(user),
     haptics: { playTap: jest.fn(), playHold: jest.fn() },
   });
