@@ -18,6 +18,7 @@ import {
   selectAreInvoicesLoading,
   selectInvoiceRows,
 } from '../../redux/invoices/invoiceSelectors.js';
+import { ScanVinButton } from '../ScanVin/ScanVinButton.js';
 import { useBusinessToday } from '../shared/dates/useBusinessToday.js';
 import { toOptions } from '../shared/forms/toOptions.js';
 import { useFocusedSelector } from '../shared/records/useFocusedSelector.js';
@@ -53,7 +54,12 @@ function EmptyInvoices({ hasInvoices, onClearFilters }) {
 }
 
 /** With the parameters `{customerId, customerName}`, it lists only that customer's invoices. */
-export function InvoicesScreen({ navigation, route: { params: customer } }) {
+export function InvoicesScreen({ navigation, route }) {
+  const { customerId, customerName } = route.params ?? {};
+  const customer = useMemo(
+    () => (customerName ? { customerId, customerName } : undefined),
+    [customerId, customerName],
+  );
   const allRows = useFocusedSelector(selectInvoiceRows);
   const today = useBusinessToday();
   const [query, setQuery] = useState('');
@@ -89,9 +95,10 @@ export function InvoicesScreen({ navigation, route: { params: customer } }) {
           <SearchField
             onBar
             label="Search invoices"
-            placeholder="Customer, number, VIN or stock"
+            placeholder="Customer, number or VIN"
             value={query}
             onChangeText={setQuery}
+            trailing={<ScanVinButton variant="onBar" onScan={setQuery} />}
           />
         )
       }

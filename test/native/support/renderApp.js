@@ -36,7 +36,7 @@ function createDeviceDoubles(user) {
       removeSharedFiles: createSpy(),
     },
     camera: { requestPermission: createSpy(true), CameraView },
-    scanner: { ScannerView: () => null },
+    scanner: { ScannerView: jest.fn(() => null) },
     photoPicker: { pickPhotos: createSpy([]), pickLogo: createSpy(null) },
     documentPicker: { pickSpreadsheet: createSpy(null) },
   };
