@@ -1,3 +1,4 @@
+import { formatPhoneNumber } from '../../text/formatPhoneNumber.js';
 import { joinParts, labelValue } from '../../text/textParts.js';
 import { html } from '../html.js';
 import { countTextLines } from '../pageMetrics.js';
@@ -20,7 +21,11 @@ export function describeCustomerParty(
   return {
     heading,
     name,
-    lines: [labelValue('Attn:', contactName), billingAddress, joinParts([phone, email])],
+    lines: [
+      labelValue('Attn:', contactName),
+      billingAddress,
+      joinParts([formatPhoneNumber(phone), email]),
+    ],
   };
 }
 

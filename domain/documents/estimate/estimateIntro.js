@@ -3,6 +3,7 @@ import { getBusinessDate } from '../../dates/businessDate.js';
 import { formatDate } from '../../dates/formatDate.js';
 import { formatVehicle } from '../../estimates/formatVehicle.js';
 import { BODY_STYLE_LABELS } from '../../panels/panels.js';
+import { formatPhoneNumber } from '../../text/formatPhoneNumber.js';
 import { joinParts, labelValue } from '../../text/textParts.js';
 
 const STATE_LABELS = {
@@ -33,7 +34,10 @@ function describeCustomer({ customerName, customerPhone, roNumber, poNumber }) {
   return {
     heading: 'Customer',
     name: customerName,
-    lines: [customerPhone, joinParts([labelValue('RO', roNumber), labelValue('PO', poNumber)])],
+    lines: [
+      formatPhoneNumber(customerPhone),
+      joinParts([labelValue('RO', roNumber), labelValue('PO', poNumber)]),
+    ],
   };
 }
 

@@ -1,3 +1,4 @@
+import { formatPhoneNumber } from '../../text/formatPhoneNumber.js';
 import { joinParts, labelValue } from '../../text/textParts.js';
 import { html } from '../html.js';
 import { countTextLines, LINE_HEIGHT_PX } from '../pageMetrics.js';
@@ -25,7 +26,11 @@ const SPACING_HEIGHT_PX = 43;
 
 function formatBusinessDetails({ address, phone, email, registrationNumber }) {
   return joinParts(
-    [address, joinParts([phone, email]), labelValue('Registration', registrationNumber)],
+    [
+      address,
+      joinParts([formatPhoneNumber(phone), email]),
+      labelValue('Registration', registrationNumber),
+    ],
     '\n',
   );
 }

@@ -1,3 +1,4 @@
+import { formatPhoneNumber } from '@dentwright/domain/text/formatPhoneNumber.js';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
@@ -23,7 +24,7 @@ export function CustomerDetails({ customer }) {
       {Boolean(phone) && (
         <ListRow
           icon={Phone}
-          title={phone}
+          title={formatPhoneNumber(phone)}
           subtitle={contactName}
           onPress={() => openUrl(`tel:${phone}`)}
         />

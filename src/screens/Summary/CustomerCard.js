@@ -1,5 +1,6 @@
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { getTotalWithTaxCents } from '@dentwright/domain/pricing/totalWithTax.js';
+import { formatPhoneNumber } from '@dentwright/domain/text/formatPhoneNumber.js';
 import { joinParts, labelValue } from '@dentwright/domain/text/textParts.js';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -15,7 +16,7 @@ import { EstimateChips } from '../shared/estimates/EstimateChips.js';
 /** Repeats the total, which a long list of lines pushes off the first screen. */
 export function CustomerCard({ estimate }) {
   const priced = useSelector((state) => selectPricedEstimate(state, estimate.id));
-  const contact = joinParts([estimate.number, estimate.customerPhone]);
+  const contact = joinParts([estimate.number, formatPhoneNumber(estimate.customerPhone)]);
   const references = joinParts([
     labelValue('Stock', estimate.stockNumber),
     labelValue('RO', estimate.roNumber),
