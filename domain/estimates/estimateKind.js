@@ -21,6 +21,7 @@ const INDEX_FIELDS = [
   'stockNumber',
   'roNumber',
   'poNumber',
+  'claimNumber',
   'odometer',
   'workType',
   'status',

@@ -7,6 +7,7 @@ const SEARCHED_FIELDS = [
   'stockNumber',
   'roNumber',
   'poNumber',
+  'claimNumber',
   'odometer',
   'number',
   'year',

@@ -47,7 +47,7 @@ export function EmptyEstimates() {
         message={
           hasTeamMatches
             ? 'None of yours match, but your team has a match.'
-            : 'Try part of a name, VIN, plate, stock, RO or PO number.'
+            : 'Try part of a name, VIN or plate, or a stock, RO, PO or claim number.'
         }
         actionLabel="Clear search and filters"
         onAction={() => dispatch(filtersChanged(CLEARED_FILTERS))}
