@@ -23,8 +23,8 @@ export function FairPayCard({ estimateId, editable = true, onPricePanel }) {
   const answerHint = useDoubleTapGuard((answer, hint) => answer(hint));
   if (!pricedEstimate?.lines.some((line) => line.panelKey)) return null;
 
-  function acceptHint({ patch, panelKey }) {
-    if (patch) addCharge(patch);
+  function acceptHint({ title, patch, panelKey }) {
+    if (patch) addCharge(patch, panelKey ? 'Panel priced' : `${title} added`);
     else onPricePanel(panelKey);
   }
 

@@ -8,11 +8,9 @@ export function useUndoableCharge(estimateId) {
   const dispatchWithErrorToast = useDispatchWithErrorToast();
   const { ids } = useServices();
 
-  return function addCharge(patch) {
+  return function addCharge(patch, message) {
     const entryId = ids.createId();
     dispatchWithErrorToast(editDamage({ estimateId, patch, undoEntryId: entryId }));
-    showUndoToast('Added to the estimate', () =>
-      dispatchWithErrorToast(undoDamage({ estimateId, entryId })),
-    );
+    showUndoToast(message, () => dispatchWithErrorToast(undoDamage({ estimateId, entryId })));
   };
 }

@@ -17,8 +17,9 @@ import { StatusNotices } from './StatusNotices.js';
 export function SummaryBody({ estimate, version, isEditable, actions }) {
   const { openModal, openScreen } = actions;
   const hasHints = useSelector((state) => selectFairPayHints(state, estimate.id).length > 0);
-  // Without hints the card only offers a comparison, which other work finds in the menu.
-  const showsFairPay = (isEditable && hasHints) || estimate.workType === 'hail';
+  // A hail claim is compared and supplemented even after its invoice. Other work is settled by
+  // then, and finds the comparison in the menu.
+  const showsFairPay = estimate.workType === 'hail' || (hasHints && estimate.status !== 'invoiced');
   return (
     <>
       <CustomerCard estimate={estimate} />

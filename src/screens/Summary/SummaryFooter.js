@@ -1,4 +1,5 @@
 import { getUnbilledCents, listActiveBillings } from '@dentwright/domain/invoices/billings.js';
+import Car from 'lucide-react-native/icons/car';
 import Check from 'lucide-react-native/icons/check';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { StyleSheet } from 'react-native';
@@ -6,7 +7,11 @@ import { Button } from '../../components/Button.js';
 import { Row } from '../../components/Row.js';
 import { SharePdfButton } from '../EstimateLines/SharePdfButton.js';
 
-function getNextAction({ estimate, version: { state, supplementNumber }, actions }) {
+function getNextAction({ estimate, version: { state, supplementNumber, priced }, actions }) {
+  // A technician can neither reopen nor delete an empty estimate that was approved by mistake.
+  if (estimate.status === 'draft' && priced.lines.length === 0) {
+    return { label: 'Mark dents', icon: Car, onPress: () => actions.openScreen('Diagram') };
+  }
   if (state !== 'approved') {
     const label =
       state === 'pending' ? `Mark supplement ${supplementNumber} approved` : 'Mark approved';
