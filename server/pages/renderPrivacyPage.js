@@ -58,7 +58,8 @@ export function renderPrivacyPage({ publicUrl, mailFrom }) {
             what the team shares.
           </li>
           <li>
-            Anyone with a customer link sees that one estimate until the link expires or is revoked.
+            Anyone with an approval link sees that one estimate until the link expires or is
+            revoked.
           </li>
           <li>Our mail provider delivers invitations, codes and confirmations to your address.</li>
           <li>The billing portal receives the business's account number when an owner opens it.</li>

@@ -54,7 +54,7 @@ export function HandOverSheet({ visible, estimateId, onClose }) {
     >
       {hasRecipient ? (
         <Text color="textMuted">
-          The estimate and its photos move to their phone. You still see it under Team. Customer
+          The estimate and its photos move to their phone. You still see it under Team. Approval
           links that its technician sent stop working.
         </Text>
       ) : (

@@ -34,7 +34,7 @@ const CHANGE_LABELS = {
 export function describeRecord({ kind, summary }) {
   const details = [summary.customerName ?? summary.name, formatVehicle(summary)];
   return {
-    title: joinParts([KIND_TITLES[kind], summary.number], ' '),
+    title: joinParts([KIND_TITLES[kind], summary.number, summary.deletedAt && '(deleted)'], ' '),
     subtitle: joinParts(details),
   };
 }

@@ -18,7 +18,7 @@ export function RemoveMemberDialog({ member, onClose, onRemoved }) {
     <ConfirmDialog
       visible={Boolean(member)}
       title={`Remove ${member?.name}?`}
-      message="They are signed out, and customer links they sent stop working. Their estimates stay with you. Work they have not synced reaches you only if you invite them back."
+      message="They are signed out, and approval links they sent stop working. Their estimates stay with you. Work they have not synced reaches you only if you invite them back."
       confirmLabel="Remove"
       destructive
       onConfirm={request.run}
