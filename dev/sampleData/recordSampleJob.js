@@ -84,6 +84,10 @@ async function invoiceAndCollect({ phone, job, settings, customer }, estimates) 
     customer,
   });
   await phone.runCommand('issueInvoice', payload, getPastTimeMs(job));
+  if (job.isInvoicedTwice) {
+    const duplicate = { ...payload, invoiceId: randomUUID(), number: phone.issueNumber('invoice') };
+    await phone.runCommand('issueInvoice', duplicate, getPastTimeMs(job));
+  }
 
   for (const payment of job.payments ?? []) {
     const { balanceCents } = getInvoiceBalance(await phone.getRecord('invoice', invoiceId));

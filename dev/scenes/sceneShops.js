@@ -75,7 +75,12 @@ export const LONG_NAMES_JOBS = [
     sharePcts: [0, 100],
     payments: [{ daysAgo: 0, method: 'insurer', reference: 'EFT 0048773122', cents: 12_500_000 }],
   },
-  { ...LONG_NAMES_JOB, cars: [{ ...LONG_NAMES_CAR, panels: COSTLY_PANELS }], status: 'invoiced' },
+  {
+    ...LONG_NAMES_JOB,
+    cars: [{ ...LONG_NAMES_CAR, panels: COSTLY_PANELS }],
+    status: 'invoiced',
+    isInvoicedTwice: true,
+  },
   {
     ...LONG_NAMES_JOB,
     cars: [{ ...LONG_NAMES_CAR, panels: { ...COSTLY_PANELS, ...UNPRICED_PANELS } }],

@@ -1,4 +1,5 @@
 import { API_PATH } from '../browser/paths.js';
+import { drawDentPhoto } from '../sampleData/drawDentPhoto.js';
 
 // Steps that act on the phone or its network rather than on a control.
 
@@ -13,6 +14,22 @@ export const openPublicPage =
     page.goto(`${API_PATH}${path}`);
 export const goOffline = () => (phone) => phone.goOffline();
 export const goOnline = () => (phone) => phone.goOnline();
+
+/** Fails every write to the local store until the app restarts. */
+export const fillStorage =
+  () =>
+  ({ page }) =>
+    page.evaluate(() => {
+      IDBObjectStore.prototype.put = () => {
+        throw new DOMException('The storage is full', 'QuotaExceededError');
+      };
+    });
+
+/** Runs `step`, which must open the photo picker, and picks a photo of a dent. */
+export const pickPhoto = (step) => async (phone) => {
+  const file = { name: 'dent.jpg', mimeType: 'image/jpeg', buffer: await drawDentPhoto(0) };
+  await phone.pickFiles(() => step(phone), [file]);
+};
 
 const routeRequests =
   (path, handleRoute) =>

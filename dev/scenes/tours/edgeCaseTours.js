@@ -1,5 +1,5 @@
 import { EMPTY_SHOP, LONG_NAMES_SHOP } from '../sceneShops.js';
-import { openApprovalLink, startApp } from '../systemSteps.js';
+import { openApprovalLink, pickPhoto, startApp, stubResponse } from '../systemSteps.js';
 import {
   closeModal,
   holdButton,
@@ -12,16 +12,30 @@ import {
 } from '../uiSteps.js';
 
 const LONG_NAME_SCENES = {
+  'long-conflict-notice': [startApp(), waitForText('Up to date'), waitForText('Review invoice')],
+  'long-conflict-invoice': [tapButton('Review invoice'), waitForText('kept as void')],
   'long-estimates': [
-    startApp(),
-    waitForText('Up to date'),
+    tapButton('Dismiss'),
+    tapButton('Back'),
     tapRadio('Team'),
     waitForText('Schomp'),
   ],
   'long-diagram': [tapRow('Draft'), closeModal(tapButton('Skip'))],
   'long-keypad': [tapButton(/^Right cab corner,/), waitForLabel('Hail keypad')],
   'long-panel-unpriced': [holdButton(/^Left fender,/)],
-  'long-summary': [closeModal(), tapButton('Review'), waitForText('The total is incomplete')],
+  'long-upload-failed': [
+    stubResponse('/photos', 415, { code: 'not_an_image', message: 'This file is not a photo' }),
+    pickPhoto(tapButton('Choose from library')),
+    waitForText('Failed'),
+  ],
+  'long-upload-retry': [tapButton(/^Photo 1,/), waitForText('did not upload')],
+  'long-summary': [
+    tapButton('Back'),
+    waitForText('1 of 10'),
+    closeModal(),
+    tapButton('Review'),
+    waitForText('The total is incomplete'),
+  ],
   'long-unpriced-dialog': [tapButton('Mark approved'), waitForText('Some damage has no price')],
   'long-invoices': [openFromMenu('Invoices'), waitForText('Balance due')],
   'long-invoice': [tapRow(/\d due/), waitForText('Use credit')],

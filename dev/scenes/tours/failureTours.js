@@ -1,6 +1,7 @@
 import { WORKING_SHOP } from '../../sampleData/sampleAccounts.js';
 import {
   abortRequests,
+  fillStorage,
   goOffline,
   goOnline,
   refuseChanges,
@@ -93,6 +94,12 @@ const FAILURE_SCENES = {
     openFromMenu('Settings'),
     tapRow('Manage billing'),
     waitForText('No connection'),
+  ],
+  'failure-storage': [
+    openFromList('Dana Whitfield'),
+    fillStorage(),
+    tapButton(/^Roof,/),
+    waitForText('Not saved'),
   ],
 };
 
