@@ -32,6 +32,7 @@ const createProject = (platform) => ({
     '<rootDir>/test/native/support/mockSafeArea.js',
     '<rootDir>/test/native/support/removeNodeGlobals.js',
   ],
+  setupFilesAfterEnv: ['<rootDir>/test/native/support/unmountAfterEach.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
 });
