@@ -10,6 +10,7 @@ import { expect, test } from './support/fixtures.js';
 import { expectBalanceDue, recordPayment } from './support/invoiceSteps.js';
 import { getButton, getGroup } from './support/locators.js';
 import { expectPayFigures, seedPayPct } from './support/paySteps.js';
+import { pollServer } from './support/pollServer.js';
 import { seedEstimate } from './support/seedEstimate.js';
 import {
   approveOnLinkPage,
@@ -89,7 +90,7 @@ test('claim to paid', async ({ server, team, openPhone, page: adjusterPage }) =>
       const { history } = await server.app.records.find(team.orgId, 'estimate', estimateId);
       return Object.values(history).map(({ type }) => type);
     };
-    await expect.poll(fetchEventTypes).toContain('paid');
+    await pollServer(fetchEventTypes).toContain('paid');
   });
 
   // 1,561.06 + 613.28 + 929.21 for the host shop + 1,542.48 for the business = 4,646.03.

@@ -11,6 +11,7 @@ import {
 import { createEstimate, openEstimate } from './support/estimateSteps.js';
 import { expect, test } from './support/diagramFixtures.js';
 import { getButton, getRadio, getTextbox } from './support/locators.js';
+import { pollServer } from './support/pollServer.js';
 
 function formatRgb(hexColor) {
   return `rgb(${hexColor
@@ -164,7 +165,7 @@ test('an estimate can be written by labels alone, through the panel list', async
   await expectTotal(page, '$200.00');
   const getServerTotal = async () =>
     (await team.owner.request('GET', '/estimates')).body.items[0]?.total;
-  await expect.poll(getServerTotal).toBe(20000);
+  await pollServer(getServerTotal).toBe(20000);
 });
 
 test('at 360×640 the keypad keeps the selected circle in view at full size', async ({

@@ -1,14 +1,11 @@
 import { createSyncClient } from '../support/syncClient.js';
 import { VIN_PREFIXES, buildVin } from '../support/vins.js';
-import { expectTotal, getPanel, skipGuide, tapPanel } from './support/diagramSteps.js';
-import {
-  continueToDiagram,
-  createEstimate,
-  fillEstimateForm,
-  getEstimateRows,
-} from './support/estimateSteps.js';
-import { expect, test } from './support/fixtures.js';
+import { openMenuEntry } from './support/controlSteps.js';
+import { expect, test } from './support/diagramFixtures.js';
+import { expectTotal, getPanel, skipGuide } from './support/diagramSteps.js';
+import { continueToDiagram, fillEstimateForm, getEstimateRows } from './support/estimateSteps.js';
 import { getButton, getRadio, getTextbox } from './support/locators.js';
+import { pollServer } from './support/pollServer.js';
 
 test('a bad year and VIN get a message at the field and keep their text', async ({ phone }) => {
   const { page } = phone;
@@ -60,9 +57,10 @@ test('an edit keeps a field that was changed elsewhere meanwhile', async ({ open
   await team.owner.request('PATCH', path, { color: 'Blue' });
   await getButton(phone.page, 'Save changes').tap();
 
-  await expect
-    .poll(async () => (await team.owner.request('GET', path)).body, { intervals: [100] })
-    .toMatchObject({ plate: 'KXT-4820', color: 'Blue' });
+  await pollServer(async () => (await team.owner.request('GET', path)).body).toMatchObject({
+    plate: 'KXT-4820',
+    color: 'Blue',
+  });
 });
 
 test('suggestions, a swatch and a stock number describe the vehicle', async ({ phone }) => {
@@ -81,11 +79,13 @@ test('suggestions, a swatch and a stock number describe the vehicle', async ({ p
   await expect(getEstimateRows(page)).toContainText('2019 Subaru Outback · Blue · Stock 00412');
 });
 
-test('a body style without a damaged panel asks before removing the damage', async ({ phone }) => {
-  const { page } = phone;
-  await createEstimate(page, { bodyStyle: 'Pickup' });
-  await skipGuide(page);
-  await tapPanel(page, 'Left cab corner');
+test('a body style without a damaged panel asks before removing the damage', async ({
+  openDiagram,
+}) => {
+  const { page } = await openDiagram({
+    bodyStyle: 'pickup',
+    panels: { l_cab_corner: { dime: 1 } },
+  });
 
   await page.getByRole('button', { name: 'Edit customer and vehicle' }).tap();
   await getRadio(page, 'Van').tap();
@@ -99,8 +99,7 @@ test('a body style without a damaged panel asks before removing the damage', asy
 
 test("a saved customer's page starts an estimate and then lists it", async ({ phone }) => {
   const { page } = phone;
-  await getButton(page, 'Menu').tap();
-  await getButton(page, 'Customers').tap();
+  await openMenuEntry(page, 'Customers');
   await getButton(page, 'New customer').tap();
   await getTextbox(page, 'Customer name').fill('Harbor Auto');
   await getTextbox(page, 'Days to pay').fill('30');

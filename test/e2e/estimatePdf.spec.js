@@ -1,11 +1,10 @@
 import { CLAIM_DETAILS } from '../support/claimFixtures.js';
-import { createTestJpeg } from '../support/photoImages.js';
-import { postPhoto } from '../support/photoRequests.js';
+import { postTestPhoto } from '../support/photoRequests.js';
 import { HAIL_CLAIM_DAMAGE, HAIL_CLAIM_PRICES } from '../support/priceFixtures.js';
 import { openEstimate } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getTextbox } from './support/locators.js';
-import { seedEstimate } from './support/seedEstimate.js';
+import { seedApprovedEstimate, seedEstimate } from './support/seedEstimate.js';
 import { openDraftSummary } from './support/summarySteps.js';
 
 test('a hail claim prints as real text on one page, followed by its photos', async ({
@@ -20,7 +19,7 @@ test('a hail claim prints as real text on one page, followed by its photos', asy
     ...CLAIM_DETAILS,
     deductibleCents: null,
   });
-  await postPhoto(team.owner, { estimateId, panelKey: 'roof', file: await createTestJpeg() });
+  await postTestPhoto(team.owner, { estimateId, panelKey: 'roof' });
   const phone = await openPhone(team.owner);
   const { page } = phone;
   await openDraftSummary(page, 'Dana');
@@ -61,8 +60,7 @@ test('a long estimate repeats its header on each page and splits no row', async 
       cents: 100,
     },
   ]);
-  const estimateId = await seedEstimate(team, { lines: Object.fromEntries(lines) });
-  await team.owner.request('PATCH', `/estimates/${estimateId}`, { status: 'approved' });
+  await seedApprovedEstimate(team, { lines: Object.fromEntries(lines) });
   const phone = await openPhone(team.owner);
   await openEstimate(phone.page, 'Retail customer');
 

@@ -12,6 +12,7 @@ import {
   shareInvoice,
 } from './support/invoiceSteps.js';
 import { getButton, getDialog, getRadio, getTextbox } from './support/locators.js';
+import { pollServer } from './support/pollServer.js';
 import { markInvoiced } from './support/summarySteps.js';
 
 const TWO_JOBS = [
@@ -93,7 +94,7 @@ test('a repriced car is voided and reissued offline, and its payment follows', a
   await getButton(page, 'Open invoice').tap();
   await expectBalanceDue(page, '$110.00');
   await phone.goOnline();
-  await expect.poll(account.fetchInvoices).toMatchObject([
+  await pollServer(account.fetchInvoices).toMatchObject([
     { status: 'void', totalCents: 18000 },
     { status: 'issued', totalCents: 16000 },
   ]);
@@ -112,9 +113,10 @@ test('moving an invoiced car back to draft reissues the other cars', async ({
   await tapDialogButton(page, 'Void and reissue');
 
   await expect(getButton(page, 'Mark approved')).toBeVisible();
-  await expect
-    .poll(account.fetchInvoices)
-    .toMatchObject([{ status: 'void' }, { status: 'issued', vehicles: [{ model: 'Civic' }] }]);
+  await pollServer(account.fetchInvoices).toMatchObject([
+    { status: 'void' },
+    { status: 'issued', vehicles: [{ model: 'Civic' }] },
+  ]);
 });
 
 test('of two offline invoices of one car the second is void, and the rest is reissued', async ({
@@ -138,14 +140,14 @@ test('of two offline invoices of one car the second is void, and the rest is rei
   await issueSelectedVehicles(page);
 
   await ownerPhone.goOnline();
-  await expect.poll(account.fetchInvoices).toHaveLength(1);
+  await pollServer(account.fetchInvoices).toHaveLength(1);
   await technicianPhone.restart();
   await technicianPhone.goOnline();
   await getButton(page, 'Review invoice').tap();
   await getButton(page, 'Reissue the rest').tap();
   await issueSelectedVehicles(page);
 
-  await expect.poll(account.fetchInvoices).toMatchObject([
+  await pollServer(account.fetchInvoices).toMatchObject([
     { status: 'issued', totalCents: 8000 },
     { status: 'void', voidCause: 'duplicate', totalCents: 18000 },
     { status: 'issued', totalCents: 10000 },

@@ -8,7 +8,7 @@ import {
 } from './support/controlSteps.js';
 import { expect, test } from './support/fixtures.js';
 import { getInvoiceRows } from './support/invoiceSteps.js';
-import { getButton, getGroup, getRadio } from './support/locators.js';
+import { getButton, getGroup, getRadio, getRow } from './support/locators.js';
 
 test.beforeEach(async ({ team }) => {
   const dealer = await createBillingAccount(team.owner, { name: 'Metro Ford' });
@@ -18,19 +18,23 @@ test.beforeEach(async ({ team }) => {
   await auction.addInvoice([{ cents: 10_000, taxRatePct: 5 }]);
 });
 
-test("the overview follows its period, and leads from a debt to that customer's invoices", async ({
-  phone: { page },
-}) => {
+test('the overview follows its period', async ({ phone: { page } }) => {
   await openMenuEntry(page, 'Overview');
   await expect(getGroup(page, 'By week')).toContainText('Invoiced$505.00Collected$150.00');
 
-  await page.getByRole('button', { name: /^Period:/ }).tap();
+  await getRow(page, 'Period:').tap();
   await getRadio(page, 'This week').tap();
+
   await expect(
     page.getByRole('img', { name: 'Route: Invoiced $0.00, Collected $150.00' }),
   ).toBeVisible();
+});
+
+test("a debt in the overview leads to that customer's invoices", async ({ phone: { page } }) => {
+  await openMenuEntry(page, 'Overview');
 
   await getButton(page, 'Metro Ford 1 invoice 15 days overdue $250.00').tap();
+
   await expect(getInvoiceRows(page)).toHaveText([/15 days overdue/]);
 });
 

@@ -10,6 +10,7 @@ import { openEstimate } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getGroup, getRow } from './support/locators.js';
 import { expectPayFigures, seedPayPct } from './support/paySteps.js';
+import { pollServer } from './support/pollServer.js';
 import { markInvoiced } from './support/summarySteps.js';
 
 test('a technician is told that no percent is set, until the owner sets one in Team', async ({
@@ -29,9 +30,9 @@ test('a technician is told that no percent is set, until the owner sets one in T
   await tapDialogButton(ownerPage, 'Pay percent');
   await fillFields(ownerPage, { 'Percent of each job': '62.5' });
   await tapDialogButton(ownerPage, 'Save');
-  await expect
-    .poll(() => server.app.records.find(team.orgId, 'payPlan', technician.userId))
-    .toBeTruthy();
+  await pollServer(() =>
+    server.app.records.find(team.orgId, 'payPlan', technician.userId),
+  ).toMatchObject({ payPct: 62.5 });
 
   await phone.foreground();
   await expect(phone.page.getByText('62.5%')).toBeVisible();
@@ -47,7 +48,7 @@ test("a share invoiced offline is provisional until the job's split is applied",
   const [estimateId] = await account.addEstimates([{ cents: 100_000 }]);
   await account.approveEstimate(estimateId);
   const shares = team.technicians.map(({ userId }) => ({ userId, pct: 50 }));
-  await createSyncClient(team.owner).sync([
+  await createSyncClient(team.owner).applyChanges([
     buildEdit(estimateId, { shares }, { kind: 'paySplit' }),
   ]);
 

@@ -10,6 +10,7 @@ import {
   recordPayment,
 } from './support/invoiceSteps.js';
 import { getButton, getRadio, getTextbox } from './support/locators.js';
+import { pollServer } from './support/pollServer.js';
 
 let account;
 let overdueInvoice;
@@ -49,7 +50,7 @@ test('one check covers two invoices offline, and shows on the receipt and the st
     /Opening balance\s+\$300\.00.*Check 00731.*Balance due\s+\$50\.00/s,
   );
   await phone.goOnline();
-  await expect.poll(fetchBalances).toEqual([0, 5000]);
+  await pollServer(fetchBalances).toEqual([0, 5000]);
 });
 
 test('one check pays the older invoice short and the newer in full', async ({
@@ -65,7 +66,7 @@ test('one check pays the older invoice short and the newer in full', async ({
   await getButton(page, 'Save payment').tap();
 
   await expect(page.getByText('$420.00 recorded')).toBeVisible();
-  await expect.poll(fetchBalances).toEqual([8000, 0]);
+  await pollServer(fetchBalances).toEqual([8000, 0]);
 });
 
 test('an overpayment shows, and its credit moves to another invoice', async ({
@@ -79,7 +80,7 @@ test('an overpayment shows, and its credit moves to another invoice', async ({
   await tapDialogButton(page, 'Apply credit');
 
   await expectBalanceDue(page, '$0.00');
-  await expect.poll(fetchBalances).toEqual([25000, 0]);
+  await pollServer(fetchBalances).toEqual([25000, 0]);
 });
 
 test('the owner reverses a returned check, with a reason', async ({ team, openPhone }) => {

@@ -9,6 +9,7 @@ import { chooseOption, openMenuEntry } from './support/controlSteps.js';
 import { openEstimate } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getRadio, getRow, getTextbox, getVisibleText } from './support/locators.js';
+import { pollServer } from './support/pollServer.js';
 import {
   chooseCsvFile,
   openPriceList,
@@ -40,12 +41,11 @@ async function expectPricedEverywhere({ phone, team, estimateId }, totalCents, l
   await expect(getVisibleText(phone.page, total)).toBeVisible();
 
   const pdf = await phone.capturePdf(() => getButton(phone.page, 'Share PDF').tap());
-  for (const line of [`Total ${total}`, ...lines])
-    expect(pdf.text.replace(/\s+/g, ' ')).toContain(line);
+  for (const line of [`Total ${total}`, ...lines]) expect(pdf.text).toContain(line);
 
   const fetchTotal = async () =>
     (await team.owner.request('GET', `/estimates/${estimateId}`)).body.total;
-  await expect.poll(fetchTotal).toBe(totalCents);
+  await pollServer(fetchTotal).toBe(totalCents);
 }
 
 test('the hail claim is 4,458.50 on an imported matrix', async ({ openPhone, team }) => {

@@ -1,7 +1,9 @@
+import { logIn } from '../support/accountRequests.js';
 import { createTestJpeg } from '../support/photoImages.js';
 import { fillFields, openMenuEntry, tapDialogButton } from './support/controlSteps.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getHeading } from './support/locators.js';
+import { pollServer } from './support/pollServer.js';
 
 async function openBusinessDetails(page) {
   await openMenuEntry(page, 'Settings');
@@ -39,13 +41,13 @@ test('business details, with a logo and a tax rate, reach the server', async ({
   await getButton(page, 'Save').tap();
 
   await expect(getHeading(page, 'Settings')).toBeVisible();
-  await expect
-    .poll(() => server.app.records.find(team.orgId, 'settings', 'organization'))
-    .toMatchObject({
-      address: '12 Main St\nTulsa, OK',
-      taxRatePct: 8.875,
-      logoDataUri: expect.stringMatching(/^data:image\//),
-    });
+  await pollServer(() =>
+    server.app.records.find(team.orgId, 'settings', 'organization'),
+  ).toMatchObject({
+    address: '12 Main St\nTulsa, OK',
+    taxRatePct: 8.875,
+    logoDataUri: expect.stringMatching(/^data:image\//),
+  });
 });
 
 test('leaving a form asks before typed text is discarded', async ({ openPhone }) => {
@@ -79,6 +81,5 @@ test('a changed password works for the next sign-in', async ({ phone: { page }, 
   await getButton(page, 'Change password').tap();
 
   await expect(getHeading(page, 'Settings')).toBeVisible();
-  const login = await server.request('POST', '/auth/login', { body: { email, password } });
-  expect(login.status).toBe(200);
+  expect((await logIn(server, { email, password })).status).toBe(200);
 });

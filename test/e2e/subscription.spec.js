@@ -1,9 +1,11 @@
+import { logIn } from '../support/accountRequests.js';
 import { createUniqueEmail, TEST_PASSWORD } from '../support/testAccounts.js';
 import { openExternalPage, submitSignIn } from './support/accountSteps.js';
 import { fillFields } from './support/controlSteps.js';
 import { createEstimate, getEstimateRows } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getHeading } from './support/locators.js';
+import { pollServer } from './support/pollServer.js';
 
 const INACTIVE_HEADING = "Your team's subscription is inactive";
 
@@ -64,10 +66,8 @@ test('a newcomer creates an account, subscribes in the portal and reaches the li
   await phone.foreground();
 
   await expect(getHeading(page, 'No estimates yet')).toBeVisible();
-  const login = await server.request('POST', '/auth/login', {
-    body: { email, password: TEST_PASSWORD },
-  });
-  const settings = await server.app.records.find(login.body.user.orgId, 'settings', 'organization');
+  const { user } = (await logIn(server, { email })).body;
+  const settings = await server.app.records.find(user.orgId, 'settings', 'organization');
   expect(settings).toMatchObject({ businessName: 'Front Range Dents', timeZone: 'America/Denver' });
 });
 
@@ -87,7 +87,7 @@ test('work left unsynced at a lapse uploads after renewal', async ({ phone, serv
   await getButton(page, "I've renewed").tap();
 
   await expect(getEstimateRows(page, 'Written offline')).toBeVisible();
-  await expect.poll(listServerEstimates).toMatchObject([{ customerName: 'Written offline' }]);
+  await pollServer(listServerEstimates).toMatchObject([{ customerName: 'Written offline' }]);
 });
 
 test('the owner is warned while a payment is past due', async ({ openPhone, server, team }) => {

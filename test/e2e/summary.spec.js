@@ -1,67 +1,13 @@
-import { createSyncClient, buildEdit } from '../support/syncClient.js';
 import { selectMenuAction, waitForModalsToClose } from './support/controlSteps.js';
 import { closePanelDetail } from './support/diagramSteps.js';
 import { openEstimate } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
-import { getButton, getDialog, getRadio, getTextbox } from './support/locators.js';
-import { seedEstimate } from './support/seedEstimate.js';
+import { getButton } from './support/locators.js';
+import { pollServer } from './support/pollServer.js';
+import { editServerEstimate, seedApprovedEstimate, seedEstimate } from './support/seedEstimate.js';
 import { expectSummaryTotal, markInvoiced, openDraftSummary } from './support/summarySteps.js';
 
 const HOOD_JOB = { customerName: 'Dana Whitfield', panels: { hood: { quarter: 3 } } };
-
-async function saveSheet(page) {
-  await getButton(page, 'Save').tap();
-  await waitForModalsToClose(page);
-}
-
-function pollServerEstimate(server, team, estimateId) {
-  return expect.poll(() => server.app.records.find(team.orgId, 'estimate', estimateId));
-}
-
-async function seedApprovedEstimate(team, fields) {
-  const estimateId = await seedEstimate(team, { ...HOOD_JOB, ...fields });
-  await team.owner.request('PATCH', `/estimates/${estimateId}`, { status: 'approved' });
-  return estimateId;
-}
-
-test('a free line, a discount, an add-on and sales tax change the total', async ({
-  team,
-  openPhone,
-}) => {
-  await seedEstimate(team, HOOD_JOB);
-  const { page } = await openPhone(team.owner);
-  await openDraftSummary(page);
-
-  await selectMenuAction(page, 'Add a line');
-  await getTextbox(page, 'Description').fill('Touch-up paint');
-  await getTextbox(page, 'Amount').fill('80');
-  await saveSheet(page);
-  await expectSummaryTotal(page, '$200.00');
-
-  await page.getByRole('button', { name: /^Discount or add-on/ }).tap();
-  await getTextbox(page, 'Percent').fill('101');
-  await getButton(page, 'Save').tap();
-  await expect(getDialog(page)).toContainText('Enter a number from 0 to 100');
-  await getTextbox(page, 'Percent').fill('12.5');
-  await saveSheet(page);
-  await expectSummaryTotal(page, '$175.00');
-
-  await page.getByRole('button', { name: /^Discount 12.5%/ }).tap();
-  await getRadio(page, 'Add-on').tap();
-  await getRadio(page, 'Amount').tap();
-  await getTextbox(page, 'Amount').fill('40');
-  await saveSheet(page);
-  await expectSummaryTotal(page, '$240.00');
-
-  await selectMenuAction(page, 'Sales tax');
-  await getTextbox(page, 'Tax rate').fill('8.875');
-  await saveSheet(page);
-  await expectSummaryTotal(page, '$261.30');
-
-  await page.getByRole('button', { name: /^Touch-up paint/ }).tap();
-  await getButton(page, 'Remove line').tap();
-  await expectSummaryTotal(page, '$174.20');
-});
 
 test('a technician approves and invoices offline, and can then only read', async ({
   server,
@@ -84,14 +30,16 @@ test('a technician approves and invoices offline, and can then only read', async
   await expect(getButton(page, 'History')).toBeVisible();
   await expect(page.getByRole('button', { name: /^(Edit|Add|Move back|Delete)/ })).toHaveCount(0);
   await phone.goOnline();
-  await pollServerEstimate(server, team, estimateId).toMatchObject({ status: 'invoiced' });
+  await pollServer(() => server.app.records.find(team.orgId, 'estimate', estimateId)).toMatchObject(
+    { status: 'invoiced' },
+  );
 });
 
 test('the owner moves an approved estimate back to draft, and its history says so', async ({
   team,
   openPhone,
 }) => {
-  await seedApprovedEstimate(team);
+  await seedApprovedEstimate(team, HOOD_JOB);
   const { page } = await openPhone(team.owner);
   await openEstimate(page);
 
@@ -132,10 +80,8 @@ test('a supplement approved after invoicing gets an invoice for the difference',
   openPhone,
 }) => {
   const [author] = team.technicians;
-  const estimateId = await seedApprovedEstimate(team, { author });
-  await createSyncClient(author).sync([
-    buildEdit(estimateId, { panels: { hood: { riCents: 5000 } } }),
-  ]);
+  const estimateId = await seedApprovedEstimate(team, { ...HOOD_JOB, author });
+  await editServerEstimate(author, estimateId, { panels: { hood: { riCents: 5000 } } });
   const { page } = await openPhone(author);
   await openEstimate(page);
 
@@ -150,7 +96,7 @@ test('a supplement approved after invoicing gets an invoice for the difference',
     const estimate = await server.app.records.find(team.orgId, 'estimate', estimateId);
     return Object.values(estimate.billings ?? {}).map(({ cents }) => cents);
   };
-  await expect.poll(readBilledCents).toEqual([12000, 5000]);
+  await pollServer(readBilledCents).toEqual([12000, 5000]);
 });
 
 test('a draft deleted from its summary comes back with Undo', async ({ team, openPhone }) => {
@@ -169,7 +115,7 @@ test('the invoice dialog closes when another phone invoices the estimate', async
   team,
   openPhone,
 }) => {
-  const estimateId = await seedApprovedEstimate(team);
+  const estimateId = await seedApprovedEstimate(team, HOOD_JOB);
   const phone = await openPhone(team.owner);
   await openEstimate(phone.page);
   await getButton(phone.page, 'Mark invoiced').tap();
@@ -183,10 +129,8 @@ test('the invoice dialog closes when another phone invoices the estimate', async
 });
 
 test('a withdrawn supplement comes back with Undo', async ({ team, openPhone }) => {
-  const estimateId = await seedApprovedEstimate(team);
-  await createSyncClient(team.owner).sync([
-    buildEdit(estimateId, { panels: { hood: { riCents: 5000 } } }),
-  ]);
+  const estimateId = await seedApprovedEstimate(team, HOOD_JOB);
+  await editServerEstimate(team.owner, estimateId, { panels: { hood: { riCents: 5000 } } });
   const { page } = await openPhone(team.owner);
   await openEstimate(page);
 

@@ -1,13 +1,11 @@
 import { getPanel, skipGuide, tapPanel } from './support/diagramSteps.js';
 import { createEstimate, getEstimateRows, openEstimate } from './support/estimateSteps.js';
 import { expect, test } from './support/fixtures.js';
-import { getButton, getRadio } from './support/locators.js';
+import { getButton, getRadio, getSyncStatusLine } from './support/locators.js';
 import { seedEstimate } from './support/seedEstimate.js';
 
-const getStatusLine = (page) => page.getByRole('button', { name: /^Sync status/ });
-
 async function syncNow(page) {
-  await getStatusLine(page).tap();
+  await getSyncStatusLine(page).tap();
   await Promise.all([page.waitForResponse('**/sync'), getButton(page, 'Sync now').tap()]);
   await getButton(page, 'Back').tap();
 }
@@ -49,12 +47,12 @@ test("two phones edit one estimate offline, and both end with both people's work
       await tapPanel(page, taps[index].panelLabel, taps[index]);
       await tapPanel(page, 'Hood');
       await getButton(page, 'Back').tap();
-      await expect(getStatusLine(page)).toHaveText('Offline · 1 saved on this phone');
+      await expect(getSyncStatusLine(page)).toHaveText('Offline · 1 saved on this phone');
     }),
   );
   for (const phone of phones) {
     await phone.goOnline();
-    await expect(getStatusLine(phone.page)).toHaveText('Up to date');
+    await expect(getSyncStatusLine(phone.page)).toHaveText('Up to date');
   }
   await syncNow(phones[0].page);
 
@@ -87,15 +85,15 @@ test('a refused edit shows its reason and becomes a new draft', async ({ openPho
   }
 
   await phone.goOnline();
-  await expect(getStatusLine(page)).toHaveText('1 change refused');
-  await getStatusLine(page).tap();
+  await expect(getSyncStatusLine(page)).toHaveText('1 change refused');
+  await getSyncStatusLine(page).tap();
   await expect(
     page.getByText('This estimate is invoiced, so only the account owner'),
   ).toBeVisible();
   await getButton(page, 'Save as new draft').tap();
   await getButton(page, 'Back').tap();
 
-  await expect(getStatusLine(page)).toHaveText('Up to date');
+  await expect(getSyncStatusLine(page)).toHaveText('Up to date');
   await expect(getEstimateRows(page, 'Draft')).toContainText('$170.00');
   await expect(getEstimateRows(page, 'Invoiced')).toContainText('$50.00');
 });

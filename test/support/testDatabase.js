@@ -22,16 +22,22 @@ export async function runMaintenanceSql(...statements) {
   }
 }
 
-/** Creates an empty database beside the one at `DATABASE_URL`, which is never touched. */
-export async function createTestDatabase() {
+/** Returns `{name, url, drop}` for a database that does not exist yet. */
+export function describeTestDatabase() {
   const name = `dentwright_test_${randomBytes(8).toString('hex')}`;
-  await runMaintenanceSql(
-    `CREATE DATABASE ${name}`,
-    `ALTER DATABASE ${name} SET synchronous_commit = off`,
-  );
   return {
     name,
     url: buildDatabaseUrl(name),
     drop: () => runMaintenanceSql(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
   };
+}
+
+/** Creates an empty database beside the one at `DATABASE_URL`, which is never touched. */
+export async function createTestDatabase() {
+  const database = describeTestDatabase();
+  await runMaintenanceSql(
+    `CREATE DATABASE ${database.name}`,
+    `ALTER DATABASE ${database.name} SET synchronous_commit = off`,
+  );
+  return database;
 }

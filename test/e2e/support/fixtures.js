@@ -1,15 +1,15 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { SESSION_KEY } from '../../../dev/browser/services/keychain.js';
+import { logIn } from '../../support/accountRequests.js';
+import { getButton, getSyncStatusLine } from './locators.js';
 import { createPagePool } from './pagePool.js';
 import { createPhone } from './phone.js';
 import { startStack } from './startStack.js';
 
-/** Signs in through the API, and opens the app with that session in the keychain. */
-async function openSignedIn(page, server, { email, password }) {
-  const { status, body } = await server.request('POST', '/auth/login', {
-    body: { email, password },
-  });
-  expect(status, `status of signing in as ${email}`).toBe(200);
+/** Signs in through the API, opens the app with that session, and waits for its first download. */
+async function openSignedIn(page, server, account) {
+  const { status, body } = await logIn(server, account);
+  expect(status, `status of signing in as ${account.email}`).toBe(200);
   // Cheaper than `storageState`, which Playwright writes through a page of its own.
   const initScript = await page.addInitScript(
     ([key, session]) => localStorage.setItem(key, session),
@@ -17,6 +17,12 @@ async function openSignedIn(page, server, { email, password }) {
   );
   await page.goto('/');
   await initScript.dispose();
+  await expect(getSyncStatusLine(page)).toHaveText('Up to date');
+}
+
+async function openSignedOut(page) {
+  await page.goto('/');
+  await getButton(page, 'Sign in').waitFor();
 }
 
 export const test = baseTest.extend({
@@ -54,9 +60,7 @@ export const test = baseTest.extend({
       const page = await pagePool.acquirePage(contextOptions);
       pages.push(page);
       page.on('pageerror', recordPageError);
-      await (account ? openSignedIn(page, server, account) : page.goto('/'));
-      // A new phone needs the server before it can show any screen, and every screen has a heading.
-      await page.getByRole('heading').first().waitFor();
+      await (account ? openSignedIn(page, server, account) : openSignedOut(page));
       return createPhone(page);
     });
 

@@ -5,6 +5,8 @@ export const getHeading = (page, name) => page.getByRole('heading', { name, exac
 export const getGroup = (page, name) => page.getByRole('group', { name, exact: true });
 export const getDialog = (page) => page.getByRole('dialog').last();
 
+export const getSyncStatusLine = (page) => page.getByRole('button', { name: /^Sync status/ });
+
 /** A list row, whose name is its title followed by its subtitle and value. */
 export const getRow = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
 

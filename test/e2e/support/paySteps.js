@@ -9,5 +9,7 @@ export async function expectPayFigures(locator, { earned, collected, outstanding
 }
 
 export function seedPayPct(team, { userId }, payPct) {
-  return createSyncClient(team.owner).sync([buildEdit(userId, { payPct }, { kind: 'payPlan' })]);
+  return createSyncClient(team.owner).applyChanges([
+    buildEdit(userId, { payPct }, { kind: 'payPlan' }),
+  ]);
 }

@@ -60,6 +60,7 @@ export function createPhone(page) {
       await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
       await expectedLocator.waitFor();
       await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+      await session.detach();
     },
 
     async capturePdf(triggerShare) {

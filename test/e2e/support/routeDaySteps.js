@@ -39,7 +39,7 @@ export async function createDealer(owner) {
   });
   const fields = { name: DEALER_NAME, termsDays: 30, priceListId: priceList.id };
   const creation = buildEdit(randomUUID(), fields, { kind: 'customer', create: true });
-  await createSyncClient(owner).sync([creation]);
+  await createSyncClient(owner).applyChanges([creation]);
 }
 
 /** Shows a barcode to the open scanner. Aiming a camera is no touch, so this uses the mouse. */

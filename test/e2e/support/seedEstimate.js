@@ -1,4 +1,4 @@
-import { createSyncClient } from '../../support/syncClient.js';
+import { buildEdit, createSyncClient } from '../../support/syncClient.js';
 
 /**
  * Creates an estimate on the server as `author`, and returns its id. With `prices` it is on a new
@@ -22,4 +22,15 @@ export async function seedEstimate(
     priceListVersionId: priceList.currentVersionId,
     ...fields,
   });
+}
+
+export async function seedApprovedEstimate(team, fields) {
+  const estimateId = await seedEstimate(team, fields);
+  await team.owner.request('PATCH', `/estimates/${estimateId}`, { status: 'approved' });
+  return estimateId;
+}
+
+/** Edits an estimate on the server, as another phone would. */
+export function editServerEstimate(account, estimateId, patch) {
+  return createSyncClient(account).applyChanges([buildEdit(estimateId, patch)]);
 }
