@@ -29,6 +29,9 @@ CREATE TABLE records (
   PRIMARY KEY (org_id, kind, id)
 );
 
+-- An ordinary estimate passes the default of 2 KB, and would be compressed again at every edit.
+ALTER TABLE records SET (toast_tuple_target = 8160);
+
 CREATE INDEX records_by_sequence ON records (org_id, sequence);
 CREATE INDEX records_by_audience_sequence ON records (org_id, audience, sequence);
 CREATE INDEX records_by_download_order ON records (org_id, download_order, kind, id);

@@ -1,7 +1,12 @@
 import { getRecordKey } from '@dentwright/domain/sync/recordKinds.js';
 import { ApiError } from '../errors/ApiError.js';
 import { encodeCursor } from '../http/cursor.js';
-import { pullChangedRecords, pullDownloadPage, pullNamedRecords } from './pullRecords.js';
+import {
+  pullChangedRecords,
+  pullDownloadPage,
+  pullNamedRecords,
+  toPulledRows,
+} from './pullRecords.js';
 import { pushChanges } from './pushChanges.js';
 import { readSyncState } from './recordQueries.js';
 
@@ -11,13 +16,16 @@ function indexByRecordKey(references) {
   );
 }
 
-function pullPage(db, member, position, { epoch, sequence }, now) {
-  if (position && !position.downloadedThrough)
-    return pullChangedRecords(db, member, position, sequence);
-  return pullDownloadPage(db, member, position ?? { epoch, sequence }, {
-    latestSequence: sequence,
-    now,
-  });
+async function pullPage(db, member, { position, push, syncState, now }) {
+  if (!position || position.downloadedThrough) {
+    return pullDownloadPage(db, member, position ?? syncState, {
+      latestSequence: syncState.sequence,
+      now,
+    });
+  }
+  const pulledPosition = { ...position, sequence: push.pulledSequence };
+  const page = await pullChangedRecords(db, member, pulledPosition, syncState.sequence);
+  return { ...page, rows: [...toPulledRows(member, push.writtenEntries), ...page.rows] };
 }
 
 /** Records are joined as their stored text, which spares parsing and serializing every one. */
@@ -39,7 +47,10 @@ export async function handleSyncRequest({ db, records, clock }, member, { positi
   const isBehindPhone = ({ sequence }) => Boolean(position) && position.sequence > sequence;
   const isAcceptedState = (state) => !hasOtherEpoch(state) && !isBehindPhone(state);
 
-  const push = await pushChanges(records, member, changes, isAcceptedState);
+  const push = await pushChanges(records, member, changes, {
+    pulledSequence: position?.sequence ?? 0,
+    isAcceptedState,
+  });
   const syncState = push.syncState ?? (await readSyncState(db, member.orgId));
   if (hasOtherEpoch(syncState)) {
     return serializeResponse(
@@ -52,7 +63,7 @@ export async function handleSyncRequest({ db, records, clock }, member, { positi
   }
 
   const { results, touchedRecords } = push;
-  const page = await pullPage(db, member, position, syncState, clock.now());
+  const page = await pullPage(db, member, { position, push, syncState, now: clock.now() });
 
   // The phone drops a change when it gets its result, so the same response must hold its records.
   const rowsByKey = indexByRecordKey(page.rows);

@@ -1,4 +1,5 @@
 import { isOwner, TEAM_AUDIENCE } from '@dentwright/domain/sync/audience.js';
+import { canSeeRecord } from '@dentwright/domain/sync/recordKinds.js';
 import { DUPLICATE_VIN_WINDOW_MS } from '@dentwright/domain/vinDigests/vinDigests.js';
 import { sql } from 'kysely';
 import { executePrepared } from '../database/preparedStatements.js';
@@ -122,6 +123,18 @@ export async function pullDownloadPage(db, member, position, { latestSequence, n
     ...page,
     downloadTotal: isFull ? await countDownloadRecords(db, member, now) : rows.length,
   };
+}
+
+/** Returns the rows that a pull would read for the `entries` that a transaction has written. */
+export function toPulledRows(member, entries) {
+  const isVisible = (record) => Boolean(record) && canSeeRecord(member, record);
+  return entries
+    .filter(({ record, previousRecord }) => isVisible(record) || isVisible(previousRecord))
+    .map(({ record, json }) => ({
+      kind: record.kind,
+      id: record.id,
+      json: isVisible(record) ? json : null,
+    }));
 }
 
 /** Reads the current state of each `{kind, id}` in `references`. */

@@ -1,24 +1,29 @@
 import { ChangeRefusedError } from '@dentwright/domain/sync/ChangeRefusedError.js';
 import { changeSchema } from '@dentwright/domain/sync/changeSchema.js';
 import { parseInput } from '@dentwright/domain/sync/parseInput.js';
+import { z } from 'zod';
 import { assertStorable } from '../http/rejectUnstorableInput.js';
 import { mapCooperatively } from './mapCooperatively.js';
 
 /** Bounds how long one request makes the other writers of its organization wait. */
 const CHANGES_PER_TRANSACTION = 100;
 
+const INPUT_FIELD_BY_CHANGE_TYPE = { edit: 'patch', restore: 'record' };
+
+const compiledChangeSchema = z.compile(changeSchema);
+
 /** Lists the record that an edit or a restored copy names. A command names its own when it runs. */
-function listNamedRecords(unparsedChange) {
-  const { data: change } = changeSchema.safeParse(unparsedChange);
-  if (change?.type === 'edit') return [{ kind: change.kind, id: change.recordId }];
-  if (change?.type === 'restore') return [{ kind: change.record.kind, id: change.record.id }];
+function listNamedRecords(change) {
+  if (!z.validate(compiledChangeSchema, change)) return [];
+  if (change.type === 'edit') return [{ kind: change.kind, id: change.recordId }];
+  if (change.type === 'restore') return [{ kind: change.record.kind, id: change.record.id }];
   return [];
 }
 
 async function applyOrRefuse(transaction, member, change) {
   try {
-    assertStorable(change.type === 'edit' ? change.patch : change.payload, 'input');
-    const effects = await transaction.applyChange(member, parseInput(changeSchema, change));
+    assertStorable(change[INPUT_FIELD_BY_CHANGE_TYPE[change.type] ?? 'payload'], 'input');
+    const effects = await transaction.applyChange(member, parseInput(compiledChangeSchema, change));
     if (change.type === 'edit') return { status: 'applied' };
     return { status: 'applied', touched: effects.map(({ kind, id }) => ({ kind, id })) };
   } catch (error) {
@@ -35,40 +40,66 @@ async function applyOnce(transaction, member, change) {
   return { id, ...transaction.getOutcome(id) };
 }
 
+/** Resolves with null, and applies nothing, if the sync state fails `isAcceptedState`. */
+function pushBatch(recordStore, member, batch, { pulledSequence, isAcceptedState }) {
+  const references = batch.flatMap(listNamedRecords);
+  const snapshotQuery = {
+    references,
+    member,
+    changeIds: batch.map(({ id }) => id),
+    pulledSequence,
+  };
+  return recordStore.transactOptimistically(
+    member.orgId,
+    snapshotQuery,
+    async (transaction, { syncState, hasUnpulledChanges }) => {
+      if (!isAcceptedState(syncState)) return null;
+      const outcomes = await mapCooperatively(batch, (change) =>
+        applyOnce(transaction, member, change),
+      );
+      return { transaction, references, outcomes, hasUnpulledChanges };
+    },
+  );
+}
+
 /**
- * Applies a phone's changes in order, each at most once. It applies nothing while the organization's
- * `{epoch, sequence}` fails `isAcceptedState`.
- *
- * @returns The result of each change, a `{kind, id}` for every record that they name or touch, and
- *   the organization's `syncState` after them, which is missing if there are no changes.
+ * Applies a phone's changes in order, each at most once. It stops when the organization's
+ * `{epoch, sequence}` fails `isAcceptedState`. Resolves with:
+ * - `results`: one for each change that was applied or refused;
+ * - `touchedRecords`: a `{kind, id}` for every record that those changes name or touch;
+ * - `syncState`: the organization's after them, or null if there were none or it stopped;
+ * - `writtenEntries` and `pulledSequence`: while the phone lacks only what it writes itself, that is
+ *   collected and its `pulledSequence` advances, so that no query has to read it back.
  */
-export async function pushChanges(recordStore, member, changes, isAcceptedState) {
-  const results = [];
-  const touchedRecords = [];
-  let lastTransaction = null;
+export async function pushChanges(
+  recordStore,
+  member,
+  changes,
+  { pulledSequence, isAcceptedState },
+) {
+  const push = {
+    results: [],
+    touchedRecords: [],
+    syncState: null,
+    writtenEntries: [],
+    pulledSequence,
+  };
   for (let start = 0; start < changes.length; start += CHANGES_PER_TRANSACTION) {
     const batch = changes.slice(start, start + CHANGES_PER_TRANSACTION);
-    const references = batch.flatMap(listNamedRecords);
-    const snapshotQuery = {
-      references,
-      userId: member.userId,
-      changeIds: batch.map(({ id }) => id),
-    };
-    const outcomes = await recordStore.transactOptimistically(
-      member.orgId,
-      snapshotQuery,
-      (transaction) => {
-        lastTransaction = transaction;
-        if (!isAcceptedState(transaction.getSyncState())) return null;
-        return mapCooperatively(batch, (change) => applyOnce(transaction, member, change));
-      },
-    );
-    if (!outcomes) break;
-    touchedRecords.push(...references);
-    for (const { touched = [], ...result } of outcomes) {
-      results.push(result);
-      touchedRecords.push(...touched);
+    const options = { pulledSequence: push.pulledSequence, isAcceptedState };
+    const pushed = await pushBatch(recordStore, member, batch, options);
+    if (!pushed) return { ...push, syncState: null };
+
+    push.syncState = pushed.transaction.getSyncState();
+    push.touchedRecords.push(...pushed.references);
+    for (const { touched = [], ...result } of pushed.outcomes) {
+      push.results.push(result);
+      push.touchedRecords.push(...touched);
+    }
+    if (!pushed.hasUnpulledChanges) {
+      push.writtenEntries.push(...pushed.transaction.listWrittenEntries());
+      push.pulledSequence = push.syncState.sequence;
     }
   }
-  return { results, touchedRecords, syncState: lastTransaction?.getSyncState() };
+  return push;
 }

@@ -54,28 +54,44 @@ function selectRecordRows(orgId, references) {
 
 /** @param {{kind: string, id: string}[]} references */
 export async function readRecordRows(db, orgId, references) {
-  if (references.length === 0) return [];
   const [{ recordRows }] = await executePrepared(db, selectRecordRows(orgId, references));
   return recordRows;
 }
 
+/** Selects whether a record of `member` was written or revoked after `sequence`. */
+function selectHasChanges(member, sequence) {
+  const isLater = sql`org_id = ${member.orgId} AND sequence > ${sequence}`;
+  const written = unionOverAudiences(
+    member,
+    (inAudience) =>
+      sql`SELECT FROM records WHERE ${isLater} AND ${inAudience} ORDER BY sequence LIMIT 1`,
+  );
+  return sql`EXISTS (${written} UNION ALL
+    SELECT FROM record_revocations WHERE ${isLater} AND audience IN (${TEAM_AUDIENCE}, ${member.userId}))`;
+}
+
 /**
- * Reads in one round trip the sync state, the records of `references`, and as `[id, outcome]` pairs
- * the outcomes of those `changeIds` that `userId` has sent before.
+ * Reads in one round trip:
+ * - `syncState`;
+ * - `recordRows`: the records of `references`;
+ * - `outcomes`: as `[id, outcome]` pairs, those of the `changeIds` that `member` has sent before;
+ * - `hasUnpulledChanges`: whether `member` has anything to pull after `pulledSequence`.
  */
-export async function readSnapshot(db, orgId, { references, userId, changeIds }) {
+export async function readSnapshot(db, orgId, { references, member, changeIds, pulledSequence }) {
   // LIMIT keeps this a primary key lookup per change even when the statistics are stale.
   const query = sql`
-    SELECT sync_epoch, sync_sequence, (${selectRecordRows(orgId, references)}), (
+    SELECT sync_epoch, sync_sequence, (${selectRecordRows(orgId, references)}),
+      ${selectHasChanges(member, pulledSequence)} AS has_unpulled_changes, (
       SELECT coalesce(json_agg(json_build_array(change.id, found.outcome)), '[]') AS outcomes
       FROM json_array_elements_text(${JSON.stringify(changeIds)}) AS change (id), LATERAL (
         SELECT outcome FROM applied_changes
-        WHERE org_id = ${orgId} AND user_id = ${userId} AND id = change.id LIMIT 1
+        WHERE org_id = ${orgId} AND user_id = ${member.userId} AND id = change.id LIMIT 1
       ) AS found)
     FROM organizations WHERE id = ${orgId}`;
   const [row] = await executePrepared(db, query);
   const syncState = toSyncState(row, orgId);
-  return { syncState, references, recordRows: row.recordRows, outcomes: row.outcomes };
+  const { recordRows, outcomes, hasUnpulledChanges } = row;
+  return { syncState, references, recordRows, outcomes, hasUnpulledChanges };
 }
 
 export function readRecordRowsOfKind(db, orgId, kind) {

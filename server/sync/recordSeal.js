@@ -1,12 +1,13 @@
-import { configure } from 'safe-stable-stringify';
 import { computeHmac, verifyHmac } from '../security/hmac.js';
 import { decodeStamps, encodeStamps } from './stampCodec.js';
 
-// Real records nest far less; the limit stops a malformed copy from exhausting the stack.
-const stringifySorted = configure({ maximumDepth: 20 });
+/** JSON keeps the order of keys, so a copy that a phone has parsed and stored gives the same text. */
+function serializeContent(record) {
+  return JSON.stringify(record.seal ? Object.assign({}, record, { seal: undefined }) : record);
+}
 
-function buildSealMessage({ orgId, epoch, encodedStamps }, { seal, ...content }) {
-  return `record:${orgId}:${epoch}.${encodedStamps}.${stringifySorted(content)}`;
+function buildSealMessage({ orgId, epoch, encodedStamps }, contentJson) {
+  return `record:${orgId}:${epoch}.${encodedStamps}.${contentJson}`;
 }
 
 function parseSeal({ seal }) {
@@ -15,14 +16,18 @@ function parseSeal({ seal }) {
 }
 
 /**
+ * Returns the JSON text of `record` with a new `seal`.
+ *
  * A seal proves that this server wrote a record. After a restore it lets any phone hand back
  * approvals, invoices and payments, which no edit can write, without being able to forge one. It also
  * carries the record's `stamps`, by which the restored server merges the copy field by field.
  */
-export function createSeal({ appSecret, orgId, epoch }, record, stamps) {
+export function serializeWithSeal({ appSecret, orgId, epoch }, record, stamps) {
+  const contentJson = serializeContent(record);
   const encodedStamps = encodeStamps(record, stamps);
-  const hmac = computeHmac(appSecret, buildSealMessage({ orgId, epoch, encodedStamps }, record));
-  return encodedStamps ? `${epoch}.${hmac}.${encodedStamps}` : `${epoch}.${hmac}`;
+  const message = buildSealMessage({ orgId, epoch, encodedStamps }, contentJson);
+  const seal = [epoch, computeHmac(appSecret, message), encodedStamps].filter(Boolean).join('.');
+  return `${contentJson.slice(0, -1)},"seal":${JSON.stringify(seal)}}`;
 }
 
 export function getSealEpoch(record) {
@@ -31,7 +36,8 @@ export function getSealEpoch(record) {
 
 export function hasValidSeal({ appSecret, orgId }, record) {
   const { epoch, hmac, encodedStamps } = parseSeal(record);
-  return verifyHmac(appSecret, buildSealMessage({ orgId, epoch, encodedStamps }, record), hmac);
+  const message = buildSealMessage({ orgId, epoch, encodedStamps }, serializeContent(record));
+  return verifyHmac(appSecret, message, hmac);
 }
 
 /** The seal of `record` must be valid. */

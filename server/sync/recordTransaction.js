@@ -73,6 +73,8 @@ function createRecordTransaction({ db, orgId, appSecret, now, epoch, workingSet 
     addOutcome: workingSet.addOutcome,
     /** Returns the organization's `{epoch, sequence}`. Once committed, it includes these writes. */
     getSyncState: workingSet.getSyncState,
+    /** Once committed, returns `{record, previousRecord, json}` for each record that was written. */
+    listWrittenEntries: workingSet.listWrittenEntries,
 
     /** Applies a change that fits `changeSchema` and returns its effects. A refusal changes nothing. */
     applyChange(actor, change) {
@@ -86,7 +88,7 @@ function createRecordTransaction({ db, orgId, appSecret, now, epoch, workingSet 
   };
 }
 
-/** Runs `operation(transaction)` from `snapshot`, and writes what it changed. */
+/** Runs `operation(transaction, snapshot)`, and writes what it changed. */
 export async function runRecordTransaction(
   { db, orgId, appSecret, clock, dependencyCache, snapshot },
   operation,
@@ -95,7 +97,7 @@ export async function runRecordTransaction(
   const workingSet = createWorkingSet({ db, orgId, appSecret, dependencyCache, snapshot });
   const { epoch } = snapshot.syncState;
   const transaction = createRecordTransaction({ db, orgId, appSecret, now, epoch, workingSet });
-  const result = await operation(transaction);
+  const result = await operation(transaction, snapshot);
   await updateVinDigests(transaction, workingSet.listChangedEntries(), now);
   await workingSet.writeChanges();
   return result;

@@ -57,7 +57,7 @@ export async function registerSyncRoutes(app) {
       config: { validatesBodyItems: true },
       schema: {
         summary: "Apply a phone's changes and return the server's",
-        body: syncRequestSchema,
+        body: z.compile(syncRequestSchema),
         response: { 200: syncResponseSchema },
       },
     },

@@ -4,9 +4,9 @@ function getListedVin(estimate) {
   return (!estimate?.deletedAt && estimate?.vin) || null;
 }
 
-function getDigestId({ number, createdAt }) {
+function getDigestName({ number, createdAt }) {
   const [series] = number.split('-');
-  return hashText(`${series}/${createdAt.slice(0, 10)}`);
+  return `${series}/${createdAt.slice(0, 10)}`;
 }
 
 /** Brings the VIN digests in step with the estimates among `changedEntries`. */
@@ -17,17 +17,26 @@ export async function updateVinDigests(transaction, changedEntries, now) {
     .map(({ record }) => record)
     .filter(({ createdAt }) => now - Date.parse(createdAt) <= DUPLICATE_VIN_WINDOW_MS);
 
-  const additionsById = new Map();
+  const additionsByName = new Map();
   for (const estimate of estimates) {
-    const id = getDigestId(estimate);
+    const name = getDigestName(estimate);
     const vin = getListedVin(estimate);
-    if (!additionsById.has(id))
-      additionsById.set(id, { createdAt: estimate.createdAt, vinHashes: {} });
-    additionsById.get(id).vinHashes[hashText(estimate.id)] = vin && hashText(vin);
+    if (!additionsByName.has(name)) {
+      additionsByName.set(name, {
+        id: hashText(name),
+        createdAt: estimate.createdAt,
+        vinHashes: {},
+      });
+    }
+    additionsByName.get(name).vinHashes[hashText(estimate.id)] = vin && hashText(vin);
   }
 
-  await transaction.getRecords('vinDigest', [...additionsById.keys()]);
-  for (const [id, { createdAt, vinHashes }] of additionsById) {
+  const additions = [...additionsByName.values()];
+  await transaction.getRecords(
+    'vinDigest',
+    additions.map(({ id }) => id),
+  );
+  for (const { id, createdAt, vinHashes } of additions) {
     const digest = await transaction.getRecord('vinDigest', id);
     await transaction.writePatch({
       kind: 'vinDigest',

@@ -1,9 +1,8 @@
 import { markAsRestored } from '@dentwright/domain/sync/merge.js';
-import { applyPatch } from '@dentwright/domain/sync/patch.js';
 import { deriveFields, getRecordKey, RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
 import { mapCooperatively } from './mapCooperatively.js';
 import { readRecordRows, readRecordRowsOfKind } from './recordQueries.js';
-import { createSeal } from './recordSeal.js';
+import { serializeWithSeal } from './recordSeal.js';
 import { writeBatch } from './writeBatch.js';
 
 const EMPTY_ENTRY = { record: undefined, mergeState: { stamps: {} } };
@@ -21,6 +20,7 @@ export function createWorkingSet({ db, orgId, appSecret, dependencyCache, snapsh
   const changedEntries = new Map();
   const outcomesById = new Map(snapshot.outcomes);
   const newOutcomes = [];
+  let writtenEntries = [];
   addStoredRows(snapshot.recordRows ?? [], snapshot.references);
 
   /** Those of `references` that are not among `rows` do not exist. */
@@ -42,6 +42,7 @@ export function createWorkingSet({ db, orgId, appSecret, dependencyCache, snapsh
       const key = getRecordKey(reference.kind, reference.id);
       if (!storedEntries.has(key)) unloaded.set(key, reference);
     }
+    if (unloaded.size === 0) return;
     addStoredRows(await readRecordRows(db, orgId, [...unloaded.values()]), unloaded.values());
   }
 
@@ -83,10 +84,10 @@ export function createWorkingSet({ db, orgId, appSecret, dependencyCache, snapsh
 
   function finalizeEntry(entry, getDependency) {
     const record = deriveFields(entry.record, getDependency);
-    const seal = createSeal({ appSecret, orgId, epoch }, record, entry.mergeState.stamps);
     return {
       ...entry,
-      record: applyPatch(record, { seal }),
+      record,
+      json: serializeWithSeal({ appSecret, orgId, epoch }, record, entry.mergeState.stamps),
       mergeState: { ...entry.mergeState, epoch },
     };
   }
@@ -106,6 +107,7 @@ export function createWorkingSet({ db, orgId, appSecret, dependencyCache, snapsh
       finalizeEntry(entry, getDependency),
     );
     syncState = await writeBatch(db, orgId, { entries, outcomes: newOutcomes, syncState });
+    writtenEntries = entries;
   }
 
   return {
@@ -117,5 +119,6 @@ export function createWorkingSet({ db, orgId, appSecret, dependencyCache, snapsh
     addOutcome,
     getOutcome: (changeId) => outcomesById.get(changeId),
     getSyncState: () => syncState,
+    listWrittenEntries: () => writtenEntries,
   };
 }

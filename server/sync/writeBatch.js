@@ -21,7 +21,6 @@ function toRecordRow({ record, mergeState, previousRecord }, sequence) {
     previous_audience: previousRecord && getAudience(previousRecord),
     sequence,
     download_order: resident ? RESIDENT_DOWNLOAD_ORDER : Date.parse(record.createdAt),
-    data: record,
     merge_state: mergeState,
     ...buildListColumns(record),
   };
@@ -40,6 +39,7 @@ function toOutcomeRow({ userId, id, outcome }) {
 export async function writeBatch(db, orgId, { entries, outcomes, syncState }) {
   const { epoch, sequence } = syncState;
   const rows = entries.map((entry, index) => toRecordRow(entry, sequence + index + 1));
+  const recordsJson = `[${entries.map(({ json }) => json).join(',')}]`;
   // Outcomes alone also advance it, so that two servers cannot both decide one change.
   const nextSequence = sequence + Math.max(rows.length, 1);
   const query = sql`
@@ -48,15 +48,16 @@ export async function writeBatch(db, orgId, { entries, outcomes, syncState }) {
       WHERE id = ${orgId} AND sync_epoch = ${epoch} AND sync_sequence = ${sequence}
       RETURNING id AS org_id
     ), input AS (
-      SELECT * FROM advanced, json_to_recordset(${JSON.stringify(rows)}) AS record (
-        kind text, id text, audience text, previous_audience text, sequence bigint,
-        download_order bigint, status text, work_type text, search_text text,
-        data json, merge_state json)
+      SELECT * FROM advanced, ROWS FROM (
+        json_to_recordset(${JSON.stringify(rows)}) AS (
+          kind text, id text, audience text, previous_audience text, sequence bigint,
+          download_order bigint, status text, work_type text, search_text text, merge_state json),
+        json_array_elements(${recordsJson}))
     ), written AS (
       INSERT INTO records (org_id, kind, id, audience, sequence, download_order, byte_count,
         status, work_type, search_text, data, merge_state)
-      SELECT org_id, kind, id, audience, sequence, download_order, octet_length(data::text),
-        status, work_type, search_text, data, merge_state
+      SELECT org_id, kind, id, audience, sequence, download_order, octet_length(value::text),
+        status, work_type, search_text, value, merge_state
       FROM input
       ON CONFLICT (org_id, kind, id) DO UPDATE SET
         audience = excluded.audience, sequence = excluded.sequence, byte_count = excluded.byte_count,

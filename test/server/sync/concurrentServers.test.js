@@ -23,7 +23,10 @@ beforeEach(async () => {
 
 /** A record store of its own shares no mutex, as in another process. */
 function pushFromOtherServer(change) {
-  return pushChanges(createRecordStore(server.app), owner, [change], () => true);
+  return pushChanges(createRecordStore(server.app), owner, [change], {
+    pulledSequence: 0,
+    isAcceptedState: () => true,
+  });
 }
 
 async function pullEstimate() {
@@ -36,7 +39,7 @@ test("another server's edit between the read and the write of a batch survives",
   const references = [{ kind: 'estimate', id: estimateId }];
   await server.app.records.transactOptimistically(
     owner.orgId,
-    { references, userId: owner.userId, changeIds: [] },
+    { references, member: owner, changeIds: [], pulledSequence: 0 },
     async (transaction) => {
       await pushFromOtherServer(otherEdit);
       await transaction.applyChange(owner, buildEdit(estimateId, { plate: 'ABC-123' }));
