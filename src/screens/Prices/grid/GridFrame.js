@@ -88,7 +88,7 @@ export function GridFrame({ cornerLabel, columnLabels, rows, renderCell, renderC
                   </View>
                 ))}
               </View>
-              {row.cells.map((cell, index) => renderCellMessage(cell, index, messageStyle))}
+              {row.cells.map((cell, index) => renderCellMessage?.(cell, index, messageStyle))}
             </Fragment>
           ))}
         </View>

@@ -39,7 +39,7 @@ export function StackedRows({ columnLabels, rows, cellWidth, renderCell, renderC
           <Row wrap align="flex-end">
             {pairStartIndexes.map((startIndex) => renderPair(row.cells, startIndex))}
           </Row>
-          {row.cells.map((cell, index) => renderCellMessage(cell, index))}
+          {row.cells.map((cell, index) => renderCellMessage?.(cell, index))}
         </View>
       ))}
     </Card>
