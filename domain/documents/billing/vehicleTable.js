@@ -15,33 +15,29 @@ function describeRepairedPanels({ lines, bodyStyle }) {
 
 function describeJob(vehicle) {
   const { estimateNumber, supplementNumber, color, claimNumber, deductibleCents } = vehicle;
-  return joinParts(
-    [
-      joinParts([
-        estimateNumber,
-        labelValue('Supplement', supplementNumber),
-        color,
-        describeRepairedPanels(vehicle),
-      ]),
-      labelValue('Claim', claimNumber),
-      labelValue('Deductible', deductibleCents && formatCents(deductibleCents)),
-    ],
-    '\n',
-  );
+  return joinParts([
+    estimateNumber,
+    labelValue('Supplement', supplementNumber),
+    color,
+    describeRepairedPanels(vehicle),
+    labelValue('Claim', claimNumber),
+    labelValue('Deductible', deductibleCents && formatCents(deductibleCents)),
+  ]);
 }
 
 const COLUMNS = [
   { label: '#', widthPx: 20, isUnbreakable: true, getText: (vehicle, index) => String(index + 1) },
-  { label: 'Vehicle', widthPx: 200, getText: formatVehicle, getDetail: describeJob },
-  { label: 'VIN', widthPx: 142, getText: ({ vin }) => vin },
-  { label: 'Stock', widthPx: 72, getText: ({ stockNumber }) => stockNumber },
+  { label: 'Vehicle', widthPx: 200, isAboveNote: true, getText: formatVehicle },
+  { label: 'VIN', widthPx: 142, isAboveNote: true, shrinksToFit: true, getText: ({ vin }) => vin },
+  { label: 'Stock', widthPx: 72, isAboveNote: true, getText: ({ stockNumber }) => stockNumber },
   { label: 'RO', widthPx: 68, getText: ({ roNumber }) => roNumber },
   { label: 'PO', widthPx: 78, getText: ({ poNumber }) => poNumber },
   { label: 'Odometer', widthPx: 64, getText: ({ odometer }) => odometer },
   { label: 'Amount', widthPx: 76, isAmount: true, getText: ({ cents }) => formatCents(cents) },
 ];
 
-export const VEHICLE_TABLE_STYLES = buildColumnStyles('vehicles', COLUMNS);
+export const VEHICLE_TABLE_STYLES = `${buildColumnStyles('vehicles', COLUMNS)}
+.vehicles .noted td:nth-child(2) { font-weight: 600; }`;
 
 /** The invoice's PO covers each vehicle that has none of its own. */
 export function buildVehicleTable({ vehicles, poNumber }) {
@@ -49,5 +45,6 @@ export function buildVehicleTable({ vehicles, poNumber }) {
     'vehicles',
     COLUMNS,
     vehicles.map((vehicle) => ({ poNumber, ...vehicle })),
+    describeJob,
   );
 }

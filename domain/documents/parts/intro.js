@@ -1,7 +1,7 @@
 import { formatPhoneNumber } from '../../text/formatPhoneNumber.js';
 import { joinParts, labelValue } from '../../text/textParts.js';
 import { html } from '../html.js';
-import { countTextLines, LINE_HEIGHT_PX } from '../pageMetrics.js';
+import { countTextLines, LINE_HEIGHT_PX, PAGE_WIDTH_PX } from '../pageMetrics.js';
 import { renderMultilineText } from './multilineText.js';
 
 /**
@@ -66,9 +66,9 @@ export function renderIntro({ business, title, facts, parties }) {
     <div class="parties">${parties.map(renderParty)}</div>`;
 }
 
-function countPartyLines({ name, lines }) {
-  const nameLineCount = countTextLines(name, PARTY_WIDTH_PX, PARTY_NAME_FONT_SIZE_PX);
-  return 1 + nameLineCount + countTextLines(joinParts(lines, '\n'), PARTY_WIDTH_PX);
+function countPartyLines({ name, lines }, widthPx) {
+  const nameLineCount = countTextLines(name, widthPx, PARTY_NAME_FONT_SIZE_PX);
+  return 1 + nameLineCount + countTextLines(joinParts(lines, '\n'), widthPx);
 }
 
 /** Predicts the printed height of `renderIntro(intro)`, for `renderPagedTable`. */
@@ -79,7 +79,9 @@ export function measureIntroHeightPx({ business, facts, parties }) {
     countTextLines(formatBusinessDetails(business), BUSINESS_WIDTH_PX) * LINE_HEIGHT_PX;
   const factLineCount = countTextLines(facts.map(({ value }) => value).join('\n'), FACT_WIDTH_PX);
   const identityHeightPx = TITLE_HEIGHT_PX + factLineCount * LINE_HEIGHT_PX;
-  const partiesHeightPx = Math.max(0, ...parties.map(countPartyLines)) * LINE_HEIGHT_PX;
+  const partyWidthPx = parties.length === 1 ? PAGE_WIDTH_PX : PARTY_WIDTH_PX;
+  const partyLineCounts = parties.map((party) => countPartyLines(party, partyWidthPx));
+  const partiesHeightPx = Math.max(0, ...partyLineCounts) * LINE_HEIGHT_PX;
   return (
     Math.max(LOGO_HEIGHT_PX, businessHeightPx, identityHeightPx) +
     partiesHeightPx +

@@ -51,6 +51,39 @@ describe('an invoice', () => {
     expect(getInvoiceText(invoiceId)).toContain('OWN-1 $100.00');
   });
 
+  test('of 15 vehicles to a full address has no page break', async () => {
+    const panels = { lf_door: { dime: 2 }, rr_door: { nickel: 1 }, l_quarter: { dime: 1 } };
+    const job = { cents: 8000, vin: VIN, color: 'Oxford White', panels };
+    const invoiceId = await organization.addInvoice(Array(15).fill(job), { poNumber: 'PO-5634' });
+    const billedCustomer = {
+      ...customer,
+      contactName: 'Priya Raman',
+      billingAddress: '11595 West Sixth Avenue, Building C\nLakewood, CO 80215',
+      phone: '(303) 555-0177',
+      email: 'payables@metroford.test',
+    };
+    const invoice = { ...organization.getInvoice(invoiceId), customer: billedCustomer };
+
+    expect(getHtmlText(renderInvoiceDocument({ invoice, settings }))).not.toContain('continued');
+  });
+
+  test.each([
+    { vin: VIN, expectedFontSizePx: 12 },
+    { vin: 'WMWMM3C5XMWM84408', expectedFontSizePx: 11 },
+  ])(
+    'fits VIN $vin into its column at $expectedFontSizePx pixels',
+    async ({ vin, expectedFontSizePx }) => {
+      const invoiceId = await organization.addInvoice([{ cents: 8000, vin }, { cents: 8000 }]);
+
+      const markup = renderInvoiceDocument({
+        invoice: organization.getInvoice(invoiceId),
+        settings,
+      });
+
+      expect(markup).toContain(`style="font-size: ${expectedFontSizePx}px">${vin}<`);
+    },
+  );
+
   test('of one vehicle itemizes its lines, discount and tax', async () => {
     const invoiceId = await organization.addInvoice([
       { cents: 8000, panels: { hood: { quarter: 3 } }, adjustmentPct: -10, taxRatePct: 5 },
