@@ -106,10 +106,10 @@ export function resolveEstimatePatch({ actor, record, patch, change, now }) {
   const patched = applyPatch(record, patch);
   assertValidCollections(patched, patch);
   if (patch.photos) assertPhotoLimit(patched, patch.photos);
-  return {
-    ...(record ? {} : { status: 'draft' }),
-    ...patch,
-    ...completeFieldGroups(patched, patch),
-    ...buildEditHistory({ actor, record, patched, patch, change }),
-  };
+  return Object.assign(
+    record ? {} : { status: 'draft' },
+    patch,
+    completeFieldGroups(patched, patch),
+    buildEditHistory({ actor, record, patched, patch, change }),
+  );
 }

@@ -4,8 +4,20 @@ import { ALUMINUM_MARKUP_KEY } from '../priceLists/standardMarkups.js';
 import { listItems } from '../sync/patch.js';
 import { compareText } from '../text/compareText.js';
 
+// It has every field, because copying an object is much faster than adding fields to the copy.
+const EMPTY_DAMAGE = {
+  panelKey: null,
+  dentCount: 0,
+  dents: [],
+  markupKeys: [],
+  chargeKeys: [],
+  riItems: [],
+  ...EMPTY_PANEL,
+};
+
 /** Two devices can add the same items in different orders, and must list the same lines. */
 export function listItemsById(collection) {
+  if (!collection) return [];
   return listItems(collection).sort((first, second) => compareText(first.id, second.id));
 }
 
@@ -19,6 +31,12 @@ function countDents(damage) {
   return coinCount + damage.dents.length + Math.max(damage.hailCount, damage.oversize);
 }
 
+function createDamage(panelKey, entry) {
+  const markupKeys = entry?.aluminum ? [ALUMINUM_MARKUP_KEY] : [];
+  const damage = { ...EMPTY_DAMAGE, panelKey, dents: [], markupKeys, chargeKeys: [], riItems: [] };
+  return Object.assign(damage, entry);
+}
+
 /**
  * Joins an estimate's sparse collections into one complete object per panel that they mention,
  * in document order: the panel entry's fields plus `panelKey`, `dentCount`, `dents`, `markupKeys`,
@@ -27,17 +45,7 @@ function countDents(damage) {
 export function collectDamage(estimate) {
   const damageByPanelKey = {};
   const getDamage = (panelKey) => {
-    const entry = estimate.panels?.[panelKey];
-    damageByPanelKey[panelKey] ??= {
-      panelKey,
-      dentCount: 0,
-      dents: [],
-      markupKeys: entry?.aluminum ? [ALUMINUM_MARKUP_KEY] : [],
-      chargeKeys: [],
-      riItems: [],
-      ...EMPTY_PANEL,
-      ...entry,
-    };
+    damageByPanelKey[panelKey] ??= createDamage(panelKey, estimate.panels?.[panelKey]);
     return damageByPanelKey[panelKey];
   };
 

@@ -19,16 +19,23 @@ export function isCollectionName(name) {
   return COLLECTION_NAMES.has(name);
 }
 
-/** Returns a new record. Untouched items keep their identity, so their components do not render. */
+function patchItems(items, itemPatches) {
+  const patchedItems = Object.assign({}, items);
+  for (const [itemId, itemPatch] of Object.entries(itemPatches)) {
+    patchedItems[itemId] = Object.assign({}, items[itemId], itemPatch);
+  }
+  return patchedItems;
+}
+
+/**
+ * Returns a new record, which may share objects with both arguments. Untouched items keep their
+ * identity, so their components do not render.
+ */
 export function applyPatch(record, patch) {
   // Records have many shapes, and on those V8 runs Object.assign about twice as fast as a spread.
   const patched = Object.assign({}, record, patch);
   for (const name of Object.keys(patch).filter(isCollectionName)) {
-    const items = Object.assign({}, record?.[name]);
-    for (const [itemId, itemPatch] of Object.entries(patch[name])) {
-      items[itemId] = Object.assign({}, items[itemId], itemPatch);
-    }
-    patched[name] = items;
+    if (record?.[name]) patched[name] = patchItems(record[name], patch[name]);
   }
   return patched;
 }

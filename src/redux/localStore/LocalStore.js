@@ -5,8 +5,8 @@ import { ChangeClock } from './ChangeClock.js';
 import { LocalReadError } from './OrderedStorage.js';
 import { RecordPublisher } from './RecordPublisher.js';
 
-/** This many rows parse within a few frames. */
-const BACKGROUND_ROW_COUNT = 2_000;
+/** Bounds the unparsed text in memory, and how long another read waits behind the index. */
+const BACKGROUND_ROW_COUNT = 10_000;
 
 /** The open local store of one user. Thunks reach it through the `localStores` extra argument. */
 export class LocalStore {

@@ -127,7 +127,7 @@ export class OrderedStorage {
   }
 
   async #writeBatch(values) {
-    const texts = {};
+    const texts = Object.create(null);
     const removedKeys = [];
     values.forEach((value, key) => {
       if (value === null) removedKeys.push(key);

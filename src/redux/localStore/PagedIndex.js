@@ -4,6 +4,7 @@ import {
   getIndexPageKey,
   getIndexRangeKey,
   getRowsPerPage,
+  readIndexPages,
   rebuildIndexPages,
 } from './indexPages.js';
 import { SortedRows } from './SortedRows.js';
@@ -59,7 +60,7 @@ export class PagedIndex {
   async #readNextPages(pageCount) {
     const length = Math.min(pageCount, this.#nextPageToLoad - this.#range.first + 1);
     const pageNumbers = Array.from({ length }, (_, offset) => this.#nextPageToLoad - offset);
-    const pages = await this.#storage.readMany(pageNumbers.map(this.#getPageKey));
+    const pages = await readIndexPages(this.#storage, this.#kind, pageNumbers);
     pageNumbers.forEach((pageNumber, index) => {
       const rows = pages[index] ?? [];
       this.#pages.set(pageNumber, rows);
@@ -101,13 +102,11 @@ export class PagedIndex {
       this.#storage.write(getIndexRangeKey(this.#kind), this.#range);
     this.#storage.writeMany(
       [...changedPages].map(([pageNumber, rows]) => [
-        this.#getPageKey(pageNumber),
+        getIndexPageKey(this.#kind, pageNumber),
         rows.length > 0 ? rows.sort(compareNewestFirst) : null,
       ]),
     );
   }
-
-  #getPageKey = (pageNumber) => getIndexPageKey(this.#kind, pageNumber);
 
   #getPage(pageNumber) {
     return this.#pages.get(pageNumber) ?? [];

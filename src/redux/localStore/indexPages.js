@@ -6,6 +6,8 @@ import { getEntryKey, INDEX_PREFIX } from './storageKeys.js';
 const ESTIMATE_ROWS_PER_PAGE = 128;
 const DEFAULT_ROWS_PER_PAGE = 32;
 const RECORDS_PER_READ = 500;
+/** This many rows parse within a few frames. */
+const ROWS_PER_READ = 2_000;
 
 export const getRowsPerPage = (kind) =>
   kind === 'estimate' ? ESTIMATE_ROWS_PER_PAGE : DEFAULT_ROWS_PER_PAGE;
@@ -22,6 +24,17 @@ export function buildIndexRow(record) {
   return (
     RECORD_KINDS[record.kind].toIndexRow?.(record) ?? { id: record.id, createdAt: record.createdAt }
   );
+}
+
+/** Starts all of its reads at once, so that storage serves one while another is being parsed. */
+export async function readIndexPages(storage, kind, pageNumbers) {
+  const keys = pageNumbers.map((pageNumber) => getIndexPageKey(kind, pageNumber));
+  const pagesPerRead = Math.ceil(ROWS_PER_READ / getRowsPerPage(kind));
+  const reads = [];
+  for (let start = 0; start < keys.length; start += pagesPerRead) {
+    reads.push(storage.readMany(keys.slice(start, start + pagesPerRead)));
+  }
+  return (await Promise.all(reads)).flat();
 }
 
 async function readRowsFromRecords(storage, kind) {

@@ -12,10 +12,13 @@ const initialState = {
   indexes: {},
 };
 
+// Without a prototype the engine uses a hash table, instead of deriving a new shape for each new id.
+const copyDictionary = (dictionary) => Object.assign(Object.create(null), dictionary);
+
 function applyRecordChanges(previousByKind, changes) {
   const byKind = { ...previousByKind };
   for (const { kind, id, record } of changes) {
-    if (byKind[kind] === previousByKind[kind]) byKind[kind] = { ...previousByKind[kind] };
+    if (byKind[kind] === previousByKind[kind]) byKind[kind] = copyDictionary(byKind[kind]);
     if (record) byKind[kind][id] = record;
     else delete byKind[kind][id];
   }
