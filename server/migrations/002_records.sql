@@ -34,8 +34,11 @@ ALTER TABLE records SET (toast_tuple_target = 8160);
 
 CREATE INDEX records_by_sequence ON records (org_id, sequence);
 CREATE INDEX records_by_audience_sequence ON records (org_id, audience, sequence);
-CREATE INDEX records_by_download_order ON records (org_id, download_order, kind, id);
-CREATE INDEX records_by_audience_download_order ON records (org_id, audience, download_order, kind, id);
+-- The last two columns let a filtered list skip an estimate without reading its row.
+CREATE INDEX records_by_download_order
+  ON records (org_id, download_order, kind, id, status, work_type);
+CREATE INDEX records_by_audience_download_order
+  ON records (org_id, audience, download_order, kind, id, status, work_type);
 
 -- A record that left an audience, which those phones must drop.
 CREATE TABLE record_revocations (

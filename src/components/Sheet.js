@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useReducer, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useReducer, useRef, useState } from 'react';
 import { View } from 'react-native';
 import ActionSheet, { ScrollView as SheetScrollView } from 'react-native-actions-sheet';
 import { Bar } from './Bar.js';
@@ -20,18 +20,11 @@ import { useLatestRef } from './useLatestRef.js';
  * `onClosed` runs once it has left the screen, when a system picker or share sheet can open.
  */
 export function Sheet({ visible, onClose, onClosed, ...contentProps }) {
-  const styles = useStyles();
-  const { colors, opacities } = useTheme();
   const sheetRef = useRef(null);
   const { phase, layer, finishClosing } = useModalLifecycle({ visible, onClosed });
   const retainedProps = useRetainedContent(visible, contentProps);
   // The library's swipe gesture keeps the `onRequestClose` of its first render.
   const onCloseRef = useLatestRef(onClose);
-  const [contentHeight, setContentHeight] = useState(0);
-  const [hasRoomAbove, setHasRoomAbove] = useState(true);
-  // The library repositions a sheet only when the sheet's own size changes. Alternating one point
-  // of padding makes it do so after a rotation or a split-screen resize too.
-  const [resizePadding, toggleResizePadding] = useReducer((padding) => 1 - padding, 1);
 
   useEffect(() => {
     if (phase === 'open') sheetRef.current.show();
@@ -39,47 +32,82 @@ export function Sheet({ visible, onClose, onClosed, ...contentProps }) {
   }, [phase]);
 
   // Returning false stops the library from closing the sheet itself: only `visible` does that.
-  function handleCloseRequest() {
+  const handleCloseRequest = useCallback(() => {
     onCloseRef.current();
     return false;
-  }
+  }, [onCloseRef]);
 
   if (phase === 'closed') return null;
   return (
     <ModalLayer layer={layer}>
-      <ActionSheet
-        ref={sheetRef}
-        gestureEnabled
+      <SheetFrame
+        sheetRef={sheetRef}
+        isInert={!visible}
+        contentProps={retainedProps}
         onRequestClose={handleCloseRequest}
-        onClose={finishClosing}
-        overlayColor={colors.scrim}
-        defaultOverlayOpacity={opacities.scrim}
-        backdropProps={{ accessible: false, tabIndex: -1 }}
-        containerStyle={styles.container}
-        indicatorStyle={styles.indicator}
-        ExtraOverlayComponent={
-          <SheetToastArea
-            sheetHeight={contentHeight}
-            onResize={toggleResizePadding}
-            onRoomChange={setHasRoomAbove}
-          >
-            {hasRoomAbove && <ToastHost />}
-          </SheetToastArea>
-        }
-      >
-        <View
-          style={[styles.shrink, !visible && styles.inert, { paddingBottom: resizePadding }]}
-          onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
-          onAccessibilityEscape={onClose}
-        >
-          <SheetContent {...retainedProps} onClose={onClose} showsToasts={!hasRoomAbove} />
-        </View>
-      </ActionSheet>
+        onClosed={finishClosing}
+      />
     </ModalLayer>
   );
 }
 
-function SheetContent({ title, subtitle, actions, footer, onClose, showsToasts, children }) {
+// Both parts are memoized, so that closing does not delay the screen that the user's choice changes.
+const SheetFrame = memo(function SheetFrame({
+  sheetRef,
+  isInert,
+  contentProps,
+  onRequestClose,
+  onClosed,
+}) {
+  const styles = useStyles();
+  const { colors, opacities } = useTheme();
+  const [contentHeight, setContentHeight] = useState(0);
+  const [hasRoomAbove, setHasRoomAbove] = useState(true);
+  // The library repositions a sheet only when the sheet's own size changes. Alternating one point
+  // of padding makes it do so after a rotation or a split-screen resize too.
+  const [resizePadding, toggleResizePadding] = useReducer((padding) => 1 - padding, 1);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      onRequestClose={onRequestClose}
+      onClose={onClosed}
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={opacities.scrim}
+      backdropProps={{ accessible: false, tabIndex: -1 }}
+      containerStyle={styles.container}
+      indicatorStyle={styles.indicator}
+      ExtraOverlayComponent={
+        <SheetToastArea
+          sheetHeight={contentHeight}
+          onResize={toggleResizePadding}
+          onRoomChange={setHasRoomAbove}
+        >
+          {hasRoomAbove && <ToastHost />}
+        </SheetToastArea>
+      }
+    >
+      <View
+        style={[styles.shrink, isInert && styles.inert, { paddingBottom: resizePadding }]}
+        onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+        onAccessibilityEscape={onRequestClose}
+      >
+        <SheetContent {...contentProps} onClose={onRequestClose} showsToasts={!hasRoomAbove} />
+      </View>
+    </ActionSheet>
+  );
+});
+
+const SheetContent = memo(function SheetContent({
+  title,
+  subtitle,
+  actions,
+  footer,
+  onClose,
+  showsToasts,
+  children,
+}) {
   const styles = useStyles();
   return (
     <>
@@ -106,7 +134,7 @@ function SheetContent({ title, subtitle, actions, footer, onClose, showsToasts, 
       {footer && <Bar style={styles.footer}>{footer}</Bar>}
     </>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   container: {
