@@ -1,6 +1,7 @@
 import { getRecordKey } from '@dentwright/domain/sync/recordKinds.js';
 import { ApiError } from '../errors/ApiError.js';
 import { encodeCursor } from '../http/cursor.js';
+import { assertResponseFits } from './assertResponseFits.js';
 import {
   pullChangedRecords,
   pullDownloadPage,
@@ -70,6 +71,10 @@ export async function handleSyncRequest({ db, records, clock }, member, { positi
   const missingRecords = [...indexByRecordKey(touchedRecords)]
     .filter(([key]) => !rowsByKey.has(key))
     .map(([, reference]) => reference);
+  await assertResponseFits(db, member.orgId, {
+    references: missingRecords,
+    changeCount: changes.length,
+  });
   const rows = [...rowsByKey.values(), ...(await pullNamedRecords(db, member, missingRecords))];
   return serializeResponse({ ...page, results, rows }, clock.now());
 }

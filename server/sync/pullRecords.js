@@ -14,7 +14,7 @@ import {
 /** A small first page makes the list usable at once. */
 const FIRST_PAGE_RECORD_COUNT = 200;
 const PAGE_RECORD_COUNT = 2_000;
-const PAGE_BYTE_COUNT = 4_000_000;
+export const PAGE_BYTE_COUNT = 4_000_000;
 
 function buildVisibilityCondition(member) {
   if (isOwner(member)) return sql`TRUE`;

@@ -4,6 +4,7 @@ import { parseInput } from '@dentwright/domain/sync/parseInput.js';
 import { z } from 'zod';
 import { assertStorable } from '../http/rejectUnstorableInput.js';
 import { mapCooperatively } from './mapCooperatively.js';
+import { PAGE_BYTE_COUNT } from './pullRecords.js';
 
 /** Bounds how long one request makes the other writers of its organization wait. */
 const CHANGES_PER_TRANSACTION = 100;
@@ -68,8 +69,8 @@ function pushBatch(recordStore, member, batch, { pulledSequence, isAcceptedState
  * - `results`: one for each change that was applied or refused;
  * - `touchedRecords`: a `{kind, id}` for every record that those changes name or touch;
  * - `syncState`: the organization's after them, or null if there were none or it stopped;
- * - `writtenEntries` and `pulledSequence`: while the phone lacks only what it writes itself, that is
- *   collected and its `pulledSequence` advances, so that no query has to read it back.
+ * - `writtenEntries` and `pulledSequence`: while the phone lacks only what it writes itself, up to
+ *   a page of that is collected and its `pulledSequence` advances, so no query reads it back.
  */
 export async function pushChanges(
   recordStore,
@@ -84,6 +85,7 @@ export async function pushChanges(
     writtenEntries: [],
     pulledSequence,
   };
+  let writtenJsonLength = 0;
   for (let start = 0; start < changes.length; start += CHANGES_PER_TRANSACTION) {
     const batch = changes.slice(start, start + CHANGES_PER_TRANSACTION);
     const options = { pulledSequence: push.pulledSequence, isAcceptedState };
@@ -96,8 +98,10 @@ export async function pushChanges(
       push.results.push(result);
       push.touchedRecords.push(...touched);
     }
-    if (!pushed.hasUnpulledChanges) {
-      push.writtenEntries.push(...pushed.transaction.listWrittenEntries());
+    const writtenEntries = pushed.transaction.listWrittenEntries();
+    for (const { json } of writtenEntries) writtenJsonLength += json.length;
+    if (!pushed.hasUnpulledChanges && writtenJsonLength <= PAGE_BYTE_COUNT) {
+      push.writtenEntries.push(...writtenEntries);
       push.pulledSequence = push.syncState.sequence;
     }
   }

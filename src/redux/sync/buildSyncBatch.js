@@ -1,5 +1,4 @@
 import { RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
-import { MAX_SYNC_CHANGES } from '@dentwright/domain/validation/limits.js';
 import { parseEntryKey, RECORD_PREFIX } from '../localStore/storageKeys.js';
 
 /** A character takes three UTF-8 bytes at most, so this stays below the server's 5 MB. */
@@ -28,7 +27,7 @@ async function listRestoreKeys({ cursor, storage }) {
 
 function tryAddChange(batch, change) {
   const jsonLength = batch.jsonLength + JSON.stringify(change).length;
-  const isFull = batch.changes.length >= MAX_SYNC_CHANGES || jsonLength > MAX_BATCH_JSON_LENGTH;
+  const isFull = batch.changes.length >= batch.maxChangeCount || jsonLength > MAX_BATCH_JSON_LENGTH;
   if (isFull && batch.changes.length > 0) return false;
   batch.changes.push(change);
   batch.jsonLength = jsonLength;
@@ -39,12 +38,18 @@ function tryAddChange(batch, change) {
  * Collects the changes of the next request: restores first, then pending changes in their order.
  * `restoredKeyCount` counts the leading `restoreKeys` that it covers.
  */
-export async function buildSyncBatch(localStore, ids) {
-  const batch = { changes: [], pendingChanges: [], restoredKeyCount: 0, jsonLength: 0 };
+export async function buildSyncBatch(localStore, { ids, maxChangeCount }) {
+  const batch = {
+    maxChangeCount,
+    changes: [],
+    pendingChanges: [],
+    restoredKeyCount: 0,
+    jsonLength: 0,
+  };
 
   localStore.restoreKeys ??= await listRestoreKeys(localStore);
   const { restoreKeys, storage } = localStore;
-  for (const entry of await storage.readMany(restoreKeys.slice(0, MAX_SYNC_CHANGES))) {
+  for (const entry of await storage.readMany(restoreKeys.slice(0, maxChangeCount))) {
     const record = entry?.serverCopy;
     if (record && !tryAddChange(batch, { id: ids.createId(), type: 'restore', record })) break;
     batch.restoredKeyCount += 1;

@@ -1,3 +1,4 @@
+import { MAX_SYNC_CHANGES } from '@dentwright/domain/validation/limits.js';
 import { DUPLICATE_VIN_WINDOW_MS } from '@dentwright/domain/vinDigests/vinDigests.js';
 import { ApiRequestError } from '../../services/api/ApiRequestError.js';
 import { postSync } from '../../services/api/syncApi.js';
@@ -28,22 +29,38 @@ function purgeExpiredVinDigests(localStore) {
   if (removals.length > 0) storeServerState(localStore, { serverCopiesByKey: new Map(removals) });
 }
 
+/** Resolves with the response, or with null if `batch` or its response is too large and can be split. */
+async function sendBatch({ api, cursor }, batch, { failureCount, signal }) {
+  const body = { position: cursor.position, lastSyncAt: cursor.lastSyncAt, changes: batch.changes };
+  try {
+    return await postSync(api, { body, timeoutMs: getTimeoutMs(batch, failureCount), signal });
+  } catch (error) {
+    if (error.status === 413 && batch.changes.length > 1) return null;
+    throw error;
+  }
+}
+
 /** Resolves with true once both sides are current, or with false if the store cannot take a page. */
 async function exchangeUntilCurrent(localStore, { ids, failureCount, signal }) {
+  let maxChangeCount = MAX_SYNC_CHANGES;
   let hasMore = true;
   while (hasMore) {
-    const batch = await localStore.runExclusive(() => buildSyncBatch(localStore, ids));
-    const { position, lastSyncAt } = localStore.cursor;
-    const body = { position, lastSyncAt, changes: batch.changes };
+    const batch = await localStore.runExclusive(() =>
+      buildSyncBatch(localStore, { ids, maxChangeCount }),
+    );
     // Changes are saved before they are sent. If that fails they still go, since the server is then
     // the only place that can keep them.
     if (batch.pendingChanges.length > 0) await localStore.storage.flush();
     // The previous page is written while the next one downloads.
     const [response, isWritable] = await Promise.all([
-      postSync(localStore.api, { body, timeoutMs: getTimeoutMs(batch, failureCount), signal }),
+      sendBatch(localStore, batch, { failureCount, signal }),
       localStore.storage.flush(),
     ]);
     if (!isWritable) return false;
+    if (response === null) {
+      maxChangeCount = Math.ceil(batch.changes.length / 2);
+      continue;
+    }
 
     localStore.changeClock.observeServerTime(response.serverTime);
     await localStore.runExclusive(() => {
