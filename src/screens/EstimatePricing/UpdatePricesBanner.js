@@ -1,5 +1,6 @@
 import { formatCents } from '@dentwright/domain/money/formatMoney.js';
 import { priceEstimate } from '@dentwright/domain/pricing/priceEstimate.js';
+import { getTotalWithTaxCents } from '@dentwright/domain/pricing/totalWithTax.js';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { selectEstimate } from '../../redux/estimates/selectEstimate.js';
@@ -21,8 +22,8 @@ export function UpdatePricesBanner({ estimateId }) {
   const repriceEstimate = useRepriceEstimate(estimateId);
   if (!pricingUpdate) return null;
 
-  const { totalCents } = priceEstimate(estimate, currentPrices);
-  const outcome = totalCents === pricedEstimate.totalCents ? 'stays' : 'would be';
+  const totalCents = getTotalWithTaxCents(priceEstimate(estimate, currentPrices));
+  const outcome = totalCents === getTotalWithTaxCents(pricedEstimate) ? 'stays' : 'would be';
   return (
     <Banner
       title="This draft uses older prices"

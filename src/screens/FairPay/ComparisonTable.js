@@ -83,7 +83,7 @@ export function ComparisonTable({ comparison, bodyStyle, otherListName }) {
         />
       ))}
       <ComparisonRow
-        title="Total"
+        title={current.taxCents + other.taxCents > 0 ? 'Total before tax' : 'Total'}
         note={current.unpricedCount + other.unpricedCount > 0 && 'Incomplete'}
         variant="bodyStrong"
         currentText={formatCents(current.totalCents)}

@@ -29,3 +29,12 @@ test('an invoiced retail job suggests no more charges', async () => {
 
   expect(screen.queryByText('Large roof markup')).toBeNull();
 });
+
+test('the total at current prices includes sales tax, as the total above it does', async () => {
+  const estimate = { ...ROOF_DAMAGE, taxRatePct: 10, priceListVersionId: 'previous' };
+  await openEstimate({ estimate });
+
+  await pressControl('Review');
+
+  expect(await screen.findByText('At current prices the total stays $71.50.')).toBeVisible();
+});
