@@ -1,11 +1,19 @@
 import { expect } from '@playwright/test';
 import { getButton, getTextbox } from './locators.js';
 
+const VISIBILITY_POLL_INTERVAL_MS = 80;
+
 /** `valuesByLabel` maps the label of each text field to the text to enter. */
 export async function fillFields(page, valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
     await getTextbox(page, label).fill(value);
   }
+}
+
+/** For what takes about half a second, by when Playwright itself retries only every 500 ms. */
+export function waitUntilVisible(locator) {
+  const options = { message: `${locator} is visible`, intervals: [VISIBILITY_POLL_INTERVAL_MS] };
+  return expect.poll(() => locator.isVisible(), options).toBe(true);
 }
 
 export async function waitForModalsToClose(page) {
@@ -39,7 +47,7 @@ export async function chooseOption(page, label) {
 export async function openMenuEntry(page, label) {
   await getButton(page, 'Menu').tap();
   await tapDialogButton(page, label);
-  await expect(getButton(page, 'Back')).toBeVisible();
+  await waitUntilVisible(getButton(page, 'Back'));
 }
 
 export async function selectMenuAction(page, label) {

@@ -1,6 +1,8 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { SESSION_KEY } from '../../../dev/browser/services/keychain.js';
 import { logIn } from '../../support/accountRequests.js';
+import { waitUntilVisible } from './controlSteps.js';
+import { createErrorLog } from './errorLog.js';
 import { getButton, getSyncStatusLine } from './locators.js';
 import { createPagePool } from './pagePool.js';
 import { createPhone } from './phone.js';
@@ -17,7 +19,7 @@ async function openSignedIn(page, server, account) {
   );
   await page.goto('/');
   await initScript.dispose();
-  await expect(getSyncStatusLine(page)).toHaveText('Up to date');
+  await waitUntilVisible(getSyncStatusLine(page).filter({ hasText: 'Up to date' }));
 }
 
 async function openSignedOut(page) {
@@ -49,24 +51,23 @@ export const test = baseTest.extend({
 
   /**
    * `openPhone(account, contextOptions)` opens the app with storage of its own, signed in as
-   * `account`, or signed out without one. An uncaught error on any phone fails the test.
+   * `account`, or signed out without one. An error in the app on any phone fails the test.
    */
   openPhone: async ({ pagePool, server }, use) => {
     const pages = [];
-    const pageErrors = [];
-    const recordPageError = (error) => pageErrors.push(error.stack || error.message);
+    const errorLog = createErrorLog();
 
     await use(async (account, contextOptions) => {
       const page = await pagePool.acquirePage(contextOptions);
       pages.push(page);
-      page.on('pageerror', recordPageError);
+      errorLog.watchPage(page);
       await (account ? openSignedIn(page, server, account) : openSignedOut(page));
       return createPhone(page);
     });
 
-    for (const page of pages) page.off('pageerror', recordPageError);
+    pages.forEach(errorLog.unwatchPage);
     await Promise.all(pages.map(pagePool.releasePage));
-    expect(pageErrors, 'uncaught errors in the app').toEqual([]);
+    expect(errorLog.messages, 'errors in the app').toEqual([]);
   },
 
   /** The phone of `team.owner`. */
