@@ -12,7 +12,7 @@ import {
   nameSchema,
   termsDaysSchema,
 } from '../validation/fieldSchemas.js';
-import { MAX_INVOICE_VEHICLES } from '../validation/limits.js';
+import { MAX_INVOICE_VEHICLES, MAX_PRICE_CENTS } from '../validation/limits.js';
 import { listActiveBillings } from './billings.js';
 
 const VEHICLE_FIELDS = [
@@ -33,6 +33,18 @@ const VEHICLE_FIELDS = [
 ];
 const CUSTOMER_FIELDS = ['name', 'contactName', 'phone', 'email', 'billingAddress', 'needsPo'];
 
+// Far above any real total, and low enough that a sum of invoices stays a safe integer.
+const totalCentsSchema = z
+  .int()
+  .min(0)
+  .max(1000 * MAX_PRICE_CENTS);
+
+const approvedTotalSchema = z.strictObject({
+  totalCents: totalCentsSchema,
+  taxCents: totalCentsSchema,
+  taxRatePct: estimateCreateSchema.shape.taxRatePct,
+});
+
 const invoiceVehicleSchema = z
   .strictObject({
     estimateId: idSchema,
@@ -40,6 +52,8 @@ const invoiceVehicleSchema = z
     /** The invoices that billed this estimate when the person issued this one. */
     billedInvoiceIds: z.array(idSchema).max(100),
     approvalId: idSchema.optional(),
+    /** What `approvalId` came to. It is read only if the server refused that approval. */
+    approvedTotal: approvedTotalSchema.optional(),
     approval: approvalPayloadSchema.optional(),
   })
   .refine(
@@ -70,13 +84,17 @@ export const invoicePayloadSchema = z.strictObject({
     ),
 });
 
+function buildApprovalReference({ id, inputs: { taxRatePct }, priced: { totalCents, taxCents } }) {
+  return { approvalId: id, approvedTotal: { totalCents, taxCents, taxRatePct: taxRatePct ?? 0 } };
+}
+
 function buildVehiclePayload(estimate, billsCurrentPrice) {
   const approval = billsCurrentPrice ? undefined : getLatestApproval(estimate);
   return {
     estimateId: estimate.id,
     details: pickFields(estimate, VEHICLE_FIELDS),
     billedInvoiceIds: listActiveBillings(estimate).map(({ id }) => id),
-    ...(approval ? { approvalId: approval.id } : { approval: buildApprovalPayload(estimate) }),
+    ...(approval ? buildApprovalReference(approval) : { approval: buildApprovalPayload(estimate) }),
   };
 }
 

@@ -7,7 +7,7 @@ export const ALREADY_INVOICED_LINE_KEY = 'alreadyInvoiced';
 
 /**
  * Says why an invoice made on a stale phone cannot bill `estimate`: 'duplicate' when another invoice
- * bills it already, 'changed' when an approval or invoice that it relied on is no longer in force.
+ * bills it already, 'changed' when an approval or invoice that it relied on is not in force.
  */
 export function findBillingConflict(estimate, { billedInvoiceIds, approvalId }, invoiceId) {
   // After a server restore, a copy of the estimate can already list the invoice being issued.
@@ -16,7 +16,8 @@ export function findBillingConflict(estimate, { billedInvoiceIds, approvalId }, 
     .filter((id) => id !== invoiceId);
   if (activeIds.some((id) => !billedInvoiceIds.includes(id))) return 'duplicate';
   if (billedInvoiceIds.some((id) => !activeIds.includes(id))) return 'changed';
-  if (estimate.approvals?.[approvalId]?.withdrawnAt) return 'changed';
+  const approval = estimate.approvals?.[approvalId];
+  if (approvalId && (!approval || approval.withdrawnAt)) return 'changed';
   return null;
 }
 

@@ -43,18 +43,32 @@ async function listConflicts(context, payload) {
   return conflicts;
 }
 
+/**
+ * Finds what a void invoice's vehicle was billed at. Of an approval that the server refused, only
+ * the phone's total is known. That can be taken on trust, since nothing is owed on a void invoice.
+ */
+async function resolveVoidApproval(context, estimate, { approval, approvalId, approvedTotal }) {
+  if (approval) {
+    const { inputs } = approval;
+    return { inputs, priced: await priceInputs(context, inputs), supplementNumber: null };
+  }
+  if (estimate.approvals?.[approvalId] || !approvedTotal) return getApproval(estimate, approvalId);
+
+  const { totalCents, taxCents, taxRatePct } = approvedTotal;
+  const lines = [{ key: 'repair', panelKey: null, label: 'Dent repair', cents: totalCents }];
+  return {
+    inputs: { taxRatePct },
+    priced: { lines, totalCents, taxCents },
+    supplementNumber: null,
+  };
+}
+
 /** The customer may hold this invoice already, so its number and any payment on it are kept. */
 async function recordVoidInvoice(context, payload, conflicts) {
   const vehicles = [];
   for (const vehiclePayload of payload.vehicles) {
     const estimate = await context.findRecord('estimate', vehiclePayload.estimateId);
-    const approval = vehiclePayload.approval
-      ? {
-          inputs: vehiclePayload.approval.inputs,
-          priced: await priceInputs(context, vehiclePayload.approval.inputs),
-          supplementNumber: null,
-        }
-      : getApproval(estimate, vehiclePayload.approvalId);
+    const approval = await resolveVoidApproval(context, estimate, vehiclePayload);
     vehicles.push(buildInvoiceVehicle(estimate, approval, vehiclePayload));
   }
   context.patchRecord('invoice', payload.invoiceId, {

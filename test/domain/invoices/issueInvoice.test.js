@@ -1,4 +1,5 @@
 import { buildReopenPayload } from '@dentwright/domain/approvals/approvals.js';
+import { getInvoiceBalance } from '@dentwright/domain/invoices/ledger.js';
 import { sumField } from '@dentwright/domain/money/sumField.js';
 import { canSeeRecord } from '@dentwright/domain/sync/recordKinds.js';
 import {
@@ -84,6 +85,35 @@ test('an offline invoice of an approval that was withdrawn is kept as void', asy
   expect(getInvoice(offlinePayload.invoiceId)).toMatchObject({
     status: 'void',
     voidCause: 'changed',
+  });
+});
+
+describe('an offline invoice of an approval that the server refused', () => {
+  function prepareInvoiceOfUnknownApproval() {
+    const payload = organization.prepareInvoice([firstId]);
+    return { ...payload, vehicles: [{ ...payload.vehicles[0], approvalId: 'refused' }] };
+  }
+
+  beforeEach(() => organization.approveEstimate(TECHNICIAN, firstId));
+
+  test('is kept as void, at the amount that the customer was billed', async () => {
+    const offlinePayload = prepareInvoiceOfUnknownApproval();
+    repriceFirst(5000);
+    await invoiceFirstAtCurrentPrice();
+    await organization.runCommand(TECHNICIAN, 'issueInvoice', offlinePayload);
+    expect(getInvoice(offlinePayload.invoiceId)).toMatchObject({
+      status: 'void',
+      voidCause: 'duplicate',
+      totalCents: 10_511,
+    });
+  });
+
+  test('still takes the payment that was recorded on it', async () => {
+    const offlinePayload = prepareInvoiceOfUnknownApproval();
+    const { invoiceId } = offlinePayload;
+    await organization.runCommand(TECHNICIAN, 'issueInvoice', offlinePayload);
+    await organization.recordPayment(TECHNICIAN, { [invoiceId]: 10_511 });
+    expect(getInvoiceBalance(getInvoice(invoiceId)).paidCents).toBe(10_511);
   });
 });
 
