@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { buildApprovalPayload } from '@dentwright/domain/approvals/approvals.js';
 import { buildInvoicePayload } from '@dentwright/domain/invoices/invoicePayload.js';
+import { TODAY } from './memoryOrganization.js';
 import { postTestPhoto } from './photoRequests.js';
 import { buildCommand, buildEdit, createSyncClient, issueTestNumber } from './syncClient.js';
 
-export const TODAY = new Date().toISOString().slice(0, 10);
 export const PRIVATE_CUSTOMER_NAME = 'Lakeside Motors';
 
 const PRICED_ESTIMATE_FIELDS = {

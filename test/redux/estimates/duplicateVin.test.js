@@ -1,6 +1,7 @@
 import { DAY_MS } from '@dentwright/domain/dates/durations.js';
 import { hashText } from '@dentwright/domain/vinDigests/vinDigests.js';
 import { selectDuplicateVin } from '../../../src/redux/estimates/estimateSelectors.js';
+import { createManualClock } from '../../support/manualClock.js';
 import { ESTIMATE_FIELDS } from '../../support/syncClient.js';
 import { startOfflineTestPhone } from '../../support/testPhone.js';
 import { VIN_PREFIXES, buildVin } from '../../support/vins.js';
@@ -25,7 +26,9 @@ const buildDigest = (estimateId) => ({
 });
 
 async function findDuplicate(records, { ageInDays = 1, estimateId } = {}) {
-  const phone = await startOfflineTestPhone({ records });
+  // A sync purges old digests, so the phone downloads them on the day of their creation.
+  const clock = createManualClock(() => Date.parse(CREATED_AT));
+  const phone = await startOfflineTestPhone({ records, clock });
   const now = Date.parse(CREATED_AT) + ageInDays * DAY_MS;
   return selectDuplicateVin(phone.getState(), { vin: VIN, estimateId, now });
 }

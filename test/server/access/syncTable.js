@@ -2,11 +2,8 @@ import {
   buildApprovalPayload,
   buildReopenPayload,
 } from '@dentwright/domain/approvals/approvals.js';
-import {
-  buildTestInvoicePayload,
-  buildTestPaymentPayload,
-  TODAY,
-} from '../../support/populatedTeam.js';
+import { TODAY } from '../../support/memoryOrganization.js';
+import { buildTestInvoicePayload, buildTestPaymentPayload } from '../../support/populatedTeam.js';
 
 /** The outcome for each caller: `applied`, or the code that refuses the change or the request. */
 const expectOutcomes = (owner, otherOwner, fellowTechnician) => ({

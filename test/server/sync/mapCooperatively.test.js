@@ -5,8 +5,8 @@ const blockThread = (durationMs) =>
 
 test('the event loop runs other work between two slow items', async () => {
   const events = [];
-  setImmediate(() => events.push('other work'));
   await mapCooperatively(['first', 'second'], (item) => {
+    if (item === 'first') setImmediate(() => events.push('other work'));
     blockThread(2);
     events.push(item);
   });
