@@ -6,7 +6,7 @@ module.exports = {
   testPathIgnorePatterns: ['<rootDir>/test/native/', '<rootDir>/test/e2e/'],
   // Loads the server once for each worker. The default runner's sandbox loads it for each file,
   // which more than doubles the CPU time.
-  runner: 'jest-light-runner/child-process',
+  runner: '<rootDir>/test/support/StaggeredRunner.js',
   // Jest's default is a single worker on two cores.
   maxWorkers: 2,
 };
