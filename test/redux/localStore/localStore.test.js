@@ -65,9 +65,16 @@ describe('a failed write', () => {
 
   test('holds back a number until its count is saved', async () => {
     const shownNumbers = [];
-    phone.dispatch(issueNumber('estimate')).then((number) => shownNumbers.push(number));
+    const issuing = phone
+      .dispatch(issueNumber('estimate'))
+      .then((number) => shownNumbers.push(number));
     await phone.sync();
     expect(shownNumbers).toEqual([]);
+
+    storage.hooks.beforeWrite = null;
+    phone.services.clock.advance(5_000);
+    await issuing;
+    expect(shownNumbers).toEqual(['A-1001']);
   });
 
   test('refuses a number whose count is saved only after sign-out', async () => {
@@ -99,11 +106,17 @@ describe('a failed read', () => {
     },
   );
 
-  test('of a record rejects its edit and shows in the sync status', async () => {
+  function editUnreadableEstimate() {
     storage.hooks.beforeRead = throwStorageError;
-    await expect(editEstimate(phone, 'estimate-0', { color: 'Red' })).rejects.toMatchObject({
-      name: 'LocalReadError',
-    });
+    return editEstimate(phone, 'estimate-0', { color: 'Red' });
+  }
+
+  test('of a record rejects its edit', async () => {
+    await expect(editUnreadableEstimate()).rejects.toMatchObject({ name: 'LocalReadError' });
+  });
+
+  test('of a record shows in the sync status', async () => {
+    await editUnreadableEstimate().catch(() => {});
     expect(selectSyncStatus(phone.getState()).hasReadFailure).toBe(true);
   });
 });
