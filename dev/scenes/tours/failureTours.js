@@ -40,7 +40,7 @@ const STARTUP_SCENES = {
   'startup-no-figures': [openFromMenu('Overview'), waitForText('Still downloading')],
   'startup-update-required': [
     stubResponse('/sync', 426, { code: 'upgrade_required', message: 'Update the app' }),
-    tapButton('Retry'),
+    startApp(),
     waitForText('Update Dentwright'),
   ],
 };
