@@ -68,12 +68,12 @@ function createCollectionSchema(itemShape) {
   return z.record(idSchema, createPatchSchema({ ...itemShape, removed: z.boolean() }));
 }
 
+// Every tap parses this one, and a whole estimate would take too long to compile on a phone.
+const panelPatchSchema = z.lazy(() => z.compile(createPatchSchema(panelFieldSchemas)));
+
 /** The schema of each collection that an edit may write. */
 export const collectionSchemas = {
-  panels: z.partialRecord(
-    panelKeySchema,
-    z.lazy(() => z.compile(createPatchSchema(panelFieldSchemas))),
-  ),
+  panels: z.partialRecord(panelKeySchema, panelPatchSchema),
   markups: createCollectionSchema({ panelKey: panelKeySchema, markupKey: idSchema }),
   charges: createCollectionSchema({ panelKey: panelKeySchema, chargeKey: idSchema }),
   dents: createCollectionSchema({

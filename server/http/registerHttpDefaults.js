@@ -22,6 +22,9 @@ const CONTENT_SECURITY_POLICY = {
   },
 };
 
+// On sync pages, level 4 takes 60% of the default's time for 7% more bytes.
+const ZLIB_OPTIONS = { level: 4 };
+
 async function disableCachingByDefault(request, reply) {
   reply.header('cache-control', 'no-store');
 }
@@ -42,7 +45,11 @@ export const registerHttpDefaults = fastifyPlugin(async (app) => {
   app.setNotFoundHandler(sendNotFound);
 
   await app.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    zlibOptions: ZLIB_OPTIONS,
+  });
   await app.register(formbody);
   registerJsonParser(app);
 

@@ -16,11 +16,9 @@ export const Chip = memo(function Chip({ label, tone = 'neutral' }) {
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <View style={[styles.chip, styles[tone]]}>
-        <Text variant="caption" color={TEXT_COLORS[tone]}>
-          {label}
-        </Text>
-      </View>
+      <Text variant="caption" color={TEXT_COLORS[tone]} style={[styles.chip, styles[tone]]}>
+        {label}
+      </Text>
     </View>
   );
 });
@@ -33,6 +31,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.sm,
     borderWidth: sizes.hairline,
     borderColor: colors.transparent,
+    overflow: 'hidden',
   },
   neutral: { backgroundColor: colors.fill },
   outline: { borderColor: colors.outline },
