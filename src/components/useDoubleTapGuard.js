@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** For a control that acts on the next item once pressed: the second tap of a double tap is ignored. */
 export function useDoubleTapGuard(onPress) {

@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/useDoubleTapGuard.js';
 import { createBillingAccount } from '../support/billingAccount.js';
 import { buildPricePatch } from '../support/memoryOrganization.js';
 import { buildVin, VIN_PREFIXES } from '../support/vins.js';
@@ -27,6 +28,12 @@ async function startInvoiceOfAllVehicles(page) {
   await getButton(page, 'Select all').tap();
 }
 
+async function answerQuestion(page, label) {
+  await getButton(page, label).tap();
+  await expect(getButton(page, label)).toBeHidden();
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+}
+
 test('a new invoice asks for the PO, about unpriced damage and about a supplement', async ({
   team,
   openPhone,
@@ -46,8 +53,8 @@ test('a new invoice asks for the PO, about unpriced damage and about a supplemen
   await expect(page.getByText('Enter the PO number')).toBeVisible();
   await getTextbox(page, 'PO number').fill('00451');
   await getButton(page, 'Create invoice').tap();
-  await getButton(page, 'Leave it out').tap();
-  await getButton(page, 'With supplement, $95.00').tap();
+  await answerQuestion(page, 'Leave it out');
+  await answerQuestion(page, 'With supplement, $95.00');
   await expect(getDialog(page)).toContainText('Invoice $195.00?');
   await getButton(page, 'Issue invoice').tap();
 

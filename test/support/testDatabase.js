@@ -38,6 +38,8 @@ export async function createTestDatabase() {
   await runMaintenanceSql(
     `CREATE DATABASE ${database.name}`,
     `ALTER DATABASE ${database.name} SET synchronous_commit = off`,
+    // The Node tests have no timeout of their own, so a test that blocks itself would never end.
+    `ALTER DATABASE ${database.name} SET lock_timeout = '60s'`,
   );
   return database;
 }

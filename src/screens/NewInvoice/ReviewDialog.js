@@ -79,7 +79,8 @@ export function ReviewDialog({ review, customerName, onIssue, onIssued }) {
   };
 
   const question = questionBuilders[name]?.(item);
-  const confirmQuestion = useDoubleTapGuard(question?.onConfirm);
+  // One guard for both buttons, because the next question appears under the finger.
+  const answerQuestion = useDoubleTapGuard((answer) => answer());
 
   return (
     <ConfirmDialog
@@ -87,7 +88,8 @@ export function ReviewDialog({ review, customerName, onIssue, onIssued }) {
       onCancel={() => closeDialog(null)}
       onClosed={() => afterClosingRef.current?.()}
       {...question}
-      onConfirm={confirmQuestion}
+      onConfirm={() => answerQuestion(question.onConfirm)}
+      onSecondary={() => answerQuestion(question.onSecondary)}
     >
       {item && (
         <Card>

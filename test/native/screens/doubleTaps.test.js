@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { openEstimate } from '../support/offlineEstimate.js';
+import { buildDiagramRecords } from '../../support/diagramFixture.js';
+import { openEstimate, renderOfflineApp } from '../support/offlineEstimate.js';
 import { pressControl, pressElement } from '../support/renderApp.js';
 
 const listButtons = (name) => screen.queryAllByRole('button', { name });
@@ -36,4 +37,28 @@ test('a double tap removes one measured dent', async () => {
   await doubleTapFirst(/^Remove /);
 
   expect(listButtons(/^Remove /)).toHaveLength(1);
+});
+
+test("a double tap answers an invoice's question about one vehicle", async () => {
+  const estimate = {
+    workType: 'route',
+    total: 5000,
+    panels: { roof: { hailCount: 40, riCents: 5000 } },
+  };
+  const otherRecords = buildDiagramRecords({ estimate: { ...estimate, id: 'second' } }).slice(-1);
+  await renderOfflineApp({ estimate, otherRecords });
+  for (const name of [
+    'Menu',
+    /^Invoices/,
+    'New invoice',
+    /to invoice/,
+    'Select all',
+    'Create invoice',
+  ]) {
+    await pressControl(name);
+  }
+
+  await doubleTapFirst('Leave it out');
+
+  expect(listButtons('Leave it out')).toHaveLength(1);
 });

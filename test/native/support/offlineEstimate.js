@@ -5,8 +5,8 @@ import { buildDiagramRecords } from '../../support/diagramFixture.js';
 import { startOfflineTestPhone } from '../../support/testPhone.js';
 import { pressControl, reportLayout, TEST_OWNER } from './renderApp.js';
 
-/** Renders the whole app offline, and opens its only estimate from the list. */
-export async function openEstimate({ role = 'owner', estimate, otherRecords = [] } = {}) {
+/** Renders the whole app offline, with one estimate and `otherRecords`. */
+export async function renderOfflineApp({ role = 'owner', estimate, otherRecords = [] } = {}) {
   const user = { ...TEST_OWNER.user, role };
   const { services, close } = await startOfflineTestPhone({
     user,
@@ -18,6 +18,11 @@ export async function openEstimate({ role = 'owner', estimate, otherRecords = []
   await services.keychain.setSession({ token: 'token', user });
   const App = createApp(services);
   await renderAsync(<App />);
+  return services;
+}
+
+export async function openEstimate(options) {
+  const services = await renderOfflineApp(options);
   await pressControl(/Dana Whitfield/);
   return services;
 }

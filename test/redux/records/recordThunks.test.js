@@ -52,6 +52,13 @@ describe('an edit of an open record', () => {
     expect(writtenKeys).toEqual(['journal/0', 'record/estimate/estimate-0']);
   });
 
+  test('notifies subscribers once', () => {
+    let notificationCount = 0;
+    phone.store.subscribe(() => (notificationCount += 1));
+    editHood({ dime: 1 });
+    expect(notificationCount).toBe(1);
+  });
+
   test('leaves the list rows alone', async () => {
     const rows = listEstimateRows(phone);
     await editHood({ riCents: 5_000 });
@@ -68,6 +75,15 @@ describe('an edit of an open record', () => {
     await expect(editHood({ dime: 1_000 })).rejects.toMatchObject({ code: 'invalid_input' });
     expect(selectSyncStatus(phone.getState()).pendingCount).toBe(0);
   });
+});
+
+test('a closed record leaves Redux once 20 others have been closed', async () => {
+  phone.dispatch(closeRecord(REFERENCE));
+  for (const { kind, id } of ESTIMATES.slice(1, 21)) {
+    await phone.dispatch(openRecord({ kind, id }));
+    phone.dispatch(closeRecord({ kind, id }));
+  }
+  expect(getEstimate()).toBeUndefined();
 });
 
 describe('a superseded edit', () => {
