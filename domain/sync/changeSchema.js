@@ -25,6 +25,7 @@ export const changeSchema = z.discriminatedUnion('type', [
   z.object({
     id: idSchema,
     type: z.literal('restore'),
+    // Parsing moves these keys to the front. The seal covers their order, which is a record's own.
     record: z.looseObject({ kind: kindSchema, id: idSchema, seal: z.string() }),
   }),
 ]);

@@ -69,8 +69,9 @@ function pushBatch(recordStore, member, batch, { pulledSequence, isAcceptedState
  * - `results`: one for each change that was applied or refused;
  * - `touchedRecords`: a `{kind, id}` for every record that those changes name or touch;
  * - `syncState`: the organization's after them, or null if there were none or it stopped;
- * - `writtenEntries` and `pulledSequence`: while the phone lacks only what it writes itself, up to
- *   a page of that is collected and its `pulledSequence` advances, so no query reads it back.
+ * - `writtenEntries` and `pulledSequence`: if the phone lacks only what it has just written, and
+ *   that fits in a page, those entries and the sequence after them, so no query reads them back.
+ *   Otherwise no entries and the unchanged sequence, since a later batch may have outdated an entry.
  */
 export async function pushChanges(
   recordStore,
@@ -100,10 +101,9 @@ export async function pushChanges(
     }
     const writtenEntries = pushed.transaction.listWrittenEntries();
     for (const { json } of writtenEntries) writtenJsonLength += json.length;
-    if (!pushed.hasUnpulledChanges && writtenJsonLength <= PAGE_BYTE_COUNT) {
-      push.writtenEntries.push(...writtenEntries);
-      push.pulledSequence = push.syncState.sequence;
-    }
+    const isComplete = !pushed.hasUnpulledChanges && writtenJsonLength <= PAGE_BYTE_COUNT;
+    push.writtenEntries = isComplete ? [...push.writtenEntries, ...writtenEntries] : [];
+    push.pulledSequence = isComplete ? push.syncState.sequence : pulledSequence;
   }
   return push;
 }

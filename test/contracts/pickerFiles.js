@@ -1,6 +1,6 @@
 import { BarcodeFormat, QRCodeWriter } from '@zxing/library';
 import sharp from 'sharp';
-import { createMarkedImage, createTestJpeg, findMarkedQuarter } from '../support/photoImages.js';
+import { createMarkedImage, createTestJpeg, findMarkedQuadrant } from '../support/photoImages.js';
 
 const MIME_TYPES = { csv: 'text/csv', jpg: 'image/jpeg', png: 'image/png' };
 
@@ -46,5 +46,5 @@ export function createPickerFiles(fileNames) {
 export async function describeImage(dataUri) {
   const buffer = Buffer.from(dataUri.split(',')[1], 'base64');
   const { format, width, height } = await sharp(buffer).metadata();
-  return { format, width, height, markedQuarter: await findMarkedQuarter(buffer) };
+  return { format, width, height, markedQuarter: await findMarkedQuadrant(buffer) };
 }

@@ -21,6 +21,12 @@ export class ServerInstance {
           return result;
         }),
     });
+    // A push writes in one statement that commits itself, and only a transaction can be held.
+    const executeQuery = db.executeQuery.bind(db);
+    db.executeQuery = (query) =>
+      this.#beforeNextCommit && query.sql.includes('INSERT INTO records')
+        ? db.transaction().execute((trx) => trx.executeQuery(query))
+        : executeQuery(query);
     const media = createMediaStore({ directory: config.mediaDirectory });
     this.#dependencies = { config, db, clock, media, mailer: createMailer(config) };
   }

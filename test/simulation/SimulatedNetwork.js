@@ -29,17 +29,17 @@ export class SimulatedNetwork {
   /** The axios adapter of one run of the app. */
   sendRequest({ phone, clock, config }) {
     return new Promise((resolve, reject) => {
-      const fail = () => reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
+      const failRequest = () => reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
       if (!phone.isOnline) {
-        fail();
+        failRequest();
         return;
       }
-      clock.setTimeout(fail, config.timeout || Infinity);
-      const settle = (response) =>
+      clock.setTimeout(failRequest, config.timeout || Infinity);
+      const settleRequest = (response) =>
         response.status < 300
           ? resolve(response)
           : reject(new AxiosError('Request failed', undefined, config, undefined, response));
-      this.exchanges.push({ phone, config, settle, fail });
+      this.exchanges.push({ phone, config, settleRequest, failRequest });
     });
   }
 
@@ -54,7 +54,7 @@ export class SimulatedNetwork {
 
   /** Moves an exchange one step on: the request to the server, or else the reply to the phone. */
   async advanceExchange(exchange) {
-    if (exchange.response) this.removeExchange(exchange).settle(exchange.response);
+    if (exchange.response) this.removeExchange(exchange).settleRequest(exchange.response);
     else await this.deliverRequest(exchange);
   }
 
@@ -65,7 +65,9 @@ export class SimulatedNetwork {
   }
 
   failExchanges(isAffected = () => true) {
-    this.exchanges.filter(isAffected).forEach((exchange) => this.removeExchange(exchange).fail());
+    this.exchanges
+      .filter(isAffected)
+      .forEach((exchange) => this.removeExchange(exchange).failRequest());
   }
 
   listRequests() {

@@ -70,7 +70,7 @@ async function waitUntilConverged(simulation) {
     if (isUnchanged && delayedRequests.length === 0) return;
     while (delayedRequests.length > 0) await deliverLateRequest(simulation);
   }
-  assert.fail('The server keeps changing although nobody is working');
+  assert.fail('The sync sequence keeps advancing without new changes');
 }
 
 /** Ends all faults, and checks that every store comes to equal the server. */

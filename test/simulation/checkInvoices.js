@@ -17,12 +17,16 @@ function checkPaymentsCountOnce({ changes }, invoices) {
   const payments = invoices.flatMap(listLedgerEntries).filter(({ type }) => type === 'payment');
   for (const { id, cents } of payments) {
     const change = changes.find(({ changeId }) => changeId === id);
-    assert.equal(cents, change?.payload.allocations[0].cents, `Nobody recorded the payment ${id}`);
+    assert.equal(
+      cents,
+      change?.payload.allocations[0].cents,
+      `Payment ${id} of ${cents} cents matches no saved change`,
+    );
   }
   assert.equal(
     new Set(payments.map(({ id }) => id)).size,
     payments.length,
-    'A payment counts twice',
+    `Duplicate payment id in ${payments.map(({ id }) => id)}`,
   );
   const paidCents = sumField(invoices.map(getInvoiceBalance), 'paidCents');
   assert.equal(paidCents, sumField(payments, 'cents'), 'Moving credit changed the amount paid');
@@ -44,7 +48,7 @@ export function checkInvoices(simulation, records) {
     );
     assert(
       estimate.status === 'draft' || !estimate.deletedAt,
-      `${estimate.id} is deleted, but no draft`,
+      `${estimate.id} has deletedAt set with status ${estimate.status}`,
     );
   }
   invoices
@@ -57,5 +61,5 @@ export function checkNumbersAreUnique(recordRows) {
   const numbers = recordRows
     .filter(({ record }) => record.number)
     .map(({ orgId, record }) => `${orgId}/${record.number}`);
-  assert.equal(new Set(numbers).size, numbers.length, 'A number was issued twice');
+  assert.equal(new Set(numbers).size, numbers.length, `Duplicate document number in ${numbers}`);
 }

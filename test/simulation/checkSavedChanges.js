@@ -70,7 +70,11 @@ function checkWinnerIsLater(simulation, edit, path, record) {
   const isLater = winnerDeliveries.some(
     ({ effectiveTimeMs }) => !wasSeen && effectiveTimeMs >= delivery.effectiveTimeMs,
   );
-  const isBroughtBackByApproval = path === 'deletedAt' && finalValue === null && record.approvals;
+  const hasNewOrActiveApproval = Object.keys(record.approvals ?? {}).some(
+    (id) => !edit.seenRecord.approvals?.[id] || !record.approvals[id].withdrawnAt,
+  );
+  const isBroughtBackByApproval =
+    path === 'deletedAt' && finalValue === null && hasNewOrActiveApproval;
   if (isLater || isBroughtBackByApproval) {
     simulation.countEvent('outcome: lost to a later edit');
     return;

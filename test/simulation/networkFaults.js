@@ -3,12 +3,12 @@ import { sql } from 'kysely';
 import { listSentChanges } from './WireLog.js';
 
 function loseRequest(exchange, { network }) {
-  network.removeExchange(exchange).fail();
+  network.removeExchange(exchange).failRequest();
 }
 
 async function loseReply(exchange, { network }) {
   await network.deliverRequest(exchange);
-  network.removeExchange(exchange).fail();
+  network.removeExchange(exchange).failRequest();
 }
 
 /** The phone hears nothing until its timeout, and the request may still arrive much later. */
@@ -72,7 +72,9 @@ async function slowDownCommit(exchange, { backend, network }) {
 /** The server dies just before a commit, which cuts every connection, and starts again. */
 async function restartServer(exchange, { backend, network }) {
   const [instance] = backend.instances;
-  instance.interceptNextCommit(() => Promise.reject(new Error('Injected server crash')));
+  // With any other code, the server would repeat the write under the lock.
+  const crashError = Object.assign(new Error('Injected server crash'), { code: 'ECONNRESET' });
+  instance.interceptNextCommit(() => Promise.reject(crashError));
   await network.deliverRequest({ ...exchange, isCrashing: true });
   instance.interceptNextCommit(null);
   network.failExchanges();

@@ -5,7 +5,11 @@ import sharp from 'sharp';
 import { files } from '../../../src/services/native/files.js';
 import { pdf } from '../../../src/services/native/pdf.js';
 import { share } from '../../../src/services/native/share.js';
-import { createMarkedImage, createTestJpeg, findMarkedQuarter } from '../../support/photoImages.js';
+import {
+  createMarkedImage,
+  createTestJpeg,
+  findMarkedQuadrant,
+} from '../../support/photoImages.js';
 import { buffersByPath, downloadFile } from '../support/memoryFileSystem.js';
 
 const PATH = 'photos/first.jpg';
@@ -30,7 +34,7 @@ describe('files.importImage', () => {
       .resize(40, 40, { fit: 'inside' })
       .toBuffer();
     const importedImage = await importImage(image);
-    expect(await findMarkedQuarter(importedImage)).toBe(await findMarkedQuarter(expectedImage));
+    expect(await findMarkedQuadrant(importedImage)).toBe(await findMarkedQuadrant(expectedImage));
     expect((await sharp(importedImage).metadata()).width).toBe(
       (await sharp(expectedImage).metadata()).width,
     );
@@ -43,7 +47,7 @@ describe('files.importImage', () => {
 });
 
 describe('files.download', () => {
-  function download(settleDownload) {
+  function downloadFile(settleDownload) {
     downloadFile.mockImplementation(({ toFile, resumable }) => {
       buffersByPath.set(toFile, Buffer.from('bytes'));
       return { promise: settleDownload({ resumable }) };
@@ -55,13 +59,13 @@ describe('files.download', () => {
   }
 
   test('rejects when iOS offers to resume instead of settling', async () => {
-    await expect(download(({ resumable }) => new Promise(() => resumable()))).rejects.toMatchObject(
-      { kind: 'network' },
-    );
+    await expect(
+      downloadFile(({ resumable }) => new Promise(() => resumable())),
+    ).rejects.toMatchObject({ kind: 'network' });
   });
 
   test('keeps nothing of an interrupted download', async () => {
-    await expect(download(() => Promise.reject(new Error('Timed out')))).rejects.toMatchObject({
+    await expect(downloadFile(() => Promise.reject(new Error('Timed out')))).rejects.toMatchObject({
       kind: 'network',
     });
     expect(buffersByPath.size).toBe(0);

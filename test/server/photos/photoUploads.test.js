@@ -1,5 +1,9 @@
 import sharp from 'sharp';
-import { createMarkedImage, createTestJpeg, findMarkedQuarter } from '../../support/photoImages.js';
+import {
+  createMarkedImage,
+  createTestJpeg,
+  findMarkedQuadrant,
+} from '../../support/photoImages.js';
 import { postPhoto, postTestPhoto } from '../../support/photoRequests.js';
 import { startTestServer } from '../../support/testServer.js';
 import {
@@ -46,7 +50,7 @@ describe('an accepted upload', () => {
     async (orientation, expectedQuarter, expectedWidth) => {
       await uploadFile(await createMarkedImage().withMetadata({ orientation }).jpeg().toBuffer());
       const image = await downloadImage();
-      expect(await findMarkedQuarter(image)).toBe(expectedQuarter);
+      expect(await findMarkedQuadrant(image)).toBe(expectedQuarter);
       expect((await sharp(image).metadata()).width).toBe(expectedWidth);
     },
   );

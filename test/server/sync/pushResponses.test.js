@@ -1,5 +1,10 @@
 import { toPulledRows } from '../../../server/sync/pullRecords.js';
-import { buildCommand, buildEdit, createSyncClient } from '../../support/syncClient.js';
+import {
+  buildCommand,
+  buildCreation,
+  buildEdit,
+  createSyncClient,
+} from '../../support/syncClient.js';
 import { startTestServer } from '../../support/testServer.js';
 
 let server;
@@ -37,6 +42,19 @@ test('a push also brings the hand-over of a different record', async () => {
   await ownerClient.sync([buildCommand('reassignEstimate', { estimateId, authorId })]);
   await technicianClient.createEstimate();
   expect(technicianClient.getRecord('estimate', estimateId)).toBeUndefined();
+});
+
+test('a record that two batches write comes back as the last one left it, beyond a full page', async () => {
+  const note = 'n'.repeat(10_000);
+  const largeFields = { notes: note, panels: { hood: { note }, roof: { note }, trunk: { note } } };
+  const buildCountEdit = (dime) => buildEdit(estimateId, { panels: { hood: { dime } } });
+  const creations = Array.from({ length: 110 }, () => buildCreation(largeFields));
+  const firstBatch = Array.from({ length: 100 }, () => buildCountEdit(1));
+
+  const page = await technicianClient.syncOnce([...firstBatch, ...creations, buildCountEdit(9)]);
+
+  expect(page.hasMore).toBe(true);
+  expect(page.records.find(({ id }) => id === estimateId).panels.hood.dime).toBe(9);
 });
 
 test('a record that a push writes for a colleague does not come back', () => {
