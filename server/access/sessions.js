@@ -1,6 +1,6 @@
 import { DAY_MS } from '@dentwright/domain/dates/durations.js';
 import { sql } from 'kysely';
-import { executePrepared } from '../database/preparedStatements.js';
+import { defineStatement } from '../database/preparedStatements.js';
 import { ApiError } from '../errors/ApiError.js';
 import { createToken, hashToken } from '../security/tokens.js';
 
@@ -31,15 +31,18 @@ export async function createSession({ db, clock }, memberId) {
   return token;
 }
 
-async function authenticateSession({ db, clock }, column, value) {
-  const query = sql`
+const querySession = defineStatement(
+  ({ value }, column) => sql`
     SELECT sessions.id AS session_id, last_used_at, end_reason, member_id,
       org_id, user_id, role, members.name, email, members.status, subscription_status, past_due_since
     FROM sessions
     LEFT JOIN members ON members.id = sessions.member_id
     LEFT JOIN organizations ON organizations.id = members.org_id
-    WHERE ${sql.ref(column)} = ${value}`;
-  const [row] = await executePrepared(db, query);
+    WHERE ${sql.ref(column)} = ${value}`,
+);
+
+async function authenticateSession({ db, clock }, column, value) {
+  const [row] = await querySession(db, { value }, column);
   if (!row) throw createSessionError('unauthorized');
 
   const { sessionId, lastUsedAt, endReason, status, subscriptionStatus, pastDueSince, ...member } =

@@ -11,14 +11,32 @@ export class PreparingClient extends pg.Client {
 }
 
 /**
- * Executes a `sql` template that each connection then parses and plans only once, and returns its
- * rows. Use it for a frequent query that has few different texts and one good plan for all values.
+ * Defines a frequent query that has one good plan for all values. Kysely compiles it once, and each
+ * connection parses and plans it once.
+ *
+ * @param {(placeholders: object, variant?: string) => object} buildQuery Returns a `sql` template.
+ *   It gets a placeholder for each key of `values`, and runs once for each `variant`.
+ * @returns {(db: object, values: object, variant?: string) => Promise<object[]>} Gives the rows.
  */
-export async function executePrepared(db, query) {
-  const compiledQuery = query.compile(db);
-  if (!statementNamesByText.has(compiledQuery.sql)) {
-    statementNamesByText.set(compiledQuery.sql, `statement_${statementNamesByText.size}`);
+export function defineStatement(buildQuery) {
+  const queriesByVariant = new Map();
+
+  function compileQuery(db, values, variant) {
+    const placeholders = Object.fromEntries(Object.keys(values).map((key) => [key, Symbol(key)]));
+    const query = buildQuery(placeholders, variant).compile(db);
+    if (!statementNamesByText.has(query.sql)) {
+      statementNamesByText.set(query.sql, `statement_${statementNamesByText.size}`);
+    }
+    queriesByVariant.set(variant, query);
+    return query;
   }
-  const { rows } = await db.executeQuery(compiledQuery);
-  return rows;
+
+  return async function executeStatement(db, values, variant) {
+    const query = queriesByVariant.get(variant) ?? compileQuery(db, values, variant);
+    const parameters = query.parameters.map((parameter) =>
+      typeof parameter === 'symbol' ? values[parameter.description] : parameter,
+    );
+    const { rows } = await db.executeQuery({ ...query, parameters });
+    return rows;
+  };
 }

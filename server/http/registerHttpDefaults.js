@@ -1,8 +1,8 @@
 import compress from '@fastify/compress';
 import formbody from '@fastify/formbody';
-import helmet from '@fastify/helmet';
 import fastifyPlugin from 'fastify-plugin';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { sendJsonError, sendNotFound } from '../errors/errorHandler.js';
 import { requireSupportedAppVersion } from './appVersion.js';
 import { rejectUnstorableInput } from './rejectUnstorableInput.js';
@@ -21,6 +21,9 @@ const CONTENT_SECURITY_POLICY = {
     frameAncestors: ["'none'"],
   },
 };
+
+// Built once. @fastify/helmet would parse the policy again for every request.
+const setSecurityHeaders = helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY });
 
 // On sync pages, level 4 takes 60% of the default's time for 7% more bytes.
 const ZLIB_OPTIONS = { level: 4 };
@@ -44,7 +47,9 @@ export const registerHttpDefaults = fastifyPlugin(async (app) => {
   app.setErrorHandler(sendJsonError);
   app.setNotFoundHandler(sendNotFound);
 
-  await app.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, done),
+  );
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,

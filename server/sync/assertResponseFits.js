@@ -1,6 +1,10 @@
 import { sql } from 'kysely';
 import { ApiError } from '../errors/ApiError.js';
-import { buildReferenceTable, selectReferencedRecord } from './recordQueries.js';
+import {
+  buildReferenceTable,
+  selectReferencedRecord,
+  serializeReferences,
+} from './recordQueries.js';
 
 const MAX_NAMED_RECORD_MEGABYTES = 8;
 
@@ -13,7 +17,7 @@ export async function assertResponseFits(db, orgId, { references, changeCount })
   if (references.length === 0 || changeCount === 1) return;
   const { rows } = await sql`
     SELECT sum(${selectReferencedRecord(orgId, sql`byte_count`)}) AS byte_count
-    FROM ${buildReferenceTable(references)}`.execute(db);
+    FROM ${buildReferenceTable(serializeReferences(references))}`.execute(db);
   if (Number(rows[0].byteCount) <= MAX_NAMED_RECORD_MEGABYTES * 1_000_000) return;
   throw new ApiError(
     413,

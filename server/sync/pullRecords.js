@@ -2,10 +2,11 @@ import { isOwner, TEAM_AUDIENCE } from '@dentwright/domain/sync/audience.js';
 import { canSeeRecord } from '@dentwright/domain/sync/recordKinds.js';
 import { DUPLICATE_VIN_WINDOW_MS } from '@dentwright/domain/vinDigests/vinDigests.js';
 import { sql } from 'kysely';
-import { executePrepared } from '../database/preparedStatements.js';
+import { defineStatement } from '../database/preparedStatements.js';
 import {
   buildReferenceTable,
   selectReferencedRecord,
+  serializeReferences,
   unionOverAudiences,
 } from './recordQueries.js';
 
@@ -46,27 +47,31 @@ function describePage(rows, recordCount) {
   return { lastRow, isFull };
 }
 
-/** Reads what changed after `position.sequence`, up to the organization's `latestSequence`. */
-export async function pullChangedRecords(db, member, position, latestSequence) {
-  if (position.sequence === latestSequence) return { rows: [], position, hasMore: false };
-  const inRange = sql`org_id = ${member.orgId}
-    AND sequence > ${position.sequence} AND sequence <= ${latestSequence}`;
-  const changed = unionOverAudiences(
-    member,
-    (inAudience) => sql`
+const queryChangedRecords = defineStatement(
+  ({ orgId, userId, pulledSequence, latestSequence }, role) => {
+    const member = { orgId, userId, role };
+    const inRange = sql`org_id = ${orgId}
+    AND sequence > ${pulledSequence} AND sequence <= ${latestSequence}`;
+    const changed = unionOverAudiences(
+      member,
+      (inAudience) => sql`
       SELECT kind, id, sequence, download_order, byte_count, data FROM records
       WHERE ${inRange} AND ${inAudience} ORDER BY sequence LIMIT ${PAGE_RECORD_COUNT}`,
-  );
-  // A record that has come back since it was revoked is sent as it is now.
-  const revoked = sql`
+    );
+    // A record that has come back since it was revoked is sent as it is now.
+    const revoked = sql`
     SELECT kind, id, sequence, 0, 0, ${selectVisibleData(member)} FROM record_revocations AS reference
     WHERE ${inRange} AND audience IN (${TEAM_AUDIENCE}, ${member.userId})`;
-  const candidates = isOwner(member) ? changed : sql`${changed} UNION ALL ${revoked}`;
+    const candidates = isOwner(member) ? changed : sql`${changed} UNION ALL ${revoked}`;
+    return buildPageQuery(candidates, sql`sequence`, PAGE_RECORD_COUNT);
+  },
+);
 
-  const rows = await executePrepared(
-    db,
-    buildPageQuery(candidates, sql`sequence`, PAGE_RECORD_COUNT),
-  );
+/** Reads what changed after `position.sequence`, up to the organization's `latestSequence`. */
+export async function pullChangedRecords(db, { orgId, userId, role }, position, latestSequence) {
+  if (position.sequence === latestSequence) return { rows: [], position, hasMore: false };
+  const values = { orgId, userId, pulledSequence: position.sequence, latestSequence };
+  const rows = await queryChangedRecords(db, values, role);
   const { lastRow, isFull } = describePage(rows, PAGE_RECORD_COUNT);
   const sequence = isFull ? Number(lastRow.sequence) : latestSequence;
   return { rows, position: { ...position, sequence }, hasMore: isFull };
@@ -142,6 +147,6 @@ export async function pullNamedRecords(db, member, references) {
   if (references.length === 0) return [];
   const { rows } = await sql`
     SELECT kind, id, ${selectVisibleData(member)}::text AS json
-    FROM ${buildReferenceTable(references)}`.execute(db);
+    FROM ${buildReferenceTable(serializeReferences(references))}`.execute(db);
   return rows;
 }

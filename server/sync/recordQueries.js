@@ -1,36 +1,40 @@
 import { isOwner, TEAM_AUDIENCE } from '@dentwright/domain/sync/audience.js';
 import { sql } from 'kysely';
-import { executePrepared } from '../database/preparedStatements.js';
+import { defineStatement } from '../database/preparedStatements.js';
 
 function toSyncState(row, orgId) {
   if (!row) throw new Error(`Organization ${orgId} does not exist`);
   return { epoch: row.syncEpoch, sequence: Number(row.syncSequence) };
 }
 
+const querySyncState = defineStatement(
+  ({ orgId }, lockingClause) => sql`
+    SELECT sync_epoch, sync_sequence FROM organizations WHERE id = ${orgId} ${sql.raw(lockingClause)}`,
+);
+
 async function selectSyncState(db, orgId, lockingClause) {
-  const [row] = await executePrepared(
-    db,
-    sql`SELECT sync_epoch, sync_sequence FROM organizations WHERE id = ${orgId} ${lockingClause}`,
-  );
+  const [row] = await querySyncState(db, { orgId }, lockingClause);
   return toSyncState(row, orgId);
 }
 
 export function readSyncState(db, orgId) {
-  return selectSyncState(db, orgId, sql``);
+  return selectSyncState(db, orgId, '');
 }
 
 /** FOR UPDATE would deadlock with the key-share locks that foreign keys take on this row. */
 export function lockSyncState(trx, orgId) {
-  return selectSyncState(trx, orgId, sql`FOR NO KEY UPDATE`);
+  return selectSyncState(trx, orgId, 'FOR NO KEY UPDATE');
 }
 
 /**
- * Builds a table named `reference` from `{kind, id}` objects. They are passed as JSON because
- * PostgreSQL plans a prepared statement again whenever it can see the length of an array.
+ * `{kind, id}` objects are passed as JSON, because PostgreSQL plans a prepared statement again
+ * whenever it can see the length of an array.
  */
-export function buildReferenceTable(references) {
-  const json = JSON.stringify(references, ['kind', 'id']);
-  return sql`json_to_recordset(${json}) AS reference (kind text, id text)`;
+export const serializeReferences = (references) => JSON.stringify(references, ['kind', 'id']);
+
+/** Builds a table named `reference`. */
+export function buildReferenceTable(referencesJson) {
+  return sql`json_to_recordset(${referencesJson}) AS reference (kind text, id text)`;
 }
 
 /**
@@ -46,15 +50,18 @@ export function selectReferencedRecord(orgId, columns) {
 }
 
 /** Selects one JSON array of `{data, mergeState}`. */
-function selectRecordRows(orgId, references) {
+function selectRecordRows({ orgId, referencesJson }) {
   return sql`
-    SELECT coalesce(json_agg(found), '[]') AS record_rows FROM ${buildReferenceTable(references)},
+    SELECT coalesce(json_agg(found), '[]') AS record_rows FROM ${buildReferenceTable(referencesJson)},
     LATERAL ${selectReferencedRecord(orgId, sql`data, merge_state AS "mergeState"`)} AS found`;
 }
 
+const queryRecordRows = defineStatement(selectRecordRows);
+
 /** @param {{kind: string, id: string}[]} references */
 export async function readRecordRows(db, orgId, references) {
-  const [{ recordRows }] = await executePrepared(db, selectRecordRows(orgId, references));
+  const referencesJson = serializeReferences(references);
+  const [{ recordRows }] = await queryRecordRows(db, { orgId, referencesJson });
   return recordRows;
 }
 
@@ -70,6 +77,19 @@ function selectHasChanges(member, sequence) {
     SELECT FROM record_revocations WHERE ${isLater} AND audience IN (${TEAM_AUDIENCE}, ${member.userId}))`;
 }
 
+// LIMIT keeps this a primary key lookup per change even when the statistics are stale.
+const querySnapshot = defineStatement(
+  ({ orgId, userId, referencesJson, changeIdsJson, pulledSequence }, role) => sql`
+    SELECT sync_epoch, sync_sequence, (${selectRecordRows({ orgId, referencesJson })}),
+      ${selectHasChanges({ orgId, userId, role }, pulledSequence)} AS has_unpulled_changes, (
+      SELECT coalesce(json_agg(json_build_array(change.id, found.outcome)), '[]') AS outcomes
+      FROM json_array_elements_text(${changeIdsJson}) AS change (id), LATERAL (
+        SELECT outcome FROM applied_changes
+        WHERE org_id = ${orgId} AND user_id = ${userId} AND id = change.id LIMIT 1
+      ) AS found)
+    FROM organizations WHERE id = ${orgId}`,
+);
+
 /**
  * Reads in one round trip:
  * - `syncState`;
@@ -78,17 +98,14 @@ function selectHasChanges(member, sequence) {
  * - `hasUnpulledChanges`: whether `member` has anything to pull after `pulledSequence`.
  */
 export async function readSnapshot(db, orgId, { references, member, changeIds, pulledSequence }) {
-  // LIMIT keeps this a primary key lookup per change even when the statistics are stale.
-  const query = sql`
-    SELECT sync_epoch, sync_sequence, (${selectRecordRows(orgId, references)}),
-      ${selectHasChanges(member, pulledSequence)} AS has_unpulled_changes, (
-      SELECT coalesce(json_agg(json_build_array(change.id, found.outcome)), '[]') AS outcomes
-      FROM json_array_elements_text(${JSON.stringify(changeIds)}) AS change (id), LATERAL (
-        SELECT outcome FROM applied_changes
-        WHERE org_id = ${orgId} AND user_id = ${member.userId} AND id = change.id LIMIT 1
-      ) AS found)
-    FROM organizations WHERE id = ${orgId}`;
-  const [row] = await executePrepared(db, query);
+  const values = {
+    orgId,
+    userId: member.userId,
+    referencesJson: serializeReferences(references),
+    changeIdsJson: JSON.stringify(changeIds),
+    pulledSequence,
+  };
+  const [row] = await querySnapshot(db, values, member.role);
   const syncState = toSyncState(row, orgId);
   const { recordRows, outcomes, hasUnpulledChanges } = row;
   return { syncState, references, recordRows, outcomes, hasUnpulledChanges };

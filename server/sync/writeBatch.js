@@ -1,7 +1,7 @@
 import { buildEstimateSearchText } from '@dentwright/domain/estimates/estimateSearch.js';
 import { RECORD_KINDS } from '@dentwright/domain/sync/recordKinds.js';
 import { sql } from 'kysely';
-import { executePrepared } from '../database/preparedStatements.js';
+import { defineStatement } from '../database/preparedStatements.js';
 
 /** Prices and settings must reach a phone before the estimates that need them. */
 const RESIDENT_DOWNLOAD_ORDER = Number.MAX_SAFE_INTEGER;
@@ -31,25 +31,15 @@ function toOutcomeRow({ userId, id, outcome }) {
   return { user_id: userId, id, outcome: JSON.stringify(outcome) };
 }
 
-/**
- * Writes `entries` and `outcomes` in one statement, and returns the sync state that follows them. It
- * writes nothing and throws unless the organization is still at `syncState`. The update of its row
- * comes first and locks it until the commit, so sequences commit in order.
- */
-export async function writeBatch(db, orgId, { entries, outcomes, syncState }) {
-  const { epoch, sequence } = syncState;
-  const rows = entries.map((entry, index) => toRecordRow(entry, sequence + index + 1));
-  const recordsJson = `[${entries.map(({ json }) => json).join(',')}]`;
-  // Outcomes alone also advance it, so that two servers cannot both decide one change.
-  const nextSequence = sequence + Math.max(rows.length, 1);
-  const query = sql`
+const executeWrite = defineStatement(
+  ({ orgId, epoch, sequence, nextSequence, rowsJson, recordsJson, outcomesJson }) => sql`
     WITH advanced AS (
       UPDATE organizations SET sync_sequence = ${nextSequence}
       WHERE id = ${orgId} AND sync_epoch = ${epoch} AND sync_sequence = ${sequence}
       RETURNING id AS org_id
     ), input AS (
       SELECT * FROM advanced, ROWS FROM (
-        json_to_recordset(${JSON.stringify(rows)}) AS (
+        json_to_recordset(${rowsJson}) AS (
           kind text, id text, audience text, previous_audience text, sequence bigint,
           download_order bigint, status text, work_type text, search_text text, merge_state json),
         json_array_elements(${recordsJson}))
@@ -70,11 +60,31 @@ export async function writeBatch(db, orgId, { entries, outcomes, syncState }) {
     ), decided AS (
       INSERT INTO applied_changes (org_id, user_id, id, outcome)
       SELECT org_id, user_id, id, outcome::json
-      FROM advanced, json_to_recordset(${JSON.stringify(outcomes.map(toOutcomeRow))})
+      FROM advanced, json_to_recordset(${outcomesJson})
         AS change (user_id uuid, id text, outcome text)
     )
-    SELECT org_id FROM advanced`;
-  const [advanced] = await executePrepared(db, query);
+    SELECT org_id FROM advanced`,
+);
+
+/**
+ * Writes `entries` and `outcomes` in one statement, and returns the sync state that follows them. It
+ * writes nothing and throws unless the organization is still at `syncState`. The update of its row
+ * comes first and locks it until the commit, so sequences commit in order.
+ */
+export async function writeBatch(db, orgId, { entries, outcomes, syncState }) {
+  const { epoch, sequence } = syncState;
+  const rows = entries.map((entry, index) => toRecordRow(entry, sequence + index + 1));
+  // Outcomes alone also advance it, so that two servers cannot both decide one change.
+  const nextSequence = sequence + Math.max(rows.length, 1);
+  const [advanced] = await executeWrite(db, {
+    orgId,
+    epoch,
+    sequence,
+    nextSequence,
+    rowsJson: JSON.stringify(rows),
+    recordsJson: `[${entries.map(({ json }) => json).join(',')}]`,
+    outcomesJson: JSON.stringify(outcomes.map(toOutcomeRow)),
+  });
   if (!advanced) throw new Error(`Organization ${orgId} is no longer at sequence ${sequence}`);
   return { epoch, sequence: nextSequence };
 }

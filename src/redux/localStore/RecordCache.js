@@ -122,10 +122,11 @@ export class RecordCache {
     }
   }
 
-  /** Adds an edit to the existing view, so that untouched collection items keep their identity. */
-  appendEdit(key, earlierEdits, edit) {
-    const patched = applyEffect(this.getView(key), edit.effects[0], edit.change.updatedAt);
-    this.setEntry(key, { ...this.getEntry(key), edits: [...earlierEdits, edit] });
+  /** Applies the last edit of `entry` to the existing view, so untouched items keep their identity. */
+  setEditedEntry(key, entry) {
+    const { effects, change } = entry.edits[entry.edits.length - 1];
+    const patched = applyEffect(this.getView(key), effects[0], change.updatedAt);
+    this.setEntry(key, entry);
     this.#views.set(key, deriveFields(patched, this.#getResidentRecord));
   }
 

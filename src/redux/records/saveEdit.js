@@ -40,13 +40,17 @@ function saveEdit(localStore, { changeId, kind, id, patch, create }) {
   const [effect] = resolveEdit({ actor, change, record });
   if (!effect || (record && listPatchPaths(effect.patch).length === 0)) return;
 
-  cache.appendEdit(key, dropSupersededEdits(localStore, key, change.patch), {
+  const edit = {
     sequence: cache.getLastSequence() + 1,
     change,
     effects: [record ? effect : { ...effect, isCreation: true }],
-  });
+  };
+  const edits = [...dropSupersededEdits(localStore, key, change.patch), edit];
+  const entry = { ...cache.getEntry(key), edits };
+  // The write starts first, so that storage works while the record is priced and rendered.
   journal.addKeys([key]);
-  storage.write(key, cache.getEntry(key));
+  storage.write(key, entry);
+  cache.setEditedEntry(key, entry);
 
   if (!publisher.isPublished(key)) publisher.markRecent(key);
   publisher.updateIndexRows([key]);
