@@ -47,7 +47,7 @@ describe('files.importImage', () => {
 });
 
 describe('files.download', () => {
-  function downloadFile(settleDownload) {
+  function startDownload(settleDownload) {
     downloadFile.mockImplementation(({ toFile, resumable }) => {
       buffersByPath.set(toFile, Buffer.from('bytes'));
       return { promise: settleDownload({ resumable }) };
@@ -60,14 +60,16 @@ describe('files.download', () => {
 
   test('rejects when iOS offers to resume instead of settling', async () => {
     await expect(
-      downloadFile(({ resumable }) => new Promise(() => resumable())),
+      startDownload(({ resumable }) => new Promise(() => resumable())),
     ).rejects.toMatchObject({ kind: 'network' });
   });
 
   test('keeps nothing of an interrupted download', async () => {
-    await expect(downloadFile(() => Promise.reject(new Error('Timed out')))).rejects.toMatchObject({
-      kind: 'network',
-    });
+    await expect(startDownload(() => Promise.reject(new Error('Timed out')))).rejects.toMatchObject(
+      {
+        kind: 'network',
+      },
+    );
     expect(buffersByPath.size).toBe(0);
   });
 });
