@@ -1,3 +1,4 @@
+import { capitalizeText } from '../text/capitalizeText.js';
 import { STANDARD_MARKUPS } from './standardMarkups.js';
 
 const MAX_SLUG_LENGTH = 36;
@@ -21,5 +22,5 @@ export function createRuleKey(name, existingRules) {
 /** Names a markup or charge that an estimate selects and its price list does not define. */
 export function getRuleNameFromKey(key) {
   const standardMarkup = STANDARD_MARKUPS.find((markup) => markup.key === key);
-  return standardMarkup?.name ?? key[0].toUpperCase() + key.slice(1).replace(/_/g, ' ');
+  return standardMarkup?.name ?? capitalizeText(key.replace(/_/g, ' '));
 }

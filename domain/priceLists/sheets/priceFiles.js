@@ -1,3 +1,5 @@
+import { capitalizeText } from '../../text/capitalizeText.js';
+
 export const MAX_PRICE_FILE_BYTES = 1024 * 1024;
 export const PRICE_FILE_TOO_LARGE_MESSAGE = 'A price file can be 1 MB at most';
 
@@ -17,5 +19,5 @@ export function getListNameFromFileName(fileName) {
     .replace(/\.\w+$/, '')
     .replace(/[_-]+/g, ' ')
     .trim();
-  return name.charAt(0).toUpperCase() + name.slice(1);
+  return capitalizeText(name);
 }

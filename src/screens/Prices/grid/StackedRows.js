@@ -1,11 +1,10 @@
+import { capitalizeText } from '@dentwright/domain/text/capitalizeText.js';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card.js';
 import { Row } from '../../../components/Row.js';
 import { Text } from '../../../components/Text.js';
 import { spacing } from '../../../components/theme/tokens.js';
 import { RowLabel } from './RowLabel.js';
-
-const capitalize = (text) => text[0].toUpperCase() + text.slice(1);
 
 /** Shows each row of a grid as a heading over its labeled cells, which wrap in pairs. */
 export function StackedRows({ columnLabels, rows, cellWidth, renderCell, renderCellMessage }) {
@@ -35,7 +34,7 @@ export function StackedRows({ columnLabels, rows, cellWidth, renderCell, renderC
     <Card>
       {rows.map((row) => (
         <View key={row.key ?? row.label} style={styles.row}>
-          <RowLabel row={row}>{capitalize(row.spokenLabel)}</RowLabel>
+          <RowLabel row={row}>{capitalizeText(row.spokenLabel)}</RowLabel>
           <Row wrap align="flex-end">
             {pairStartIndexes.map((startIndex) => renderPair(row.cells, startIndex))}
           </Row>
